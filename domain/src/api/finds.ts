@@ -1,0 +1,94 @@
+import * as z from 'zod/mini';
+import { isSpeciesId } from '../catalogue/index.ts';
+import { countCodePoints, MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '../limits/index.ts';
+import {
+  applyPrecision,
+  LOCATION_PRECISIONS,
+  type LocationPrecision,
+  type Position,
+} from '../location/index.ts';
+
+export const MAX_SHARED_FINDS = 10_000;
+/** At `km1`, `accuracyM` is omitted up to this value and rounded up to a multiple of it beyond. */
+export const KM1_ACCURACY_STEP_M = 100;
+
+const MAX_ACCURACY_M = 20_000_000;
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .check(z.refine((timestamp) => /^[12]/.test(timestamp), 'year must be between 1000 and 2999'));
+
+function createTextSchema(maxLength: number) {
+  return z.string().check(
+    // PostgreSQL's text type cannot hold NUL, and the user cannot see one to remove it.
+    z.overwrite((text) => text.replaceAll('\0', '')),
+    z.refine((text) => countCodePoints(text) <= maxLength, `must be at most ${maxLength} characters`),
+  );
+}
+
+const sharedFindFields = {
+  speciesId: z.string(),
+  createdAt: timestampSchema,
+  /** Orders the versions of one Find. It is never compared with the server's clock. */
+  updatedAt: timestampSchema,
+  locationPrecision: z.enum(LOCATION_PRECISIONS),
+  lat: z.optional(z.number().check(z.gte(-90), z.lte(90))),
+  lng: z.optional(z.number().check(z.gte(-180), z.lte(180))),
+  accuracyM: z.optional(z.number().check(z.gte(0), z.lte(MAX_ACCURACY_M))),
+  confidence: z.optional(z.number().check(z.gte(0), z.lte(1))),
+  label: z.optional(createTextSchema(MAX_LABEL_LENGTH)),
+  notes: z.optional(createTextSchema(MAX_NOTES_LENGTH)),
+  /** Minutes east of UTC at `createdAt`: 60 in British Summer Time. */
+  utcOffsetMinutes: z.optional(z.int().check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES))),
+};
+
+/** The body of `PUT /finds/:id`. */
+export const sharedFindSchema = z
+  .object({
+    ...sharedFindFields,
+    speciesId: z.string().check(z.refine(isSpeciesId, 'must be an id in the catalogue')),
+  })
+  .check(
+    z.refine(
+      ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+      'lat and lng must be sent together',
+    ),
+  );
+export type SharedFind = z.infer<typeof sharedFindSchema>;
+
+/** A Find as the server stores it. */
+export const remoteFindSchema = z.object({
+  id: z.guid(),
+  ...sharedFindFields,
+  photoRemoteKey: z.optional(z.string()),
+});
+export type RemoteFind = z.infer<typeof remoteFindSchema>;
+
+export const findPageSchema = z.object({
+  finds: z.array(remoteFindSchema),
+  nextCursor: z.nullable(z.string()),
+});
+export type FindPage = z.infer<typeof findPageSchema>;
+
+export const photoReplySchema = z.object({ photoRemoteKey: z.string() });
+
+export const findParamsSchema = z.object({ id: z.guid() });
+
+export const listFindsQuerySchema = z.object({ cursor: z.optional(z.guid()) });
+
+/** `updatedAt` is the newest version that the client has sent; a late PUT up to it is refused. */
+export const deleteFindQuerySchema = z.object({ updatedAt: z.optional(timestampSchema) });
+
+/**
+ * Returns the position to share at `precision`. Idempotent: the device and the server both apply it.
+ * A GPS-grade `accuracyM` would misdescribe a rounded point, but a poor one still adds to its uncertainty.
+ */
+export function toSharedPosition(position: Position, precision: LocationPrecision): Position {
+  const coordinates = applyPrecision(position, precision);
+  const { accuracyM } = position;
+  if (accuracyM === undefined) return coordinates;
+  if (precision === 'exact') return { ...coordinates, accuracyM };
+  if (accuracyM <= KM1_ACCURACY_STEP_M) return coordinates;
+  return { ...coordinates, accuracyM: Math.ceil(accuracyM / KM1_ACCURACY_STEP_M) * KM1_ACCURACY_STEP_M };
+}
