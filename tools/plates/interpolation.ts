@@ -1,0 +1,13 @@
+export function clamp(value: number, min = 0, max = 1): number {
+  return value < min ? min : value > max ? max : value;
+}
+
+export function lerp(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** Hermite step from 0 at `start` to 1 at `end`; `start` may exceed `end`. */
+export function smoothstep(start: number, end: number, value: number): number {
+  const fraction = clamp((value - start) / (end - start));
+  return fraction * fraction * (3 - 2 * fraction);
+}
