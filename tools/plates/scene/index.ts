@@ -1,0 +1,17 @@
+export {
+  addBlade,
+  addTexturedBlade,
+  createOutline,
+  createTextureMaterial,
+  type BladeCurvature,
+  type Texture,
+} from './blades.ts';
+export { measureBounds } from './bounds.ts';
+export { createArc, createCurve, createSpline, getTangent, type Curve } from './curve.ts';
+export { addFigure } from './layout.ts';
+export type { Material, SurfacePoint } from './material.ts';
+export { renderScene, type SceneImage } from './renderScene.ts';
+export { Scene } from './scene.ts';
+export { addEllipsoid, addLathe, addTube } from './solids.ts';
+export type { Pose } from './transform.ts';
+export * from './vector.ts';
