@@ -1,0 +1,68 @@
+import { MAX_SHARED_FINDS } from '@leafmark/domain/api';
+import { sql } from 'kysely';
+import { addMinutesToNow, NOW } from './expiry.ts';
+import type { QueryBuilder } from './schema.ts';
+
+const MINUTES_PER_DAY = 24 * 60;
+const SESSION_IDLE_TIMEOUT_MINUTES = 90 * MINUTES_PER_DAY;
+
+export function createAccountRepository(db: QueryBuilder) {
+  return {
+    /** Creates the account on its first sign-in. Returns the user's id. */
+    async createSession(email: string, tokenHash: Buffer): Promise<string> {
+      const { id: userId } = await db
+        .insertInto('users')
+        .values({ email, maxFinds: MAX_SHARED_FINDS })
+        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await db
+        .insertInto('sessions')
+        .values({ tokenHash, userId, expiresAt: addMinutesToNow(SESSION_IDLE_TIMEOUT_MINUTES) })
+        .execute();
+      return userId;
+    },
+
+    /** Looks a session up and extends an active one, with at most one write a day. */
+    async touchSession(tokenHash: Buffer): Promise<{ userId: string; isActive: boolean } | undefined> {
+      const session = await db
+        .selectFrom('sessions')
+        .select(['userId', sql<number>`date_part('epoch', expires_at - now()) / 60`.as('remainingMinutes')])
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst();
+      if (!session) return undefined;
+      const isActive = session.remainingMinutes > 0;
+      if (isActive && session.remainingMinutes < SESSION_IDLE_TIMEOUT_MINUTES - MINUTES_PER_DAY) {
+        await db
+          .updateTable('sessions')
+          .set({ expiresAt: addMinutesToNow(SESSION_IDLE_TIMEOUT_MINUTES) })
+          .where('tokenHash', '=', tokenHash)
+          .where('expiresAt', '>', NOW)
+          .execute();
+      }
+      return { userId: session.userId, isActive };
+    },
+
+    async revokeSession(tokenHash: Buffer): Promise<void> {
+      // Not now(): a concurrent touchSession that began earlier would see that as active and extend it.
+      await db
+        .updateTable('sessions')
+        .set({ expiresAt: new Date(0) })
+        .where('tokenHash', '=', tokenHash)
+        .execute();
+    },
+
+    /** Cascades to sessions, Finds, photos and tombstones. Returns the deleted account's address. */
+    deleteAccount(userId: string): Promise<string | undefined> {
+      return db.transaction().execute(async (transaction) => {
+        const user = await transaction
+          .deleteFrom('users')
+          .where('id', '=', userId)
+          .returning('email')
+          .executeTakeFirst();
+        if (user) await transaction.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+        return user?.email;
+      });
+    },
+  };
+}

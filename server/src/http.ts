@@ -1,0 +1,32 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import { ApiError } from './apiError.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createErrorHandler } from './middleware/errorHandler.ts';
+import { createRequestLogger } from './middleware/requestLogger.ts';
+import { createSecurityHeaders, disableCaching } from './middleware/securityHeaders.ts';
+import { createAccountRouter } from './routes/account.ts';
+import { createFindsRouter } from './routes/finds.ts';
+import { createHealthRouter } from './routes/health.ts';
+import { createIdentifyRouter } from './routes/identify.ts';
+import { createWebRouter } from './routes/web.ts';
+
+export function createServer(dependencies: Dependencies): Express {
+  const { config, logger, webDirectory } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  app.use(createSecurityHeaders(config.publicUrl), disableCaching, compression());
+
+  // These precede the request logger: probes are noise, and /identify leaves no record.
+  app.use(createHealthRouter(dependencies), createIdentifyRouter(dependencies));
+
+  app.use(createRequestLogger(logger));
+  app.use(createFindsRouter(dependencies), createAccountRouter(dependencies));
+  if (webDirectory) app.use(createWebRouter(webDirectory));
+
+  app.use((request) => {
+    throw new ApiError('not_found', `no route for ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,31 @@
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
+import { type RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../apiError.ts';
+import { computeSha256 } from '../secrets.ts';
+
+/** Hashing keeps email and IP addresses out of the limiter's table. */
+export function toRateLimitKey(identifier: string): string {
+  return computeSha256(identifier).toString('base64url');
+}
+
+/** An IPv6 client controls a whole /64, so the prefix identifies it. */
+export function getClientKey({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return toRateLimitKey(ip);
+  return toRateLimitKey(ipaddr.process(ip).toByteArray().slice(0, 8).join('.'));
+}
+
+export async function enforceRateLimit(
+  limiter: RateLimiterAbstract,
+  key: string,
+  errorCode: 'rate_limited' | 'server_busy' = 'rate_limited',
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    throw new ApiError(errorCode, `limit of ${limiter.points} requests in ${limiter.duration} s exceeded`, {
+      retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / 1000)),
+    });
+  }
+}

@@ -1,0 +1,85 @@
+import { timingSafeEqual } from 'node:crypto';
+import {
+  emailRequestSchema,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  type VerifyReply,
+  verifyRequestSchema,
+} from '@leafmark/domain/api';
+import { Router } from 'express';
+import { ApiError } from '../apiError.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { isRecipientRejection } from '../mail/mailer.ts';
+import { authenticateUser, getBearerTokenHash } from '../middleware/authentication.ts';
+import { enforceRateLimit, getClientKey, toRateLimitKey } from '../middleware/rateLimit.ts';
+import { parseInput, parseJsonBody } from '../middleware/validation.ts';
+import {
+  computeSha256,
+  generateSalt,
+  generateToken,
+  generateSignInCode,
+  hashSignInCode,
+} from '../secrets.ts';
+
+const MAX_GUESSES_PER_CODE = 5;
+const SECONDS_PER_HOUR = 3600;
+
+export function createAccountRouter({ database, mailer }: Dependencies): Router {
+  const createHourlyLimiter = (keyPrefix: string, points: number) =>
+    database.createRateLimiter({ keyPrefix, points, duration: SECONDS_PER_HOUR });
+  const addressCodeLimiter = createHourlyLimiter('address-codes', 5);
+  // The client limits allow for a school class behind one IP address.
+  const clientCodeLimiter = createHourlyLimiter('client-codes', 60);
+  const clientGuessLimiter = createHourlyLimiter('client-guesses', 200);
+  const router = Router();
+
+  router.post('/auth/email', parseJsonBody, async (request, response) => {
+    const { email } = parseInput(emailRequestSchema, request.body, 'body');
+    await enforceRateLimit(clientCodeLimiter, getClientKey(request));
+    await enforceRateLimit(addressCodeLimiter, toRateLimitKey(email));
+    const code = generateSignInCode();
+    const salt = generateSalt();
+    const codeHash = await hashSignInCode(code, salt);
+    try {
+      await mailer.sendSignInCode(email, code);
+    } catch (cause) {
+      // No code was issued, so an SMTP outage neither locks the address out nor grants new guesses.
+      await addressCodeLimiter.reward(toRateLimitKey(email));
+      if (isRecipientRejection(cause))
+        throw new ApiError('email_rejected', 'SMTP server rejected body.email');
+      throw new ApiError('mail_unavailable', 'SMTP server did not accept the message', { cause });
+    }
+    await database.signInCodes.saveCode(email, codeHash, salt, SIGN_IN_CODE_LIFETIME_MINUTES);
+    response.status(204).end();
+  });
+
+  router.post('/auth/verify', parseJsonBody, async (request, response) => {
+    const { email, code } = parseInput(verifyRequestSchema, request.body, 'body');
+    await enforceRateLimit(clientGuessLimiter, getClientKey(request));
+    const storedCode = await database.signInCodes.reserveGuess(email, MAX_GUESSES_PER_CODE);
+    if (storedCode && !timingSafeEqual(await hashSignInCode(code, storedCode.salt), storedCode.codeHash)) {
+      throw new ApiError('invalid_code', 'body.code is not the newest code sent to body.email');
+    }
+    if (!storedCode || !(await database.signInCodes.consumeCode(email, storedCode.codeHash))) {
+      throw new ApiError(
+        'code_expired',
+        'code has expired, was used or has no guesses left; request a new one',
+      );
+    }
+    const token = generateToken();
+    const userId = await database.accounts.createSession(email, computeSha256(token));
+    response.json({ token, userId, displayLabel: email } satisfies VerifyReply);
+  });
+
+  router.post('/auth/logout', async (request, response) => {
+    await database.accounts.revokeSession(getBearerTokenHash(request));
+    response.status(204).end();
+  });
+
+  router.delete('/me', async (request, response) => {
+    const email = await database.accounts.deleteAccount(await authenticateUser(request, database));
+    if (email) await addressCodeLimiter.delete(toRateLimitKey(email));
+    response.status(204).end();
+  });
+
+  return router;
+}
