@@ -1,0 +1,32 @@
+import { getPartTraits } from '@leafmark/domain/traits';
+import type { PlateRenderer } from '../plate.ts';
+import { createRandom } from '../random.ts';
+import { addEpiphytes } from './epiphytes.ts';
+import { createPlateSampler, createRidgeSampler } from './fissures.ts';
+import { shadeSurface } from './lighting.ts';
+import { addBlisters, addBranchScar, addLenticels, addSplits } from './marks.ts';
+import { addRhytidome } from './rhytidome.ts';
+import { addCurls, addPatches, addScales } from './shedding.ts';
+import { addSkin, addStreaks, addWrinkles } from './skin.ts';
+import { createSurface } from './surface.ts';
+import { addThornClusters } from './thorns.ts';
+
+export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
+  const traits = getPartTraits(species.id, 'bark');
+  const surface = createSurface(traits, createRandom(species.id, 'bark', seed), sizePx);
+  addSkin(surface);
+  if (traits.streaks) addStreaks(surface, traits.streaks);
+  if (traits.wrinkles) addWrinkles(surface, traits.wrinkles);
+  if (traits.patches) addPatches(surface, traits.patches);
+  if (traits.ridges) addRhytidome(surface, createRidgeSampler(surface, traits.ridges));
+  if (traits.plates) addRhytidome(surface, createPlateSampler(surface, traits.plates));
+  if (traits.scales) addScales(surface, traits.scales);
+  if (traits.lenticels) addLenticels(surface, traits.lenticels);
+  if (traits.blisters) addBlisters(surface, traits.blisters);
+  if (traits.curls) addCurls(surface, traits.curls);
+  if (traits.splits) addSplits(surface, traits.splits);
+  for (let scarIndex = 0; scarIndex < (traits.branchScarCount ?? 0); scarIndex++) addBranchScar(surface);
+  addEpiphytes(surface);
+  if (traits.thornLengthMm) addThornClusters(surface, traits.thornLengthMm);
+  return { pixels: shadeSurface(surface), pxPerMm: surface.pxPerMm };
+};
