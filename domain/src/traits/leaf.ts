@@ -1,9 +1,5 @@
 import { z } from 'zod';
-
-const hexColor = z.string().regex(/^#[0-9a-f]{6}$/);
-const range = z
-  .tuple([z.number().nonnegative(), z.number().nonnegative()])
-  .refine(([minimum, maximum]) => minimum <= maximum, 'Range minimum must not exceed its maximum');
+import { hexColorSchema, rangeSchema } from './primitives.ts';
 
 /** Characters that a walker can observe. Outline to venation describe one leaflet of a compound leaf. */
 const characters = {
@@ -72,7 +68,7 @@ export const leafTraitsSchema = z.strictObject({
     })
     .partial(),
   /** Length without the petiole; for a compound leaf, of the whole leaf. */
-  lengthMm: range,
+  lengthMm: rangeSchema,
   /** Width over midrib length, of the blade or of one leaflet. */
   widthRatio: z.number().positive(),
   /** Position of the greatest width along the midrib, from 0 (base) to 1 (apex). */
@@ -82,18 +78,20 @@ export const leafTraitsSchema = z.strictObject({
   relief: z.enum(['flat', 'quilted', 'pleated', 'wrinkled']),
   /** The margin ripples out of the plane of the blade. */
   undulate: z.boolean(),
+  /** The hairs beneath are rust-coloured, not white. */
+  rustyHair: z.boolean(),
   teeth: z.strictObject({ countPerSide: z.int().positive(), depthMm: z.number().positive() }).optional(),
   lobes: z
     .strictObject({
-      count: range,
+      count: rangeSchema,
       tip: z.enum(['rounded', 'pointed', 'bristle']),
       depth: z.enum(['shallow', 'medium', 'deep']),
     })
     .optional(),
   leaflets: z
     .strictObject({
-      count: range,
-      lengthMm: range,
+      count: rangeSchema,
+      lengthMm: rangeSchema,
       stalkMm: z.number().nonnegative(),
       angleDegrees: z.number().positive(),
       /** Size of the terminal leaflet beside the lateral ones. */
@@ -107,8 +105,8 @@ export const leafTraitsSchema = z.strictObject({
     basalPairCount: z.int().nonnegative(),
   }),
   petiole: z.strictObject({
-    lengthMm: range,
-    color: hexColor,
+    lengthMm: rangeSchema,
+    color: hexColorSchema,
     flattened: z.boolean(),
     glands: z.boolean(),
     /** Leafy stipules that persist through summer. */
@@ -117,7 +115,11 @@ export const leafTraitsSchema = z.strictObject({
   }),
   /** Smell of a crushed leaf. */
   scent: z.enum(['none', 'aromatic', 'almond', 'unpleasant']),
-  colors: z.strictObject({ upper: hexColor, underside: hexColor, autumn: hexColor.optional() }),
+  colors: z.strictObject({
+    upper: hexColorSchema,
+    underside: hexColorSchema,
+    autumn: hexColorSchema.optional(),
+  }),
 });
 
 export type LeafTraits = z.infer<typeof leafTraitsSchema>;

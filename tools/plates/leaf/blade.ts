@@ -1,0 +1,109 @@
+import type { LeafTraits } from '@leafmark/domain/traits';
+import { clamp, lerp } from '../interpolation.ts';
+import { createNoise } from '../noise.ts';
+import type { Random } from '../random.ts';
+import { createLobedOutline, hasLobedOutline } from './lobedOutline.ts';
+import { createFanVeins, createParallelVeins } from './openVenation.ts';
+import { createUnlobedOutline } from './outline.ts';
+import type { Point } from './polyline.ts';
+import { addTeeth } from './teeth.ts';
+import type { Vein } from './veinGrowth.ts';
+import { createVenation } from './venation.ts';
+
+/** The inputs that decide the shape of one leaf. */
+export interface Specimen {
+  speciesId: string;
+  traits: LeafTraits;
+  /** Scales the departure from the typical shape: 1 for a plate, up to about 3 for the range found in life. */
+  variation: number;
+  random: Random;
+}
+
+/** A simple leaf's blade or one leaflet, in midrib lengths, with its base at the origin and its apex on +y. */
+export interface Blade {
+  outline: Point[];
+  veins: Vein[];
+  midribWidth: number;
+  /** Height of the blade's broad curvature, without the relief between its veins. */
+  getHeight: (x: number, y: number) => number;
+}
+
+export function getTypicalValue([minimum, maximum]: readonly [number, number]): number {
+  return lerp(minimum, maximum, 0.5);
+}
+
+function createHalfBlade(
+  { speciesId, traits, variation, random }: Specimen,
+  side: number,
+  lengthMm: number,
+  midribWidth: number,
+): { margin: Point[]; veins: Vein[] } {
+  const stagger = traits.lobing === 'pinnate' && traits.outline !== 'saddle' ? side * 0.022 : 0;
+  const outline = hasLobedOutline(speciesId)
+    ? createLobedOutline(speciesId, stagger, variation, random)
+    : createUnlobedOutline(traits, side > 0, variation, random);
+  if (traits.venation === 'fan') return { margin: outline.margin, veins: createFanVeins(outline) };
+  if (traits.venation === 'parallel') return { margin: outline.margin, veins: createParallelVeins(outline) };
+  const { veins, veinEnds } = createVenation(outline, traits, midribWidth, random);
+  // Both halves have the midrib as their first vein.
+  return {
+    margin: addTeeth(outline, veinEnds, traits, lengthMm, random),
+    veins: veins.slice(side > 0 ? 0 : 1),
+  };
+}
+
+function createHeightFunction({ traits, random }: Specimen): Blade['getHeight'] {
+  const noise = createNoise(random);
+  const halfWidth = traits.widthRatio / 2;
+  const convexity = random.range(0.1, 0.17) / halfWidth;
+  const arch = random.range(0.12, 0.24);
+  const waveFrequency = random.range(24, 30) / clamp(traits.widthRatio * 2, 0.6, 1.4);
+  const waveAmplitude = (traits.undulate ? 0.62 : 0.17) / waveFrequency;
+  return (x, y) => {
+    const wavePhase = y * waveFrequency + 2.2 * noise.sample2D(y * 2.2, Math.sign(x) * 5 + x);
+    return (
+      -convexity * x * x -
+      arch * (y - 0.48) ** 2 +
+      0.016 * Math.min(1, halfWidth * 4) * noise.sample2D(x * 2.2, y * 2.2) +
+      waveAmplitude * Math.min(1.2, (x / halfWidth) ** 2) * Math.sin(wavePhase)
+    );
+  };
+}
+
+export function createBlade(specimen: Specimen): Blade {
+  const { traits, variation, random } = specimen;
+  const lengthMm = getTypicalValue((traits.leaflets ?? traits).lengthMm);
+  const midribWidth = Math.min(
+    traits.texture === 'leathery' ? 0.017 : 0.0145,
+    0.004 + traits.widthRatio * 0.034,
+  );
+  const getHeight = createHeightFunction(specimen);
+  const noise = createNoise(random);
+  const widthScale = 1 + random.jitter(0.07 * (variation - 1));
+  const bend = random.pick([-1, 1]) * random.range(0.4, 1) * (traits.widthRatio < 0.32 ? 0.1 : 0.045);
+  const getMidribX = (y: number) => bend * Math.max(0, y) ** 2.6;
+
+  const [right, left] = [1, -1].map((side) => {
+    const half = createHalfBlade(specimen, side, lengthMm, midribWidth);
+    const wander =
+      (traits.venation === 'straight' && traits.lobing === 'none' ? 0.0009 : 0.0026) *
+      Math.min(1, traits.widthRatio * 2);
+    // An oblique view of the curved surface, so that ripples show in the outline and in the veins.
+    const projectPoint = (point: Point): Point => {
+      const x = point.x * side * widthScale;
+      const lift = getHeight(x, point.y) - getHeight(0, point.y);
+      const offset = wander * noise.sample2D(x * 11, point.y * 11) * Math.min(1, 0.25 + Math.abs(x) * 12);
+      return { x: x + getMidribX(point.y) + lift * 0.2 + offset * 0.7, y: point.y + lift * 0.16 + offset };
+    };
+    return {
+      margin: half.margin.map(projectPoint),
+      veins: half.veins.map((vein) => ({ ...vein, points: vein.points.map(projectPoint) })),
+    };
+  });
+  return {
+    outline: [...right!.margin, ...left!.margin.reverse()],
+    veins: [...right!.veins, ...left!.veins],
+    midribWidth,
+    getHeight: (x, y) => getHeight(x - getMidribX(y), y),
+  };
+}

@@ -1,0 +1,126 @@
+import type { LeafTraits } from '@leafmark/domain/traits';
+import { createNoise } from '../noise.ts';
+import type { Blade } from './blade.ts';
+import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
+import { blurField, createDistanceField, sampleField } from './field.ts';
+import type { Point } from './polyline.ts';
+
+/** Slope at which the lamina rises from its secondary and tertiary veins. */
+const RELIEF_SLOPES: Record<LeafTraits['relief'], { secondary: number; tertiary: number }> = {
+  flat: { secondary: 0.13, tertiary: 0.06 },
+  quilted: { secondary: 0.28, tertiary: 0.1 },
+  pleated: { secondary: 0.46, tertiary: 0.07 },
+  wrinkled: { secondary: 0.34, tertiary: 0.3 },
+};
+
+const HIGHLIGHTS: Record<LeafTraits['gloss'], { intensity: number; exponent: number }> = {
+  matt: { intensity: 0.11, exponent: 16 },
+  satin: { intensity: 0.24, exponent: 34 },
+  glossy: { intensity: 0.5, exponent: 75 },
+};
+
+const LIGHT_ELEVATION = 0.7;
+const SKY_COLOR = [222, 235, 236] as const;
+
+interface Relief {
+  /** Height in pixels of the folds, the quilting and the veins. */
+  heights: Float32Array;
+  /** 1 beside a major vein, falling to 0 midway between veins. */
+  veinProximity: Float32Array;
+}
+
+function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppearance): Relief {
+  const { pxPerUnit, secondarySpacingPx, tertiarySpacingPx } = raster;
+  const majors = raster.veins.map(({ points }) => points);
+  const primaries = raster.veins.filter(({ order }) => order === 'primary').map(({ points }) => points);
+  const foldRadius = pxPerUnit * Math.min(0.2, traits.widthRatio * 0.45);
+  const quiltRadius = secondarySpacingPx * 0.7;
+  const areoleRadius = tertiarySpacingPx * 0.6;
+  const fold = blurField(createDistanceField(raster, primaries, foldRadius), raster, pxPerUnit * 0.004);
+  const quilt = blurField(
+    createDistanceField(raster, majors, quiltRadius),
+    raster,
+    secondarySpacingPx * 0.07,
+  );
+  const areoles = blurField(
+    createDistanceField(raster, [...majors, ...(raster.reticulum[0] ?? [])], areoleRadius),
+    raster,
+    tertiarySpacingPx * 0.06,
+  );
+  const ribs = blurField(raster.veinCoverage.slice(), raster, pxPerUnit * 0.0022);
+
+  const isUpper = face === 'upper';
+  const slopes = RELIEF_SLOPES[traits.relief];
+  const reliefScale = (isUpper ? 1 : -0.55) * (traits.venation === 'obscure' ? 0.3 : 1);
+  const foldSlope = isUpper ? 0.32 : -0.12;
+  const tertiarySlope = slopes.tertiary * (traits.texture === 'leathery' ? 0.45 : 1);
+  const ribHeight = pxPerUnit * (isUpper ? 0.0011 : 0.0042);
+  const grain = traits.texture === 'rough' ? 0.22 : 0.07;
+  const heights = new Float32Array(fold.length);
+  const veinProximity = new Float32Array(fold.length);
+  for (let index = 0; index < heights.length; index++) {
+    // d - d² / 2r has slope 1 at the vein and levels off at radius r.
+    heights[index] =
+      foldSlope * fold[index]! * (1 - fold[index]! / (2 * foldRadius)) +
+      reliefScale * slopes.secondary * quilt[index]! * (1 - quilt[index]! / (2 * quiltRadius)) +
+      reliefScale * tertiarySlope * areoles[index]! * (1 - areoles[index]! / (2 * areoleRadius)) +
+      ribHeight * ribs[index]! +
+      grain * random.next();
+    veinProximity[index] = (1 - quilt[index]! / quiltRadius) ** 2;
+  }
+  return { heights, veinProximity };
+}
+
+/** Lights the painted RGBA `pixels` in place. `light` is the unit vector towards the light in the blade's plane. */
+export function shadeBlade(
+  pixels: Uint8ClampedArray,
+  blade: Blade,
+  raster: BladeRaster,
+  light: Point,
+  appearance: LeafAppearance,
+): void {
+  const { width, pxPerUnit, origin, veinCoverage } = raster;
+  const { heights, veinProximity } = createRelief(raster, appearance);
+  const isUpper = appearance.face === 'upper';
+  const noise = createNoise(appearance.random);
+  const sampleBlade = (getValue: (x: number, y: number) => number) =>
+    sampleField(raster, Math.max(3, Math.round(pxPerUnit / 130)), (x, y) =>
+      getValue((x - origin.x) / pxPerUnit, (y - origin.y) / pxPerUnit),
+    );
+  const delta = 0.004;
+  const slopesX = sampleBlade(
+    (x, y) => (blade.getHeight(x + delta, y) - blade.getHeight(x - delta, y)) / (2 * delta),
+  );
+  const slopesY = sampleBlade(
+    (x, y) => (blade.getHeight(x, y + delta) - blade.getHeight(x, y - delta)) / (2 * delta),
+  );
+  const mottle = sampleBlade((x, y) => noise.sampleFractal2D(x * 1.8, y * 1.8, 5, 0.62));
+
+  const { intensity, exponent } = HIGHLIGHTS[isUpper ? appearance.traits.gloss : 'matt'];
+  const contrast = isUpper ? 0.72 : 0.4;
+  const lightZ = Math.sin(LIGHT_ELEVATION);
+  const [lightX, lightY] = [light.x * Math.cos(LIGHT_ELEVATION), light.y * Math.cos(LIGHT_ELEVATION)];
+  const halfwayLength = Math.hypot(lightX, lightY, lightZ + 1);
+  const hueShift = isUpper ? 1 : 0.3;
+  for (let index = width; index < heights.length - width; index++) {
+    const offset = index * 4;
+    if (pixels[offset + 3] === 0) continue;
+    const slopeX = slopesX[index]! + (heights[index + 1]! - heights[index - 1]!) / 2;
+    const slopeY = slopesY[index]! + (heights[index + width]! - heights[index - width]!) / 2;
+    const normalZ = 1 / Math.sqrt(1 + slopeX * slopeX + slopeY * slopeY);
+    const incidence = (lightZ - slopeX * lightX - slopeY * lightY) * normalZ;
+    const exposure = (incidence / lightZ - 0.94) * contrast;
+    // Schlick's approximation of cosine ** exponent.
+    const cosine = Math.max(0, (incidence + normalZ) / halfwayLength);
+    const lobe = cosine / (exponent * 0.5 * (1 - cosine) + cosine);
+    const highlight = intensity * lobe * lobe * (1 - 0.7 * veinCoverage[index]!);
+    // Lit tissue and tissue beside a vein are yellower; shaded tissue is bluer.
+    const warmth = hueShift * (exposure * 0.3 + mottle[index]! * 0.2 + (veinProximity[index]! - 0.4) * 0.1);
+    const tone = 1 + exposure + mottle[index]! * 0.1 * hueShift;
+    pixels[offset] = pixels[offset]! * tone * (1 + warmth) * (1 - highlight) + SKY_COLOR[0] * highlight;
+    pixels[offset + 1] =
+      pixels[offset + 1]! * tone * (1 + warmth * 0.25) * (1 - highlight) + SKY_COLOR[1] * highlight;
+    pixels[offset + 2] =
+      pixels[offset + 2]! * tone * (1 - warmth * 0.4) * (1 - highlight) + SKY_COLOR[2] * highlight;
+  }
+}

@@ -1,0 +1,66 @@
+import { mixColors, parseHexColor, scaleColor } from '../color.ts';
+import { lerp } from '../interpolation.ts';
+import { getTypicalValue, type Specimen } from './blade.ts';
+import type { LeafModel, Stalk } from './leafModel.ts';
+import { getPoseAt, movePoint, ORIGIN, sampleArc, type Point } from './polyline.ts';
+
+const SHOOT_LENGTH_MM = 62;
+
+/** A green branchlet sheathed in overlapping scale leaves. */
+function createBranchlet({ traits, random }: Specimen, axis: Point[], lengthMm: number): Stalk[] {
+  const scaleLengthMm = getTypicalValue(traits.lengthMm);
+  const scaleCount = Math.ceil(lengthMm / (scaleLengthMm * 0.36));
+  const color = scaleColor(parseHexColor(traits.colors.upper), random.range(0.85, 1.12));
+  return Array.from({ length: scaleCount }, (_, index) => {
+    const fraction = 1 - (index + 1) / scaleCount;
+    const { point, heading } = getPoseAt(axis, fraction);
+    const tip = movePoint(point, heading + (index % 2 ? 1 : -1) * random.range(0.16, 0.36), scaleLengthMm);
+    return {
+      points: [tip, point],
+      startWidthMm: 0.08,
+      endWidthMm: scaleLengthMm * traits.widthRatio,
+      flare: 0,
+      color: mixColors(color, [0.6, 0.74, 0.46], fraction * 0.45),
+    };
+  });
+}
+
+/** Tamarisk leaves are too small to draw singly, so its "leaf" is a feathery shoot. */
+export function createScaleShoot(specimen: Specimen): LeafModel {
+  const { traits, random } = specimen;
+  const stem = sampleArc(ORIGIN, 0, SHOOT_LENGTH_MM, random.jitter(0.4));
+  const branchCount = 13;
+  const stalks = Array.from({ length: branchCount }, (_, index) => {
+    const fraction = index / (branchCount - 1);
+    const side = index % 2 ? 1 : -1;
+    const { point, heading } = getPoseAt(stem, lerp(0.14, 1, fraction));
+    const lengthMm = lerp(38, 17, fraction) * random.range(0.85, 1.15);
+    const axis = sampleArc(
+      point,
+      heading + side * lerp(0.9, 0.1, fraction ** 4),
+      lengthMm,
+      -side * random.range(0, 0.45),
+    );
+    const branchletCount = Math.round(lengthMm / 4.5);
+    const branchlets = Array.from({ length: branchletCount }, (_, branchletIndex) => {
+      const position = lerp(0.2, 0.85, branchletIndex / branchletCount);
+      const pose = getPoseAt(axis, position);
+      const branchletMm = lerp(11, 4, position) * random.range(0.7, 1.2);
+      const branchletHeading = pose.heading + (branchletIndex % 2 ? 0.6 : -0.6);
+      return createBranchlet(
+        specimen,
+        sampleArc(pose.point, branchletHeading, branchletMm, random.jitter(0.4)),
+        branchletMm,
+      );
+    });
+    return [...branchlets.flat(), ...createBranchlet(specimen, axis, lengthMm)];
+  }).flat();
+  stalks.push({
+    points: stem.reverse(),
+    startWidthMm: 0.6,
+    endWidthMm: 1.5,
+    flare: 0.2,
+    color: parseHexColor(traits.petiole.color),
+  });
+  return { blades: [], stalks, glands: [] };
+}
