@@ -9,6 +9,8 @@ import { createAccountRouter } from './routes/account.ts';
 import { createFindsRouter } from './routes/finds.ts';
 import { createHealthRouter } from './routes/health.ts';
 import { createIdentifyRouter } from './routes/identify.ts';
+import { createOpenApiRouter } from './routes/openApi.ts';
+import { createResearchRouter } from './routes/research.ts';
 import { createWebRouter } from './routes/web.ts';
 
 export function createServer(dependencies: Dependencies): Express {
@@ -22,6 +24,7 @@ export function createServer(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(createFindsRouter(dependencies), createAccountRouter(dependencies));
+  app.use(createResearchRouter(dependencies), createOpenApiRouter());
   if (webDirectory) app.use(createWebRouter(webDirectory));
 
   app.use((request) => {

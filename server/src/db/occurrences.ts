@@ -26,10 +26,10 @@ function selectMedia(db: QueryBuilder) {
 export type OccurrenceRow = InferResult<ReturnType<typeof selectOccurrences>>[number];
 export type MediaRow = InferResult<ReturnType<typeof selectMedia>>[number];
 
-/** The streams share one connection: finish one before starting the other. */
+/** The cursors share one connection: finish one before starting the other. */
 export interface OccurrenceSnapshot {
-  streamOccurrences(): AsyncIterable<OccurrenceRow>;
-  streamMedia(): AsyncIterable<MediaRow>;
+  occurrences: AsyncIterable<OccurrenceRow>;
+  media: AsyncIterable<MediaRow>;
 }
 
 export function createOccurrenceRepository(db: QueryBuilder) {
@@ -39,12 +39,16 @@ export function createOccurrenceRepository(db: QueryBuilder) {
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
-        .execute((transaction) =>
-          consume({
-            streamOccurrences: () => selectOccurrences(transaction).stream(CURSOR_BATCH_SIZE),
-            streamMedia: () => selectMedia(transaction).stream(CURSOR_BATCH_SIZE),
-          }),
-        );
+        .execute(async (transaction) => {
+          const occurrences = selectOccurrences(transaction).stream(CURSOR_BATCH_SIZE);
+          const media = selectMedia(transaction).stream(CURSOR_BATCH_SIZE);
+          try {
+            await consume({ occurrences, media });
+          } finally {
+            // An open cursor would block the rollback and leak the connection.
+            await Promise.all([occurrences.return?.(), media.return?.()]);
+          }
+        });
     },
   };
 }

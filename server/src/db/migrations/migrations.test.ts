@@ -1,0 +1,85 @@
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { buildSharedFind } from '../../../../test/support/apiRequests.ts';
+import { startTestServer } from '../../../../test/support/startTestServer.ts';
+import { createTestDatabase, type TestDatabase } from '../../../../test/support/testDatabase.ts';
+
+const FIXTURE_URL = new URL('../../../../test/fixtures/database-v1.sql', import.meta.url);
+const [EXACT_ID, ROUNDED_ID, DELETED_ID] = [1, 2, 3].map(
+  (index) => `00000000-0000-4000-8000-00000000000${index}`,
+);
+
+async function createEmptyDatabase() {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  return database;
+}
+
+async function startInstance(database: TestDatabase) {
+  const server = await startTestServer({ database });
+  onTestFinished(server.close);
+  return server;
+}
+
+async function startOnFixture() {
+  const database = await createEmptyDatabase();
+  await database.queryRows(`${await readFile(FIXTURE_URL, 'utf8')} reset search_path;`);
+  return startInstance(database);
+}
+
+function describeSchema(database: TestDatabase) {
+  return database.queryRows(`
+    select concat_ws(' ', table_name, column_name, data_type, is_nullable, column_default) as definition
+      from information_schema.columns where table_schema = 'public'
+    union select indexdef from pg_indexes where schemaname = 'public'
+    union select pg_get_constraintdef(oid) from pg_constraint where connamespace = 'public'::regnamespace
+    union select prosrc from pg_proc where pronamespace = 'public'::regnamespace
+    order by 1`);
+}
+
+describe('migrations', () => {
+  it('opens a version 1 database with its account, session, Finds, photo and tombstone', async () => {
+    const server = await startOnFixture();
+    const token = 'fixture-token';
+    const { finds } = await (await server.sendRequest('GET', '/finds', { token })).json();
+    expect(finds).toMatchObject([
+      {
+        id: EXACT_ID,
+        speciesId: 'quercus-robur',
+        createdAt: '2025-06-01T10:00:00.000Z',
+        utcOffsetMinutes: 60,
+        lat: 51.478912,
+        lng: -0.295573,
+        accuracyM: 4.5,
+        confidence: 0.82,
+        label: "Gran's oak 🌳",
+        notes: 'By the gate\nHollow trunk',
+      },
+      { id: ROUNDED_ID, speciesId: 'taxus-baccata', locationPrecision: 'km1', lat: 56.6, lng: -4.05 },
+    ]);
+    const photo = await (
+      await server.sendRequest('GET', `/finds/${EXACT_ID}/photo`, { token })
+    ).arrayBuffer();
+    expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 16, height: 12 });
+
+    const session = { ...(await server.signIn('walker@example.org')), body: buildSharedFind() };
+    expect((await server.sendRequest('PUT', `/finds/${DELETED_ID}`, session)).status).toBe(409);
+    expect((await server.sendRequest('PUT', `/finds/${crypto.randomUUID()}`, session)).status).toBe(200);
+    expect(await server.database.queryRows('select find_count from users')).toEqual([{ find_count: 3 }]);
+  });
+
+  it('gives a version 1 database the schema of a new one', async () => {
+    const upgradedServer = await startOnFixture();
+    const newServer = await startInstance(await createEmptyDatabase());
+    expect(await describeSchema(upgradedServer.database)).toEqual(await describeSchema(newServer.database));
+  });
+
+  it('lets two instances start on one empty database and share sessions', async () => {
+    const database = await createEmptyDatabase();
+    const [first, second] = await Promise.all([startInstance(database), startInstance(database)]);
+    expect((await second.sendRequest('GET', '/finds', await first.signIn('walker@example.org'))).status).toBe(
+      200,
+    );
+  });
+});
