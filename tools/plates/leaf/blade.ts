@@ -1,6 +1,6 @@
 import type { LeafTraits } from '@leafmark/domain/traits';
 import { clamp, lerp } from '../interpolation.ts';
-import { createNoise } from '../noise.ts';
+import { createNoise, type Noise } from '../noise.ts';
 import type { Random } from '../random.ts';
 import { createLobedOutline, hasLobedOutline } from './lobedOutline.ts';
 import { createFanVeins, createParallelVeins } from './openVenation.ts';
@@ -38,7 +38,7 @@ function createHalfBlade(
   lengthMm: number,
   midribWidth: number,
 ): { margin: Point[]; veins: Vein[] } {
-  const stagger = traits.lobing === 'pinnate' && traits.outline !== 'saddle' ? side * 0.022 : 0;
+  const stagger = traits.lobing === 'pinnate' && traits.outline !== 'saddle' ? side * 0.018 : 0;
   const outline = hasLobedOutline(speciesId)
     ? createLobedOutline(speciesId, stagger, variation, random)
     : createUnlobedOutline(traits, side > 0, variation, random);
@@ -58,16 +58,27 @@ function createHeightFunction({ traits, random }: Specimen): Blade['getHeight'] 
   const convexity = random.range(0.1, 0.17) / halfWidth;
   const arch = random.range(0.12, 0.24);
   const waveFrequency = random.range(24, 30) / clamp(traits.widthRatio * 2, 0.6, 1.4);
-  const waveAmplitude = (traits.undulate ? 0.62 : 0.17) / waveFrequency;
+  const waveAmplitude = (traits.undulate ? 0.5 : 0.13) / waveFrequency;
+  const crinkle = (traits.texture === 'leathery' ? 0.0011 : 0.0026) * Math.min(1, halfWidth * 4);
   return (x, y) => {
     const wavePhase = y * waveFrequency + 2.2 * noise.sample2D(y * 2.2, Math.sign(x) * 5 + x);
     return (
       -convexity * x * x -
       arch * (y - 0.48) ** 2 +
       0.016 * Math.min(1, halfWidth * 4) * noise.sample2D(x * 2.2, y * 2.2) +
+      crinkle * noise.sampleFractal2D(x * 8, y * 8, 2, 0.3) +
       waveAmplitude * Math.min(1.2, (x / halfWidth) ** 2) * Math.sin(wavePhase)
     );
   };
+}
+
+/** A vein is deflected at each junction, and more so as it thins. */
+function addZigzag({ points, isFading }: Vein, noise: Noise, amplitude: number): Point[] {
+  if (!isFading) return points;
+  return points.map(({ x, y }, index) => {
+    const offset = 1.3 * amplitude * (index / points.length);
+    return { x: x + offset * noise.sample2D(x * 24, y * 24), y: y + offset * noise.sample2D(y * 24, x * 24) };
+  });
 }
 
 export function createBlade(specimen: Specimen): Blade {
@@ -75,7 +86,7 @@ export function createBlade(specimen: Specimen): Blade {
   const lengthMm = getTypicalValue((traits.leaflets ?? traits).lengthMm);
   const midribWidth = Math.min(
     traits.texture === 'leathery' ? 0.017 : 0.0145,
-    0.004 + traits.widthRatio * 0.034,
+    0.005 + traits.widthRatio * 0.03,
   );
   const getHeight = createHeightFunction(specimen);
   const noise = createNoise(random);
@@ -86,7 +97,7 @@ export function createBlade(specimen: Specimen): Blade {
   const [right, left] = [1, -1].map((side) => {
     const half = createHalfBlade(specimen, side, lengthMm, midribWidth);
     const wander =
-      (traits.venation === 'straight' && traits.lobing === 'none' ? 0.0009 : 0.0026) *
+      (traits.venation === 'straight' && traits.lobing === 'none' ? 0.0013 : 0.003) *
       Math.min(1, traits.widthRatio * 2);
     // An oblique view of the curved surface, so that ripples show in the outline and in the veins.
     const projectPoint = (point: Point): Point => {
@@ -97,7 +108,10 @@ export function createBlade(specimen: Specimen): Blade {
     };
     return {
       margin: half.margin.map(projectPoint),
-      veins: half.veins.map((vein) => ({ ...vein, points: vein.points.map(projectPoint) })),
+      veins: half.veins.map((vein) => ({
+        ...vein,
+        points: addZigzag(vein, noise, wander).map(projectPoint),
+      })),
     };
   });
   return {

@@ -56,11 +56,14 @@ export function rasterizeBlade(
   const widthScale = pxPerUnit * (face === 'upper' ? 0.82 : 1.12);
   const veins = blade.veins.map((vein) => {
     const points = transformPoints(vein.points, placement);
-    const tipWidth = Math.min(vein.width, 0.0017);
+    const tipWidth = Math.min(vein.width, vein.isFading ? 0.0011 : 0.0017);
     return {
       ...vein,
       points,
-      ribbon: createRibbon(points, (fraction) => widthScale * lerp(vein.width, tipWidth, fraction ** 0.85)),
+      ribbon: createRibbon(
+        points,
+        (fraction) => widthScale * lerp(vein.width, tipWidth, fraction ** (vein.isFading ? 0.65 : 0.85)),
+      ),
     };
   });
 
@@ -76,7 +79,7 @@ export function rasterizeBlade(
 
   const secondarySpacingPx =
     pxPerUnit * Math.min(0.62 / Math.max(4.5, traits.veins.pairCount), traits.widthRatio * 0.3);
-  const tertiarySpacingPx = clamp(secondarySpacingPx * 0.4, pxPerUnit * 0.016, pxPerUnit * 0.04);
+  const tertiarySpacingPx = clamp(secondarySpacingPx * 0.46, pxPerUnit * 0.023, pxPerUnit * 0.04);
   const isReticulate = traits.venation !== 'fan' && traits.venation !== 'parallel';
   const reticulum = isReticulate
     ? createReticulum({
@@ -85,7 +88,7 @@ export function rasterizeBlade(
         boundaries: [outline, ...veins.map(({ points }) => points)],
         isInside: ({ x, y }) => data[(Math.floor(y) * width + Math.floor(x)) * 4] === 255,
         tertiarySpacingPx,
-        isPercurrent: traits.lobing === 'none' && (traits.venation !== 'looped' || traits.relief !== 'flat'),
+        isPercurrent: traits.lobing === 'none' && traits.venation !== 'looped',
         random,
       })
     : [];

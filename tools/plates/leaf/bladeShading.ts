@@ -1,4 +1,5 @@
 import type { LeafTraits } from '@leafmark/domain/traits';
+import { smoothstep } from '../interpolation.ts';
 import { createNoise } from '../noise.ts';
 import type { Blade } from './blade.ts';
 import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
@@ -7,20 +8,22 @@ import type { Point } from './polyline.ts';
 
 /** Slope at which the lamina rises from its secondary and tertiary veins. */
 const RELIEF_SLOPES: Record<LeafTraits['relief'], { secondary: number; tertiary: number }> = {
-  flat: { secondary: 0.13, tertiary: 0.06 },
-  quilted: { secondary: 0.28, tertiary: 0.1 },
-  pleated: { secondary: 0.46, tertiary: 0.07 },
-  wrinkled: { secondary: 0.34, tertiary: 0.3 },
+  flat: { secondary: 0.15, tertiary: 0.09 },
+  quilted: { secondary: 0.25, tertiary: 0.13 },
+  pleated: { secondary: 0.38, tertiary: 0.1 },
+  wrinkled: { secondary: 0.28, tertiary: 0.28 },
 };
 
 const HIGHLIGHTS: Record<LeafTraits['gloss'], { intensity: number; exponent: number }> = {
-  matt: { intensity: 0.11, exponent: 16 },
-  satin: { intensity: 0.24, exponent: 34 },
-  glossy: { intensity: 0.5, exponent: 75 },
+  matt: { intensity: 0.13, exponent: 22 },
+  satin: { intensity: 0.24, exponent: 50 },
+  glossy: { intensity: 0.46, exponent: 95 },
 };
 
 const LIGHT_ELEVATION = 0.7;
-const SKY_COLOR = [222, 235, 236] as const;
+/** Above 1, highlights come from higher than the key light, so that a nearly flat blade shows them. */
+const HIGHLIGHT_BIAS = 1.75;
+const SKY_COLOR = [228, 235, 226] as const;
 
 interface Relief {
   /** Height in pixels of the folds, the quilting and the veins. */
@@ -31,7 +34,11 @@ interface Relief {
 
 function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppearance): Relief {
   const { pxPerUnit, secondarySpacingPx, tertiarySpacingPx } = raster;
-  const majors = raster.veins.map(({ points }) => points);
+  const veins = raster.veins.map(({ points }) => points);
+  // The thin end of a looping vein no longer furrows the blade.
+  const majors = raster.veins
+    .filter(({ order, isFading }) => order !== 'branch' || !isFading)
+    .map(({ points, isFading }) => (isFading ? points.slice(0, points.length * 0.72) : points));
   const primaries = raster.veins.filter(({ order }) => order === 'primary').map(({ points }) => points);
   const foldRadius = pxPerUnit * Math.min(0.2, traits.widthRatio * 0.45);
   const quiltRadius = secondarySpacingPx * 0.7;
@@ -43,7 +50,7 @@ function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppeara
     secondarySpacingPx * 0.07,
   );
   const areoles = blurField(
-    createDistanceField(raster, [...majors, ...(raster.reticulum[0] ?? [])], areoleRadius),
+    createDistanceField(raster, [...veins, ...(raster.reticulum[0] ?? [])], areoleRadius),
     raster,
     tertiarySpacingPx * 0.06,
   );
@@ -52,7 +59,7 @@ function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppeara
   const isUpper = face === 'upper';
   const slopes = RELIEF_SLOPES[traits.relief];
   const reliefScale = (isUpper ? 1 : -0.55) * (traits.venation === 'obscure' ? 0.3 : 1);
-  const foldSlope = isUpper ? 0.32 : -0.12;
+  const foldSlope = isUpper ? 0.25 : -0.12;
   const tertiarySlope = slopes.tertiary * (traits.texture === 'leathery' ? 0.45 : 1);
   const ribHeight = pxPerUnit * (isUpper ? 0.0011 : 0.0042);
   const grain = traits.texture === 'rough' ? 0.22 : 0.07;
@@ -97,11 +104,12 @@ export function shadeBlade(
   const mottle = sampleBlade((x, y) => noise.sampleFractal2D(x * 1.8, y * 1.8, 5, 0.62));
 
   const { intensity, exponent } = HIGHLIGHTS[isUpper ? appearance.traits.gloss : 'matt'];
-  const contrast = isUpper ? 0.72 : 0.4;
+  const contrast = isUpper ? 0.68 : 0.42;
   const lightZ = Math.sin(LIGHT_ELEVATION);
   const [lightX, lightY] = [light.x * Math.cos(LIGHT_ELEVATION), light.y * Math.cos(LIGHT_ELEVATION)];
-  const halfwayLength = Math.hypot(lightX, lightY, lightZ + 1);
-  const hueShift = isUpper ? 1 : 0.3;
+  const halfwayLength = Math.hypot(lightX, lightY, lightZ + HIGHLIGHT_BIAS);
+  // Hair and wax hide the variation in the pigment beneath them.
+  const hueShift = smoothstep(0.6, 0.15, appearance.color[2]) * 0.85 + 0.15;
   for (let index = width; index < heights.length - width; index++) {
     const offset = index * 4;
     if (pixels[offset + 3] === 0) continue;
@@ -109,13 +117,14 @@ export function shadeBlade(
     const slopeY = slopesY[index]! + (heights[index + width]! - heights[index - width]!) / 2;
     const normalZ = 1 / Math.sqrt(1 + slopeX * slopeX + slopeY * slopeY);
     const incidence = (lightZ - slopeX * lightX - slopeY * lightY) * normalZ;
-    const exposure = (incidence / lightZ - 0.94) * contrast;
+    const exposure = (incidence / lightZ - (isUpper ? 0.96 : 1.13)) * contrast;
     // Schlick's approximation of cosine ** exponent.
-    const cosine = Math.max(0, (incidence + normalZ) / halfwayLength);
+    const cosine = Math.max(0, (incidence + normalZ * HIGHLIGHT_BIAS) / halfwayLength);
     const lobe = cosine / (exponent * 0.5 * (1 - cosine) + cosine);
     const highlight = intensity * lobe * lobe * (1 - 0.7 * veinCoverage[index]!);
     // Lit tissue and tissue beside a vein are yellower; shaded tissue is bluer.
-    const warmth = hueShift * (exposure * 0.3 + mottle[index]! * 0.2 + (veinProximity[index]! - 0.4) * 0.1);
+    const warmth =
+      hueShift * (0.08 + exposure * 0.14 + mottle[index]! * 0.16 + (veinProximity[index]! - 0.4) * 0.1);
     const tone = 1 + exposure + mottle[index]! * 0.1 * hueShift;
     pixels[offset] = pixels[offset]! * tone * (1 + warmth) * (1 - highlight) + SKY_COLOR[0] * highlight;
     pixels[offset + 1] =

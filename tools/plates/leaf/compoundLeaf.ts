@@ -2,7 +2,7 @@ import type { LeafTraits } from '@leafmark/domain/traits';
 import { parseHexColor } from '../color.ts';
 import { lerp } from '../interpolation.ts';
 import { createBlade, getTypicalValue, type Specimen } from './blade.ts';
-import { createPetiole, sampleRange, type LeafModel } from './leafModel.ts';
+import { attachModels, createPetiole, sampleRange, type LeafModel } from './leafModel.ts';
 import {
   getPoseAt,
   movePoint,
@@ -17,6 +17,7 @@ type Leaflets = NonNullable<LeafTraits['leaflets']>;
 
 /** Leaflets beyond this count reuse a shape. */
 const MAX_SHAPE_COUNT = 5;
+const PINNA_PAIR_COUNT = 4;
 
 function arrangeRadially(specimen: Specimen, leaflets: Leaflets, lengthMm: number): Placement[] {
   const pairCount = Math.min(
@@ -43,14 +44,14 @@ function arrangePinnately(
   lengthMm: number,
 ): { placements: Placement[]; rachis: Point[] } {
   const { traits, random, variation } = specimen;
-  const pairCount = Math.max(1, Math.round((sampleRange(leaflets.count, specimen) - 1.2) / 2));
+  const pairCount = Math.max(1, Math.round((sampleRange(leaflets.count, specimen) - 0.8) / 2));
   const isTerminalLarger = leaflets.terminal === 'larger';
   const typicalRachisMm = getTypicalValue(traits.lengthMm) - getTypicalValue(leaflets.lengthMm);
   const leafletWidthMm =
     (lengthMm * traits.widthRatio) / Math.sin(leaflets.angleDegrees * RADIANS_PER_DEGREE);
   const intervalMm = Math.max(
-    typicalRachisMm / (getTypicalValue(leaflets.count) / 2 - 0.5),
-    leafletWidthMm * (isTerminalLarger ? 0.85 : 1.02),
+    typicalRachisMm / (getTypicalValue(leaflets.count) / 2),
+    leafletWidthMm * (isTerminalLarger ? 0.85 : 0.98),
   );
   const intervalCount = pairCount - 1 + (leaflets.terminal === 'absent' ? 0 : 0.45);
   const rachis = sampleArc(ORIGIN, 0, intervalMm * intervalCount, random.jitter(0.12 + 0.08 * variation));
@@ -121,4 +122,30 @@ export function createCompoundLeaf(specimen: Specimen, leaflets: Leaflets, hasPe
     });
   if (hasPetiole) model.stalks.push(createPetiole(specimen, widthMm));
   return model;
+}
+
+export function createBipinnateLeaf(specimen: Specimen, leaflets: Leaflets): LeafModel {
+  const { traits, random } = specimen;
+  const rachis = sampleArc(ORIGIN, 0, getTypicalValue(traits.lengthMm) * 2, random.jitter(0.2));
+  const placements = Array.from({ length: PINNA_PAIR_COUNT * 2 }, (_, index) => {
+    const fraction = Math.floor(index / 2) / (PINNA_PAIR_COUNT - 1);
+    const { point, heading } = getPoseAt(rachis, lerp(0.22, 1, fraction));
+    return {
+      origin: point,
+      heading: heading + (index % 2 ? 1 : -1) * lerp(0.95, 0.4, fraction ** 2),
+      scale: lerp(0.75, 1, fraction),
+    };
+  });
+  const stem = {
+    points: rachis.reverse(),
+    startWidthMm: 1,
+    endWidthMm: 1.8,
+    flare: 0.55,
+    color: parseHexColor(traits.petiole.color),
+  };
+  const pinna: Specimen = {
+    ...specimen,
+    traits: { ...traits, petiole: { ...traits.petiole, lengthMm: [8, 12] } },
+  };
+  return attachModels(stem, placements, () => createCompoundLeaf(pinna, leaflets, true));
 }

@@ -90,14 +90,15 @@ function drawGland(
 export function drawLeaf(context: SKRSContext2D, model: LeafModel, appearance: LeafAppearance): void {
   for (const stalk of model.stalks) drawStalk(context, stalk);
   for (const placed of model.blades) {
+    const face = placed.isReversed ? 'underside' : appearance.face;
     const color = scaleColor(
-      appearance.color,
+      placed.isReversed ? parseHexColor(appearance.traits.colors.underside) : appearance.color,
       model.blades.length > 1 ? appearance.random.range(0.94, 1.06) : 1,
     );
     context.save();
     applyPlacement(context, placed);
     if (appearance.contourOpacity > 0) drawContactShadow(context, placed.blade);
-    drawBlade(context, placed.blade, { ...appearance, color });
+    drawBlade(context, placed.blade, { ...appearance, face, color });
     context.restore();
   }
   for (const gland of model.glands) drawGland(context, gland, parseHexColor(appearance.traits.petiole.color));

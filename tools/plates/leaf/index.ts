@@ -1,32 +1,41 @@
-import { getPartTraits } from '@leafmark/domain/traits';
+import { getPartTraits, type LeafTraits } from '@leafmark/domain/traits';
 import { createCanvas } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { parseHexColor } from '../color.ts';
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
+import { getTypicalValue } from './blade.ts';
 import { applyPlacement } from './canvasPaths.ts';
 import { drawLeaf } from './drawLeaf.ts';
-import { getSilhouette } from './leafModel.ts';
-import { arrangeFigures } from './plateLayout.ts';
-import { getBounds, transformPoints } from './polyline.ts';
+import { selectPlateContent } from './plateFigures.ts';
+import { layOutFigures } from './plateLayout.ts';
 
+/** Blades are resampled when they are rotated into position, which would soften the finest veins. */
 const SUPERSAMPLING = 1.4;
-const FILL_FRACTION = 0.9;
+const INSET_BAR_POSITION = { x: 0.8, y: 0.955 };
+
+/** A long petiole is drawn at the short end of its range, which leaves more of the plate to the blade. */
+function shortenPetiole(traits: LeafTraits): LeafTraits {
+  const { lengthMm } = traits.petiole;
+  if (lengthMm[1] < traits.lengthMm[1] * 0.4) return traits;
+  return { ...traits, petiole: { ...traits.petiole, lengthMm: [lengthMm[0], getTypicalValue(lengthMm)] } };
+}
 
 export const renderLeafPlate: PlateRenderer = async ({ species, seed, sizePx }) => {
-  const traits = getPartTraits(species.id, 'leaf');
   const random = createRandom(species.id, 'leaf', seed);
-  const figures = arrangeFigures({ speciesId: species.id, traits, variation: 1, random });
-  const bounds = getBounds(figures.flatMap((figure) => transformPoints(getSilhouette(figure.model), figure)));
-  const plateMm = Math.max(bounds.width, bounds.height) / FILL_FRACTION;
+  const specimen = {
+    speciesId: species.id,
+    traits: shortenPetiole(getPartTraits(species.id, 'leaf')),
+    variation: 1,
+    random,
+  };
+  const figures = layOutFigures(selectPlateContent(specimen));
 
   const canvasPx = Math.round(sizePx * SUPERSAMPLING);
   const context = createCanvas(canvasPx, canvasPx).getContext('2d');
-  context.translate(canvasPx / 2, canvasPx * 0.49);
-  context.scale(canvasPx / plateMm, -canvasPx / plateMm);
-  context.translate(-bounds.minX - bounds.width / 2, -bounds.minY - bounds.height / 2);
-  for (const figure of figures) {
-    const { model, face } = figure;
+  context.setTransform(canvasPx, 0, 0, -canvasPx, 0, canvasPx);
+  for (const figure of figures.toReversed()) {
+    const { model, traits, face } = figure;
     context.save();
     applyPlacement(context, figure);
     drawLeaf(context, model, {
@@ -40,9 +49,14 @@ export const renderLeafPlate: PlateRenderer = async ({ species, seed, sizePx }) 
     context.restore();
   }
   const { data } = context.getImageData(0, 0, canvasPx, canvasPx);
-  const pixels = await sharp(data, { raw: { width: canvasPx, height: canvasPx, channels: 4 } })
-    .resize(sizePx)
-    .raw()
-    .toBuffer();
-  return { pixels, pxPerMm: sizePx / plateMm };
+  return {
+    pixels: await sharp(data, { raw: { width: canvasPx, height: canvasPx, channels: 4 } })
+      .resize(sizePx)
+      .raw()
+      .toBuffer(),
+    pxPerMm: sizePx * figures[0]!.scale,
+    insetScales: figures
+      .filter(({ isInset }) => isInset)
+      .map(({ scale }) => ({ pxPerMm: sizePx * scale, ...INSET_BAR_POSITION })),
+  };
 };

@@ -23,7 +23,9 @@ export interface Stalk {
 
 /** A leaf or shoot in millimetres. A leaf's origin is the top of its petiole, and its apex is on +y. */
 export interface LeafModel {
-  blades: (Placement & { blade: Blade })[];
+  /** `isReversed` marks a blade of a shoot that shows its underside. */
+  blades: (Placement & { blade: Blade; isReversed?: boolean })[];
+  /** The petiole or stem is last. */
   stalks: Stalk[];
   glands: { center: Point; radiusMm: number }[];
 }
@@ -45,14 +47,14 @@ export function createPetiole(specimen: Specimen, widthMm: number): Stalk {
     points: sampleArc({ x: 0, y: widthMm * 0.5 }, Math.PI, lengthMm + widthMm * 0.5, turn),
     startWidthMm: widthMm,
     endWidthMm: widthMm * 1.22,
-    flare: 0.75,
+    flare: 0.55,
     color: parseHexColor(traits.petiole.color),
   };
 }
 
 function createStipules(specimen: Specimen, petiole: Stalk, bladeLengthMm: number): LeafModel['blades'] {
   const { point, heading } = getPoseAt(petiole.points, 0.94);
-  const lengthMm = 3.5 + bladeLengthMm * 0.05;
+  const lengthMm = 3 + bladeLengthMm * 0.05;
   const traits: Specimen['traits'] = {
     ...specimen.traits,
     outline: 'ovate',
@@ -62,6 +64,8 @@ function createStipules(specimen: Specimen, petiole: Stalk, bladeLengthMm: numbe
     lobing: 'none',
     venation: 'looped',
     baseAsymmetry: 'strong',
+    relief: 'flat',
+    undulate: false,
     lengthMm: [lengthMm, lengthMm],
     widthRatio: 0.78,
     widestAt: 0.4,
@@ -71,7 +75,7 @@ function createStipules(specimen: Specimen, petiole: Stalk, bladeLengthMm: numbe
   return [-1, 1].map((side) => ({
     blade: createBlade({ ...specimen, speciesId: 'stipule', traits }),
     origin: point,
-    heading: heading + side * 1.8,
+    heading: heading + side * 2.05,
     scale: lengthMm,
   }));
 }
@@ -101,15 +105,51 @@ export function createSimpleLeaf(specimen: Specimen, hasPetiole: boolean): LeafM
   return model;
 }
 
-/** Points that enclose the model, for framing. */
-export function getSilhouette({ blades, stalks }: LeafModel): Point[] {
-  return [
-    ...blades.flatMap((placed) =>
-      transformPoints(
-        placed.blade.outline.filter((_, index) => index % 6 === 0),
-        placed,
-      ),
+/** Coarse outlines of the blades, in the model's coordinates. */
+export function getBladeOutlines({ blades }: LeafModel): Point[][] {
+  return blades.map((placed) =>
+    transformPoints(
+      placed.blade.outline.filter((_, index) => index % 8 === 0),
+      placed,
     ),
-    ...stalks.flatMap(({ points }) => points),
-  ];
+  );
+}
+
+/** Points that enclose the model, for framing. */
+export function getSilhouette(model: LeafModel): Point[] {
+  return [...getBladeOutlines(model).flat(), ...model.stalks.flatMap(({ points }) => points)];
+}
+
+/** The point at which a leaf joins its twig. */
+export function getAttachmentPoint({ stalks }: LeafModel): Point {
+  return stalks.at(-1)?.points.at(-1) ?? ORIGIN;
+}
+
+/** Joins one model to `stem` at each of `placements`. */
+export function attachModels(
+  stem: Stalk,
+  placements: Placement[],
+  createModel: (index: number) => LeafModel,
+): LeafModel {
+  const joined: LeafModel = { blades: [], stalks: [], glands: [] };
+  placements.forEach((placement, index) => {
+    const model = createModel(index);
+    const attachment = getAttachmentPoint(model);
+    const movePoints = (points: Point[]) =>
+      transformPoints(
+        points.map(({ x, y }) => ({ x: x - attachment.x, y: y - attachment.y })),
+        placement,
+      );
+    for (const stalk of model.stalks) joined.stalks.push({ ...stalk, points: movePoints(stalk.points) });
+    for (const blade of model.blades) {
+      joined.blades.push({
+        ...blade,
+        origin: movePoints([blade.origin])[0]!,
+        heading: blade.heading + placement.heading,
+        scale: blade.scale * placement.scale,
+      });
+    }
+  });
+  joined.stalks.push(stem);
+  return joined;
 }

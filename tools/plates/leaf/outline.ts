@@ -32,14 +32,14 @@ const BASE_PROFILES: Record<LeafTraits['base'], Profile> = {
   obtuse: { shoulder: 2, taper: 0.78 },
   rounded: { shoulder: 2.15, taper: 0.56 },
   truncate: { shoulder: 2.6, taper: 0.4 },
-  subcordate: { shoulder: 2.3, taper: 0.45, sinusDepth: 0.07 },
-  cordate: { shoulder: 2.3, taper: 0.44, sinusDepth: 0.19 },
-  auriculate: { shoulder: 2.1, taper: 0.5, sinusDepth: 0.13 },
+  subcordate: { shoulder: 2.3, taper: 0.45, sinusDepth: 0.075 },
+  cordate: { shoulder: 2.3, taper: 0.44, sinusDepth: 0.17 },
+  auriculate: { shoulder: 2.1, taper: 0.5, sinusDepth: 0.2 },
 };
 
 const APEX_PROFILES: Record<LeafTraits['apex'], Profile> = {
-  acuminate: { shoulder: 1.85, taper: 1, tipLength: 0.15 },
-  cuspidate: { shoulder: 2.1, taper: 0.7, tipLength: 0.17 },
+  acuminate: { shoulder: 1.9, taper: 0.92, tipLength: 0.21 },
+  cuspidate: { shoulder: 2.15, taper: 0.6, tipLength: 0.22 },
   acute: { shoulder: 1.95, taper: 0.92 },
   obtuse: { shoulder: 2.05, taper: 0.68 },
   rounded: { shoulder: 2.2, taper: 0.5 },
@@ -61,7 +61,8 @@ function adaptProfile(profile: Profile, outline: LeafTraits['outline'], isApex: 
 
 /** Points from the widest level (y = 0) to the midrib (y = `length`). */
 function sampleQuadrant(profile: Profile, halfWidth: number, length: number): Point[] {
-  const { sinusDepth = 0, tipLength = 0 } = profile;
+  const { tipLength = 0 } = profile;
+  const sinusDepth = (profile.sinusDepth ?? 0) * (halfWidth / 0.46) ** 1.6;
   const bodyLength = length * (1 - tipLength) + sinusDepth;
   return sampleCurve(160, (step) => {
     const fraction = 1 - (1 - step) ** 3;

@@ -72,7 +72,7 @@ function traceVeinlet(
 ): Point[] {
   const points = [start];
   const drift = random.jitter(wander * 0.25);
-  for (let index = 0; index < 24; index++) {
+  for (let index = 0; index < 14; index++) {
     const segmentHeading = heading + drift * index + random.jitter(wander);
     const length = castRay(grid, points[index]!, segmentHeading, segmentLength, ANY_ORDER);
     points.push(movePoint(points[index]!, segmentHeading, length < segmentLength ? length + 0.7 : length));
@@ -96,7 +96,7 @@ export function createReticulum(request: ReticulumRequest): Point[][][] {
     spacing *= 0.46
   ) {
     const isPercurrent = request.isPercurrent && levels.length === 0;
-    const wander = isPercurrent ? 0.2 : 0.5;
+    const wander = isPercurrent ? 0.36 : 0.62;
     const segmentLength = Math.ceil(spacing * 0.28);
     const veinlets: Point[][] = [];
     const attemptCount = (9 * width * height) / spacing ** 2;
@@ -105,7 +105,12 @@ export function createReticulum(request: ReticulumRequest): Point[][][] {
       // Large areoles are divided first, which keeps the mesh even.
       const clearance = spacing * (0.8 - (0.36 * attempt) / attemptCount) - 1;
       if (!request.isInside(point) || !hasClearance(grid, point, clearance)) continue;
-      const heading = findCrossingHeading(grid, point, spacing * 5, isPercurrent ? MAJOR_ORDER : ANY_ORDER);
+      const heading = findCrossingHeading(
+        grid,
+        point,
+        spacing * 5,
+        isPercurrent && random.next() < 0.8 ? MAJOR_ORDER : ANY_ORDER,
+      );
       const points = [
         ...traceVeinlet(grid, point, heading, segmentLength, wander, random).reverse(),
         ...traceVeinlet(grid, point, heading + Math.PI, segmentLength, wander, random).slice(1),

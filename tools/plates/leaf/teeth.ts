@@ -15,7 +15,7 @@ function getSawtoothHeight(phase: number, sinusPhase: number): number {
   return phase < sinusPhase ? 1 - phase / sinusPhase : (phase - sinusPhase) / (1 - sinusPhase);
 }
 
-const SAW_TOOTH: ToothShape = { getHeight: (phase) => getSawtoothHeight(phase, 0.3) ** 0.9, lean: 0.65 };
+const SAW_TOOTH: ToothShape = { getHeight: (phase) => getSawtoothHeight(phase, 0.3) ** 0.75, lean: 0.55 };
 const BRISTLE_TOOTH: ToothShape = { getHeight: (phase) => getSawtoothHeight(phase, 0.32) ** 2.1, lean: 0.8 };
 const TOOTH_SHAPES: Partial<Record<LeafTraits['margin'], ToothShape>> = {
   sinuate: { getHeight: (phase) => (0.5 + 0.5 * Math.cos(phase * 2 * Math.PI)) ** 1.1, lean: 0.45 },
@@ -44,7 +44,7 @@ function getToothProfile(
   const profile = new Float32Array(directions.length);
   tips.slice(1).forEach((end, tipIndex) => {
     const start = tips[tipIndex]!;
-    const depth = random.range(0.75, 1.2);
+    const depth = random.range(0.68, 1.22);
     const isForward = directions[(start + end) >> 1]! > 0;
     for (let index = start; index < end; index++) {
       const phase = (index - start) / (end - start);
@@ -82,8 +82,8 @@ export function addTeeth(
   const tips = hasToothPerVein ? anchors : subdivideAnchors(anchors, spacing, random);
   const minor = getToothProfile(tips, shape, directions, random);
   const major = getToothProfile(subdivideAnchors(anchors, spacing * 4, random), shape, directions, random);
-  const majorWeight = traits.margin === 'biserrate' ? 1.05 : 0;
-  const minorWeight = traits.margin === 'biserrate' ? 0.72 : 1;
+  const majorWeight = traits.margin === 'biserrate' ? 0.95 : 0;
+  const minorWeight = traits.margin === 'biserrate' ? 0.62 : 0.88;
   const entireFraction =
     traits.base === 'cuneate' || traits.base === 'attenuate' || traits.leaflets ? 0.3 : 0.19;
 

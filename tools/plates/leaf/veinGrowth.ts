@@ -5,6 +5,8 @@ export interface Vein {
   /** Width at the start, in midrib lengths. */
   width: number;
   order: 'primary' | 'secondary' | 'branch';
+  /** The vein fades into the reticulum instead of ending at the margin. */
+  isFading?: boolean;
 }
 
 /** The half blade in which veins grow. */
@@ -52,8 +54,8 @@ export function growVein(
     const edgeDistance = getDistance(point, edge);
     if (edgeDistance < stepLength * 0.9) return { points, reachesMargin: true };
     if (start.isLooped && edgeDistance < loopRadius) {
-      const approach = Math.max(0, Math.cos(getHeading(point, edge) - heading) + 0.42);
-      heading += start.turnSign * Math.min(0.5, (0.78 * approach * stepLength) / edgeDistance);
+      const approach = Math.max(0, Math.cos(getHeading(point, edge) - heading) + 0.5);
+      heading += start.turnSign * Math.min(0.5, (0.62 * approach * stepLength) / edgeDistance);
     }
     if (points.length < 4) continue;
     if (obstacles.length > 0) {

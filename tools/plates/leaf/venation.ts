@@ -4,6 +4,7 @@ import type { Random } from '../random.ts';
 import type { HalfOutline } from './outline.ts';
 import {
   findNearestIndex,
+  findNearestPoint,
   getDistance,
   getHeading,
   getHeadingAt,
@@ -26,7 +27,7 @@ interface Venation extends GrowthRegion {
 }
 
 /** Total turn of a secondary across the half blade, in radians. */
-const SECONDARY_TURNS: Partial<Record<LeafTraits['venation'], number>> = { straight: 0.05, arcuate: 0.42 };
+const SECONDARY_TURNS: Partial<Record<LeafTraits['venation'], number>> = { straight: 0.1, arcuate: 0.42 };
 
 function addGrownVein(
   venation: Venation,
@@ -36,7 +37,8 @@ function addGrownVein(
 ): Vein {
   const { traits, random } = venation;
   const endsInTeeth =
-    traits.venation === 'straight' || (traits.venation === 'palmate' && traits.margin === 'serrate');
+    traits.venation === 'straight' ||
+    (traits.venation === 'palmate' && traits.otherForms.venation?.includes('straight'));
   const { points, reachesMargin } = growVein(venation, {
     curvature:
       ((SECONDARY_TURNS[traits.venation] ?? 0.22) + random.jitter(0.035)) /
@@ -45,10 +47,15 @@ function addGrownVein(
     maxLength: 1.1,
     ...start,
   });
-  const vein = { points, width, order };
+  const vein = { points, width, order, isFading: !reachesMargin };
   venation.veins.push(vein);
   if (reachesMargin && order !== 'branch') venation.marginEnds.push(points.at(-1)!);
   return vein;
+}
+
+/** Length at which a minor side vein from `point` fades, short of the margin. */
+function getClearLength({ margin }: Venation, point: Point): number {
+  return getDistance(point, findNearestPoint(margin, point)) * 0.95;
 }
 
 /** Joins the tip of a lobe or large tooth to the primary that reaches it soonest at the species' vein angle. */
@@ -83,14 +90,18 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
   const parentLength = getDistance(parent.points[0]!, parent.points.at(-1)!);
   const count = Math.round(pairCount * Math.min(1, parentLength + 0.1));
   const isStraight = traits.venation === 'straight';
-  const first = basalPairCount > 1 ? 0.22 : basalPairCount > 0 ? 0.9 / pairCount : 0.025;
+  const first = basalPairCount > 1 ? 0.2 : basalPairCount > 0 ? 0.8 / pairCount : 0.025;
   const last = traits.venation === 'arcuate' ? 0.52 : isStraight ? 0.92 - 0.3 / pairCount : 0.9;
   const spacing = (last - first) / count;
   const phase = random.range(0, 0.4);
   const hasWideBase = basalPairCount === 0 && !['attenuate', 'cuneate', 'obtuse'].includes(traits.base);
   for (let index = count - 1; index >= 0; index--) {
     const fraction =
-      first + spacing * count * ((index + phase + random.range(0, isStraight ? 0.12 : 0.36)) / count) ** 1.1;
+      first +
+      spacing *
+        count *
+        ((index + phase + random.range(0, isStraight ? 0.2 : 0.45)) / count) **
+          (basalPairCount > 0 ? 0.88 : 1.02);
     const { point, heading } = getPoseAt(parent.points, fraction);
     const isOccupied = lobeVeins.some(
       ({ points }) =>
@@ -100,12 +111,17 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
     if (isOccupied) continue;
     const degrees =
       angleDegrees +
-      lerp(8, -10, fraction) +
+      lerp(11, -13, fraction) +
       (hasWideBase ? 26 * Math.exp(-fraction * 8) : 0) +
-      random.jitter(isStraight ? 1 : 3.5);
+      random.jitter(isStraight ? 1.4 : 4);
     const start = { parent, point, heading: heading + side * degrees * RADIANS_PER_DEGREE, turnSign: -side };
     if (lobeVeins.length > 0) {
-      addGrownVein(venation, { ...start, isLooped: true, maxLength: 0.3 }, parent.width * 0.26, 'branch');
+      addGrownVein(
+        venation,
+        { ...start, isLooped: false, maxLength: getClearLength(venation, point) },
+        parent.width * 0.24,
+        'branch',
+      );
     } else {
       const width = parent.width * lerp(0.46, 0.24, fraction) * Math.min(1, (9 / pairCount) ** 0.4);
       addGrownVein(venation, start, width, 'secondary');
@@ -124,22 +140,41 @@ function addOuterBranches(
   const lastFraction = venation.traits.venation === 'straight' ? 0.78 : 0.64;
   for (let fraction = lastFraction; fraction > firstFraction; fraction -= spacing) {
     const { point, heading } = getPoseAt(parent.points, fraction + venation.random.jitter(0.02));
-    const start = { parent, point, heading: heading + lerp(0.95, 0.6, fraction), turnSign: -1 };
+    const start = { parent, point, heading: heading + lerp(1.1, 0.5, fraction), turnSign: -1 };
     addGrownVein(venation, start, parent.width * lerp(0.62, 0.36, fraction), order);
+  }
+}
+
+/** Fine alternate branches that feather a lobe's vein. */
+function addLobeBranches(venation: Venation, parent: Vein): void {
+  const count = Math.round((parent.points.length * venation.stepLength) / 0.055);
+  for (let index = 0; index < count; index++) {
+    const side = index % 2 ? 1 : -1;
+    const { point, heading } = getPoseAt(
+      parent.points,
+      lerp(0.28, 0.9, (index + venation.random.next()) / count),
+    );
+    const start = { parent, point, heading: heading + side * 0.9, turnSign: -side, isLooped: false };
+    addGrownVein(
+      venation,
+      { ...start, maxLength: Math.min(0.09, getClearLength(venation, point)) },
+      parent.width * 0.36,
+      'branch',
+    );
   }
 }
 
 function addBasalVeins(venation: Venation, midrib: Vein): void {
   const { basalPairCount, angleDegrees } = venation.traits.veins;
   const isCordate = venation.traits.base === 'cordate';
-  const firstDegrees = angleDegrees + (basalPairCount > 1 ? 20 - basalPairCount * 5 : isCordate ? 24 : 12);
+  const firstDegrees = angleDegrees + (basalPairCount > 1 ? 20 - basalPairCount * 6 : isCordate ? 20 : 14);
   const basalVeins = Array.from({ length: basalPairCount }, (_, index) => {
     const heading = (firstDegrees + index * 41 + venation.random.jitter(3)) * RADIANS_PER_DEGREE;
     const start = { parent: midrib, point: { x: 0, y: 0.018 }, heading, turnSign: -1 };
     return addGrownVein(venation, start, midrib.width * (0.62 - index * 0.12), 'secondary');
   });
   for (const vein of basalVeins)
-    addOuterBranches(venation, vein, vein === basalVeins.at(-1) ? 0.18 : 0.34, 'secondary');
+    addOuterBranches(venation, vein, vein === basalVeins.at(-1) ? 0.05 : 0.34, 'secondary');
 }
 
 /** The primary and secondary veins of one half blade, midrib first, and the margin indices that they reach. */
@@ -172,7 +207,7 @@ export function createVenation(
     marginEnds: [],
     stepLength,
     loopRadius:
-      primaryEnds.length > 0 ? 0.05 : Math.min(traits.widthRatio * 0.19, 0.85 / traits.veins.pairCount, 0.13),
+      primaryEnds.length > 0 ? 0.05 : Math.min(traits.widthRatio * 0.17, 0.7 / traits.veins.pairCount, 0.1),
   };
   const midrib = primaries[0]!;
   for (const index of secondaryEnds) addLobeVein(venation, primaries, margin[index]!);
@@ -181,6 +216,7 @@ export function createVenation(
     addSecondaries(venation, primary, 1, lobeVeins);
     if (primary !== midrib) addSecondaries(venation, primary, -1, lobeVeins);
   }
+  for (const vein of lobeVeins) addLobeBranches(venation, vein);
   if (primaryEnds.length + secondaryEnds.length === 0) {
     if (traits.veins.basalPairCount > 0) addBasalVeins(venation, midrib);
     else if (traits.venation === 'straight' && traits.widthRatio > 0.58) {

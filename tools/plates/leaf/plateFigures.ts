@@ -1,0 +1,119 @@
+import type { LeafTraits } from '@leafmark/domain/traits';
+import type { Specimen } from './blade.ts';
+import type { LeafFace } from './bladeRaster.ts';
+import { createLeaf } from './createLeaf.ts';
+import { getSilhouette, type LeafModel } from './leafModel.ts';
+import { getBounds, ORIGIN, type Point } from './polyline.ts';
+import { SECOND_FORMS } from './secondForms.ts';
+import { createShoot } from './shoot.ts';
+
+export interface PlateFigure {
+  model: LeafModel;
+  traits: LeafTraits;
+  face: LeafFace;
+  heading: number;
+  /** Size relative to the first figure. */
+  scale: number;
+  /** Position within the plate, from (0, 0) at the lower left to (1, 1) at the upper right. */
+  alignment: Point;
+  /** The figure is magnified or reduced by `scale`, and so needs its own scale bar. */
+  isInset?: boolean;
+}
+
+export interface PlateContent {
+  /** Front to back. */
+  figures: PlateFigure[];
+  /** Fraction of the later figures' area that may be hidden. */
+  maxOverlap: number;
+}
+
+function getHeightMm(model: LeafModel): number {
+  return getBounds(getSilhouette(model)).height;
+}
+
+/** Leaflets are small beside the whole leaf, so one is repeated at a scale that shows its teeth. */
+function selectPinnateContent(specimen: Specimen, main: PlateFigure, secondForm: Specimen): PlateContent {
+  const isBipinnate = secondForm.traits.division === 'bipinnate';
+  const model = isBipinnate
+    ? createLeaf(secondForm)
+    : { blades: [{ ...main.model.blades[2]!, origin: ORIGIN, heading: 0 }], stalks: [], glands: [] };
+  const relativeHeight = isBipinnate ? 0.62 : 0.62 - specimen.traits.widthRatio * 0.42;
+  const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
+  const face = specimen.traits.underside === 'green' ? 'upper' : 'underside';
+  return {
+    figures: [
+      { ...main, heading: 0.36 },
+      { ...main, model, face, scale, heading: 0.3, alignment: { x: 1, y: 0 }, isInset: true },
+    ],
+    maxOverlap: 0,
+  };
+}
+
+/** Narrow and tiny leaves are told apart largely by how they sit on the twig. */
+function selectShootContent(main: PlateFigure, underside: PlateFigure, secondForm: Specimen): PlateContent {
+  const { traits } = secondForm;
+  const isRosette = traits.arrangement === 'rosette';
+  const model = createShoot(secondForm, traits.widthRatio > 1 ? 8 : 10);
+  const relativeHeight = isRosette ? 0.85 : main.traits.widthRatio > 0.5 ? 1.7 : 1;
+  const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
+  const shoot = {
+    ...main,
+    model,
+    traits,
+    scale,
+    heading: isRosette ? 0 : 0.1,
+    alignment: { x: 1, y: 0.3 },
+    isInset: true,
+  };
+  const leaf = { ...main, heading: -0.04, alignment: { x: 0, y: 0.4 } };
+  if (isRosette || traits.widthRatio > 0.28) return { figures: [leaf, shoot], maxOverlap: 0 };
+  return {
+    figures: [leaf, { ...underside, heading: 0.04, scale: 0.86, alignment: { x: 0.29, y: 0.1 } }, shoot],
+    maxOverlap: 0.01,
+  };
+}
+
+export function selectPlateContent(specimen: Specimen): PlateContent {
+  const { traits, speciesId } = specimen;
+  const main: PlateFigure = {
+    model: createLeaf(specimen),
+    traits,
+    face: 'upper',
+    heading: 0.42,
+    scale: 1,
+    alignment: { x: 0, y: 1 },
+  };
+  const secondForm = { ...specimen, traits: { ...traits, ...SECOND_FORMS[speciesId] } };
+  if (traits.division === 'pinnate' && main.model.blades.length > 7)
+    return selectPinnateContent(specimen, main, secondForm);
+  const needsShoot = traits.widthRatio <= 0.3 || traits.lengthMm[1] < 30;
+  const hasDiagnosticUnderside =
+    traits.underside !== 'green' || (traits.rustyHair && !traits.lobes && !traits.leaflets);
+  if (traits.outline === 'scale' || !(needsShoot || hasDiagnosticUnderside)) {
+    return {
+      figures: [{ ...main, heading: traits.widthRatio < 0.5 && !traits.leaflets ? 0.66 : 0.42 }],
+      maxOverlap: 0,
+    };
+  }
+
+  const underside: PlateFigure = {
+    ...main,
+    model: createLeaf(specimen),
+    face: 'underside',
+    scale: 0.7,
+    alignment: { x: 1, y: 0 },
+  };
+  if (needsShoot) return selectShootContent(main, underside, secondForm);
+  const figures = [{ ...main, heading: traits.widthRatio > 0.8 ? 0.08 : -0.1 }, underside];
+  if (speciesId in SECOND_FORMS) {
+    figures.push({
+      ...main,
+      model: createLeaf(secondForm),
+      traits: secondForm.traits,
+      heading: 0.7,
+      scale: 0.75,
+      alignment: { x: 0.8, y: 1 },
+    });
+  }
+  return { figures, maxOverlap: traits.lobes || traits.leaflets || figures.length > 2 ? 0.08 : 0.2 };
+}

@@ -1,0 +1,42 @@
+import type { LeafTraits } from '@leafmark/domain/traits';
+
+/** How the second kind of leaf differs, in the species that regularly bear two kinds. */
+export const SECOND_FORMS: Record<string, Partial<LeafTraits> | undefined> = {
+  // Juvenile foliage.
+  'eucalyptus-gunnii': {
+    arrangement: 'opposite',
+    outline: 'orbicular',
+    base: 'subcordate',
+    apex: 'rounded',
+    lengthMm: [25, 45],
+    widthRatio: 1.12,
+    widestAt: 0.46,
+    veins: { pairCount: 7, angleDegrees: 52, basalPairCount: 0 },
+    petiole: {
+      lengthMm: [0, 0],
+      color: '#b9b59a',
+      flattened: false,
+      glands: false,
+      stipules: false,
+      milkySap: false,
+    },
+    colors: { upper: '#7fa596', underside: '#93b3a6' },
+  },
+  // Vigorous shoots.
+  'gleditsia-triacanthos': {
+    division: 'bipinnate',
+    lengthMm: [60, 90],
+    leaflets: { count: [14, 20], lengthMm: [12, 20], stalkMm: 0, angleDegrees: 66, terminal: 'absent' },
+  },
+  // Young trees and low shoots.
+  'quercus-ilex': {
+    outline: 'ovate',
+    base: 'rounded',
+    margin: 'serrate',
+    venation: 'straight',
+    lengthMm: [35, 60],
+    widthRatio: 0.6,
+    teeth: { countPerSide: 7, depthMm: 2.4 },
+    veins: { pairCount: 7, angleDegrees: 48, basalPairCount: 0 },
+  },
+};
