@@ -1,0 +1,28 @@
+import type { Find } from '../finds/index.ts';
+import { toExportRecord } from './exportRecord.ts';
+
+/** An RFC 7946 FeatureCollection. A Find without a position has a null geometry. */
+export function formatGeoJson(finds: readonly Find[]): string {
+  const features = finds
+    .map(toExportRecord)
+    .map(({ find, species, position, gridReference, date, time }) => ({
+      type: 'Feature',
+      id: find.id,
+      geometry: position ? { type: 'Point', coordinates: [position.lng, position.lat] } : null,
+      properties: {
+        status: find.status,
+        speciesId: species?.id ?? null,
+        commonName: species?.commonName ?? null,
+        scientificName: species?.scientificName ?? null,
+        confidence: find.confidence ?? null,
+        date,
+        time,
+        createdAt: find.createdAt,
+        gridReference: gridReference?.text ?? null,
+        accuracyM: position?.accuracyM ?? null,
+        label: find.label ?? null,
+        notes: find.notes ?? null,
+      },
+    }));
+  return JSON.stringify({ type: 'FeatureCollection', features }, null, 2);
+}

@@ -1,0 +1,2 @@
+export { formatCsv } from './csv.ts';
+export { formatGeoJson } from './geoJson.ts';

@@ -1,0 +1,2 @@
+export { toGridReference, type GridReference } from './gridReference.ts';
+export { parsePosition } from './parsePosition.ts';

@@ -1,0 +1,177 @@
+import {
+  errorReplySchema,
+  findPageSchema,
+  identifyReplySchema,
+  photoReplySchema,
+  remoteFindSchema,
+  verifyReplySchema,
+} from '@leafmark/domain/api';
+import { SPECIES } from '@leafmark/domain/catalogue';
+import type * as z from 'zod/mini';
+import { ApiError } from './apiError';
+import type { ApiClient } from './storeServices';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+/** Allows a 400 KB photo through a weak mobile signal. */
+const PHOTO_TIMEOUT_MS = 60_000;
+
+interface ApiRequest<T> {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  token?: string;
+  json?: unknown;
+  form?: FormData;
+  timeoutMs?: number;
+  readReply: (response: Response) => Promise<T> | T;
+}
+
+async function parseReply<T>(response: Response, schema: z.ZodMiniType<T>): Promise<T | undefined> {
+  if (!response.headers.get('content-type')?.includes('json')) return undefined;
+  return schema.safeParse(await response.json()).data;
+}
+
+// A captive portal answers any request with 200 and a web page, so each reader checks what it received.
+function createInvalidReplyError(response: Response): ApiError {
+  return new ApiError(
+    'invalid_reply',
+    `Unexpected reply with status ${response.status} from ${response.url}`,
+  );
+}
+
+function createJsonReader<T>(schema: z.ZodMiniType<T>) {
+  return async (response: Response): Promise<T> => {
+    const reply = await parseReply(response, schema);
+    if (reply === undefined) throw createInvalidReplyError(response);
+    return reply;
+  };
+}
+
+function expectNoContent(response: Response): void {
+  if (response.status !== 204) throw createInvalidReplyError(response);
+}
+
+async function readJpeg(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  if (!response.headers.get('content-type')?.startsWith('image/jpeg'))
+    throw createInvalidReplyError(response);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  const { status } = response;
+  const reply = await parseReply(response, errorReplySchema);
+  const retryAfterMs = Number(response.headers.get('retry-after')) * 1000 || undefined;
+  return new ApiError(reply?.error.code ?? 'invalid_reply', reply?.error.message ?? `HTTP status ${status}`, {
+    status,
+    retryAfterMs,
+  });
+}
+
+/** Expo's fetch rejects React Native's `{ uri }` parts; `photo` must implement Blob. */
+function createPhotoForm(photo: Blob, fields: Record<string, string> = {}): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('photo', photo, 'photo.jpg');
+  return form;
+}
+
+/** `apiUrl` may be empty on web, for the page's own origin. */
+export function createApiClient(apiUrl: string): ApiClient {
+  const baseUrl = apiUrl.replace(/\/+$/, '');
+
+  async function sendRequest<T>(request: ApiRequest<T>): Promise<T> {
+    const { method, path, token, json, form, timeoutMs = REQUEST_TIMEOUT_MS, readReply } = request;
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const response = await fetch(baseUrl + path, {
+        method,
+        headers: {
+          ...(token !== undefined && { Authorization: `Bearer ${token}` }),
+          ...(json !== undefined && { 'Content-Type': 'application/json' }),
+        },
+        body: json === undefined ? form : JSON.stringify(json),
+        signal: controller.signal,
+      });
+      if (!response.ok) throw await readError(response);
+      return await readReply(response);
+    } catch (cause) {
+      if (cause instanceof ApiError) throw cause;
+      throw controller.signal.aborted
+        ? new ApiError('timeout', `${method} ${path} timed out after ${timeoutMs} ms`)
+        : new ApiError('network', `${method} ${path} failed before a complete reply`, { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    async identify(photo) {
+      const species = SPECIES.map(({ id, commonName, scientificName }) => ({
+        id,
+        commonName,
+        scientificName,
+      }));
+      const { candidates } = await sendRequest({
+        method: 'POST',
+        path: '/identify',
+        form: createPhotoForm(photo, { species: JSON.stringify(species) }),
+        readReply: createJsonReader(identifyReplySchema),
+      });
+      return candidates;
+    },
+    requestCode: (email) =>
+      sendRequest({ method: 'POST', path: '/auth/email', json: { email }, readReply: expectNoContent }),
+    verifyCode: (email, code) =>
+      sendRequest({
+        method: 'POST',
+        path: '/auth/verify',
+        json: { email, code },
+        readReply: createJsonReader(verifyReplySchema),
+      }),
+    logOut: (token) =>
+      sendRequest({ method: 'POST', path: '/auth/logout', token, readReply: expectNoContent }),
+    putFind: (token, findId, find) =>
+      sendRequest({
+        method: 'PUT',
+        path: `/finds/${findId}`,
+        token,
+        json: find,
+        readReply: createJsonReader(remoteFindSchema),
+      }),
+    async uploadPhoto(token, findId, photo) {
+      const { photoRemoteKey } = await sendRequest({
+        method: 'POST',
+        path: `/finds/${findId}/photo`,
+        token,
+        form: createPhotoForm(photo),
+        timeoutMs: PHOTO_TIMEOUT_MS,
+        readReply: createJsonReader(photoReplySchema),
+      });
+      return photoRemoteKey;
+    },
+    listFinds: (token, cursor) =>
+      sendRequest({
+        method: 'GET',
+        path: cursor ? `/finds?cursor=${encodeURIComponent(cursor)}` : '/finds',
+        token,
+        readReply: createJsonReader(findPageSchema),
+      }),
+    downloadPhoto: (token, findId) =>
+      sendRequest({
+        method: 'GET',
+        path: `/finds/${findId}/photo`,
+        token,
+        timeoutMs: PHOTO_TIMEOUT_MS,
+        readReply: readJpeg,
+      }),
+    deleteFind: (token, findId, updatedAt) =>
+      sendRequest({
+        method: 'DELETE',
+        path: `/finds/${findId}?updatedAt=${encodeURIComponent(updatedAt)}`,
+        token,
+        readReply: expectNoContent,
+      }),
+    deleteAccount: (token) =>
+      sendRequest({ method: 'DELETE', path: '/me', token, readReply: expectNoContent }),
+  };
+}

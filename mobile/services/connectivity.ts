@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onForeground } from './foreground';
+import type { Connectivity } from './storeServices';
+
+export function createConnectivity(): Connectivity {
+  // The default probe polls a Google host. Our own requests show whether the server is reachable.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let isOnline = true;
+
+  return {
+    isOnline: () => isOnline,
+    onChange: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => {
+        isOnline = isConnected !== false;
+        listener(isOnline);
+      }),
+    onForeground,
+  };
+}

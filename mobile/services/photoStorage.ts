@@ -1,0 +1,62 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { createThumbnail } from './photos/preparePhoto';
+import type { PhotoSize, PhotoStorage } from './storeServices';
+
+const DIRECTORY_NAMES: Record<PhotoSize, string> = { full: 'photos', thumbnail: 'thumbnails' };
+const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+
+function getDirectory(size: PhotoSize): Directory {
+  return new Directory(Paths.document, DIRECTORY_NAMES[size]);
+}
+
+function findFile(name: string, size: PhotoSize): File | undefined {
+  const file = new File(getDirectory(size), name);
+  return file.exists ? file : undefined;
+}
+
+function prepareDestination(name: string, size: PhotoSize): File {
+  const directory = getDirectory(size);
+  directory.create({ idempotent: true, intermediates: true });
+  return new File(directory, name);
+}
+
+/** Bytes are written to the cache and then moved, so that a failed write cannot truncate a saved photo. */
+function writeTemporaryFile(name: string, bytes: Uint8Array): File {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  return file;
+}
+
+export function createPhotoStorage(): PhotoStorage {
+  return {
+    async copy(name, { uri, thumbnailUri }) {
+      await new File(uri).copy(prepareDestination(name, 'full'), { overwrite: true });
+      await new File(thumbnailUri).copy(prepareDestination(name, 'thumbnail'), { overwrite: true });
+    },
+    async write(name, bytes) {
+      const full = writeTemporaryFile(name, bytes.full);
+      const thumbnail = bytes.thumbnail
+        ? writeTemporaryFile(`thumbnail-${name}`, bytes.thumbnail)
+        : new File(await createThumbnail(full.uri));
+      await thumbnail.move(prepareDestination(name, 'thumbnail'), { overwrite: true });
+      await full.move(prepareDestination(name, 'full'), { overwrite: true });
+    },
+    read: (name, size) => Promise.resolve(findFile(name, size)),
+    open(name, size) {
+      const file = findFile(name, size);
+      return Promise.resolve(file && { uri: file.uri, release() {} });
+    },
+    remove(name) {
+      for (const size of PHOTO_SIZES) findFile(name, size)?.delete();
+      return Promise.resolve();
+    },
+    listNames() {
+      // `info` returns plain names, whereas `list` would create a native object for each file.
+      const names = PHOTO_SIZES.map(getDirectory).flatMap((directory) =>
+        directory.exists ? (directory.info().files ?? []) : [],
+      );
+      return Promise.resolve([...new Set(names)]);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+export { deleteAllData } from './account/deleteAllData';
+export type { Account, Settings } from './account/profile';
+export { requestSignInCode, signOut, verifySignInCode } from './account/session';
+export { updateSettings } from './account/settings';
+export { createStore, type AppStore } from './createStore';
+export { describeError } from './errors';
+export { addManualFind, captureFind, type Capture } from './finds/creation';
+export { deleteFind, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
+export { attachPosition, confirmSpecies, editFind, markUnidentified } from './finds/editing';
+export { openPhoto } from './finds/photoAccess';
+export { recordGameAnswer, recordGameScore } from './games/gameResults';
+export { retryRecognition } from './queues/recognition';
+export { retryFailedUploads, retryUpload } from './queues/upload';
+export * from './selectors';
+export { startApp } from './startApp';
+export { exportBackup, exportFinds } from './transfer/exportFinds';
+export { restoreBackup, type RestoreSummary } from './transfer/restoreBackup';
+export type { AppDispatch, RootState } from './types';

@@ -1,0 +1,186 @@
+import { describe, expect, it } from 'vitest';
+import {
+  EMAIL,
+  EXACT_POSITION,
+  HOUR_MS,
+  launchApp,
+  launchSignedInApp,
+  OTHER_EMAIL,
+  restartApp,
+  type TestApp,
+} from '../../../test/support/storeHarness';
+import {
+  confirmSpecies,
+  deleteFind,
+  editFind,
+  markUnidentified,
+  retryUpload,
+  selectAccount,
+  selectIsSessionExpired,
+  selectOutstandingDeletions,
+  selectShareStatus,
+  selectSyncCounts,
+  signOut,
+  undoDeletion,
+  updateSettings,
+} from '..';
+
+const getStatus = (app: TestApp, findId: string) => selectShareStatus(app.getState(), app.getFind(findId)!);
+
+describe('uploads', () => {
+  it('uploads only a Find that is shared and identified, once signed in', async () => {
+    const app = await launchApp();
+    const findIds = [await app.shareFind(), await app.capture(), await app.capture()];
+    await app.dispatch(editFind(findIds[1], { shared: true }));
+    await app.dispatch(confirmSpecies(findIds[2], 'quercus-robur'));
+    expect(getStatus(app, findIds[0])).toBe('needsSignIn');
+    await app.signIn();
+    expect(findIds.map((findId) => getStatus(app, findId))).toEqual(['synced', 'needsSpecies', 'private']);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([
+      { id: findIds[0], photoRemoteKey: `photo-${findIds[0]}` },
+    ]);
+  });
+
+  it('puts the exact position in no request at 1 km, and keeps it on the device', async () => {
+    const app = await launchSignedInApp();
+    const findId = await app.shareFind();
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49, lng: -0.12, locationPrecision: 'km1' }]);
+    expect(JSON.stringify(app.server.requests)).not.toMatch(/51\.489|0\.1199/);
+    expect(app.getFind(findId)).toMatchObject(EXACT_POSITION);
+  });
+
+  it('uploads again, rounded, after a switch to 1 km, even during an upload', async () => {
+    const app = await launchSignedInApp();
+    await app.dispatch(updateSettings({ locationPrecision: 'exact' }));
+    await app.shareFind();
+    expect(app.server.getFinds(EMAIL)).toMatchObject([EXACT_POSITION]);
+    const resume = app.server.pauseNext('putFind');
+    await app.shareFind();
+    await app.dispatch(updateSettings({ locationPrecision: 'km1' }));
+    resume();
+    await app.advance(0);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49 }, { lat: 51.49 }]);
+    expect(app.server.countRequests('uploadPhoto')).toBe(2);
+  });
+
+  it('uploads an edit made during an upload', async () => {
+    const app = await launchSignedInApp();
+    const resume = app.server.pauseNext('uploadPhoto');
+    const findId = await app.shareFind();
+    await app.dispatch(editFind(findId, { label: 'Gate' }));
+    resume();
+    await app.advance(0);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ label: 'Gate' }]);
+  });
+
+  it('leaves one record after a lost reply', async () => {
+    const app = await launchSignedInApp();
+    app.server.failNext('putFind', 'lostReply');
+    const findId = await app.shareFind();
+    expect(getStatus(app, findId)).toBe('queued');
+    await app.advance(2000);
+    expect([getStatus(app, findId), app.server.getFinds(EMAIL).length]).toEqual(['synced', 1]);
+  });
+
+  it('is not synced until the photo is uploaded, and resumes after a restart', async () => {
+    const app = await launchSignedInApp();
+    app.server.pauseNext('uploadPhoto');
+    const findId = await app.shareFind();
+    expect([getStatus(app, findId), app.server.getFinds(EMAIL).length]).toEqual(['queued', 1]);
+    expect((await restartApp(app)).getFind(findId)).toMatchObject({
+      syncState: 'synced',
+      photoRemoteKey: `photo-${findId}`,
+    });
+  });
+
+  it.each([
+    ['timeout', 3, 'unreachable'],
+    ['quota_exceeded', 1, 'quotaExceeded'],
+    ['invalid_request', 1, 'refused'],
+  ] as const)('fails one upload alone after %s, until it is retried', async (failure, count, syncFailure) => {
+    const app = await launchSignedInApp();
+    app.server.failNext('putFind', failure);
+    const failedId = await app.shareFind();
+    await app.shareFind();
+    app.server.failNext('putFind', failure, count - 1);
+    await app.advance(HOUR_MS);
+    expect(app.getFind(failedId)).toMatchObject({ syncState: 'failed', syncFailure });
+    expect(selectSyncCounts(app.getState())).toEqual({ queued: 0, synced: 1, failed: 1 });
+    await app.dispatch(retryUpload(failedId));
+    await app.advance(0);
+    expect(getStatus(app, failedId)).toBe('synced');
+  });
+
+  it('stays queued while offline, and retries an unreachable server on foreground', async () => {
+    const app = await launchSignedInApp();
+    app.device.setOnline(false);
+    const findId = await app.shareFind();
+    await app.advance(HOUR_MS);
+    expect(getStatus(app, findId)).toBe('queued');
+    app.device.connectivity.reportOnline(true);
+    await app.advance(HOUR_MS);
+    expect(getStatus(app, findId)).toBe('failed');
+    app.server.isReachable = true;
+    app.device.connectivity.emitForeground();
+    await app.advance(0);
+    expect(getStatus(app, findId)).toBe('synced');
+  });
+
+  it('signs out on a 401 and keeps the Find queued for its own account', async () => {
+    const app = await launchSignedInApp();
+    app.server.expireSessions();
+    const findId = await app.shareFind();
+    expect(selectAccount(app.getState())).toBeUndefined();
+    expect(selectIsSessionExpired(app.getState())).toBe(true);
+    expect(app.getFind(findId)?.syncState).toBe('queued');
+
+    await app.signIn(OTHER_EMAIL);
+    await app.dispatch(editFind(findId, { label: 'Gate' }));
+    await app.advance(HOUR_MS);
+    expect([getStatus(app, findId), app.server.getFinds(OTHER_EMAIL)]).toEqual(['otherAccount', []]);
+
+    await app.dispatch(signOut());
+    await app.signIn();
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ id: findId, label: 'Gate' }]);
+  });
+});
+
+describe.each([
+  ['deleting', deleteFind],
+  ['unsharing', (findId: string) => editFind(findId, { shared: false })],
+  ['marking unidentified', markUnidentified],
+])('%s a shared Find', (_description, createThunk) => {
+  it('removes the remote copy after being offline and restarting', async () => {
+    let app = await launchSignedInApp();
+    const findId = await app.shareFind();
+    app.device.setOnline(false);
+    await app.dispatch(createThunk(findId));
+    app = await restartApp(app);
+    expect(selectOutstandingDeletions(app.getState())).toMatchObject([{ findCount: 1, isSignedIn: true }]);
+    app.device.setOnline(true);
+    await app.advance(0);
+    expect(app.server.getFinds(EMAIL)).toEqual([]);
+    expect(selectOutstandingDeletions(app.getState())).toEqual([]);
+  });
+
+  it('removes the remote copy and sends no photo when the upload is in flight', async () => {
+    const app = await launchSignedInApp();
+    const resume = app.server.pauseNext('putFind');
+    await app.dispatch(createThunk(await app.shareFind()));
+    resume();
+    await app.advance(0);
+    expect(app.server.getFinds(EMAIL)).toEqual([]);
+    expect(app.server.countRequests('uploadPhoto')).toBe(0);
+  });
+});
+
+it('uploads the record and photo again when a deletion is undone', async () => {
+  const app = await launchSignedInApp();
+  const findId = await app.shareFind();
+  await app.dispatch(deleteFind(findId));
+  await app.advance(0);
+  expect(app.server.getFinds(EMAIL)).toEqual([]);
+  await app.dispatch(undoDeletion(findId));
+  await app.advance(0);
+  expect(app.server.getFinds(EMAIL)).toMatchObject([{ photoRemoteKey: `photo-${findId}` }]);
+});
