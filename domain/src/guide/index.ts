@@ -1,13 +1,34 @@
 import guide from '../../data/guide.json';
+import { getGenus, getSpecies } from '../catalogue/index.ts';
 import type { GuideEntry } from './guideEntrySchema.ts';
 
 export type { GuideEntry };
 
 // A test validates the file, which keeps schema parsing out of start-up.
-const entriesBySpeciesId = new Map<string, GuideEntry>(Object.entries(guide));
+const storedEntries = new Map<string, GuideEntry>(Object.entries(guide));
+const resolvedEntries = new Map<string, GuideEntry>();
 
+/** The file stores each pair once, under either species. Same-genus pairs sort first. */
+function collectLookAlikes(speciesId: string, storedEntry: GuideEntry): GuideEntry['lookAlikes'] {
+  const reverseLookAlikes = [...storedEntries].flatMap(([otherId, { lookAlikes }]) =>
+    lookAlikes
+      .filter((lookAlike) => lookAlike.speciesId === speciesId)
+      .map(({ difference }) => ({ speciesId: otherId, difference })),
+  );
+  const lookAlikes = [...storedEntry.lookAlikes, ...reverseLookAlikes];
+  const genus = getGenus(getSpecies(speciesId));
+  const sameGenus = lookAlikes.filter((lookAlike) => getGenus(getSpecies(lookAlike.speciesId)) === genus);
+  return [...sameGenus, ...lookAlikes.filter((lookAlike) => !sameGenus.includes(lookAlike))];
+}
+
+/** Returns the same object for each call with `speciesId`. Look-alikes are symmetric. */
 export function getGuideEntry(speciesId: string): GuideEntry {
-  const entry = entriesBySpeciesId.get(speciesId);
-  if (!entry) throw new RangeError(`speciesId "${speciesId}" has no guide entry`);
+  const cachedEntry = resolvedEntries.get(speciesId);
+  if (cachedEntry) return cachedEntry;
+
+  const storedEntry = storedEntries.get(speciesId);
+  if (!storedEntry) throw new RangeError(`speciesId "${speciesId}" has no guide entry`);
+  const entry = { ...storedEntry, lookAlikes: collectLookAlikes(speciesId, storedEntry) };
+  resolvedEntries.set(speciesId, entry);
   return entry;
 }
