@@ -1,0 +1,41 @@
+export const LEAF_TYPES = ['simpleBroad', 'compoundBroad', 'needle', 'scale'] as const;
+export type LeafType = (typeof LEAF_TYPES)[number];
+
+export type SpeciesPart = 'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark';
+
+export interface Species {
+  id: string;
+  commonName: string;
+  scientificName: string;
+  family: string;
+  /** Decides which parts the species has. Ginkgo and tamarisk are grouped with the broadleaves. */
+  group: 'broadleaf' | 'conifer';
+  leafType: LeafType;
+  native: boolean;
+  /** Other English names and scientific synonyms, for search. */
+  alternativeNames: string[];
+  eolPageId?: number;
+  gbifTaxonKey?: number;
+  /** UK Species Inventory taxon version key and name, which iRecord and NBN Atlas match on. */
+  uksiTvk?: string;
+  uksiName?: string;
+  /** Count of 10 km squares in Great Britain with a record since 2000. */
+  gbHectads?: number;
+}
+
+const PARTS_BY_GROUP = {
+  broadleaf: ['leaf', 'flower', 'fruit', 'petiole', 'seed', 'bark'],
+  conifer: ['needle', 'cone', 'flower', 'seed', 'bark'],
+} as const;
+
+export function getSpeciesParts(species: Species): readonly SpeciesPart[] {
+  return PARTS_BY_GROUP[species.group];
+}
+
+export function getFoliagePart(species: Species): 'leaf' | 'needle' {
+  return PARTS_BY_GROUP[species.group][0];
+}
+
+export function getGenus(species: Species): string {
+  return species.scientificName.slice(0, species.scientificName.indexOf(' '));
+}

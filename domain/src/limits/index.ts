@@ -1,0 +1,10 @@
+export const MAX_LABEL_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 500;
+
+export const MAX_PHOTO_EDGE_PX = 1024;
+export const MAX_PHOTO_BYTES = 400 * 1024;
+
+/** Text limits count code points, as PostgreSQL's `char_length` does, not UTF-16 units. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}

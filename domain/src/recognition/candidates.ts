@@ -1,0 +1,26 @@
+import { isSpeciesId } from '../catalogue/index.ts';
+
+export interface Candidate {
+  speciesId: string;
+  score: number;
+}
+
+export const MAX_CANDIDATES = 5;
+export const LOW_CONFIDENCE_THRESHOLD = 0.3;
+
+/** Drops unknown and repeated ids, clamps scores to [0, 1] and keeps the best five in descending order. */
+export function normalizeCandidates(candidates: readonly Candidate[]): Candidate[] {
+  return candidates
+    .filter(({ speciesId, score }) => isSpeciesId(speciesId) && !Number.isNaN(score))
+    .map(({ speciesId, score }) => ({ speciesId, score: Math.min(1, Math.max(0, score)) }))
+    .sort((first, second) => second.score - first.score)
+    .filter(
+      ({ speciesId }, index, sorted) => sorted.findIndex((other) => other.speciesId === speciesId) === index,
+    )
+    .slice(0, MAX_CANDIDATES);
+}
+
+/** `candidates` must be normalized. An empty list is low confidence. */
+export function isLowConfidence(candidates: readonly Candidate[]): boolean {
+  return (candidates[0]?.score ?? 0) < LOW_CONFIDENCE_THRESHOLD;
+}

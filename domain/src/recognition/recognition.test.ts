@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+import { getGenus, SPECIES } from '../catalogue/index.ts';
+import { findProbableGenus, isLowConfidence, normalizeCandidates } from './index.ts';
+
+const createCandidates = (...pairs) => pairs.map(([speciesId, score]) => ({ speciesId, score }));
+
+it('drops unknown and repeated ids, clamps scores and sorts', () => {
+  const candidates = createCandidates(
+    ['salix-alba', -1],
+    ['unknown', 0.9],
+    ['ulmus-minor', 7],
+    ['ulmus-minor', 0.2],
+  );
+  expect(normalizeCandidates(candidates)).toEqual(createCandidates(['ulmus-minor', 1], ['salix-alba', 0]));
+});
+
+it('keeps the best five', () => {
+  const candidates = SPECIES.slice(0, 8).map(({ id }, index) => ({ speciesId: id, score: index / 10 }));
+  expect(normalizeCandidates(candidates).map(({ score }) => score)).toEqual([0.7, 0.6, 0.5, 0.4, 0.3]);
+});
+
+it('is low confidence below 0.30 or with no candidates', () => {
+  expect(isLowConfidence(createCandidates(['salix-alba', 0.299]))).toBe(true);
+  expect(isLowConfidence(createCandidates(['salix-alba', 0.3]))).toBe(false);
+  expect(isLowConfidence([])).toBe(true);
+});
+
+it('names the genus only when two of its species lead closely and it is probable', () => {
+  const findName = (...pairs) => findProbableGenus(createCandidates(...pairs))?.name;
+  expect(findName(['salix-alba', 0.4], ['salix-fragilis', 0.3])).toBe('a willow');
+  expect(findName(['salix-alba', 0.9], ['salix-fragilis', 0.05])).toBeUndefined();
+  expect(findName(['salix-alba', 0.1], ['salix-fragilis', 0.1])).toBeUndefined();
+  expect(findName(['salix-alba', 0.5], ['ulmus-minor', 0.4])).toBeUndefined();
+});
+
+it('has a name for every genus with several species', () => {
+  for (const species of SPECIES) {
+    const relative = SPECIES.find((other) => other !== species && getGenus(other) === getGenus(species));
+    if (relative)
+      expect(
+        findProbableGenus(createCandidates([species.id, 0.5], [relative.id, 0.4])),
+        species.id,
+      ).toBeDefined();
+  }
+});

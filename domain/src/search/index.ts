@@ -1,0 +1,2 @@
+export * from './searchSpecies.ts';
+export * from './splitSearchWords.ts';

@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const APPLICATION_ID = 'app.leafmark.guide';
+const BRAND_BACKGROUND = '#1B4D25';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
+const cameraPermission = 'Leafmark uses the camera to photograph a leaf and name its tree.';
+
+const config: ExpoConfig = {
+  name: 'Leafmark',
+  slug: 'leafmark',
+  scheme: 'leafmark',
+  description: 'Name UK trees from a photo of a leaf, and keep a map of your finds.',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/brand/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/icon-foreground.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
+  },
+  web: { output: 'single', lang: 'en-GB', favicon: './assets/brand/logo.png', themeColor: BRAND_BACKGROUND },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        photosPermission: 'Leafmark opens the leaf photo that you choose, to name its tree.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Leafmark notes where you found each tree, to show it on your map.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_BACKGROUND },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+  ],
+  extra: {
+    // The Google map view crashes without a key, so the app must know whether the build has one.
+    hasGoogleMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+};
+
+/** Android caps AsyncStorage at 6 MB by default, which a large collection exceeds. */
+const withStorageCapacity: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const otherItems = gradleConfig.modResults.filter((item) => !('key' in item && item.key === key));
+    return { ...gradleConfig, modResults: [...otherItems, { type: 'property', key, value: '200' }] };
+  });
+
+export default withStorageCapacity(config);

@@ -1,0 +1,10 @@
+// Metro resolves an image import to an asset reference.
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}

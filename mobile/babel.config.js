@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Jest's CommonJS runtime cannot evaluate import().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

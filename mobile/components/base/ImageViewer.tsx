@@ -1,0 +1,67 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { colors, sizes, spacing } from '../../styles/tokens';
+import { GlassCard } from './GlassCard';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const MAX_SCALE = 4;
+
+interface ImageViewerProps {
+  source: ImageProps['source'];
+  title: string;
+  onClose: () => void;
+  /** The caption under the title. */
+  children?: ReactNode;
+}
+
+/** Full-screen pinch and double-tap zoom, open while it is mounted. */
+export function ImageViewer({ source, title, onClose, children }: ImageViewerProps) {
+  const { width, height } = useWindowDimensions();
+  const { headerTop, tabBarBottom, contentWidth } = useScreenLayout(sizes.sheetWidth);
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.viewer}>
+        <ResumableZoom maxScale={MAX_SCALE}>
+          <Image
+            testID="zoomed-image"
+            source={source}
+            accessibilityLabel={title}
+            contentFit="contain"
+            allowDownscaling={false}
+            draggable={false}
+            style={{ width, height }}
+          />
+        </ResumableZoom>
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="glass"
+          onPress={onClose}
+          style={[styles.closeButton, { top: headerTop }]}
+        />
+        <GlassCard style={[styles.caption, { bottom: tabBarBottom, width: contentWidth }]}>
+          <Text variant="rowTitle">{title}</Text>
+          {children}
+        </GlassCard>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, overflow: 'hidden', backgroundColor: colors.paper },
+  closeButton: { position: 'absolute', right: spacing.md },
+  caption: { position: 'absolute', alignSelf: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import woodland from '../../assets/brand/woodland.webp';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { colors, sizes } from '../../styles/tokens';
+import { Header } from './Header';
+
+export interface ScreenProps {
+  title: string;
+  headerActions?: ReactNode;
+  /** `woodland` is the blurred backdrop for glass cards; `map` and `camera` are drawn by the children. */
+  background?: 'plain' | 'map' | 'camera' | 'woodland';
+  children?: ReactNode;
+}
+
+function FocusedStatusBar({ style }: { style: 'light' | 'dark' }) {
+  return useIsFocused() ? <StatusBar style={style} /> : null;
+}
+
+/** Full-bleed content under the floating header. Pad scrolling content with `useScreenLayout`. */
+export function Screen({ title, headerActions, background = 'plain', children }: ScreenProps) {
+  const isLight = background === 'plain' || background === 'map';
+  const { headerTop } = useScreenLayout();
+  return (
+    <View role="main" style={[styles.fill, isLight ? styles.light : styles.dark]}>
+      <FocusedStatusBar style={isLight ? 'dark' : 'light'} />
+      {background === 'woodland' && (
+        <Image source={woodland} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
+      {background === 'plain' && (
+        <View style={[styles.statusBarCover, styles.light, { height: headerTop + sizes.header / 2 }]} />
+      )}
+      <Header title={title} actions={headerActions} />
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  statusBarCover: { position: 'absolute', zIndex: 1, width: '100%' },
+  light: { backgroundColor: colors.background },
+  dark: { backgroundColor: colors.backgroundDark },
+});

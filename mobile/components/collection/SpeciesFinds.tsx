@@ -1,0 +1,3 @@
+export function SpeciesFinds(_props: { speciesId: string }) {
+  return null;
+}

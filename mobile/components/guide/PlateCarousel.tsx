@@ -1,0 +1,110 @@
+import { getFoliagePart, getSpeciesParts, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
+import { getGuideEntry } from '@leafmark/domain/guide';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { colors, radii, sizes, spacing, surfaces } from '../../styles/tokens';
+import { IconButton } from '../base/IconButton';
+import { ImageViewer } from '../base/ImageViewer';
+import { SegmentedTabs } from '../base/SegmentedTabs';
+import { Text } from '../base/Text';
+import { PART_LABELS } from './labels';
+import { getPlateSource, SpeciesImage } from './SpeciesImage';
+
+const PLATE_CREDIT = 'Computer-drawn illustration by Leafmark';
+const SWIPE_THRESHOLD = 10;
+
+/** Leaves vertical drags to the page. */
+function configurePanGesture(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+}
+
+export function PlateCarousel({ species }: { species: Species }) {
+  const parts = getSpeciesParts(species);
+  const carouselRef = useRef<CarouselRef>(null);
+  const [part, setPart] = useState<SpeciesPart>(getFoliagePart(species));
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
+  const slideSize = { width, height: Math.min(width, sizes.sheetWidth) };
+
+  const openViewer = () => setIsViewerOpen(true);
+  const describePlate = (platePart: SpeciesPart) => `${species.commonName}: ${platePart}`;
+  function selectPart(nextPart: SpeciesPart): void {
+    setPart(nextPart);
+    carouselRef.current?.scrollTo({ index: parts.indexOf(nextPart), animated: false });
+  }
+
+  return (
+    <View style={styles.section}>
+      <GestureHandlerRootView style={styles.frame}>
+        <GestureDetector
+          touchAction="pan-y"
+          gesture={Gesture.Tap().maxDistance(SWIPE_THRESHOLD).runOnJS(true).onStart(openViewer)}
+        >
+          <View collapsable={false}>
+            <Carousel
+              ref={carouselRef}
+              testID="plate-carousel"
+              data={[...parts]}
+              loop={false}
+              style={slideSize}
+              onConfigurePanGesture={configurePanGesture}
+              onSnapToItem={(index) => setPart(parts[index] ?? part)}
+              renderItem={({ item }) => (
+                <SpeciesImage
+                  speciesId={species.id}
+                  part={item}
+                  size="full"
+                  label={describePlate(item)}
+                  style={slideSize}
+                />
+              )}
+            />
+          </View>
+        </GestureDetector>
+        <IconButton
+          icon="magnify-plus-outline"
+          label="Open full screen"
+          variant="glass"
+          onPress={openViewer}
+          style={styles.zoomButton}
+        />
+      </GestureHandlerRootView>
+      <SegmentedTabs
+        label="Part of the tree"
+        options={parts.map((value) => ({ value, label: PART_LABELS[value] }))}
+        value={part}
+        onChange={selectPart}
+      />
+      <View aria-live="polite" style={styles.caption}>
+        <Text variant="note">{getGuideEntry(species.id).partNotes[part]}</Text>
+        <Text variant="caption" color="eyebrow">
+          {PLATE_CREDIT}
+        </Text>
+      </View>
+      {isViewerOpen && (
+        <ImageViewer
+          source={getPlateSource(species.id, part, 'full')}
+          title={describePlate(part)}
+          onClose={() => setIsViewerOpen(false)}
+        >
+          <Text variant="caption">{PLATE_CREDIT}. Pinch or double-tap to zoom.</Text>
+        </ImageViewer>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  frame: {
+    ...surfaces.outlined,
+    borderRadius: radii.panel,
+    backgroundColor: colors.paper,
+    overflow: 'hidden',
+  },
+  zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  caption: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,31 @@
+import type { Species } from '@leafmark/domain/catalogue';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '../base/ListRow';
+import { StatusChip } from '../base/StatusChip';
+import { Text } from '../base/Text';
+import { getOriginLabel, LEAF_TYPE_LABELS } from './labels';
+import { SpeciesImage } from './SpeciesImage';
+
+interface SpeciesRowProps {
+  species: Species;
+  badge?: string;
+  onSelect: (speciesId: string) => void;
+}
+
+export const SpeciesRow = memo(function SpeciesRow({ species, badge, onSelect }: SpeciesRowProps) {
+  return (
+    <ListRow
+      testID="species-row"
+      title={species.commonName}
+      leading={<SpeciesImage speciesId={species.id} style={styles.thumbnail} />}
+      trailing={badge !== undefined && <StatusChip label={badge} tone="success" />}
+      onPress={() => onSelect(species.id)}
+    >
+      <Text variant="scientific">{species.scientificName}</Text>
+      <Text variant="caption">{`${getOriginLabel(species.native)} · ${LEAF_TYPE_LABELS[species.leafType]}`}</Text>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({ thumbnail: { width: 80, height: 80 } });

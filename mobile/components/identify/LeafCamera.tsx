@@ -1,0 +1,118 @@
+import type { Size } from '@leafmark/domain/photo';
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Capture } from '../../hooks/useCapture';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { colors, radii, spacing } from '../../styles/tokens';
+import { Icon } from '../base/Icon';
+import { IconButton } from '../base/IconButton';
+import { SpringPressable } from '../base/SpringPressable';
+import { PlacementFrame } from './PlacementFrame';
+
+const SHUTTER_SIZE = 76;
+const MIN_FRAME_EDGE = 120;
+const MAX_FRAME_ASPECT = 4 / 3;
+const IS_WEB = Platform.OS === 'web';
+
+/** The largest centred frame that clears `controlsHeight` at the bottom of the preview. */
+function getFrameSize(preview: Size, controlsHeight: number): Size {
+  const availableHeight = Math.max(MIN_FRAME_EDGE, preview.height - 2 * controlsHeight);
+  const width = Math.min(preview.width - 2 * spacing.lg, availableHeight);
+  return { width, height: Math.min(availableHeight, Math.round(width * MAX_FRAME_ASPECT)) };
+}
+
+interface LeafCameraProps {
+  capture: Capture;
+  onMountError: () => void;
+}
+
+export function LeafCamera({ capture, onMountError }: LeafCameraProps) {
+  const cameraRef = useRef<CameraView>(null);
+  const windowSize = useWindowDimensions();
+  const [preview, setPreview] = useState<Size>(windowSize);
+  const [isReady, setIsReady] = useState(false);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const { paddingBottom } = useScreenLayout().contentPadding;
+  const frame = getFrameSize(preview, paddingBottom + SHUTTER_SIZE + spacing.md);
+
+  async function takePicture(): Promise<string | undefined> {
+    const picture = await cameraRef.current?.takePictureAsync({ quality: 0.95, imageType: 'jpg' });
+    return picture?.uri;
+  }
+
+  return (
+    <View style={styles.fill} onLayout={(event) => setPreview(event.nativeEvent.layout)}>
+      <CameraView
+        ref={cameraRef}
+        testID="camera-preview"
+        facing="back"
+        flash={isFlashOn ? 'on' : 'off'}
+        // A browser captures a video frame and cannot fire a flash, so it lights the torch.
+        enableTorch={IS_WEB && isFlashOn}
+        onCameraReady={() => setIsReady(true)}
+        onMountError={onMountError}
+        style={StyleSheet.absoluteFill}
+      />
+      <PlacementFrame size={frame} />
+      <View style={[styles.controls, { bottom: paddingBottom }]}>
+        <IconButton
+          icon="image-multiple-outline"
+          label="Choose a photo"
+          variant="dark"
+          disabled={capture.isBusy}
+          onPress={capture.importFromGallery}
+        />
+        <SpringPressable
+          aria-label="Take photo"
+          disabled={!isReady || capture.isBusy}
+          onPress={() =>
+            capture.captureFromCamera(takePicture, { preview, frame, rotatesWithDevice: !IS_WEB })
+          }
+          style={styles.shutter}
+        >
+          <View style={styles.shutterFace}>
+            {isReady && !capture.isBusy ? (
+              <Icon name="leaf" size={30} />
+            ) : (
+              <ActivityIndicator aria-hidden color={colors.primary} />
+            )}
+          </View>
+        </SpringPressable>
+        <IconButton
+          icon={isFlashOn ? 'flash' : 'flash-off'}
+          label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
+          variant="dark"
+          onPress={() => setIsFlashOn(!isFlashOn)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl + spacing.sm,
+  },
+  shutter: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.onDark,
+    backgroundColor: colors.glassDark,
+  },
+  shutterFace: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+});

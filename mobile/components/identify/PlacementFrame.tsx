@@ -1,0 +1,66 @@
+import type { Size } from '@leafmark/domain/photo';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, surfaces } from '../../styles/tokens';
+import { Text } from '../base/Text';
+
+const CORNER_STYLES = [
+  { top: -2, left: -2 },
+  { top: -2, right: -2, transform: [{ rotate: '90deg' }] },
+  { bottom: -2, right: -2, transform: [{ rotate: '180deg' }] },
+  { bottom: -2, left: -2, transform: [{ rotate: '270deg' }] },
+];
+
+/** Dims the preview around a centred frame of `size`. */
+export function PlacementFrame({ size }: { size: Size }) {
+  return (
+    <View style={styles.overlay}>
+      <View testID="placement-frame" style={[styles.frame, size]}>
+        {CORNER_STYLES.map((cornerStyle, index) => (
+          <View key={index} style={[styles.corner, cornerStyle]} />
+        ))}
+      </View>
+      <View style={[styles.hint, { marginBottom: size.height / 2 + spacing.ms }]}>
+        <Text variant="label" color="onDark" centered maxFontSizeMultiplier={1.3}>
+          Place one leaf inside the frame on a plain background
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  frame: {
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.glassDarkBorder,
+    outlineStyle: 'solid',
+    outlineWidth: 1600,
+    outlineColor: colors.scrim,
+  },
+  corner: {
+    position: 'absolute',
+    width: 44,
+    height: 44,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: radii.panel,
+    borderColor: colors.onDark,
+  },
+  hint: {
+    ...surfaces.glassDark,
+    position: 'absolute',
+    bottom: '50%',
+    maxWidth: 280,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './createApp';
+import { createServices } from './services';
+
+registerRootComponent(createApp(createServices({ apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '' })));

@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { colors } from '../styles/tokens';
+import { deferScreen, loadDeferredScreens } from './deferScreen';
+import { linking } from './linking';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const PRELOAD_DELAY_MS = 300;
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+};
+
+const FindDetailScreen = deferScreen('FindDetailScreen');
+const otherScreens = (
+  [
+    'Results',
+    'SpeciesDetail',
+    'Game',
+    'LeafKey',
+    'Compare',
+    'Settings',
+    'SignIn',
+    'About',
+    'Help',
+    'Privacy',
+    'Credits',
+  ] as const
+).map((name) => <Stack.Screen key={name} name={name} component={deferScreen(`${name}Screen`)} />);
+
+function preloadScreens(): void {
+  setTimeout(() => void loadDeferredScreens(), PRELOAD_DELAY_MS);
+}
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={preloadScreens}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* The id keeps one editor for each Find in the stack. */}
+        <Stack.Screen name="FindDetail" component={FindDetailScreen} getId={({ params }) => params.findId} />
+        {otherScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/base/ScrollScreen';
+
+export function CreditsScreen() {
+  return <ScrollScreen title="Credits" />;
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/base/ScrollScreen';
+
+export function HelpScreen() {
+  return <ScrollScreen title="Help" />;
+}

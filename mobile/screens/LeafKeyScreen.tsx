@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/base/ScrollScreen';
+
+export function LeafKeyScreen() {
+  return <ScrollScreen title="LeafKey" />;
+}

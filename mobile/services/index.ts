@@ -1,0 +1,41 @@
+import { Camera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import { Linking, Platform } from 'react-native';
+import { createStoreServices } from './createStoreServices';
+import { addPhotoCache } from './encyclopedia/addPhotoCache';
+import { createEolClient } from './encyclopedia/eolClient';
+import type { Encyclopedia } from './encyclopedia/types';
+import { location, type LocationService } from './location';
+import { createPermission, type Permission } from './permission';
+import { gallery, type Gallery } from './photos/gallery';
+import { preparePhoto } from './photos/preparePhoto';
+import type { StoreServices } from './storeServices';
+
+export interface Services {
+  store: StoreServices;
+  cameraPermission: Permission;
+  gallery: Gallery;
+  preparePhoto: typeof preparePhoto;
+  location: LocationService;
+  encyclopedia: Encyclopedia;
+  openUrl: (url: string) => Promise<unknown>;
+  /** Undefined on web, where a page cannot open the browser's settings. */
+  openSystemSettings?: () => Promise<void>;
+}
+
+/** An empty `apiUrl` means the origin that served the web app. */
+export function createServices({ apiUrl }: { apiUrl: string }): Services {
+  return {
+    store: createStoreServices({ apiUrl }),
+    cameraPermission: createPermission(
+      Camera.getCameraPermissionsAsync,
+      Camera.requestCameraPermissionsAsync,
+    ),
+    gallery,
+    preparePhoto,
+    location,
+    encyclopedia: addPhotoCache(createEolClient('https://eol.org')),
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: Platform.OS === 'web' ? undefined : openSettings,
+  };
+}

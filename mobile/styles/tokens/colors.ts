@@ -1,0 +1,64 @@
+import { Platform } from 'react-native';
+
+/** Android draws a shadow through a translucent surface, so glass is opaque there. */
+function selectGlass(translucent: string, opaque: string): string {
+  return Platform.OS === 'android' ? opaque : translucent;
+}
+
+export const colors = {
+  primary: '#2E7D32',
+  primaryDark: '#1B4D25',
+  secondary: '#66BB6A',
+  accent: '#A5D6A7',
+  error: '#B3261E',
+  warning: '#F9A825',
+
+  text: '#1B1B1B',
+  textMuted: '#4A4A4A',
+  textPlaceholder: '#667066',
+  heading: '#183221',
+  eyebrow: '#55705B',
+  onDark: '#FFFFFF',
+  onDarkMuted: '#DDEEDD',
+
+  background: '#F5F7F5',
+  backgroundDark: '#10261A',
+  surface: '#FFFFFF',
+  panel: '#FCFEFB',
+  sheet: '#F9FCF9',
+  tint: '#EEF6EB',
+  track: '#EAF3E6',
+  trackActive: '#2F6A3E',
+  switchOff: '#7C8B7E',
+  /** The paper of the botanical plates. */
+  paper: '#FBFAF4',
+  transparent: 'transparent',
+
+  border: '#D8E4D8',
+  borderStrong: '#C9D8C9',
+  chipBorder: 'rgba(46, 125, 50, 0.18)',
+
+  destructive: '#A53333',
+  destructiveSurface: '#FCEAEA',
+
+  glassBar: selectGlass('rgba(255, 255, 255, 0.94)', '#FFFFFF'),
+  glassCard: selectGlass('rgba(255, 255, 255, 0.88)', '#F1F5F0'),
+  glassChip: selectGlass('rgba(255, 255, 255, 0.78)', '#FFFFFF'),
+  glassBorder: 'rgba(255, 255, 255, 0.72)',
+  glassHighlight: 'rgba(255, 255, 255, 0.98)',
+  glassDark: selectGlass('rgba(18, 72, 32, 0.94)', '#1F522C'),
+  glassDarkActive: selectGlass('rgba(8, 32, 14, 0.82)', '#0C2C14'),
+  glassDarkBorder: 'rgba(255, 255, 255, 0.45)',
+  scrim: 'rgba(8, 14, 10, 0.38)',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const tones = {
+  neutral: { fill: '#F1F4F1', border: '#C9D8C9', text: '#3F4F42' },
+  success: { fill: '#EDF9EE', border: '#78C57D', text: '#206127' },
+  warning: { fill: '#FFF8E1', border: '#E1C14C', text: '#7B5A00' },
+  error: { fill: '#FFF0F0', border: '#E07A74', text: '#8F2520' },
+} as const;
+
+export type Tone = keyof typeof tones;

@@ -1,0 +1,41 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createFakeStoreServices } from '../../test/fakes/storeServices';
+import { createApp } from '../createApp';
+import type { PermissionState } from '../services/permission';
+
+function createFakePermission(initialState: PermissionState) {
+  const permission = {
+    state: initialState,
+    getState: async () => permission.state,
+    request: jest.fn(async () => permission.state),
+  };
+  return permission;
+}
+
+export function createFakeServices() {
+  return {
+    store: createFakeStoreServices(),
+    cameraPermission: createFakePermission('granted'),
+    gallery: { pickPhoto: jest.fn(), recoverPhoto: jest.fn().mockResolvedValue(undefined) },
+    preparePhoto: jest.fn(async (uri: string) => ({ uri, thumbnailUri: uri })),
+    location: {
+      permission: createFakePermission('granted'),
+      getCurrentPosition: jest.fn().mockResolvedValue(undefined),
+    },
+    encyclopedia: { getPhotos: jest.fn().mockResolvedValue([]) },
+    openUrl: jest.fn(),
+    openSystemSettings: jest.fn(),
+  };
+}
+
+/** Renders the whole app on in-memory services. */
+export async function renderApp(services = createFakeServices()) {
+  const App = createApp(services);
+  render(<App />);
+  await screen.findByLabelText('Identify', { includeHiddenElements: true });
+  return services;
+}
+
+export async function pressControl(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+}

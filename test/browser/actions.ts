@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function waitForCameraPreview(page: Page) {
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+}
+
+/** Starts on the Identify tab. */
+export async function takePhoto(page: Page) {
+  await waitForCameraPreview(page);
+  await pressButton(page, 'Take photo');
+}
+
+/** Starts on the Identify tab. */
+export async function importPhoto(page: Page, buffer: Buffer, mimeType = 'image/jpeg') {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a photo'),
+  ]);
+  await fileChooser.setFiles({ name: `leaf.${mimeType.split('/')[1]}`, mimeType, buffer });
+}
+
+/** Starts on Results and ends on the saved Find's detail. */
+export async function confirmFirstCandidate(page: Page) {
+  await page
+    .getByRole('button', { name: /^This is it/ })
+    .first()
+    .click();
+  await page.waitForURL(/\/find\//);
+}
+
+/** Drags each finger from `from` to `to` with real touch events. */
+export async function dragFingers(page: Page, ...paths: { from: [number, number]; to: [number, number] }[]) {
+  const stepCount = 12;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step += 1) {
+    const touchPoints = paths.map(({ from, to }, id) => ({
+      id,
+      x: from[0] + ((to[0] - from[0]) * step) / stepCount,
+      y: from[1] + ((to[1] - from[1]) * step) / stepCount,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
