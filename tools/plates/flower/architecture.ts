@@ -1,0 +1,190 @@
+import type { FlowerClusterTraits } from '@leafmark/domain/traits';
+import { clamp, lerp } from '../interpolation.ts';
+import type { Random } from '../random.ts';
+import {
+  add,
+  addScaled,
+  dot,
+  getLength,
+  getTangent,
+  lerpVectors,
+  normalize,
+  scale,
+  subtract,
+  toRadians,
+  type Curve,
+  type Vec3,
+} from '../scene/index.ts';
+import { getTubePoint } from '../twig/axis.ts';
+import { getFloretWidth } from './floret.ts';
+import { getCapDirection, GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
+
+export interface FloretSite {
+  position: Vec3;
+  direction: Vec3;
+  /** 0 for the first floret to open and 1 for the last. */
+  openingOrder: number;
+}
+
+/** Florets that join the rachis at one point. */
+export interface FloretGroup {
+  origin: Vec3;
+  sites: FloretSite[];
+}
+
+interface Architecture {
+  cluster: FlowerClusterTraits;
+  rachis: Curve;
+  /** Value of t at which the peduncle ends. */
+  peduncleEnd: number;
+  random: Random;
+}
+
+const getScatter = (random: Random, amplitude: number): Vec3 => [
+  random.jitter(amplitude),
+  random.jitter(amplitude),
+  random.jitter(amplitude),
+];
+
+/** Rotates a direction given about +y onto the tip of the rachis. */
+function alignToRachis(rachis: Curve, [x, y, z]: Vec3, rollDeg: number): Vec3 {
+  const { normal, axis } = getTubePoint(rachis, 0, 1, Math.atan2(x, z) / toRadians(1) + rollDeg);
+  return addScaled(scale(axis, y), normal, Math.hypot(x, z));
+}
+
+/** Solitary flowers, umbels, fascicles and heads: every floret arises at the tip of the peduncle. */
+function layOutUmbel({ cluster, rachis, random }: Architecture): FloretGroup[] {
+  const { type, floretCount, floret, posture } = cluster;
+  const spreadDeg =
+    type === 'head'
+      ? 172
+      : type === 'fascicle'
+        ? 92
+        : floretCount === 1
+          ? 0
+          : posture === 'pendent'
+            ? 26
+            : 66;
+  const organMm = floret.calyx.lengthMm + (floret.stamens ?? floret.pistil ?? floret.calyx).lengthMm * 0.7;
+  const reachMm = type === 'head' ? Math.max(1, cluster.widthMm / 2 - organMm) : cluster.pedicelMm;
+  const rollDeg = random.range(0, 360);
+  const sites = Array.from({ length: floretCount }, (_, index) => {
+    const direction = alignToRachis(rachis, getCapDirection(index, floretCount, spreadDeg), rollDeg);
+    const lengthMm = reachMm * (type === 'head' ? 1 : random.range(0.72, 1.1));
+    const sag: Vec3 = [0, posture === 'arching' ? -0.5 : 0, 0];
+    return {
+      position: addScaled(rachis(1), normalize(add(direction, sag)), lengthMm),
+      direction: normalize(addScaled(direction, sag, 1.5)),
+      openingOrder: random.next(),
+    };
+  });
+  return [{ origin: rachis(1), sites }];
+}
+
+function layOutRaceme({ cluster, rachis, peduncleEnd, random }: Architecture): FloretGroup[] {
+  return Array.from({ length: cluster.floretCount }, (_, index) => {
+    const fraction = (index / (cluster.floretCount - 1)) ** 0.9;
+    const { position, normal, axis } = getTubePoint(
+      rachis,
+      0,
+      lerp(peduncleEnd, 1, fraction),
+      index * GOLDEN_ANGLE_DEG + random.jitter(18),
+    );
+    const direction = normalize(addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.jitter(0.15)));
+    const lengthMm = cluster.pedicelMm * lerp(1.1, 0.55, fraction ** 2) * random.range(0.8, 1.1);
+    return {
+      origin: position,
+      sites: [{ position: addScaled(position, direction, lengthMm), direction, openingOrder: fraction }],
+    };
+  });
+}
+
+/** Corymbs and cymes: the florets form a shallow dome, tipped toward the viewer. */
+function layOutCorymb({ cluster, rachis, random }: Architecture): FloretGroup[] {
+  const { floretCount, widthMm, lengthMm } = cluster;
+  const spreadDeg = 68;
+  const floretMm = getFloretWidth(cluster.floret);
+  const radiusMm = (widthMm - floretMm * 0.6) / 2 / Math.sin(toRadians(spreadDeg));
+  const axis = normalize(add(getTangent(rachis, 1), [0, 0, cluster.marginalFloret ? 1 : 0.5]));
+  const domeAxis: Curve = (t) => addScaled(rachis(1), axis, t);
+  const depthMm = Math.min(lengthMm * 0.75, radiusMm * 0.8);
+  const rollDeg = random.range(0, 360);
+  const sites = Array.from({ length: floretCount }, (_, index) => {
+    const [x, y, z] = getCapDirection(index, floretCount, spreadDeg);
+    const offset = alignToRachis(
+      domeAxis,
+      [x * radiusMm, lengthMm - (1 - y) * depthMm, z * radiusMm],
+      rollDeg,
+    );
+    return {
+      position: add(add(rachis(1), offset), getScatter(random, floretMm * 0.22)),
+      direction: normalize(add(alignToRachis(domeAxis, [x, y + 0.25, z], rollDeg), getScatter(random, 0.25))),
+      openingOrder: random.next() * 0.94,
+    };
+  });
+  return [{ origin: rachis(1), sites }];
+}
+
+/** Side branches shorten toward the tip, each carrying a loose cloud of florets. */
+function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): FloretGroup[] {
+  const branchCount = Math.round(clamp(Math.sqrt(cluster.floretCount) * 2.2, 8, 34));
+  const getReach = (fraction: number) => lerp(1, 0.16, fraction ** 1.25) * Math.min(1, 0.8 + fraction * 2);
+  const fractions = Array.from({ length: branchCount }, (_, index) => index / (branchCount - 1));
+  const totalWeight = fractions.reduce((sum, fraction) => sum + getReach(fraction) ** 1.4, 0);
+  const floretMm = getFloretWidth(cluster.floret);
+  return fractions.map((fraction, index) => {
+    const { position, normal, axis } = getTubePoint(
+      rachis,
+      0,
+      lerp(peduncleEnd, 1, fraction),
+      index * GOLDEN_ANGLE_DEG + random.jitter(14),
+    );
+    const heading = normalize(addScaled(normal, axis, 0.4 + 1.8 * fraction ** 6));
+    const branchMm = Math.max(floretMm * 0.4, cluster.widthMm * 0.55 - floretMm * 0.5) * getReach(fraction);
+    const siteCount = Math.max(
+      1,
+      Math.round((cluster.floretCount * getReach(fraction) ** 1.4) / totalWeight),
+    );
+    const sites = Array.from({ length: siteCount }, (_, siteIndex) => {
+      const along = lerp(1, 0.3, (siteIndex / siteCount) ** 1.3);
+      const scatter = normalize(getScatter(random, 1));
+      const outward = addScaled(scatter, heading, -dot(scatter, heading));
+      const spreadMm = Math.min(branchMm * 0.42, floretMm * 2.6) * (1.2 - along);
+      return {
+        position: addScaled(addScaled(position, heading, branchMm * along), outward, spreadMm),
+        direction: normalize(
+          addScaled(lerpVectors(heading, normal, 0.5), outward, siteCount > 4 ? 0.8 : 0.3),
+        ),
+        openingOrder: lerp(random.next(), fraction, 0.45) * 1.16,
+      };
+    });
+    return { origin: position, sites };
+  });
+}
+
+/** Pushes overlapping florets apart. Only sites close together in the list are compared. */
+export function separateSites(sites: FloretSite[], minDistanceMm: number): void {
+  const windowSize = 60;
+  for (let pass = 0; pass < 6; pass++) {
+    for (const [index, site] of sites.entries()) {
+      for (const other of sites.slice(index + 1, index + windowSize)) {
+        const offset = subtract(other.position, site.position);
+        const overlapMm = minDistanceMm - getLength(offset);
+        if (overlapMm <= 0) continue;
+        site.position = addScaled(site.position, normalize(offset), -overlapMm * 0.35);
+        other.position = addScaled(other.position, normalize(offset), overlapMm * 0.35);
+      }
+    }
+  }
+}
+
+export const LAYOUTS: Record<FlowerClusterTraits['type'], (architecture: Architecture) => FloretGroup[]> = {
+  solitary: layOutUmbel,
+  umbel: layOutUmbel,
+  fascicle: layOutUmbel,
+  head: layOutUmbel,
+  raceme: layOutRaceme,
+  corymb: layOutCorymb,
+  cyme: layOutCorymb,
+  panicle: layOutPanicle,
+};

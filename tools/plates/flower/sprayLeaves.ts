@@ -1,0 +1,49 @@
+import { lerp } from '../interpolation.ts';
+import { addTube, createArc, getTangent, rotateAround, type Vec3 } from '../scene/index.ts';
+import type { TwigContext } from '../twig/context.ts';
+import { addLeafBlade, type Foliage } from '../twig/foliage.ts';
+import type { Attachment } from './stalk.ts';
+import { createTissueMaterial } from './tissue.ts';
+
+export interface SprayLeaves {
+  foliage: Foliage;
+  /** Size as a fraction of a typical summer leaf. */
+  sizeRatio: number;
+  isUnfolding: boolean;
+  /** Small enough that more than a pair can be shown without dwarfing the flowers. */
+  isSmall: boolean;
+}
+
+/** Adds a leaf `turnDeg` from the attachment's direction, leaning back so that it lies behind the flowers. */
+export function addSprayLeaf(
+  context: TwigContext,
+  leaves: SprayLeaves,
+  { position, direction }: Attachment,
+  turnDeg: number,
+): void {
+  const { scene, twig, random } = context;
+  const { foliage, isUnfolding } = leaves;
+  const sizeRatio = leaves.sizeRatio * random.range(0.82, 1.08);
+  const [x, y] = rotateAround(direction, [0, 0, 1], turnDeg + random.jitter(9));
+  const heading: Vec3 = [x, y, -Math.hypot(x, y) * random.range(0.35, 0.6)];
+  const path = createArc(
+    position,
+    heading,
+    foliage.petioleMm * sizeRatio * 0.75 + twig.shoot.diameterMm * 0.6,
+    [0, -0.2, 0.1],
+  );
+  addTube(scene, {
+    path,
+    radius: (t) => twig.petiole.diameterMm * Math.sqrt(sizeRatio) * lerp(0.55, 0.36, t),
+    material: createTissueMaterial(context, foliage.petioleHex),
+  });
+  scene.addGroup(
+    { at: path(1), toward: getTangent(path, 1), roll: random.jitter(22), scale: sizeRatio },
+    () =>
+      addLeafBlade(scene, foliage, {
+        bend: random.range(-30, 10),
+        fold: isUnfolding ? random.range(18, 38) : random.range(4, 14),
+        sweep: random.jitter(0.07),
+      }),
+  );
+}

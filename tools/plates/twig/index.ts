@@ -1,0 +1,31 @@
+import type { PlateRenderer } from '../plate.ts';
+import { createRandom } from '../random.ts';
+import { Scene } from '../scene/index.ts';
+import { createTwigContext } from './context.ts';
+import { renderFigures, type ScaledFigure } from './figures.ts';
+import { createFoliage } from './foliage.ts';
+import { addGlandDetail, addLeafyNode } from './petiole.ts';
+import { addRosette } from './rosette.ts';
+import { addWinterTwig } from './winterTwig.ts';
+
+/** The winter twig, beside a summer node with its petiole and leaf. */
+export const renderTwigPlate: PlateRenderer = ({ species, seed, sizePx }) => {
+  const context = createTwigContext(new Scene(), species.id, createRandom(species.id, 'petiole', seed));
+  const { petiole } = context.twig;
+  const foliage = createFoliage(species.id, seed, sizePx * (petiole.glands ? 1.3 : 0.8));
+  if (petiole.base === 'sheathing') {
+    addRosette(context, foliage, 2);
+    return renderFigures(context.scene, [], sizePx);
+  }
+  addWinterTwig(context, [0.04, 1, 0]);
+  const figures: ScaledFigure[] = [
+    { build: (scene) => addLeafyNode({ ...context, scene }, foliage), maxSize: [0.68, 0.88], side: [1.2, 0] },
+  ];
+  if (petiole.glands)
+    figures.push({
+      build: (scene) => addGlandDetail({ ...context, scene }, foliage),
+      maxSize: [0.24, 0.26],
+      side: [1.2, -0.8],
+    });
+  return renderFigures(context.scene, figures, sizePx);
+};
