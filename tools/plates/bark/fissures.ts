@@ -49,13 +49,13 @@ function traceRidge(
       for (const field of ['shift', 'level', 'tone', 'tilt', 'slope'] as const)
         block[field] = random.jitter(1);
       startCrack = endCrack;
-      endCrack = random.range(0.25, 1.2);
+      endCrack = random.range(0.12, 1);
     }
     const mesh = vMm / ridges.meshLengthMm;
     const phase = 2 * Math.PI * mesh + 3.4 * noise.sample2D(ridgeIndex * 0.17, mesh * 0.4);
     const weave = (ridgeIndex % 2 ? 0.36 : -0.36) * Math.sin(phase) * ridges.interlacing;
     const drift =
-      0.5 * noise.sampleFractal2D(key, mesh * 0.8, 3, 0.4) +
+      lerp(0.26, 0.56, ridges.interlacing) * noise.sampleFractal2D(key, mesh * 0.8, 3, 0.4) +
       0.5 * noise.sample2D(ridgeIndex * 0.1 + 60, mesh * 0.3);
     const crackWidthMm = grainMm + 0.14 * ridges.spacingMm * ridges.crossCrackDepth;
     const crack = Math.max(
@@ -66,7 +66,8 @@ function traceRidge(
     const blockRelief = block.level + block.slope * ((vMm - block.start) / (block.end - block.start) - 0.5);
     const offset = row * RIDGE_STRIDE;
     rows[offset] = ridgeIndex + weave + drift + 0.12 * block.shift * ridges.crossCrackDepth;
-    rows[offset + 1] = 0.62 + 0.22 * noise.sampleFractal2D(key + 3, mesh * 1.3, 3);
+    rows[offset + 1] =
+      lerp(0.56, 0.62, ridges.interlacing) + 0.26 * noise.sampleFractal2D(key + 3, mesh * 1.3, 3);
     rows[offset + 2] =
       1 + 0.16 * noise.sample2D(key + 5, mesh * 1.2) + 0.2 * blockRelief * ridges.crossCrackDepth;
     rows[offset + 3] = lerp(noise.sample2D(key + 1, mesh), block.tone, ridges.crossCrackDepth);
@@ -81,12 +82,12 @@ export function createRidgeSampler(surface: BarkSurface, ridges: Ridges): Fissur
   const tables = Array.from({ length: 2 * centerIndex + 1 }, (_, index) =>
     traceRidge(surface, ridges, index),
   );
-  const slants = tables.map(() => surface.random.jitter(0.35) * ridges.spacingMm);
+  const slants = tables.map(() => surface.random.jitter(0.6) * ridges.spacingMm);
   const rowsPerMm = RIDGE_ROW_COUNT / (surface.sizeMm * (1 + 2 * RIDGE_MARGIN));
   return (uMm, vMm, sample) => {
     const position = uMm / ridges.spacingMm + centerIndex;
     const nearestIndex = Math.round(position);
-    let maxHeight = 0;
+    let maxHeight = -1;
     sample.exposure = 0;
     sample.tone = 0;
     for (let ridgeIndex = nearestIndex - 2; ridgeIndex <= nearestIndex + 2; ridgeIndex++) {
@@ -94,9 +95,12 @@ export function createRidgeSampler(surface: BarkSurface, ridges: Ridges): Fissur
       const alongMm = vMm + RIDGE_MARGIN * surface.sizeMm + slants[ridgeIndex]! * (position - ridgeIndex);
       const offset = Math.floor(clamp(alongMm * rowsPerMm, 0, RIDGE_ROW_COUNT - 1)) * RIDGE_STRIDE;
       const across = (position - rows[offset]!) / rows[offset + 1]!;
-      const exposure = Math.min((1 - Math.abs(across)) / (1 - ridges.flatness), 1 - rows[offset + 4]!);
-      if (exposure <= 0) continue;
-      const height = exposure * (rows[offset + 2]! + across * rows[offset + 5]! - 0.22 * across * across);
+      const wall = (1 - Math.abs(across)) / (1 - ridges.flatness);
+      const exposure = clamp(wall, 0, 1 - rows[offset + 4]!);
+      // Beyond the ridge's foot the slope continues gently, so furrows end in a V.
+      const height =
+        0.3 * Math.min(0, wall) +
+        exposure * (rows[offset + 2]! + across * rows[offset + 5]! - 0.3 * across * across);
       if (height <= maxHeight) continue;
       maxHeight = height;
       sample.exposure = exposure;
@@ -110,11 +114,15 @@ export function createPlateSampler(
   { random, noise }: BarkSurface,
   plates: NonNullable<BarkTraits['plates']>,
 ): FissureSampler {
-  const cells = new CellPattern(random, plates.widthMm, plates.lengthMm, 0.32);
+  const cells = new CellPattern(random, plates.widthMm, plates.lengthMm, 0.25);
   return (uMm, vMm, sample) => {
     const u = uMm / plates.widthMm;
     const v = vMm / plates.lengthMm;
-    cells.locate(uMm + 0.45 * plates.widthMm * noise.sample2D(u * 0.22, v * 0.28), vMm);
+    const bend = noise.sample2D(u * 0.9 - 15, v * 1.3);
+    cells.locate(
+      uMm + plates.widthMm * (0.35 * noise.sample2D(u * 0.22, v * 0.2) + 0.07 * bend),
+      vMm + 0.08 * plates.lengthMm * bend,
+    );
     // Fissures open in long vertical runs and close to hairlines between them.
     const opening = lerp(0.3, 1.35, smoothstep(-0.6, 0.6, noise.sample2D(u * 0.6 + 30, v * 0.22)));
     const wall = clamp(cells.getEdgeDistanceMm(1.9) / (0.6 * plates.fissureWidthMm * opening));

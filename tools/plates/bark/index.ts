@@ -7,14 +7,15 @@ import { shadeSurface } from './lighting.ts';
 import { addBlisters, addBranchScar, addLenticels, addSplits } from './marks.ts';
 import { addRhytidome } from './rhytidome.ts';
 import { addCurls, addPatches, addScales } from './shedding.ts';
-import { addSkin, addStreaks, addWrinkles } from './skin.ts';
-import { createSurface } from './surface.ts';
+import { addCrazing, addSkin, addStreaks, addWrinkles } from './skin.ts';
+import { createSurface, isRough } from './surface.ts';
 import { addThornClusters } from './thorns.ts';
 
 export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const traits = getPartTraits(species.id, 'bark');
   const surface = createSurface(traits, createRandom(species.id, 'bark', seed), sizePx);
   addSkin(surface);
+  if (!isRough(traits)) addCrazing(surface);
   if (traits.streaks) addStreaks(surface, traits.streaks);
   if (traits.wrinkles) addWrinkles(surface, traits.wrinkles);
   if (traits.patches) addPatches(surface, traits.patches);

@@ -4,8 +4,8 @@ import { VISIBLE_FRACTION, type BarkSurface } from './surface.ts';
 // Unit vectors with x to the right, y down and z towards the viewer.
 const LIGHT = { x: -0.5, y: -0.48, z: 0.72 };
 const HALFWAY = { x: -0.28, y: -0.08, z: 0.957 };
-const SUN_COLOR = [1.08, 1.03, 0.94];
-const SKY_COLOR = [0.4, 0.41, 0.44];
+const SUN_COLOR = [1.26, 1.22, 1.13];
+const SKY_COLOR = [0.42, 0.43, 0.47];
 
 /** Blurs a square field with a two-way exponential filter on each axis. */
 export function blurField(field: Float32Array, sizePx: number, radiusPx: number): Float32Array {
@@ -69,11 +69,11 @@ export function shadeSurface(surface: BarkSurface): Uint8ClampedArray {
       const cavity =
         (0.42 * Math.max(0, nearMeanMm[index]! - height) + 0.16 * Math.max(0, farMeanMm[index]! - height)) /
         grainMm;
-      const openness = 1 / (1 + cavity + 0.5 * cavity * cavity);
+      const openness = 0.1 + 0.9 / (1 + cavity + 0.4 * cavity * cavity);
       const visibility = smoothstep(0.9 * grainMm, 0, shadowMm[index]! - height);
       const diffuse = clamp((normalX * LIGHT.x + normalY * LIGHT.y + normalZ * LIGHT.z + 0.08) / 1.08);
-      const sun = diffuse * visibility * (0.45 + 0.55 * openness);
-      const sky = openness * (0.45 + 0.55 * normalZ - 0.2 * normalY);
+      const sun = diffuse * visibility * (0.45 + 0.55 * openness) * (0.25 + 0.75 * cos);
+      const sky = openness * (0.55 + 0.45 * normalZ - 0.15 * normalY);
       const highlight =
         gloss[index]! &&
         gloss[index]! *

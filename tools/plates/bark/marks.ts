@@ -7,8 +7,8 @@ import { blendAlbedo, pickRegion, scaleAlbedo, visitRegion, type BarkSurface } f
 /** `aspect` is length over width; `rowFraction` of the lenticels line up in rings round the stem. */
 const LENTICEL_SHAPES = {
   dot: { aspect: 0.7, rowFraction: 0.1 },
-  dash: { aspect: 0.13, rowFraction: 0.2 },
-  band: { aspect: 0.13, rowFraction: 0.65 },
+  dash: { aspect: 0.16, rowFraction: 0.2 },
+  band: { aspect: 0.17, rowFraction: 0.65 },
   diamond: { aspect: 0.85, rowFraction: 0.7 },
 };
 const SCAR_COLOR: Rgb = [0.22, 0.19, 0.16];
@@ -33,7 +33,7 @@ export function addLenticels(surface: BarkSurface, lenticels: NonNullable<BarkTr
       const radius = isDiamond
         ? Math.abs(across) + Math.abs(along)
         : across * across + Math.abs(along) ** 1.4;
-      const coverage = smoothstep(0.95, 0.7, radius + 0.13 * cork);
+      const coverage = smoothstep(0.95, 0.7, radius + 0.17 * cork);
       const slit =
         lenticels.shape === 'dash'
           ? 0
@@ -50,23 +50,27 @@ export function addLenticels(surface: BarkSurface, lenticels: NonNullable<BarkTr
 export function addSplits(surface: BarkSurface, splits: NonNullable<BarkTraits['splits']>): void {
   const { random, noise, heightMm, grainMm, u, v } = surface;
   const color = parseHexColor(splits.color);
-  const crust = new CellPattern(random, 3.4 * grainMm, 6.5 * grainMm);
+  const crust = new CellPattern(random, 5 * grainMm, 8 * grainMm);
   for (let splitIndex = 0; splitIndex < splits.count; splitIndex++) {
     const region = pickRegion(surface, splits.widthMm * 1.5, splits.lengthMm * 1.5);
     region.x = (splitIndex + random.next()) / splits.count;
     visitRegion(surface, region, (index, across, along) => {
       const tear = noise.sampleFractal2D(u[index]! / grainMm / 40, v[index]! / grainMm / 11, 3, 0.7);
       const axisDistance = Math.abs(across + 0.16 * noise.sampleFractal2D(splitIndex * 3.3, along * 2, 3));
-      const inset = 0.82 - axisDistance ** 0.85 - Math.abs(along) + 0.2 * tear;
+      const inset = 0.82 - axisDistance ** 0.85 - Math.abs(along) + 0.34 * tear;
       scaleAlbedo(surface, index, 1 - 0.12 * smoothstep(-0.18, 0, inset));
       if (inset <= 0) return;
       crust.locate(u[index]!, v[index]!);
       const coverage = clamp(inset * 30);
       const cleft = smoothstep(0.2, 0, axisDistance) * clamp(inset * 2);
       blendAlbedo(surface, index, color, coverage * 0.96);
-      scaleAlbedo(surface, index, 1 + coverage * (0.22 * crust.tone - 0.3 * cleft));
+      scaleAlbedo(
+        surface,
+        index,
+        1 + coverage * (0.15 + 0.25 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
+      );
       heightMm[index]! +=
-        coverage * grainMm * (0.7 + 1.2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
+        coverage * grainMm * (0.9 + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
       surface.gloss[index]! *= 1 - coverage;
     });
   }
@@ -86,19 +90,24 @@ export function addBlisters(surface: BarkSurface, blisters: NonNullable<BarkTrai
 /** Adds the eye left by a shed branch, under a chevron of creased bark. */
 export function addBranchScar(surface: BarkSurface): void {
   const { noise, heightMm, grainMm, sizeMm, u, v } = surface;
+  const crust = new CellPattern(surface.random, 4.5 * grainMm, 3 * grainMm);
   visitRegion(surface, pickRegion(surface, sizeMm * 0.5, sizeMm * 0.3), (index, across, along) => {
-    const cork = noise.sampleFractal2D(u[index]! / grainMm / 7, v[index]! / grainMm / 4, 3, 0.7);
-    const radius = Math.hypot(across * 1.45, along * (1 + Math.abs(across) * 1.6)) + 0.03 * cork;
+    const cork = noise.sampleFractal2D(u[index]! / grainMm / 24, v[index]! / grainMm / 13, 4, 0.7);
+    crust.locate(u[index]!, v[index]!);
+    const radius = Math.hypot(across * 1.2, along * (1.1 + Math.abs(across) * 2.2)) + 0.11 * cork;
     const collar = smoothstep(0.95, 0.25, radius);
-    const core = smoothstep(0.27, 0.2, radius);
-    const browDistance = Math.abs(along + 0.58 - 1.15 * Math.hypot(across, 0.12) ** 1.2);
+    const core = smoothstep(0.3, 0.2, radius + 0.04 * crust.level);
+    const browDistance = Math.abs(along + 0.5 - Math.hypot(across, 0.2) ** 1.5 + 0.1 * cork);
     const brow =
-      clamp((0.13 * (0.9 - Math.abs(across)) + 0.07 * cork - browDistance) * 22) *
-      smoothstep(1, 0.8, Math.abs(across));
-    heightMm[index]! +=
-      grainMm *
-      (collar * (4.5 + 0.3 * Math.sin(radius * 52)) - 2.6 * core + (core + brow) * cork + 0.6 * brow);
-    blendAlbedo(surface, index, SCAR_COLOR, Math.max(core, brow * 0.8) * (0.62 + 0.3 * cork));
-    scaleAlbedo(surface, index, 1 - 0.08 * collar);
+      clamp((0.13 * (0.7 - Math.abs(across)) + 0.06 * crust.level - browDistance) * 14) *
+      smoothstep(1, 0.6, Math.abs(across));
+    const roughness = (core + brow + 0.7 * collar * collar) * crust.getFacetHeight();
+    heightMm[index]! += grainMm * (collar * (5 + 0.3 * Math.sin(radius * 44)) - 2.2 * core + 1.1 * roughness);
+    blendAlbedo(
+      surface,
+      index,
+      SCAR_COLOR,
+      Math.max(core * (1.5 - core), 0.4 * brow, 0.22 * collar ** 3) * (0.85 + 0.25 * crust.tone),
+    );
   });
 }

@@ -38,15 +38,21 @@ export function addRhytidome(surface: BarkSurface, sampleFissures: FissureSample
     const erosion = smoothstep(-0.7, 0.7, noise.sample2D(u / grainMm / 28, v / grainMm / 45 + 20));
     const chipping =
       lerp(0.25, 1, erosion) * chips.getFacetHeight() + lerp(0.08, 0.34, erosion) * crumbs.getFacetHeight();
-    heightMm[index]! += sample.heightMm + grainMm * (0.85 * chipping + 0.7 * layer + 0.25 * strata);
+    heightMm[index]! += sample.heightMm + grainMm * (1.05 * chipping + 0.85 * layer + 0.35 * strata);
 
     const layerTone = Math.sin(Math.round(layer) * 2.4);
     const freshChip = chips.tone > 0.86 ? 0.3 * erosion : 0;
-    blendAlbedo(surface, index, innerColor, Math.max(freshChip, 0.9 * smoothstep(0.1, 0.8, wall)));
+    blendAlbedo(surface, index, innerColor, Math.max(freshChip, 0.8 * smoothstep(0.1, 0.9, wall)));
     scaleAlbedo(
       surface,
       index,
-      1 + 0.08 * sample.tone + 0.05 * layerTone + 0.07 * chipping + 0.04 * crumbs.tone + 0.06 * strata,
+      1 +
+        0.08 * sample.tone +
+        0.04 * layerTone +
+        0.035 * layer +
+        0.12 * chipping +
+        0.06 * crumbs.tone +
+        0.1 * strata,
     );
   }
 }

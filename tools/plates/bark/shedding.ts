@@ -13,7 +13,7 @@ export function addScales(surface: BarkSurface, scales: NonNullable<BarkTraits['
   const count = (scales.cover * 3.4 * surface.sizeMm ** 2) / (scales.widthMm * scales.lengthMm);
   for (let scaleIndex = 0; scaleIndex < count; scaleIndex++) {
     const isShed = random.next() < scales.shed;
-    const tone = isShed ? random.range(1, 1.25) : random.range(0.88, 1.12);
+    const tone = isShed ? random.range(0.98, 1.16) : random.range(0.88, 1.12);
     const freshness = isShed ? random.range(0.4, 0.85) : random.range(0, 0.12);
     const liftAcross = random.jitter(0.8);
     const liftAlong = random.pick([0.8, 0.8, -0.6]);
@@ -55,14 +55,16 @@ export function addPatches(surface: BarkSurface, patches: NonNullable<BarkTraits
       const bend = noise.sample2D(u * 2.6, v * 2.6 + layerIndex * 9);
       lobes.locate((u + 0.06 * bend) * patches.widthMm, (v - 0.05 * bend) * patches.lengthMm);
       const depth =
-        noise.sample2D((u - 0.22 * lobes.offsetU) * 0.6 + layerIndex * 13, (v - 0.19 * lobes.offsetV) * 0.6) -
+        noise.sample2D((u - 0.05 * lobes.offsetU) * 0.6 + layerIndex * 13, (v - 0.05 * lobes.offsetV) * 0.6) +
+        0.15 * bend -
         threshold;
       if (depth <= 0) continue;
       const edge = clamp(depth * 70);
       const stain = noise.sampleFractal2D(u * 1.2, v * 1.5 + layerIndex * 5, 5, 0.8);
       blendAlbedo(surface, index, color, edge * (0.84 + 0.25 * stain));
-      scaleAlbedo(surface, index, 1 + 0.1 * stain);
-      heightMm[index]! -= edge * grainMm * 0.75;
+      const grit = noise.sample2D(surface.u[index]! / grainMm / 2.4, surface.v[index]! / grainMm / 3.2);
+      scaleAlbedo(surface, index, 1 + 0.14 * stain + 0.035 * grit - 0.09 * smoothstep(0.12, 0, depth));
+      heightMm[index]! -= edge * grainMm * 0.95;
     }
   }
 }
@@ -80,24 +82,26 @@ export function addCurls(surface: BarkSurface, curls: NonNullable<BarkTraits['cu
       parseHexColor(traits.color),
       random.range(0, 0.5),
     );
-    const rollRadius = random.range(0.07, 0.17);
-    const slant = random.jitter(0.18);
-    const flare = random.jitter(0.5);
+    const rollRadius = random.range(0.03, 0.08);
+    const liftMm = region.lengthMm * random.range(0.06, 0.17);
+    const slant = random.jitter(0.3);
     const key = curlIndex * 5.7;
     visitRegion(surface, region, (index, across, along) => {
-      const position = across * direction + slant * along;
-      const tear = noise.sampleFractal2D(position * 1.6 + key, Math.sign(along) * 4, 4, 0.65);
-      const radius = rollRadius * (1 + flare * along + 0.3 * noise.sampleFractal2D(key, along * 1.6, 3));
-      const roll = (position - 0.55) / radius;
-      if (Math.abs(roll) < 1 && Math.abs(along) < 0.78 + 0.22 * tear) {
-        const height =
-          baseHeightMm[index]! + radius * region.widthMm * 0.5 * (0.8 + Math.sqrt(1 - roll * roll));
-        if (height < heightMm[index]!) return;
+      const position = across * direction;
+      const tear = noise.sampleFractal2D(position * 1.2 + key, Math.sign(along) * 4, 4, 0.6);
+      if (Math.abs(along) > 0.72 + 0.3 * tear) return;
+      // Positive on the sheet that is still attached, negative on the scar.
+      const edgeDistance =
+        position - 0.2 - slant * along - 0.22 * noise.sampleFractal2D(key, along * 0.9, 4, 0.45);
+      if (edgeDistance > 0) {
+        const lift = smoothstep(0.62, -0.1, edgeDistance) ** 2;
+        const roll = Math.sqrt(Math.max(0, 1 - (edgeDistance / rollRadius - 1) ** 2));
+        const height = baseHeightMm[index]! + lift * liftMm + roll * rollRadius * region.widthMm * 0.3;
+        if (lift === 0 || height < heightMm[index]!) return;
         heightMm[index] = height;
-        blendAlbedo(surface, index, rollColor, 0.85);
-      } else if (roll < 0 && Math.abs(along) < 0.68 + 0.3 * tear) {
-        const start = -0.62 + 0.2 * noise.sampleFractal2D(key + 2, along * 1.5, 4, 0.65);
-        if (position < start || heightMm[index]! > baseHeightMm[index]!) return;
+        blendAlbedo(surface, index, rollColor, roll > 0 ? 0.9 : 0.6 * lift);
+      } else if (heightMm[index]! <= baseHeightMm[index]!) {
+        if (position < -0.7 + 0.28 * noise.sampleFractal2D(key + 2, along * 1.2, 4, 0.6)) return;
         heightMm[index]! -= 0.4 * grainMm;
         blendAlbedo(surface, index, scarColor, 0.62 + 0.2 * position);
       }

@@ -1,17 +1,22 @@
 import type { BarkTraits } from '@leafmark/domain/traits';
 import { parseHexColor } from '../color.ts';
 import { clamp, smoothstep } from '../interpolation.ts';
+import { CellPattern } from './cells.ts';
 import { blendAlbedo, isRough, scaleAlbedo, type BarkSurface } from './surface.ts';
+
+function isRinged({ pattern }: BarkTraits): boolean {
+  return pattern === 'banded' || pattern === 'papery';
+}
 
 /** Lays down the mottled ground color, the stem's swellings and the finest grain. */
 export function addSkin(surface: BarkSurface): void {
   const { traits, noise, grainMm, heightMm } = surface;
   const color = parseHexColor(traits.color);
   const mottleColor = parseHexColor(traits.mottleColor);
-  const isRinged = traits.pattern === 'banded' || traits.pattern === 'papery';
-  const [mottleWidth, mottleLength] = isRinged ? [260, 38] : isRough(traits) ? [70, 130] : [105, 90];
-  const ringStrength = isRough(traits) ? 0 : isRinged ? 1 : 0.55;
-  const gritStrength = traits.pattern === 'papery' ? 0.25 : isRinged || traits.patches ? 0.5 : 1;
+
+  const [mottleWidth, mottleLength] = isRinged(traits) ? [260, 38] : isRough(traits) ? [70, 130] : [105, 90];
+  const ringStrength = isRough(traits) ? 0 : isRinged(traits) ? 1 : 0.4;
+  const gritStrength = traits.pattern === 'papery' ? 0.25 : isRinged(traits) || traits.patches ? 0.5 : 1;
   const swellingMm = traits.fluteDepthMm ?? 2.2 * grainMm;
   for (let index = 0; index < heightMm.length; index++) {
     const u = surface.u[index]! / grainMm;
@@ -21,10 +26,34 @@ export function addSkin(surface: BarkSurface): void {
     const rings = ringStrength && ringStrength * noise.sampleFractal2D(u / 42, v / 5, 3, 0.8);
     blendAlbedo(surface, index, color, 1);
     blendAlbedo(surface, index, mottleColor, smoothstep(-0.22, 0.32, mottle));
-    scaleAlbedo(surface, index, 1 + 0.09 * grit + 0.07 * rings);
+    const rainStain = noise.sampleFractal2D(u / 34 - 12, v / 330, 2, 0.7);
+    const swelling = noise.sample2D(u / 170 - 31, v / 800);
+    const flecks = smoothstep(0.42, 0.62, grit - 0.4 * mottle) - smoothstep(0.46, 0.66, 0.4 * mottle - grit);
+    scaleAlbedo(
+      surface,
+      index,
+      1 + 0.07 * grit + 0.06 * rings + 0.1 * gritStrength * rainStain + 0.12 * flecks,
+    );
     heightMm[index] =
-      swellingMm * noise.sample2D(u / 135 - 31, v / 620) +
+      swellingMm * (traits.fluteDepthMm ? 2 * Math.sqrt(swelling * swelling + 0.03) : swelling) +
       grainMm * ((0.17 + 0.2 * mottle) * grit + 0.2 * rings);
+  }
+}
+
+/** Roughens smooth bark with pimples, and with hairline cracks where the skin has stretched. */
+export function addCrazing(surface: BarkSurface): void {
+  const { traits, random, noise, grainMm, heightMm } = surface;
+  const [cellWidth, cellLength] = isRinged(traits) ? [34, 4.5] : [4.5, 7.5];
+  const strength = traits.pattern === 'papery' ? 0.45 : traits.patches ? 0.7 : 1;
+  const cells = new CellPattern(random, cellWidth * grainMm, cellLength * grainMm);
+  for (let index = 0; index < heightMm.length; index++) {
+    const u = surface.u[index]! / grainMm;
+    const v = surface.v[index]! / grainMm;
+    const wear = strength * smoothstep(-0.35, 0.55, noise.sampleFractal2D(u / 60 + 25, v / 75, 3, 0.7));
+    const pimples = strength * noise.sampleFractal2D(u / 26, v / 19 + 33, 3, 0.55);
+    cells.locate(surface.u[index]!, surface.v[index]!);
+    heightMm[index]! += grainMm * (0.75 * pimples + 0.55 * wear * cells.getFacetHeight());
+    scaleAlbedo(surface, index, 1 + wear * (0.08 * cells.tone - 0.03));
   }
 }
 
@@ -36,9 +65,10 @@ export function addStreaks(surface: BarkSurface, streaks: NonNullable<BarkTraits
     const v = surface.v[index]! / streaks.spacingMm;
     const contour = Math.abs(noise.sample2D(u * 0.6 + 0.07 * noise.sample2D(u, v * 0.5), v * 0.055 + 50));
     const width = 0.17 + 0.26 * noise.sampleFractal2D(u * 0.8 + 20, v * 0.2, 4, 0.7);
-    const strength = clamp((width - contour) * 7);
-    blendAlbedo(surface, index, color, strength * 0.7);
-    heightMm[index]! -= strength * grainMm * 0.4;
+    const cork = noise.sample2D(surface.u[index]! / grainMm / 3, surface.v[index]! / grainMm / 2.6);
+    const strength = clamp((width + 0.05 - contour + 0.08 * cork) * 6);
+    blendAlbedo(surface, index, color, strength * (0.6 + 0.2 * cork));
+    heightMm[index]! -= strength * grainMm * (0.6 + 0.2 * cork);
   }
 }
 

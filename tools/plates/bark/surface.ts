@@ -36,7 +36,7 @@ export function createSurface(traits: BarkTraits, random: Random, sizePx: number
   const pxPerMm = sizePx / sizeMm;
   const grainMm = sizeMm / 300;
   const shear = Math.tan(((traits.ridges?.spiralDeg ?? random.jitter(2)) * Math.PI) / 180);
-  const raggednessMm = grainMm * (isRough(traits) && traits.pattern !== 'fibrous' ? 1.7 : 0.6);
+  const raggednessMm = grainMm * (isRough(traits) && traits.pattern !== 'fibrous' ? 1.7 : 0.8);
   const pixelCount = sizePx * sizePx;
   const u = new Float32Array(pixelCount);
   const v = new Float32Array(pixelCount);
@@ -48,7 +48,8 @@ export function createSurface(traits: BarkTraits, random: Random, sizePx: number
   for (let y = 0, index = 0; y < sizePx; y++) {
     for (let x = 0; x < sizePx; x++, index++) {
       const along = y / pxPerMm + sagsMm[x]!;
-      const around = angles[x]! * radiusMm + (along - sizeMm / 2) * shear;
+      const sway = 3.2 * grainMm * noise.sample2D((3.5 * x) / sizePx + 90, (2.2 * y) / sizePx);
+      const around = angles[x]! * radiusMm + sway + (along - sizeMm / 2) * shear;
       const noiseU = around / grainMm / 15;
       const noiseV = along / grainMm / 19;
       u[index] = around + raggednessMm * noise.sampleFractal2D(noiseU, noiseV, 4, 0.55);

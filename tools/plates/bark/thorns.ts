@@ -2,7 +2,7 @@ import type { Rgb } from '../color.ts';
 import { clamp } from '../interpolation.ts';
 import { blendAlbedo, scaleAlbedo, type BarkSurface } from './surface.ts';
 
-const THORN_COLOR: Rgb = [0.5, 0.24, 0.15];
+const THORN_COLOR: Rgb = [0.44, 0.27, 0.2];
 const CLUSTER_CENTERS = [
   [0.36, 0.32],
   [0.66, 0.72],
@@ -36,7 +36,7 @@ function addThorn(surface: BarkSurface, thorn: Thorn): void {
       const radiusPx = (thorn.lengthPx * 0.02 + sizePx * 0.003) * (1 - along * along);
       if (along < 0 || distancePx >= radiusPx) continue;
       const index = y * sizePx + x;
-      const height = thorn.baseHeightMm + 8 * along + Math.sqrt(radiusPx ** 2 - distancePx ** 2) / pxPerMm;
+      const height = thorn.baseHeightMm + 3 * along + Math.sqrt(radiusPx ** 2 - distancePx ** 2) / pxPerMm;
       if (height < heightMm[index]!) continue;
       heightMm[index] = height;
       blendAlbedo(surface, index, THORN_COLOR, clamp(radiusPx - distancePx));
@@ -51,11 +51,11 @@ export function addThornClusters(surface: BarkSurface, thornLengthMm: number): v
   const { random, sizePx, pxPerMm } = surface;
   for (const [centerX, centerY] of CLUSTER_CENTERS) {
     for (let thornIndex = 0; thornIndex < 7; thornIndex++) {
-      const angle = thornIndex * 0.9 + random.jitter(0.4);
-      const lengthPx = thornLengthMm * pxPerMm * random.range(0.5, 1.1);
-      const x = (centerX + random.jitter(0.01)) * sizePx;
-      const y = (centerY + random.jitter(0.02)) * sizePx;
-      addThorn(surface, { x, y, angle, lengthPx, baseHeightMm: 4 });
+      const angle = thornIndex * 0.62 + centerX * 9 + random.jitter(0.45);
+      const lengthPx = thornLengthMm * pxPerMm * random.range(0.35, 1.25);
+      const x = (centerX + random.jitter(0.015)) * sizePx;
+      const y = (centerY + random.jitter(0.06)) * sizePx;
+      addThorn(surface, { x, y, angle, lengthPx, baseHeightMm: 2 });
       for (const side of [-1, 1]) {
         const distancePx = lengthPx * random.range(0.3, 0.55);
         addThorn(surface, {
@@ -63,7 +63,7 @@ export function addThornClusters(surface: BarkSurface, thornLengthMm: number): v
           y: y + Math.sin(angle) * distancePx,
           angle: angle + side * 0.9,
           lengthPx: lengthPx * 0.3,
-          baseHeightMm: 7,
+          baseHeightMm: 3,
         });
       }
     }
