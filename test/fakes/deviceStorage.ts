@@ -1,3 +1,4 @@
+import { Blob } from 'node:buffer';
 import type { PhotoBytes } from '@leafmark/domain/backup';
 import type {
   FileTransfer,
@@ -62,8 +63,9 @@ export function createFakePhotoStorage() {
     read: (name, size) =>
       runAsync(() => {
         const bytes = photos.get(name)?.[size];
-        // Node's own Blob reads through the event loop, which `flushPromises` would not wait for.
-        return bytes && ({ arrayBuffer: () => Promise.resolve(bytes.slice().buffer) } as Blob);
+        if (!bytes) return undefined;
+        // Node's own `arrayBuffer` reads through the event loop, which `flushPromises` would not wait for.
+        return Object.assign(new Blob([bytes]), { arrayBuffer: () => Promise.resolve(bytes.slice().buffer) });
       }),
     open: (name, size) =>
       runAsync(() => (photos.has(name) ? { uri: `fake://${size}/${name}`, release() {} } : undefined)),

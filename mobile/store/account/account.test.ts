@@ -70,15 +70,13 @@ describe('a new phone', () => {
     app.server.failNext('downloadPhoto', 'timeout');
     const phone = await restartApp(await launchSecondPhone(app));
     expect(phone.getFinds()).toMatchObject(
-      app
-        .getFinds()
-        .map(({ id, photoLocalUri }) => ({
-          id,
-          photoLocalUri,
-          syncState: 'synced',
-          lat: 51.49,
-          utcOffsetMinutes: 60,
-        })),
+      app.getFinds().map(({ id, photoLocalUri }) => ({
+        id,
+        photoLocalUri,
+        syncState: 'synced',
+        lat: 51.49,
+        utcOffsetMinutes: 60,
+      })),
     );
     expect(phone.device.photoStorage.photos.size).toBe(5);
     expect(selectAccount(phone.getState())?.download).toBeUndefined();

@@ -1,0 +1,37 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { fileTransfer } from './fileTransfer';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const ZIP_FILE = { name: 'backup.zip', mimeType: 'application/zip' };
+
+beforeEach(() => jest.clearAllMocks());
+
+it('shares the file that the chunks make up, replacing the previous export', async () => {
+  await fileTransfer.save(ZIP_FILE, (write) => write(new Uint8Array(9)));
+  await fileTransfer.save(ZIP_FILE, (write) => [Uint8Array.of(1, 2), Uint8Array.of(3)].forEach(write));
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[1];
+  expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
+  expect(options?.mimeType).toBe('application/zip');
+});
+
+it('does not share an incomplete file', async () => {
+  await expect(fileTransfer.save(ZIP_FILE, () => Promise.reject(new Error('ENOSPC')))).rejects.toThrow(
+    'ENOSPC',
+  );
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+it('reads a range of the picked file, and nothing when the picker is cancelled', async () => {
+  const file = new File(Paths.cache, 'picked.zip');
+  file.create();
+  file.write(Uint8Array.of(1, 2, 3, 4));
+  jest
+    .spyOn(File, 'pickFileAsync')
+    .mockResolvedValueOnce({ result: file, canceled: false } as never)
+    .mockResolvedValueOnce({ result: null, canceled: true } as never);
+  const source = (await fileTransfer.pickZip())!;
+  expect([source.size, [...(await source.read(1, 2))]]).toEqual([4, [2, 3]]);
+  expect(await fileTransfer.pickZip()).toBeUndefined();
+});
