@@ -103,7 +103,7 @@ export function createBlade(specimen: Specimen): Blade {
     const projectPoint = (point: Point): Point => {
       const x = point.x * side * widthScale;
       const lift = getHeight(x, point.y) - getHeight(0, point.y);
-      const offset = wander * noise.sample2D(x * 11, point.y * 11) * Math.min(1, 0.25 + Math.abs(x) * 12);
+      const offset = wander * noise.sample2D(x * 8, point.y * 8) * Math.min(1, 0.25 + Math.abs(x) * 12);
       return { x: x + getMidribX(point.y) + lift * 0.2 + offset * 0.7, y: point.y + lift * 0.16 + offset };
     };
     return {

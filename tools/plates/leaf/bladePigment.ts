@@ -4,6 +4,7 @@ import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
 import { fillPolygon, formatColor, strokePolylines, tracePolylines } from './canvasPaths.ts';
 import { paintDamage } from './damage.ts';
 import { paintHairs } from './hairs.ts';
+import { getDistance } from './polyline.ts';
 
 const UPPER_VEIN_COLOR: Rgb = [0.74, 0.81, 0.45];
 const UNDERSIDE_VEIN_COLOR: Rgb = [0.85, 0.87, 0.64];
@@ -50,7 +51,7 @@ function paintMajorVeins(
   // The colour of the petiole runs a short way up the primaries.
   const { x, y } = raster.origin;
   const gradient = context.createRadialGradient(x, y, 0, x, y, raster.pxPerUnit);
-  gradient.addColorStop(0, formatColor(mixColors(parseHexColor(traits.petiole.color), veinColor, 0.2)));
+  gradient.addColorStop(0, formatColor(mixColors(parseHexColor(traits.petiole.color), veinColor, 0.3)));
   gradient.addColorStop(0.28, formatColor(mixColors(color, veinColor, 0.85)));
   gradient.addColorStop(1, formatColor(mixColors(color, veinColor, 0.55)));
   context.fillStyle = gradient;
@@ -81,9 +82,13 @@ export function paintBlade(context: SKRSContext2D, raster: BladeRaster, appearan
   context.globalCompositeOperation = 'source-over';
   if (contourOpacity > 0) {
     const contourColor = mixColors(scaleColor(color, 0.5), [0.2, 0.22, 0.1], 0.4);
+    // The contour stays open where the petiole enters.
+    const contour = raster.outline.filter(
+      (point) => getDistance(point, raster.origin) > raster.pxPerUnit * 0.012,
+    );
     strokePolylines(
       context,
-      [raster.outline],
+      [contour],
       0.7 + raster.pxPerUnit * 0.0007,
       formatColor(contourColor, contourOpacity),
     );

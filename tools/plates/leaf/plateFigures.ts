@@ -37,12 +37,12 @@ function selectPinnateContent(specimen: Specimen, main: PlateFigure, secondForm:
   const model = isBipinnate
     ? createLeaf(secondForm)
     : { blades: [{ ...main.model.blades[2]!, origin: ORIGIN, heading: 0 }], stalks: [], glands: [] };
-  const relativeHeight = isBipinnate ? 0.62 : 0.62 - specimen.traits.widthRatio * 0.42;
+  const relativeHeight = isBipinnate ? 0.72 : 0.62 - specimen.traits.widthRatio * 0.42;
   const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
   const face = specimen.traits.underside === 'green' ? 'upper' : 'underside';
   return {
     figures: [
-      { ...main, heading: 0.36 },
+      { ...main, heading: 0.46 },
       { ...main, model, face, scale, heading: 0.3, alignment: { x: 1, y: 0 }, isInset: true },
     ],
     maxOverlap: 0,
@@ -54,7 +54,7 @@ function selectShootContent(main: PlateFigure, underside: PlateFigure, secondFor
   const { traits } = secondForm;
   const isRosette = traits.arrangement === 'rosette';
   const model = createShoot(secondForm, traits.widthRatio > 1 ? 8 : 10);
-  const relativeHeight = isRosette ? 0.85 : main.traits.widthRatio > 0.5 ? 1.7 : 1;
+  const relativeHeight = isRosette ? 0.85 : main.traits.widthRatio > 0.5 ? 1.5 : 1;
   const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
   const shoot = {
     ...main,
@@ -115,5 +115,5 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
       alignment: { x: 0.8, y: 1 },
     });
   }
-  return { figures, maxOverlap: traits.lobes || traits.leaflets || figures.length > 2 ? 0.08 : 0.2 };
+  return { figures, maxOverlap: traits.lobes || traits.leaflets || figures.length > 2 ? 0.16 : 0.3 };
 }

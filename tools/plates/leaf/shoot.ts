@@ -50,7 +50,7 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
       Math.min(1.45, 0.42 + traits.widthRatio) * lerp(1, 0.2 + 0.12 * leavesPerNode, fraction ** 4);
     return {
       origin: point,
-      heading: heading + (index % 2 ? spread : -spread) + random.jitter(0.11 * variation),
+      heading: heading + (index % 2 ? spread : -spread) + random.jitter(0.14 * variation),
       scale: (1 - 0.9 * (fraction - 0.45) ** 2) * random.range(0.92, 1.05),
     };
   });
@@ -62,11 +62,11 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
   };
 }
 
-/** A leafy twig on which every fourth leaf shows its underside. */
+/** A leafy twig on which every fifth leaf shows its underside. */
 export function createShoot(specimen: Specimen, leafCount: number): LeafModel {
   const { stem, placements } = arrangeShoot(specimen, leafCount);
   return attachModels(stem, placements, (index) => {
     const leaf = createLeaf(specimen);
-    return { ...leaf, blades: leaf.blades.map((blade) => ({ ...blade, isReversed: index % 4 === 2 })) };
+    return { ...leaf, blades: leaf.blades.map((blade) => ({ ...blade, isReversed: index % 5 === 2 })) };
   });
 }

@@ -67,7 +67,8 @@ export function addTeeth(
   const lastIndex = margin.length - 1;
   const depth = traits.teeth.depthMm / lengthMm;
   const spacing = margin.length / traits.teeth.countPerSide;
-  const hasToothPerVein = traits.teeth.countPerSide === traits.veins.pairCount;
+  const hasToothPerVein =
+    traits.venation === 'straight' && traits.teeth.countPerSide < traits.veins.pairCount * 1.3;
   const shape = TOOTH_SHAPES[traits.margin] ?? (hasToothPerVein ? BRISTLE_TOOTH : SAW_TOOTH);
 
   const lobeTips = [...outline.primaryEnds, ...outline.secondaryEnds, lastIndex];

@@ -119,7 +119,7 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
       addGrownVein(
         venation,
         { ...start, isLooped: false, maxLength: getClearLength(venation, point) },
-        parent.width * 0.24,
+        parent.width * 0.3,
         'branch',
       );
     } else {

@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import { appendFile, mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { SPECIES, type Species } from '@leafmark/domain/catalogue';
+import { program } from 'commander';
+import { stringify } from 'csv-stringify/sync';
+import { createIntegerParser, parseSpeciesList } from '../cliArguments.ts';
+import { renderSyntheticPhoto } from './photo.ts';
+
+const MANIFEST_COLUMNS = [
+  'file',
+  'speciesId',
+  'part',
+  'background',
+  'source',
+  'specimenGroup',
+  'labelOrigin',
+  'author',
+  'licence',
+  'origin',
+];
+const CONSTANT_FIELDS = {
+  part: 'leaf',
+  source: 'synthetic',
+  labelOrigin: 'renderer',
+  author: 'Leafmark',
+  origin: 'tools/synthetic',
+};
+
+const options = program
+  .name('npm run synthetic --')
+  .description('Renders photo-like training images of every species, with a dataset manifest.')
+  .requiredOption('--output <directory>', 'directory for the images and manifest.csv')
+  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 24)
+  .option('--seed <integer>', 'seed of the variation', createIntegerParser(0, 2 ** 32), 1)
+  .option('--species <ids>', 'comma-separated species ids or genera (default: all)', parseSpeciesList)
+  .parse()
+  .opts<{ output: string; count: number; seed: number; species?: Species[] }>();
+
+const manifestPath = path.join(options.output, 'manifest.csv');
+if (existsSync(manifestPath)) program.error(`--output already holds a dataset: ${manifestPath} exists.`);
+await mkdir(options.output, { recursive: true });
+await writeFile(manifestPath, stringify([MANIFEST_COLUMNS]));
+
+// Species are the inner loop, so that an interrupted run leaves a balanced dataset.
+for (let photoIndex = 0; photoIndex < options.count; photoIndex++) {
+  for (const species of options.species ?? SPECIES) {
+    const { jpeg, background } = await renderSyntheticPhoto(species, options.seed, photoIndex);
+    const name = `${species.id}/synthetic-${options.seed}-${String(photoIndex).padStart(3, '0')}`;
+    const row = {
+      ...CONSTANT_FIELDS,
+      file: `${name}.jpg`,
+      speciesId: species.id,
+      background,
+      specimenGroup: `synthetic:${name}`,
+    };
+    await mkdir(path.join(options.output, species.id), { recursive: true });
+    await writeFile(path.join(options.output, row.file), jpeg);
+    await appendFile(manifestPath, stringify([row], { columns: MANIFEST_COLUMNS }));
+  }
+  console.log(`Rendered image ${photoIndex + 1} of ${options.count} for each species.`);
+}

@@ -1,0 +1,69 @@
+import type { Species } from '@leafmark/domain/catalogue';
+import { createCanvas } from '@napi-rs/canvas';
+import { createRandom, type Random } from '../plates/random.ts';
+import { encodePhoto } from './camera.ts';
+import { drawFoliageScene, renderBroadleafSpray } from './foliageScene.ts';
+import { drawSingleScene } from './singleScene.ts';
+import {
+  createVariedSpecimen,
+  pickSeasonalColor,
+  renderConiferSubject,
+  renderLeafSubject,
+  type Subject,
+} from './subjects.ts';
+
+const LONG_SIDE_PX = 320;
+const SHORT_SIDE_PX = 240;
+/** Every species cycles through the same settings, so that the background predicts nothing. */
+const SETTINGS = [
+  'paper',
+  'foliage',
+  'table',
+  'paper',
+  'hand',
+  'foliage',
+  'paper',
+  'pavement',
+  'paper',
+  'foliage',
+  'grass',
+  'paper',
+] as const;
+
+export interface SyntheticPhoto {
+  jpeg: Buffer;
+  /** The dataset's category: `plain` for one leaf on any surface, `natural` for foliage on the tree. */
+  background: 'plain' | 'natural';
+}
+
+function renderSingleSubject(species: Species, random: Random): Subject {
+  if (species.group === 'conifer') return renderConiferSubject(species, LONG_SIDE_PX, random);
+  const specimen = createVariedSpecimen(species, random);
+  const face = random.next() < 0.18 ? 'underside' : 'upper';
+  return renderLeafSubject(specimen, face, pickSeasonalColor(specimen.traits, random), LONG_SIDE_PX * 1.2);
+}
+
+export async function renderSyntheticPhoto(
+  species: Species,
+  seed: number,
+  photoIndex: number,
+): Promise<SyntheticPhoto> {
+  const random = createRandom(species.id, 'synthetic', seed, photoIndex);
+  const setting = SETTINGS[photoIndex % SETTINGS.length]!;
+  const [width, height] = random.next() < 0.6 ? [SHORT_SIDE_PX, LONG_SIDE_PX] : [LONG_SIDE_PX, SHORT_SIDE_PX];
+  const context = createCanvas(width, height).getContext('2d');
+  if (setting === 'foliage') {
+    const spray =
+      species.group === 'conifer'
+        ? renderConiferSubject(species, LONG_SIDE_PX, random).canvas
+        : renderBroadleafSpray(createVariedSpecimen(species, random), LONG_SIDE_PX * 1.6);
+    drawFoliageScene(context, spray, random);
+  } else {
+    drawSingleScene(context, renderSingleSubject(species, random), setting, random);
+  }
+  const dappling = setting === 'foliage' ? random.range(0.1, 0.5) : 0;
+  return {
+    jpeg: await encodePhoto(context.getImageData(0, 0, width, height), dappling, random),
+    background: setting === 'foliage' ? 'natural' : 'plain',
+  };
+}
