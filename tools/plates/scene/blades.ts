@@ -87,7 +87,7 @@ export interface Texture {
   height: number;
 }
 
-function sampleTexture({ pixels, width, height }: Texture, u: number, v: number): Rgb {
+export function sampleTexture({ pixels, width, height }: Texture, u: number, v: number): Rgb {
   const x = Math.max(0, Math.min(width - 1.001, u * width - 0.5));
   const y = Math.max(0, Math.min(height - 1.001, (1 - v) * height - 0.5));
   let red = 0;

@@ -44,3 +44,9 @@ export function measureBounds(scene: Scene): Bounds {
   if (min[0] > max[0]) throw new RangeError('scene has no visible geometry');
   return { min, max };
 }
+
+/** The longer side of the scene's image, in mm. */
+export function measureExtent(scene: Scene): number {
+  const { min, max } = measureBounds(scene);
+  return Math.max(max[0] - min[0], max[1] - min[1]);
+}

@@ -3,14 +3,17 @@ export {
   addTexturedBlade,
   createOutline,
   createTextureMaterial,
+  sampleTexture,
   type BladeCurvature,
   type Texture,
 } from './blades.ts';
-export { measureBounds } from './bounds.ts';
+export { measureBounds, measureExtent } from './bounds.ts';
 export { createArc, createCurve, createSpline, getTangent, type Curve } from './curve.ts';
 export { addFigure } from './layout.ts';
 export type { Material, SurfacePoint } from './material.ts';
 export { renderScene, type SceneImage } from './renderScene.ts';
+export { renderPlate, renderWithInset } from './renderPlate.ts';
+export { getSpherePoints, GOLDEN_ANGLE_DEGREES } from './scatter.ts';
 export { Scene } from './scene.ts';
 export { addEllipsoid, addLathe, addTube } from './solids.ts';
 export type { Pose } from './transform.ts';

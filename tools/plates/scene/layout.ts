@@ -1,6 +1,7 @@
 import { measureBounds, type Bounds } from './bounds.ts';
 import { EMPTY_DEPTH, rasterizeMeshes } from './rasterizer.ts';
 import { Scene } from './scene.ts';
+import type { Vec3 } from './vector.ts';
 
 const GRID_SIZE = 56;
 const SAMPLES_PER_CELL = 4;
@@ -34,13 +35,17 @@ interface FigureOptions {
 
 /**
  * Builds a separate figure (a section, a second view) and moves it into the free space of `scene` where it
- * enlarges the square frame least.
+ * enlarges the square frame least. Returns the translation applied.
  */
-export function addFigure(scene: Scene, build: (figure: Scene) => void, options: FigureOptions = {}): void {
-  const { side = [1, -1], gap = 0.05 } = options;
+export function addFigure(scene: Scene, build: (figure: Scene) => void, options: FigureOptions = {}): Vec3 {
   const figure = new Scene();
   build(figure);
-  if (scene.meshes.length === 0) return scene.mergeScene(figure, [0, 0, 0]);
+  const offset: Vec3 = scene.meshes.length === 0 ? [0, 0, 0] : findFreeOffset(scene, figure, options);
+  scene.mergeScene(figure, offset);
+  return offset;
+}
+
+function findFreeOffset(scene: Scene, figure: Scene, { side = [1, -1], gap = 0.05 }: FigureOptions): Vec3 {
   const host = measureBounds(scene);
   const guest = measureBounds(figure);
   const sizesMm = [host, guest].flatMap(({ min, max }) => [max[0] - min[0], max[1] - min[1]]);
@@ -73,9 +78,35 @@ export function addFigure(scene: Scene, build: (figure: Scene) => void, options:
         best = { cost, column, row };
     }
   }
-  scene.mergeScene(figure, [
+  return [
     host.min[0] + best.column * cellMm - guest.min[0],
     host.max[1] - best.row * cellMm - guest.max[1],
     host.max[2] - guest.max[2],
-  ]);
+  ];
+}
+
+/** Fractions of the plate: the outer margin, and the bottom corner that the main scale bar needs. */
+const MARGIN = 0.055;
+const BAR_CORNER = { width: 0.29, height: 0.105 };
+
+/** The largest framing of `scene` on a square plate that leaves one bottom corner free for the scale bar. */
+export function framePlate(scene: Scene): { center: [number, number]; sizeMm: number } {
+  const bounds = measureBounds(scene);
+  const widthMm = bounds.max[0] - bounds.min[0];
+  const heightMm = bounds.max[1] - bounds.min[1];
+  const cellMm = Math.max(widthMm, heightMm) / GRID_SIZE;
+  const cells = getOccupiedCells(scene, bounds, cellMm);
+  for (let sizeMm = (cellMm * GRID_SIZE) / (1 - 2 * MARGIN), lift = 0; ; sizeMm *= 1.01, lift += 0.004) {
+    const left = (1 - widthMm / sizeMm) / 2;
+    const top = (1 - heightMm / sizeMm) / 2 - lift;
+    const lowPositions = cells
+      .filter(([, row]) => top + ((row + 0.5) * cellMm) / sizeMm > 1 - BAR_CORNER.height)
+      .map(([column]) => left + ((column + 0.5) * cellMm) / sizeMm);
+    if (
+      lowPositions.every((x) => x > BAR_CORNER.width) ||
+      lowPositions.every((x) => x < 1 - BAR_CORNER.width)
+    ) {
+      return { center: [bounds.min[0] + widthMm / 2, bounds.min[1] + heightMm / 2 - lift * sizeMm], sizeMm };
+    }
+  }
 }

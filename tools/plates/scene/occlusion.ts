@@ -1,18 +1,21 @@
 import type { Bounds } from './bounds.ts';
 import type { Mesh } from './mesh.ts';
 import { rasterizeMeshes, type GeometryBuffer } from './rasterizer.ts';
-import { normalize } from './vector.ts';
+import { GOLDEN_ANGLE_DEGREES } from './scatter.ts';
+import { normalize, toRadians } from './vector.ts';
 
 /** Unit vector to the key light: upper left, in front. */
 export const LIGHT = normalize([-0.5, 0.58, 0.66]);
 
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const TAP_COUNT = 10;
 const PATTERN_SIZE = 3;
 const DISC_POINT_COUNT = TAP_COUNT * PATTERN_SIZE ** 2;
 const DISC = Float32Array.from({ length: DISC_POINT_COUNT * 2 }, (_, offset) => {
   const index = offset >> 1;
-  return ((index + 2) / DISC_POINT_COUNT) ** 0.8 * (offset & 1 ? Math.sin : Math.cos)(index * GOLDEN_ANGLE);
+  return (
+    ((index + 2) / DISC_POINT_COUNT) ** 0.8 *
+    (offset & 1 ? Math.sin : Math.cos)(toRadians(index * GOLDEN_ANGLE_DEGREES))
+  );
 });
 
 /** Lengths as fractions of the image's longer side. */

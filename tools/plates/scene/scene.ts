@@ -1,7 +1,7 @@
 import type { Rgb } from '../color.ts';
 import { createMesh, type Mesh, type SurfaceOptions } from './mesh.ts';
 import { applyPose, getDeterminant, IDENTITY, transformPoint, type Pose } from './transform.ts';
-import { add, dot, normalize, type Vec3 } from './vector.ts';
+import { addScaled, dot, normalize, type Vec3 } from './vector.ts';
 
 /** A tapering, antialiased brush stroke. It is depth-tested but casts no shadow. */
 export interface Hair {
@@ -39,15 +39,15 @@ export class Scene {
     });
   }
 
-  /** Moves the contents of `source` into this scene, translated by the world vector `offset`. */
-  mergeScene(source: Scene, offset: Vec3): void {
+  /** Moves the contents of `source` into this scene, scaled by `factor` and then translated by `offset`. */
+  mergeScene(source: Scene, offset: Vec3, factor = 1): void {
     for (const mesh of source.meshes.splice(0)) {
-      for (let index = 0; index < mesh.positions.length; index++)
-        mesh.positions[index]! += offset[index % 3]!;
+      mesh.positions = mesh.positions.map((value, index) => value * factor + offset[index % 3]!);
       this.meshes.push(mesh);
     }
     for (const hair of source.hairs.splice(0)) {
-      this.hairs.push({ ...hair, points: hair.points.map((point) => add(point, offset)) });
+      const points = hair.points.map((point) => addScaled(offset, point, factor));
+      this.hairs.push({ ...hair, points, widthMm: hair.widthMm * factor });
     }
   }
 

@@ -1,0 +1,150 @@
+import { lerp } from '../interpolation.ts';
+import {
+  add,
+  addScaled,
+  createArc,
+  cross,
+  getLength,
+  getTangent,
+  GOLDEN_ANGLE_DEGREES,
+  lerpVectors,
+  normalize,
+  rotateAround,
+  subtract,
+  type Curve,
+  type Scene,
+  type Vec3,
+} from '../scene/index.ts';
+import type { FruitModel, Specimen } from './specimen.ts';
+import { createJitter } from './spine.ts';
+import { addBranches, addStalk, getStalkRadius, type Attachment } from './stalks.ts';
+
+/** A fruit's centre, tethered `reachMm` from the point at `t` on the cluster's axis. */
+interface Placement {
+  t: number;
+  center: Vec3;
+  reachMm: number;
+}
+
+/** How strongly stalks and fruit turn downward. */
+const DROOP = { pendent: 1, spreading: 0.3, erect: -0.12 };
+const RELAXATION_STEP_COUNT = 24;
+/** A cluster this dense is a solid mass, in which overlaps do not show. */
+const MAX_RELAXED_COUNT = 300;
+
+/** `axis` turned by `polarDegrees`; azimuth 0 turns it toward the viewer. */
+function tiltDirection(axis: Vec3, polarDegrees: number, azimuthDegrees: number): Vec3 {
+  return rotateAround(
+    rotateAround(axis, normalize(cross(axis, [0, 0, 1])), polarDegrees),
+    axis,
+    azimuthDegrees,
+  );
+}
+
+function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number): Placement {
+  const { form, fruitCount, peduncleMm, rachisMm, pedicelMm, carriage } = fruit.cluster;
+  let fraction = fruitCount === 1 ? 1 : index / (fruitCount - 1);
+  let azimuthDegrees = 80 + index * (fruitCount === 2 ? 190 : GOLDEN_ANGLE_DEGREES) + random.jitter(12);
+  let polarDegrees = Math.sqrt((index + 0.5) / fruitCount);
+  let stalkMm = pedicelMm * random.range(0.86, 1.05);
+  if (form === 'fascicle')
+    polarDegrees *=
+      fruitCount === 1 ? 0 : pedicelMm > fruit.lengthMm * 0.7 ? 44 : Math.min(110, 48 + fruitCount * 6);
+  if (form === 'corymb') polarDegrees *= carriage === 'pendent' ? 76 : 60;
+  if (form === 'raceme')
+    polarDegrees = fraction === 1 ? 8 : lerp(carriage === 'pendent' ? 78 : 62, 42, fraction ** 6);
+  if (form === 'panicle') {
+    const branchCount = Math.ceil(Math.sqrt(fruitCount) * 1.6);
+    const branchIndex = Math.floor((index / fruitCount) ** 1.25 * branchCount);
+    fraction = branchIndex / (branchCount - 1);
+    azimuthDegrees =
+      80 + branchIndex * GOLDEN_ANGLE_DEGREES + random.jitter(fruitCount > MAX_RELAXED_COUNT ? 180 : 24);
+    polarDegrees = lerp(64, 24, fraction ** 3) + random.jitter(16);
+    stalkMm *= lerp(1, 0.36, fraction ** 1.5) * (1 - 0.62 * random.next() ** 2);
+  }
+  const t = rachisMm === 0 ? 1 : (peduncleMm + rachisMm * fraction) / (peduncleMm + rachisMm);
+  const heading = tiltDirection(getTangent(axis, t), polarDegrees, azimuthDegrees);
+  const reachMm = stalkMm + fruit.lengthMm / 2;
+  const direction = normalize(addScaled(heading, [0, -1, 0], (DROOP[carriage] * 0.5 * stalkMm) / reachMm));
+  return { t, reachMm, center: addScaled(axis(t), direction, reachMm) };
+}
+
+/** Pushes overlapping fruit apart, and away from `obstacles`, while each stays within reach of its stalk. */
+function relaxPlacements(
+  placements: Placement[],
+  obstacles: readonly Vec3[],
+  axis: Curve,
+  spacingMm: number,
+): void {
+  for (let step = 0; step < RELAXATION_STEP_COUNT; step++) {
+    for (const placement of placements) {
+      const neighbors = placements.filter((other) => other !== placement).map((other) => other.center);
+      for (const neighbor of [...neighbors, ...obstacles]) {
+        const offset = subtract(placement.center, neighbor);
+        const overlapMm = spacingMm - getLength(offset);
+        if (overlapMm > 0)
+          placement.center = addScaled(placement.center, normalize(offset), overlapMm * 0.55);
+      }
+      const anchor = axis(placement.t);
+      placement.center = addScaled(anchor, normalize(subtract(placement.center, anchor)), placement.reachMm);
+    }
+  }
+}
+
+interface ClusterSite {
+  origin: Vec3;
+  direction: Vec3;
+  /** Centres of the fruit already on the plate. */
+  obstacles: readonly Vec3[];
+}
+
+/** Adds one infructescence in world coordinates, and returns the centres of its fruit. */
+export function addCluster(
+  scene: Scene,
+  specimen: Specimen,
+  model: FruitModel,
+  { origin, direction, obstacles }: ClusterSite,
+): Vec3[] {
+  const { fruit, random } = specimen;
+  const { form, fruitCount, peduncleMm, rachisMm, pedicelMm, carriage } = fruit.cluster;
+  const axisMm = Math.max(0.5, peduncleMm + rachisMm);
+  const axis = createArc(origin, direction, axisMm, [
+    random.jitter(0.2),
+    -DROOP[carriage] * Math.min(3.2, axisMm / 16),
+    0,
+  ]);
+  const placements = Array.from({ length: fruitCount }, (_, index) => createPlacement(specimen, axis, index));
+  if (fruitCount <= MAX_RELAXED_COUNT)
+    relaxPlacements(placements, obstacles, axis, 2 * (model.collisionRadiusMm ?? fruit.widthMm / 2));
+
+  const attachmentsByNode = new Map<number, Attachment[]>();
+  placements.forEach(({ t, center }, index) => {
+    const radial = normalize(subtract(center, axis(t)));
+    const slack = Math.min(1, (1.5 * pedicelMm) / fruit.lengthMm);
+    // A slight turn to the viewer shows each fruit's apex, which carries the calyx or style.
+    const hanging = add(add(radial, [0, -DROOP[carriage] * 0.9, 0.4]), createJitter(random, 0.22));
+    const toward = normalize(lerpVectors(radial, hanging, slack));
+    const at = addScaled(center, toward, -fruit.lengthMm / 2);
+    attachmentsByNode.set(t, [...(attachmentsByNode.get(t) ?? []), { at, toward }]);
+    scene.addGroup(
+      { at, toward, roll: random.jitter(fruitCount > 8 ? 58 : 34), scale: random.range(0.91, 1.04) },
+      () => model.addFruit(scene, obstacles.length + index),
+    );
+  });
+
+  const baseRadiusMm = getStalkRadius(specimen, fruitCount);
+  addStalk(
+    scene,
+    specimen,
+    axis,
+    baseRadiusMm,
+    rachisMm > 0 ? getStalkRadius(specimen, 1) : baseRadiusMm * 0.9,
+  );
+  model.addBract?.(scene, axis);
+  for (const [t, attachments] of pedicelMm > 0 && fruitCount <= MAX_RELAXED_COUNT ? attachmentsByNode : []) {
+    const groups = form === 'fascicle' ? attachments.map((attachment) => [attachment]) : [attachments];
+    for (const group of groups)
+      addBranches(scene, specimen, { at: axis(t), toward: getTangent(axis, t) }, group, form === 'corymb');
+  }
+  return placements.map(({ center }) => center);
+}

@@ -1,0 +1,75 @@
+import { mixColors, type Rgb } from '../color.ts';
+import type { Random } from '../random.ts';
+import { add, addScaled, normalize, type Scene, type Vec3 } from '../scene/index.ts';
+import { createJitter } from './spine.ts';
+
+const COTTON_COLOR: Rgb = [1, 1, 0.99];
+const COTTON_SHADE_COLOR: Rgb = [0.62, 0.63, 0.62];
+
+/** Adds `count` short hairs that lean toward the tip of a solid built along +y. */
+export function addPubescence(
+  scene: Scene,
+  random: Random,
+  getPoint: (u: number, v: number) => Vec3,
+  lengthMm: number,
+  count: number,
+): void {
+  for (let index = 0; index < count; index++) {
+    const root = getPoint(random.next(), Math.acos(random.jitter(1)) / Math.PI);
+    const direction = add(add(normalize([root[0], 0, root[2]]), [0, 0.9, 0]), createJitter(random, 0.4));
+    scene.addHair({
+      points: [root, addScaled(root, direction, lengthMm * random.range(0.4, 0.9))],
+      widthMm: lengthMm * 0.07,
+      color: mixColors([0.95, 0.94, 0.87], [0.72, 0.69, 0.58], random.next()),
+      opacity: 0.65,
+    });
+  }
+}
+
+/** The points of a hair that wanders by `waviness` at each step and turns steadily toward `pull`. */
+export function traceFiber(
+  random: Random,
+  start: Vec3,
+  direction: Vec3,
+  lengthMm: number,
+  waviness: number,
+  pull: Vec3,
+): Vec3[] {
+  const stepCount = 12;
+  const points = [start];
+  let heading = normalize(direction);
+  let turn = createJitter(random, waviness);
+  for (let step = 0; step < stepCount; step++) {
+    turn = addScaled(createJitter(random, waviness * 0.6), turn, 0.7);
+    heading = normalize(addScaled(add(heading, turn), pull, 1 / stepCount));
+    points.push(addScaled(points[step]!, heading, lengthMm / stepCount));
+  }
+  return points;
+}
+
+/** Adds a tangle of seed down. Some fibres are grey, since white alone would vanish on the paper. */
+export function addCotton(
+  scene: Scene,
+  random: Random,
+  center: Vec3,
+  radiusMm: number,
+  fiberCount: number,
+): void {
+  for (let index = 0; index < fiberCount; index++) {
+    const start = add(center, createJitter(random, radiusMm * 0.35));
+    const isShaded = index % 4 === 0;
+    scene.addHair({
+      points: traceFiber(
+        random,
+        start,
+        add(createJitter(random, 1), [0, 0.35, 0]),
+        radiusMm * random.range(0.7, 1.3),
+        0.3,
+        [0, 0, 0],
+      ),
+      widthMm: (radiusMm * (isShaded ? 0.11 : 0.24)) / Math.sqrt(fiberCount),
+      color: isShaded ? COTTON_SHADE_COLOR : COTTON_COLOR,
+      opacity: 0.75,
+    });
+  }
+}

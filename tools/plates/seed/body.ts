@@ -1,0 +1,190 @@
+import type { SeedTraits } from '@leafmark/domain/traits';
+import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
+import { addPubescence } from '../fruit/hairs.ts';
+import { toAxialFraction, type OutlineShape } from '../fruit/profile.ts';
+import type { Specimen } from '../fruit/specimen.ts';
+import { createGradient, createTissue } from '../fruit/tissue.ts';
+import { lerp, smoothstep } from '../interpolation.ts';
+import {
+  addLathe,
+  createOutline,
+  TAU,
+  type Material,
+  type Scene,
+  type SurfacePoint,
+  type Vec3,
+} from '../scene/index.ts';
+import { createSculpture } from './sculpture.ts';
+
+const OUTLINES: Record<SeedTraits['outline'], OutlineShape> = {
+  elliptic: [0.5, 0.5, 0.53],
+  oblong: [0.5, 0.34, 0.42],
+  ovate: [0.36, 0.46, 0.72],
+  obovate: [0.62, 0.72, 0.5],
+  teardrop: [0.66, 1.05, 0.52],
+  fusiform: [0.5, 0.75, 0.78],
+  reniform: [0.5, 0.44, 0.44],
+  cordate: [0.36, 0.36, 0.7],
+  clavate: [0.8, 0.85, 0.5],
+};
+
+const FINISHES: Record<SeedTraits['finish'], { gloss: number; velvet?: number }> = {
+  matt: { gloss: 0.1 },
+  satin: { gloss: 0.42 },
+  glossy: { gloss: 0.74 },
+  downy: { gloss: 0.05, velvet: 0.35 },
+};
+
+/** The cross-section's x and z in -1..1. */
+function getSectionPoint(section: SeedTraits['section'], u: number): [number, number] {
+  const x = -Math.sin(u * TAU);
+  const z = -Math.cos(u * TAU);
+  switch (section) {
+    case 'elliptic':
+      return [x, z];
+    case 'keeled': {
+      const flankingGroove = Math.exp(-(((Math.abs(z) - 0.24) / 0.07) ** 2));
+      return [x * (0.93 + 0.07 * Math.exp(-((z / 0.11) ** 2)) - 0.03 * flankingGroove), z];
+    }
+    case 'planoConvex':
+      return [x, z + 0.42 * z * z];
+    case 'trigonous': {
+      const radius = lerp(1, 0.5 / Math.cos((((u * 3 + 0.5) % 1) - 0.5) * (TAU / 3)), 0.85) * 1.15;
+      return [x * radius, z * radius];
+    }
+  }
+}
+
+/** The unsculptured surface of a seed, from its base at the origin to its tip on +y. */
+export function createBodyShape({ seed, noise, random }: Specimen): (u: number, v: number) => Vec3 {
+  const getWidth = createOutline(...OUTLINES[seed.outline]);
+  const noiseOffset = random.range(0, 100);
+  const irregularity = seed.kind === 'nut' ? 0.018 : 0.04;
+  return (u, v) => {
+    const t = toAxialFraction(v);
+    const [sectionX, sectionZ] = getSectionPoint(seed.section, u);
+    const width = getWidth(t);
+    const radius =
+      (width / 2) *
+      (1 +
+        irregularity * noise.sample3D(sectionX * width * 0.7 + noiseOffset, t * 1.5, sectionZ * width * 0.7));
+    let x = sectionX * radius;
+    let y = t;
+    if (seed.outline === 'reniform')
+      x += 0.2 * Math.exp(-(((t - 0.42) / 0.16) ** 2)) * smoothstep(0.2, -0.5, x);
+    if (seed.outline === 'teardrop') x += 0.2 * (1 - t) ** 3;
+    if (seed.outline === 'cordate') y += 0.07 * Math.exp(-((x / 0.17) ** 2)) * (1 - t) ** 3;
+    return [x * seed.widthMm, y * seed.lengthMm, sectionZ * radius * seed.thicknessMm];
+  };
+}
+
+/** Below 1 inside the attachment scar. */
+function getHilumDistance(
+  { hilum, outline, lengthMm, widthMm, thicknessMm }: SeedTraits,
+  { x, y, z }: SurfacePoint,
+): number {
+  if (!hilum) return Infinity;
+  if (outline === 'teardrop') return y / lengthMm / hilum.widthRatio / 0.5;
+  if (outline === 'reniform')
+    return x > 0 ? Infinity : (2 * Math.hypot(y - lengthMm * 0.42, z)) / widthMm / hilum.widthRatio;
+  return Math.max(y / lengthMm / 0.36, (2 * Math.hypot(x / widthMm, z / thicknessMm)) / hilum.widthRatio);
+}
+
+export function createCoatMaterial(
+  { seed, noise }: Specimen,
+  color = parseHexColor(seed.color),
+  tipColor = scaleColor(color, 0.86),
+): Material {
+  const { getHeight, depthRatio, contrast } = createSculpture(seed, noise);
+  const { widthMm } = seed;
+  const { gloss, velvet } = FINISHES[seed.finish];
+  const tissue = createTissue(noise, {
+    color: [1.06, 1.06, 1.04],
+    patchColor: [0.88, 0.83, 0.78],
+    patchMm: widthMm * 0.36,
+    roughness: 0.02,
+  });
+  const hilumColor = parseHexColor(seed.hilum?.color ?? seed.color);
+  const sampleHeight = ({ x, y, z, u, v }: SurfacePoint) =>
+    getHeight(x / widthMm, y / widthMm, z / widthMm, u, v);
+  const sampleGrain = ({ x, y, z }: SurfacePoint) =>
+    noise.sample3D((x / widthMm) * 42, (y / widthMm) * 30, (z / widthMm) * 42);
+  return {
+    velvet,
+    gloss: (point) => (getHilumDistance(seed, point) < 1 ? 0.03 : gloss),
+    bump: (point) => {
+      if (getHilumDistance(seed, point) < 1) return sampleGrain(point) * widthMm * 0.0016;
+      return (sampleHeight(point) * depthRatio * 0.6 + sampleGrain(point) * 0.0009 * (1 - gloss)) * widthMm;
+    },
+    color: (point) => {
+      const tint = tissue.color(point);
+      const hilumDistance = getHilumDistance(seed, point) + (tint[0] - 1) * 0.3;
+      let coat = scaleColor(
+        mixColors(color, tipColor, smoothstep(0.35, 0.85, point.v)),
+        1 + contrast * sampleHeight(point),
+      );
+      if (seed.section === 'keeled')
+        coat = scaleColor(coat, lerp(0.6, 1, smoothstep(0, 0.012, Math.abs(point.z) / seed.thicknessMm)));
+      if (hilumDistance < 1.15) {
+        const scar = scaleColor(
+          hilumColor,
+          1 - 0.16 * smoothstep(0.9, 0.3, hilumDistance) + 0.06 * sampleGrain(point),
+        );
+        coat = mixColors(
+          scar,
+          scaleColor(coat, lerp(0.7, 1, smoothstep(1, 1.15, hilumDistance))),
+          smoothstep(0.96, 1.02, hilumDistance),
+        );
+      }
+      return [coat[0] * tint[0], coat[1] * tint[1], coat[2] * tint[2]];
+    },
+  };
+}
+
+interface BodyOptions {
+  /** Quad count in each direction. Default 32; above 64 the sculpture also shapes the silhouette. */
+  segmentCount?: number;
+  /** Replaces the ripe, dry colour. */
+  color?: Rgb;
+  tipColor?: Rgb;
+}
+
+/** Adds the seed, stone or nut without wing, plume or aril. */
+export function addSeedBody(
+  scene: Scene,
+  specimen: Specimen,
+  { segmentCount = 32, color, tipColor }: BodyOptions = {},
+): void {
+  const { seed, noise, random } = specimen;
+  const { lengthMm, widthMm, beakMm } = seed;
+  const getShapePoint = createBodyShape(specimen);
+  const { getHeight, depthRatio } = createSculpture(seed, noise);
+  const getSculpturedPoint = (u: number, v: number): Vec3 => {
+    const [x, y, z] = getShapePoint(u, v);
+    const factor = 1 + 1.3 * depthRatio * getHeight(x / widthMm, y / widthMm, z / widthMm, u, v);
+    return [x * factor, y, z * factor];
+  };
+  const isMagnified = segmentCount > 64;
+  scene.addSurface({
+    point: isMagnified ? getSculpturedPoint : getShapePoint,
+    segments: [Math.ceil(segmentCount / 12) * 12, segmentCount],
+    isClosed: true,
+    material: createCoatMaterial(specimen, color, tipColor),
+  });
+  if (seed.finish === 'downy')
+    addPubescence(scene, random, getShapePoint, widthMm * 0.04, isMagnified ? 2200 : 200);
+  if (!beakMm) return;
+  const radiusMm = Math.min(beakMm * 0.8, widthMm * 0.11, seed.thicknessMm * 0.2);
+  const beakColor = tipColor ?? color ?? parseHexColor(seed.color);
+  addLathe(scene, {
+    profile: (v) => [
+      radiusMm * (0.3 * Math.sqrt(1 - v) + 0.8 * (1 - v) ** 3),
+      lengthMm - radiusMm * 0.6 + (beakMm + radiusMm * 0.4) * v,
+    ],
+    segments: [12, 10],
+    material: {
+      color: createGradient(scaleColor(beakColor, 0.86), scaleColor(parseHexColor(seed.color), 0.62)),
+      contour: 0.5,
+    },
+  });
+}
