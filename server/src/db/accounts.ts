@@ -1,12 +1,20 @@
 import { MAX_SHARED_FINDS } from '@leafmark/domain/api';
-import { sql } from 'kysely';
+import type { Pool } from 'pg';
 import { addMinutesToNow, NOW } from './expiry.ts';
 import type { QueryBuilder } from './schema.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 const SESSION_IDLE_TIMEOUT_MINUTES = 90 * MINUTES_PER_DAY;
 
-export function createAccountRepository(db: QueryBuilder) {
+/** A prepared statement, because every signed-in request runs it. */
+const SELECT_SESSION = {
+  name: 'select-session',
+  text: `
+    select user_id as "userId", date_part('epoch', expires_at - now()) / 60 as "remainingMinutes"
+    from sessions where token_hash = $1`,
+};
+
+export function createAccountRepository(db: QueryBuilder, pool: Pool) {
   return {
     /** Creates the account on its first sign-in. Returns the user's id. */
     async createSession(email: string, tokenHash: Buffer): Promise<string> {
@@ -25,11 +33,11 @@ export function createAccountRepository(db: QueryBuilder) {
 
     /** Looks a session up and extends an active one, with at most one write a day. */
     async touchSession(tokenHash: Buffer): Promise<{ userId: string; isActive: boolean } | undefined> {
-      const session = await db
-        .selectFrom('sessions')
-        .select(['userId', sql<number>`date_part('epoch', expires_at - now()) / 60`.as('remainingMinutes')])
-        .where('tokenHash', '=', tokenHash)
-        .executeTakeFirst();
+      const { rows } = await pool.query<{ userId: string; remainingMinutes: number }>({
+        ...SELECT_SESSION,
+        values: [tokenHash],
+      });
+      const [session] = rows;
       if (!session) return undefined;
       const isActive = session.remainingMinutes > 0;
       if (isActive && session.remainingMinutes < SESSION_IDLE_TIMEOUT_MINUTES - MINUTES_PER_DAY) {

@@ -1,7 +1,6 @@
 import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import { type IRateLimiterOptions, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAccountRepository } from './accounts.ts';
@@ -37,14 +36,14 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
   pool.on('error', () => undefined);
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
 
   return {
-    accounts: createAccountRepository(db),
+    accounts: createAccountRepository(db, pool),
     signInCodes: createSignInCodeRepository(db),
-    finds: createFindRepository(db),
+    finds: createFindRepository(db, pool),
     photos: createPhotoRepository(db),
     occurrences: createOccurrenceRepository(db),
     createRateLimiter: (options: IRateLimiterOptions) =>

@@ -1,4 +1,4 @@
-import { type InferResult, sql } from 'kysely';
+import { type Expression, type InferResult, sql } from 'kysely';
 import type { QueryBuilder } from './schema.ts';
 
 const CURSOR_BATCH_SIZE = 500;
@@ -26,10 +26,24 @@ function selectMedia(db: QueryBuilder) {
 export type OccurrenceRow = InferResult<ReturnType<typeof selectOccurrences>>[number];
 export type MediaRow = InferResult<ReturnType<typeof selectMedia>>[number];
 
-/** The cursors share one connection: finish one before starting the other. */
 export interface OccurrenceSnapshot {
   occurrences: AsyncIterable<OccurrenceRow>;
   media: AsyncIterable<MediaRow>;
+}
+
+/** Uses an SQL cursor: closing the pg-cursor behind Kysely's `stream` hangs once the connection is lost. */
+async function* streamRows<Row>(
+  transaction: QueryBuilder,
+  cursorName: string,
+  query: Expression<Row>,
+): AsyncGenerator<Row, void> {
+  const cursor = sql.id(cursorName);
+  await sql`declare ${cursor} no scroll cursor for ${query}`.execute(transaction);
+  let rows: Row[];
+  do {
+    ({ rows } = await sql<Row>`fetch ${sql.lit(CURSOR_BATCH_SIZE)} from ${cursor}`.execute(transaction));
+    yield* rows;
+  } while (rows.length === CURSOR_BATCH_SIZE);
 }
 
 export function createOccurrenceRepository(db: QueryBuilder) {
@@ -40,13 +54,13 @@ export function createOccurrenceRepository(db: QueryBuilder) {
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
         .execute(async (transaction) => {
-          const occurrences = selectOccurrences(transaction).stream(CURSOR_BATCH_SIZE);
-          const media = selectMedia(transaction).stream(CURSOR_BATCH_SIZE);
+          const occurrences = streamRows(transaction, 'occurrences', selectOccurrences(transaction));
+          const media = streamRows(transaction, 'media', selectMedia(transaction));
           try {
             await consume({ occurrences, media });
           } finally {
-            // An open cursor would block the rollback and leak the connection.
-            await Promise.all([occurrences.return?.(), media.return?.()]);
+            // No fetch may run after the connection has returned to the pool.
+            await Promise.all([occurrences.return(), media.return()]);
           }
         });
     },

@@ -1,7 +1,7 @@
 import type { LocationPrecision } from '@leafmark/domain/location';
 import type { Generated, Kysely } from 'kysely';
 
-export interface FindsTable {
+interface FindsTable {
   ownerId: string;
   id: string;
   speciesId: string;

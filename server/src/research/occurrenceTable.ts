@@ -10,6 +10,11 @@ function formatGbifTaxonUrl({ speciesId }: OccurrenceRow): string | undefined {
   return gbifTaxonKey ? `https://www.gbif.org/species/${gbifTaxonKey}` : undefined;
 }
 
+/** Fixed notation: next to the prime meridian, JavaScript would print an exponent. */
+function formatDegrees(degrees: number | null, { locationPrecision }: OccurrenceRow): string | undefined {
+  return degrees?.toFixed(locationPrecision === 'km1' ? 2 : 6);
+}
+
 function describeIdentification({ confidence }: OccurrenceRow): string {
   return confidence === null
     ? 'Chosen by the recorder from the field guide'
@@ -39,8 +44,8 @@ export const OCCURRENCE_TABLE: Table<OccurrenceRow> = {
         ? 'The device clock was in the future; eventDate is the upload date'
         : undefined,
 
-    [`${DWC}decimalLatitude`]: (row) => row.lat,
-    [`${DWC}decimalLongitude`]: (row) => row.lng,
+    [`${DWC}decimalLatitude`]: (row) => formatDegrees(row.lat, row),
+    [`${DWC}decimalLongitude`]: (row) => formatDegrees(row.lng, row),
     [`${DWC}geodeticDatum`]: (row) => (row.lat === null ? undefined : 'EPSG:4326'),
     [`${DWC}coordinateUncertaintyInMeters`]: computeCoordinateUncertainty,
     [`${DWC}dataGeneralizations`]: (row) =>
