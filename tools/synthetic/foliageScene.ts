@@ -14,13 +14,13 @@ export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas
   const { traits, random } = specimen;
   const color = pickSeasonalColor(traits, random);
   const leaves = (['upper', random.next() < 0.4 ? 'underside' : 'upper'] as const).map((face) =>
-    renderLeafSubject(specimen, face, color, sizePx * 0.42),
+    renderLeafSubject(specimen, face, color, sizePx * (traits.leaflets ? 0.52 : 0.42)),
   );
   if (traits.outline === 'scale') return leaves[0]!.canvas;
 
   const { stem, placements } = arrangeShoot(
     specimen,
-    traits.leaflets ? 4 : random.integer(5, 8) + Math.round(0.8 / traits.widthRatio),
+    traits.leaflets ? 3 : random.integer(5, 8) + Math.round(0.8 / traits.widthRatio),
   );
   const reachMm = 1.25 * (getTypicalValue(traits.lengthMm) + getTypicalValue(traits.petiole.lengthMm));
   const bounds = getBounds([

@@ -40,7 +40,7 @@ function renderSingleSubject(species: Species, random: Random): Subject {
   if (species.group === 'conifer') return renderConiferSubject(species, LONG_SIDE_PX, random);
   const specimen = createVariedSpecimen(species, random);
   const face = random.next() < 0.18 ? 'underside' : 'upper';
-  return renderLeafSubject(specimen, face, pickSeasonalColor(specimen.traits, random), LONG_SIDE_PX * 1.2);
+  return renderLeafSubject(specimen, face, pickSeasonalColor(specimen.traits, random), LONG_SIDE_PX * 1.1);
 }
 
 export async function renderSyntheticPhoto(

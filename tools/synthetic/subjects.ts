@@ -36,6 +36,8 @@ export function createVariedSpecimen(species: Species, random: Random): Specimen
       ...traits,
       relief: isDiffuselyLit ? 'flat' : traits.relief,
       gloss: isDiffuselyLit ? 'matt' : traits.gloss,
+      // Stipules usually stay on the twig when a leaf is picked.
+      petiole: { ...traits.petiole, stipules: traits.petiole.stipules && random.next() < 0.12 },
       widestAt: traits.widestAt + random.jitter(0.04),
       veins: { ...traits.veins, pairCount: Math.round(traits.veins.pairCount * random.range(0.85, 1.15)) },
       teeth: traits.teeth && { ...traits.teeth, depthMm: traits.teeth.depthMm * random.range(0.6, 1.1) },

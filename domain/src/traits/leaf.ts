@@ -80,7 +80,13 @@ export const leafTraitsSchema = z.strictObject({
   undulate: z.boolean(),
   /** The hairs beneath are rust-coloured, not white. */
   rustyHair: z.boolean(),
-  teeth: z.strictObject({ countPerSide: z.int().positive(), depthMm: z.number().positive() }).optional(),
+  teeth: z
+    .strictObject({
+      countPerSide: z.int().positive(),
+      depthMm: z.number().positive(),
+      bristleTipped: z.literal(true).optional(),
+    })
+    .optional(),
   lobes: z
     .strictObject({
       count: rangeSchema,

@@ -35,16 +35,17 @@ export function getTypicalValue([minimum, maximum]: readonly [number, number]): 
 function createHalfBlade(
   { speciesId, traits, variation, random }: Specimen,
   side: number,
-  lengthMm: number,
+  sinusExponent: number,
   midribWidth: number,
 ): { margin: Point[]; veins: Vein[] } {
   const stagger = traits.lobing === 'pinnate' && traits.outline !== 'saddle' ? side * 0.018 : 0;
   const outline = hasLobedOutline(speciesId)
-    ? createLobedOutline(speciesId, stagger, variation, random)
+    ? createLobedOutline(speciesId, { stagger, sinusExponent, variation }, random)
     : createUnlobedOutline(traits, side > 0, variation, random);
   if (traits.venation === 'fan') return { margin: outline.margin, veins: createFanVeins(outline) };
   if (traits.venation === 'parallel') return { margin: outline.margin, veins: createParallelVeins(outline) };
   const { veins, veinEnds } = createVenation(outline, traits, midribWidth, random);
+  const lengthMm = getTypicalValue((traits.leaflets ?? traits).lengthMm);
   // Both halves have the midrib as their first vein.
   return {
     margin: addTeeth(outline, veinEnds, traits, lengthMm, random),
@@ -83,7 +84,7 @@ function addZigzag({ points, isFading }: Vein, noise: Noise, amplitude: number):
 
 export function createBlade(specimen: Specimen): Blade {
   const { traits, variation, random } = specimen;
-  const lengthMm = getTypicalValue((traits.leaflets ?? traits).lengthMm);
+  const sinusExponent = 1 + random.range(-0.22, 0.1) * (variation - 1);
   const midribWidth = Math.min(
     traits.texture === 'leathery' ? 0.017 : 0.0145,
     0.005 + traits.widthRatio * 0.03,
@@ -95,7 +96,7 @@ export function createBlade(specimen: Specimen): Blade {
   const getMidribX = (y: number) => bend * Math.max(0, y) ** 2.6;
 
   const [right, left] = [1, -1].map((side) => {
-    const half = createHalfBlade(specimen, side, lengthMm, midribWidth);
+    const half = createHalfBlade(specimen, side, sinusExponent, midribWidth);
     const wander =
       (traits.venation === 'straight' && traits.lobing === 'none' ? 0.0013 : 0.003) *
       Math.min(1, traits.widthRatio * 2);

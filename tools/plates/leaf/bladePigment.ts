@@ -43,7 +43,7 @@ function paintMajorVeins(
   { traits, face, color }: LeafAppearance,
 ): void {
   const veinColor = face === 'upper' ? UPPER_VEIN_COLOR : UNDERSIDE_VEIN_COLOR;
-  const contrast = traits.venation === 'obscure' ? 0.16 : traits.texture === 'leathery' ? 0.34 : 0.52;
+  const contrast = traits.venation === 'obscure' ? 0.16 : traits.texture === 'leathery' ? 0.38 : 0.62;
   const secondaryStyle = formatColor(mixColors(color, veinColor, contrast * (face === 'upper' ? 1 : 1.4)));
   for (const { ribbon, order } of raster.veins) {
     if (order !== 'primary') fillPolygon(context, ribbon, secondaryStyle);

@@ -62,7 +62,13 @@ export function rasterizeBlade(
       points,
       ribbon: createRibbon(
         points,
-        (fraction) => widthScale * lerp(vein.width, tipWidth, fraction ** (vein.isFading ? 0.65 : 0.85)),
+        (fraction) =>
+          widthScale *
+          lerp(
+            vein.width,
+            tipWidth,
+            fraction ** (vein.isFading && traits.venation !== 'arcuate' ? 0.75 : 0.95),
+          ),
       ),
     };
   });

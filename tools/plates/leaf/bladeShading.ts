@@ -91,7 +91,7 @@ export function shadeBlade(
   const isUpper = appearance.face === 'upper';
   const noise = createNoise(appearance.random);
   const sampleBlade = (getValue: (x: number, y: number) => number) =>
-    sampleField(raster, Math.max(3, Math.round(pxPerUnit / 130)), (x, y) =>
+    sampleField(raster, Math.max(5, Math.round(pxPerUnit / 120)), (x, y) =>
       getValue((x - origin.x) / pxPerUnit, (y - origin.y) / pxPerUnit),
     );
   const delta = 0.004;

@@ -75,7 +75,7 @@ function createStipules(specimen: Specimen, petiole: Stalk, bladeLengthMm: numbe
   return [-1, 1].map((side) => ({
     blade: createBlade({ ...specimen, speciesId: 'stipule', traits }),
     origin: point,
-    heading: heading + side * 2.05,
+    heading: heading + side * 1.85,
     scale: lengthMm,
   }));
 }

@@ -51,15 +51,30 @@ function getControlPoint(nodes: OutlineNode[], index: number, direction: 1 | -1)
   return movePoint(node, getHeading(backward, forward), length * 0.36);
 }
 
-/** `stagger` shifts the lobes along the midrib, so that those of the two halves alternate. */
+/** Makes the sinuses shallower (`exponent` below 1) or deeper, and leaves the lobe tips nearly in position. */
+function scaleSinuses(nodes: OutlineNode[], exponent: number): OutlineNode[] {
+  const isPalmate = nodes.some(({ flags }) => flags.includes('P'));
+  const halfWidth = Math.max(...nodes.map(({ x }) => x));
+  return nodes.map(({ x, y, flags }) => {
+    const factor = Math.max(0.25, isPalmate ? Math.hypot(x, y) : x / halfWidth) ** (exponent - 1);
+    return { x: x * factor, y: isPalmate ? y * factor : y, flags };
+  });
+}
+
+interface LobeVariation {
+  /** Shift of the lobes along the midrib, so that those of the two halves alternate. */
+  stagger: number;
+  sinusExponent: number;
+  variation: number;
+}
+
 export function createLobedOutline(
   speciesId: string,
-  stagger: number,
-  variation: number,
+  { stagger, sinusExponent, variation }: LobeVariation,
   random: Random,
 ): HalfOutline {
   const noise = createNoise(random);
-  const nodes = parseNodes(speciesId).map(({ x, y, flags }) => {
+  const nodes = scaleSinuses(parseNodes(speciesId), sinusExponent).map(({ x, y, flags }) => {
     const amplitude = variation * Math.min(0.022, x * 0.09);
     return {
       x: x + amplitude * noise.sample2D(x * 2.2, y * 2.2),

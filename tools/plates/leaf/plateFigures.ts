@@ -27,6 +27,15 @@ export interface PlateContent {
   maxOverlap: number;
 }
 
+const WEEPING_SPECIES_IDS = ['pyrus-salicifolia', 'salix-sepulcralis'];
+
+function hasDiagnosticUnderside(traits: LeafTraits): boolean {
+  if (traits.underside === 'glaucous') return !traits.otherForms.underside?.includes('green');
+  if (traits.underside !== 'green') return true;
+  // The limes are separated by the hairs beneath.
+  return !traits.lobes && !traits.leaflets && (traits.rustyHair || traits.venation === 'palmate');
+}
+
 function getHeightMm(model: LeafModel): number {
   return getBounds(getSilhouette(model)).height;
 }
@@ -37,7 +46,7 @@ function selectPinnateContent(specimen: Specimen, main: PlateFigure, secondForm:
   const model = isBipinnate
     ? createLeaf(secondForm)
     : { blades: [{ ...main.model.blades[2]!, origin: ORIGIN, heading: 0 }], stalks: [], glands: [] };
-  const relativeHeight = isBipinnate ? 0.72 : 0.62 - specimen.traits.widthRatio * 0.42;
+  const relativeHeight = isBipinnate ? 0.72 : 0.68 - specimen.traits.widthRatio * 0.48;
   const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
   const face = specimen.traits.underside === 'green' ? 'upper' : 'underside';
   return {
@@ -61,7 +70,7 @@ function selectShootContent(main: PlateFigure, underside: PlateFigure, secondFor
     model,
     traits,
     scale,
-    heading: isRosette ? 0 : 0.1,
+    heading: WEEPING_SPECIES_IDS.includes(secondForm.speciesId) ? Math.PI : 0.05,
     alignment: { x: 1, y: 0.3 },
     isInset: true,
   };
@@ -87,9 +96,7 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
   if (traits.division === 'pinnate' && main.model.blades.length > 7)
     return selectPinnateContent(specimen, main, secondForm);
   const needsShoot = traits.widthRatio <= 0.3 || traits.lengthMm[1] < 30;
-  const hasDiagnosticUnderside =
-    traits.underside !== 'green' || (traits.rustyHair && !traits.lobes && !traits.leaflets);
-  if (traits.outline === 'scale' || !(needsShoot || hasDiagnosticUnderside)) {
+  if (traits.outline === 'scale' || !(needsShoot || hasDiagnosticUnderside(traits))) {
     return {
       figures: [{ ...main, heading: traits.widthRatio < 0.5 && !traits.leaflets ? 0.66 : 0.42 }],
       maxOverlap: 0,
@@ -100,7 +107,7 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
     ...main,
     model: createLeaf(specimen),
     face: 'underside',
-    scale: 0.7,
+    scale: traits.widthRatio < 0.7 && !traits.leaflets ? 0.8 : 0.7,
     alignment: { x: 1, y: 0 },
   };
   if (needsShoot) return selectShootContent(main, underside, secondForm);

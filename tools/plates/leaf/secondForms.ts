@@ -36,7 +36,7 @@ export const SECOND_FORMS: Record<string, Partial<LeafTraits> | undefined> = {
     venation: 'straight',
     lengthMm: [35, 60],
     widthRatio: 0.6,
-    teeth: { countPerSide: 7, depthMm: 2.4 },
+    teeth: { countPerSide: 7, depthMm: 2.4, bristleTipped: true },
     veins: { pairCount: 7, angleDegrees: 48, basalPairCount: 0 },
   },
 };

@@ -41,7 +41,8 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
   const leavesPerNode = traits.arrangement === 'alternate' ? 1 : 2;
   const nodeCount = Math.ceil(leafCount / leavesPerNode);
   const leafLengthMm = getTypicalValue(traits.lengthMm);
-  const stemLengthMm = leafLengthMm * leafCount * (0.13 + 0.3 * Math.min(1, traits.widthRatio));
+  const stemLengthMm =
+    leafLengthMm * leafCount * (traits.leaflets ? 0.12 : 0.13 + 0.3 * Math.min(1, traits.widthRatio));
   const axis = sampleArc(ORIGIN, 0, stemLengthMm, random.jitter(0.3));
   const placements = Array.from({ length: nodeCount * leavesPerNode }, (_, index) => {
     const fraction = Math.floor(index / leavesPerNode) / (nodeCount - 1);

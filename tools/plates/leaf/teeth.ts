@@ -69,7 +69,7 @@ export function addTeeth(
   const spacing = margin.length / traits.teeth.countPerSide;
   const hasToothPerVein =
     traits.venation === 'straight' && traits.teeth.countPerSide < traits.veins.pairCount * 1.3;
-  const shape = TOOTH_SHAPES[traits.margin] ?? (hasToothPerVein ? BRISTLE_TOOTH : SAW_TOOTH);
+  const shape = TOOTH_SHAPES[traits.margin] ?? (traits.teeth.bristleTipped ? BRISTLE_TOOTH : SAW_TOOTH);
 
   const lobeTips = [...outline.primaryEnds, ...outline.secondaryEnds, lastIndex];
   // Teeth lean towards the tip of their own lobe, which is away from the leaf base.

@@ -16,6 +16,8 @@ export interface GrowthRegion {
   stepLength: number;
   /** Distance from the margin at which a looping vein starts to turn. */
   loopRadius: number;
+  /** Sine of the angle by which a loop turns back from the margin; at 0 it runs parallel to it. */
+  loopReturn: number;
 }
 
 export interface VeinStart {
@@ -39,7 +41,10 @@ export function growVein(
   const others = region.veins.filter((vein) => vein !== start.parent);
   const obstacles = others
     .flatMap(({ points }) => points)
-    .filter((point) => getDistance(point, start.point) > stepLength * 4);
+    .filter((point) => {
+      const distance = getDistance(point, start.point);
+      return distance > stepLength * 4 && distance < start.maxLength + stepLength;
+    });
   const primaries = others.filter(({ order }) => order === 'primary').flatMap(({ points }) => points);
   const points = [start.point];
   let { point, heading } = start;
@@ -54,7 +59,7 @@ export function growVein(
     const edgeDistance = getDistance(point, edge);
     if (edgeDistance < stepLength * 0.9) return { points, reachesMargin: true };
     if (start.isLooped && edgeDistance < loopRadius) {
-      const approach = Math.max(0, Math.cos(getHeading(point, edge) - heading) + 0.5);
+      const approach = Math.max(0, Math.cos(getHeading(point, edge) - heading) + region.loopReturn);
       heading += start.turnSign * Math.min(0.5, (0.62 * approach * stepLength) / edgeDistance);
     }
     if (points.length < 4) continue;

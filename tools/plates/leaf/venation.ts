@@ -123,7 +123,7 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
         'branch',
       );
     } else {
-      const width = parent.width * lerp(0.46, 0.24, fraction) * Math.min(1, (9 / pairCount) ** 0.4);
+      const width = parent.width * lerp(0.46, 0.24, fraction) * Math.min(1.3, (9 / pairCount) ** 0.4);
       addGrownVein(venation, start, width, 'secondary');
     }
   }
@@ -136,12 +136,13 @@ function addOuterBranches(
   firstFraction: number,
   order: Vein['order'],
 ): void {
-  const spacing = 0.105 / (parent.points.length * venation.stepLength);
+  const spacing = (parent.isFading ? 0.14 : 0.105) / (parent.points.length * venation.stepLength);
   const lastFraction = venation.traits.venation === 'straight' ? 0.78 : 0.64;
   for (let fraction = lastFraction; fraction > firstFraction; fraction -= spacing) {
     const { point, heading } = getPoseAt(parent.points, fraction + venation.random.jitter(0.02));
     const start = { parent, point, heading: heading + lerp(1.1, 0.5, fraction), turnSign: -1 };
-    addGrownVein(venation, start, parent.width * lerp(0.62, 0.36, fraction), order);
+    const maxLength = parent.isFading ? getClearLength(venation, point) * 1.7 : 1;
+    addGrownVein(venation, { ...start, maxLength }, parent.width * lerp(0.58, 0.34, fraction), order);
   }
 }
 
@@ -171,7 +172,7 @@ function addBasalVeins(venation: Venation, midrib: Vein): void {
   const basalVeins = Array.from({ length: basalPairCount }, (_, index) => {
     const heading = (firstDegrees + index * 41 + venation.random.jitter(3)) * RADIANS_PER_DEGREE;
     const start = { parent: midrib, point: { x: 0, y: 0.018 }, heading, turnSign: -1 };
-    return addGrownVein(venation, start, midrib.width * (0.62 - index * 0.12), 'secondary');
+    return addGrownVein(venation, start, midrib.width * (0.74 - index * 0.13), 'secondary');
   });
   for (const vein of basalVeins)
     addOuterBranches(venation, vein, vein === basalVeins.at(-1) ? 0.05 : 0.34, 'secondary');
@@ -206,6 +207,7 @@ export function createVenation(
     veins: [...primaries],
     marginEnds: [],
     stepLength,
+    loopReturn: traits.venation === 'arcuate' ? 0.04 : 0.5,
     loopRadius:
       primaryEnds.length > 0 ? 0.05 : Math.min(traits.widthRatio * 0.17, 0.7 / traits.veins.pairCount, 0.1),
   };
