@@ -4,8 +4,8 @@ import type { Blade } from './blade.ts';
 import { paintBlade } from './bladePigment.ts';
 import { rasterizeBlade, type LeafAppearance } from './bladeRaster.ts';
 import { shadeBlade } from './bladeShading.ts';
-import { applyPlacement, createRibbon, fillPolygon, formatColor, getLocalView } from './canvasPaths.ts';
-import type { LeafModel, Stalk } from './leafModel.ts';
+import { applyPlacement, fillPolygon, getLocalView } from './canvasPaths.ts';
+import type { LeafModel } from './leafModel.ts';
 import { drawGland, drawStalk } from './stalk.ts';
 
 function drawBlade(context: SKRSContext2D, blade: Blade, appearance: LeafAppearance): void {
