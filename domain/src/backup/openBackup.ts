@@ -1,4 +1,4 @@
-import { Reader, Uint8ArrayWriter, ZipReader, type Entry } from '@zip.js/zip.js';
+import { Reader, Uint8ArrayWriter, ZipReader, type Entry } from './zip.ts';
 import { validateFindEdit } from '../finds/index.ts';
 import {
   BACKUP_VERSION,
@@ -58,7 +58,7 @@ function readEntry(entry: Entry | undefined): Promise<Uint8Array<ArrayBuffer>> {
 async function listEntries(source: ByteSource): Promise<Entry[]> {
   const reader = new ByteSourceReader(source);
   try {
-    return await new ZipReader(reader, { checkCrc32: true, useWebWorkers: false }).getEntries();
+    return await new ZipReader(reader, { checkSignature: true, useWebWorkers: false }).getEntries();
   } catch (cause) {
     const start = String.fromCharCode(...(await reader.readUint8Array(0, BACKUP_START_BYTES)));
     throw new BackupError(BACKUP_START.test(start) ? 'damaged' : 'foreign', cause);

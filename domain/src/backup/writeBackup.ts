@@ -1,4 +1,4 @@
-import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js';
+import { Uint8ArrayReader, ZipWriter } from './zip.ts';
 import { clearSharing, type Find } from '../finds/index.ts';
 import {
   BACKUP_FORMAT,

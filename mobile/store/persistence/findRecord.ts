@@ -30,10 +30,10 @@ export function decodeFindRecord(findId: string, text: string | null | undefined
   return record?.find && record.find.id !== findId ? undefined : record;
 }
 
-/** Gives `undefined` if there is nothing to store. Throws rather than encode what could not be decoded. */
+/** Gives `undefined` if there is nothing to store. */
 export function encodeFindRecord(record: FindRecord): string | undefined {
   const isEmpty = !record.find && record.remoteDeletions.length === 0;
-  return isEmpty ? undefined : encodeValue(findRecordSchema.parse(record));
+  return isEmpty ? undefined : encodeValue(record, findRecordSchema);
 }
 
 /** Queues a remote deletion if `find` leaves an account, and cancels one if `find` returns to it. */

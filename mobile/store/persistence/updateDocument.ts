@@ -14,9 +14,8 @@ export function updateDocument<T extends object>(
       const stored = decodeValue(storedText, schema);
       const current = stored ?? defaultValue;
       const next = update(current);
-      const text = encodeValue(next);
+      const text = encodeValue(next, schema);
       if (next !== current) {
-        schema.parse(next);
         const entries = new Map([[key, text]]);
         if (storedText && !stored) entries.set(getCorruptCopyKey(key), storedText);
         await keyValueStorage.write(entries).catch(throwStorageError);
