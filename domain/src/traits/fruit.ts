@@ -103,7 +103,7 @@ export const fruitTraitsSchema = z.discriminatedUnion('kind', [
   }),
   commonSchema.extend({
     kind: z.literal('limeNut'),
-    ribs: z.enum(['none', 'faint', 'strong']),
+
     bractLengthMm: sizeSchema,
     bractWidthMm: sizeSchema,
     bractColor: hexColorSchema,

@@ -30,6 +30,7 @@ export const seedTraitsSchema = z.strictObject({
     'rugose',
     'pitted',
     'ribbed',
+    'ridged',
     'grooved',
     'crossWrinkled',
     'furrowed',

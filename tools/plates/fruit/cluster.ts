@@ -1,4 +1,4 @@
-import { lerp } from '../interpolation.ts';
+import { lerp, smoothstep } from '../interpolation.ts';
 import {
   add,
   addScaled,
@@ -28,6 +28,10 @@ interface Placement {
 
 /** How strongly stalks and fruit turn downward. */
 const DROOP = { pendent: 1, spreading: 0.3, erect: -0.12 };
+/** A few fruit are fanned across the page, so that none hides another. */
+const FAN_AZIMUTHS = [95, 265, 10];
+/** `fruitCount` above which fruit is rolled far enough to show some edge-on. */
+const CROWDED_COUNT = 9;
 const RELAXATION_STEP_COUNT = 24;
 /** A cluster this dense is a solid mass, in which overlaps do not show. */
 const MAX_RELAXED_COUNT = 300;
@@ -44,9 +48,11 @@ function tiltDirection(axis: Vec3, polarDegrees: number, azimuthDegrees: number)
 function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number): Placement {
   const { form, fruitCount, peduncleMm, rachisMm, pedicelMm, carriage } = fruit.cluster;
   let fraction = fruitCount === 1 ? 1 : index / (fruitCount - 1);
-  let azimuthDegrees = 80 + index * (fruitCount === 2 ? 190 : GOLDEN_ANGLE_DEGREES) + random.jitter(12);
+  let azimuthDegrees =
+    (fruitCount > FAN_AZIMUTHS.length ? 80 + index * GOLDEN_ANGLE_DEGREES : FAN_AZIMUTHS[index]!) +
+    random.jitter(12);
   let polarDegrees = Math.sqrt((index + 0.5) / fruitCount);
-  let stalkMm = pedicelMm * random.range(0.86, 1.05);
+  let stalkMm = pedicelMm * random.range(0.92, 1.12) * (index % 3 === 1 ? 0.78 : 1);
   if (form === 'fascicle')
     polarDegrees *=
       fruitCount === 1 ? 0 : pedicelMm > fruit.lengthMm * 0.7 ? 44 : Math.min(110, 48 + fruitCount * 6);
@@ -54,18 +60,23 @@ function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number
   if (form === 'raceme')
     polarDegrees = fraction === 1 ? 8 : lerp(carriage === 'pendent' ? 78 : 62, 42, fraction ** 6);
   if (form === 'panicle') {
-    const branchCount = Math.ceil(Math.sqrt(fruitCount) * 1.6);
+    const branchCount = fruitCount > MAX_RELAXED_COUNT ? fruitCount : Math.ceil(Math.sqrt(fruitCount) * 1.6);
     const branchIndex = Math.floor((index / fruitCount) ** 1.25 * branchCount);
     fraction = branchIndex / (branchCount - 1);
-    azimuthDegrees =
-      80 + branchIndex * GOLDEN_ANGLE_DEGREES + random.jitter(fruitCount > MAX_RELAXED_COUNT ? 180 : 24);
+    azimuthDegrees = 80 + branchIndex * GOLDEN_ANGLE_DEGREES + random.jitter(24);
     polarDegrees = lerp(64, 24, fraction ** 3) + random.jitter(16);
-    stalkMm *= lerp(1, 0.36, fraction ** 1.5) * (1 - 0.62 * random.next() ** 2);
+    stalkMm *=
+      lerp(1, 0.36, fraction ** 1.5) *
+      lerp(0.7, 1, smoothstep(0, 0.16, fraction)) *
+      (1 - 0.62 * random.next() ** 2);
   }
   const t = rachisMm === 0 ? 1 : (peduncleMm + rachisMm * fraction) / (peduncleMm + rachisMm);
   const heading = tiltDirection(getTangent(axis, t), polarDegrees, azimuthDegrees);
   const reachMm = stalkMm + fruit.lengthMm / 2;
-  const direction = normalize(addScaled(heading, [0, -1, 0], (DROOP[carriage] * 0.5 * stalkMm) / reachMm));
+  const sag =
+    (0.5 * stalkMm) / reachMm +
+    (pedicelMm > 4 ? 1.6 * smoothstep(25, 90, fruit.lengthMm) + fruit.lengthMm / 150 : 0);
+  const direction = normalize(addScaled(heading, [0, -1, 0], DROOP[carriage] * sag));
   return { t, reachMm, center: addScaled(axis(t), direction, reachMm) };
 }
 
@@ -127,7 +138,12 @@ export function addCluster(
     const at = addScaled(center, toward, -fruit.lengthMm / 2);
     attachmentsByNode.set(t, [...(attachmentsByNode.get(t) ?? []), { at, toward }]);
     scene.addGroup(
-      { at, toward, roll: random.jitter(fruitCount > 8 ? 58 : 34), scale: random.range(0.91, 1.04) },
+      {
+        at,
+        toward,
+        roll: random.jitter(fruitCount > CROWDED_COUNT ? 58 : 26),
+        scale: random.range(0.91, 1.04),
+      },
       () => model.addFruit(scene, obstacles.length + index),
     );
   });

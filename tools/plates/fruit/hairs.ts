@@ -1,6 +1,6 @@
 import { mixColors, type Rgb } from '../color.ts';
 import type { Random } from '../random.ts';
-import { add, addScaled, normalize, type Scene, type Vec3 } from '../scene/index.ts';
+import { add, addEllipsoid, addScaled, normalize, type Scene, type Vec3 } from '../scene/index.ts';
 import { createJitter } from './spine.ts';
 
 const COTTON_COLOR: Rgb = [1, 1, 0.99];
@@ -47,7 +47,7 @@ export function traceFiber(
   return points;
 }
 
-/** Adds a tangle of seed down. Some fibres are grey, since white alone would vanish on the paper. */
+/** Adds a tuft of seed down that rises from `center`. Some fibres are grey, since white alone would vanish on the paper. */
 export function addCotton(
   scene: Scene,
   random: Random,
@@ -55,21 +55,29 @@ export function addCotton(
   radiusMm: number,
   fiberCount: number,
 ): void {
+  // The dense middle of the tuft is a solid, so that it takes light and shade.
+  addEllipsoid(scene, {
+    center: addScaled(center, [0, 1, 0], radiusMm * 0.5),
+    radius: [radiusMm * 0.3, radiusMm * 0.42, radiusMm * 0.3],
+    segments: [14, 10],
+    material: { color: COTTON_COLOR, contour: 0, gloss: 0, translucency: 0.75 },
+  });
   for (let index = 0; index < fiberCount; index++) {
-    const start = add(center, createJitter(random, radiusMm * 0.35));
-    const isShaded = index % 4 === 0;
+    const normal = normalize(createJitter(random, 1));
+    const start = addScaled(center, [normal[0] * 0.3, 0.5 + normal[1] * 0.42, normal[2] * 0.3], radiusMm);
+    const isShaded = index % 3 === 0;
     scene.addHair({
       points: traceFiber(
         random,
         start,
-        add(createJitter(random, 1), [0, 0.35, 0]),
-        radiusMm * random.range(0.7, 1.3),
+        add(normal, [0, 1.1, 0]),
+        radiusMm * random.range(0.35, 0.95),
         0.3,
         [0, 0, 0],
       ),
-      widthMm: (radiusMm * (isShaded ? 0.11 : 0.24)) / Math.sqrt(fiberCount),
+      widthMm: (radiusMm * (isShaded ? 0.12 : 0.26)) / Math.sqrt(fiberCount),
       color: isShaded ? COTTON_SHADE_COLOR : COTTON_COLOR,
-      opacity: 0.75,
+      opacity: isShaded ? 0.6 : 0.42,
     });
   }
 }

@@ -1,6 +1,6 @@
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
-import { renderWithInset, Scene } from '../scene/index.ts';
+import { measureBounds, renderWithInset, Scene } from '../scene/index.ts';
 import { createFruitModel } from './models.ts';
 import { createSpecimen } from './specimen.ts';
 import { addSprig } from './sprig.ts';
@@ -12,5 +12,13 @@ export const renderFruitPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const detail = new Scene();
   addSprig(scene, specimen, model, sizePx);
   model.addDetail(detail);
-  return renderWithInset(scene, detail, sizePx);
+  const { min, max } = measureBounds(detail);
+  const aspectRatio = (max[0] - min[0]) / (max[1] - min[1]);
+  // A slender detail is drawn longer, so that every detail has about the same visual weight.
+  return renderWithInset(
+    scene,
+    detail,
+    sizePx,
+    Math.min(0.68, 0.48 * Math.max(aspectRatio, 1 / aspectRatio) ** 0.3),
+  );
 };

@@ -23,8 +23,7 @@ interface MembraneStyle {
   paint: (xMm: number, yMm: number) => Rgb;
   /** Bends the flat shape into space. */
   warp: (xMm: number, yMm: number) => Vec3;
-  /** Default: a darker shade of the painted colour. */
-  veinColor?: Rgb;
+
   segments?: readonly [number, number];
 }
 
@@ -102,7 +101,7 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
   }
   const texture = { pixels: context.getImageData(0, 0, width, height).data, width, height };
   const { mask } = createTextureMaterial(texture);
-  return (scene: Scene, { paint, warp, veinColor, segments = [14, 28] }: MembraneStyle): void =>
+  return (scene: Scene, { paint, warp, segments = [14, 28] }: MembraneStyle): void =>
     scene.addSurface({
       segments,
       point: (u, v) => warp(lerp(left, right, u), lerp(bottom, top, v)),
@@ -120,7 +119,7 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
           );
           return mixColors(
             color,
-            veinColor ?? [color[0] * 0.62, color[1] * 0.58, color[2] * 0.48],
+            [color[0] * 0.62, color[1] * 0.58, color[2] * 0.48],
             sampleTexture(texture, u, v)[0] * 0.72,
           );
         },

@@ -1,7 +1,7 @@
 import { mixColors, scaleColor, type Rgb } from '../color.ts';
 import { smoothstep } from '../interpolation.ts';
 import type { Noise } from '../noise.ts';
-import type { Material, SurfacePoint } from '../scene/index.ts';
+import { applyDensity, type Material, type SurfacePoint } from '../scene/index.ts';
 
 interface TissueOptions extends Omit<Material, 'color' | 'bump'> {
   color: Rgb;
@@ -22,7 +22,7 @@ export function createTissue(
 ): Material & { color: (point: SurfacePoint) => Rgb } {
   const {
     color,
-    patchColor = scaleColor(color, 0.8),
+    patchColor = deepenColor(color, 1.4),
     patchMm,
     elongation = 1,
     roughness = 0.06,
@@ -36,7 +36,7 @@ export function createTissue(
     color: (point) => {
       const grain = sampleNoise(point, grainMm);
       const patch = smoothstep(-0.45, 1, sampleNoise(point, patchMm) + 0.2 * grain);
-      return scaleColor(mixColors(color, patchColor, patch), 1 + grain * (0.03 + roughness * 0.6));
+      return deepenColor(mixColors(color, patchColor, patch), 1 - grain * (0.07 + roughness * 1.2));
     },
     bump: (point) => sampleNoise(point, grainMm) * grainMm * roughness,
   };
@@ -54,4 +54,9 @@ export function createGradient(
       mixColors(baseColor, tipColor, smoothstep(start, end, v)),
       1 + 0.08 * Math.sin(noiseOffset * 2.3),
     );
+}
+
+/** `color` as a thicker (`density` > 1) or thinner wash. Unlike scaling, this does not turn pale colours grey. */
+export function deepenColor([red, green, blue]: Rgb, density: number): Rgb {
+  return [applyDensity(red, density), applyDensity(green, density), applyDensity(blue, density)];
 }

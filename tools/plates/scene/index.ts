@@ -10,6 +10,7 @@ export {
 export { measureBounds, measureExtent } from './bounds.ts';
 export { createArc, createCurve, createSpline, getTangent, type Curve } from './curve.ts';
 export { addFigure } from './layout.ts';
+export { applyDensity } from './lighting.ts';
 export type { Material, SurfacePoint } from './material.ts';
 export { renderScene, type SceneImage } from './renderScene.ts';
 export { renderPlate, renderWithInset } from './renderPlate.ts';

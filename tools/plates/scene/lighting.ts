@@ -64,7 +64,7 @@ export function shadeFragment(fragment: Fragment, albedo: Rgb): void {
   const { normalX, normalY, normalZ, translucency, bloom, velvet, grain, wash } = fragment;
   const incidence = normalX * LIGHT_X + normalY * LIGHT_Y + normalZ * LIGHT_Z;
   const exposure = 1 - fragment.shadow * 0.72;
-  const openness = Math.max(0.1, 1 - fragment.ambientOcclusion * 1.45);
+  const openness = Math.max(0.1, 1 - fragment.ambientOcclusion * 1.2);
   const direct = Math.max(0, (incidence + 0.15) / 1.15, -incidence * translucency) * exposure;
   const grazing = 1 - normalZ;
   const reflected = Math.max(0, 0.62 * normalX - 0.78 * normalY) * grazing * 0.42;

@@ -77,10 +77,10 @@ function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, wid
     case 'frilled':
       return roughen(
         samplePoints(160, (t) => [
-          Math.sin(t * TAU) * widthMm * (0.44 - 0.07 * Math.cos(t * TAU * 4)),
-          centerY - Math.cos(t * TAU) * lengthMm * (0.44 - 0.09 * Math.cos(t * TAU * 4)),
+          Math.sin(t * TAU) * widthMm * 0.5,
+          centerY - Math.cos(t * TAU) * lengthMm * (0.52 - 0.2 * Math.cos(t * TAU) ** 40),
         ]),
-        0.16,
+        0.1,
         22,
       );
   }
@@ -156,7 +156,7 @@ function addPlume(
   for (let index = 0; index < hairCount; index++) {
     // Tamarisk hairs rise from an awn above the seed; the others from a ring around its base.
     const rootY = plume.form === 'apical' ? seed.lengthMm + plume.lengthMm * 0.4 * random.next() ** 2 : 0;
-    const polarDegrees = random.range(plume.form === 'apical' ? 4 : 20, plume.form === 'cottony' ? 78 : 42);
+    const polarDegrees = random.range(plume.form === 'apical' ? 4 : 20, plume.form === 'cottony' ? 70 : 42);
     const [x, y, z] = getDirection(polarDegrees, random.range(35, 325));
     scene.addHair({
       points: traceFiber(
@@ -164,11 +164,11 @@ function addPlume(
         [0, rootY, 0],
         [x, y, z * 0.5],
         (plume.lengthMm - Math.max(0, rootY - seed.lengthMm)) * random.range(0.6, 1),
-        isBristly ? 0.015 : 0.06,
-        [0, 0.7, 0],
+        isBristly ? 0.015 : 0.1,
+        [0, 1.3, 0],
       ),
       widthMm: plume.lengthMm * (isBristly ? 0.007 : 0.0036),
-      color: scaleColor(color, random.range(isBristly ? 0.75 : 0.6, 1.03)),
+      color: scaleColor(color, random.range(isBristly ? 0.75 : 0.52, 1.03)),
       opacity: 0.85,
     });
   }

@@ -3,7 +3,7 @@ import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
 import { addPubescence } from '../fruit/hairs.ts';
 import { toAxialFraction, type OutlineShape } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
-import { createGradient, createTissue } from '../fruit/tissue.ts';
+import { createGradient, deepenColor } from '../fruit/tissue.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import {
   addLathe,
@@ -30,8 +30,8 @@ const OUTLINES: Record<SeedTraits['outline'], OutlineShape> = {
 
 const FINISHES: Record<SeedTraits['finish'], { gloss: number; velvet?: number }> = {
   matt: { gloss: 0.1 },
-  satin: { gloss: 0.42 },
-  glossy: { gloss: 0.74 },
+  satin: { gloss: 0.5 },
+  glossy: { gloss: 0.84 },
   downy: { gloss: 0.05, velvet: 0.35 },
 };
 
@@ -93,17 +93,12 @@ function getHilumDistance(
 export function createCoatMaterial(
   { seed, noise }: Specimen,
   color = parseHexColor(seed.color),
-  tipColor = scaleColor(color, 0.86),
+  tipColor = deepenColor(color, 1.3),
 ): Material {
   const { getHeight, depthRatio, contrast } = createSculpture(seed, noise);
   const { widthMm } = seed;
   const { gloss, velvet } = FINISHES[seed.finish];
-  const tissue = createTissue(noise, {
-    color: [1.06, 1.06, 1.04],
-    patchColor: [0.88, 0.83, 0.78],
-    patchMm: widthMm * 0.36,
-    roughness: 0.02,
-  });
+
   const hilumColor = parseHexColor(seed.hilum?.color ?? seed.color);
   const sampleHeight = ({ x, y, z, u, v }: SurfacePoint) =>
     getHeight(x / widthMm, y / widthMm, z / widthMm, u, v);
@@ -114,29 +109,34 @@ export function createCoatMaterial(
     gloss: (point) => (getHilumDistance(seed, point) < 1 ? 0.03 : gloss),
     bump: (point) => {
       if (getHilumDistance(seed, point) < 1) return sampleGrain(point) * widthMm * 0.0016;
-      return (sampleHeight(point) * depthRatio * 0.6 + sampleGrain(point) * 0.0009 * (1 - gloss)) * widthMm;
+      return (
+        (sampleHeight(point) * depthRatio * 0.6 + sampleGrain(point) * 0.0012 * Math.max(0.08, 0.8 - gloss)) *
+        widthMm
+      );
     },
     color: (point) => {
-      const tint = tissue.color(point);
-      const hilumDistance = getHilumDistance(seed, point) + (tint[0] - 1) * 0.3;
-      let coat = scaleColor(
-        mixColors(color, tipColor, smoothstep(0.35, 0.85, point.v)),
-        1 + contrast * sampleHeight(point),
+      const patch = noise.sample3D(
+        (point.x / widthMm) * 1.7 + point.noiseOffset,
+        (point.y / widthMm) * 1.3,
+        (point.z / widthMm) * 1.7,
       );
-      if (seed.section === 'keeled')
-        coat = scaleColor(coat, lerp(0.6, 1, smoothstep(0, 0.012, Math.abs(point.z) / seed.thicknessMm)));
-      if (hilumDistance < 1.15) {
-        const scar = scaleColor(
-          hilumColor,
-          1 - 0.16 * smoothstep(0.9, 0.3, hilumDistance) + 0.06 * sampleGrain(point),
-        );
-        coat = mixColors(
-          scar,
-          scaleColor(coat, lerp(0.7, 1, smoothstep(1, 1.15, hilumDistance))),
-          smoothstep(0.96, 1.02, hilumDistance),
-        );
-      }
-      return [coat[0] * tint[0], coat[1] * tint[1], coat[2] * tint[2]];
+      const grain = sampleGrain(point);
+      const hilumDistance = getHilumDistance(seed, point) + patch * 0.03 + grain * 0.008;
+      const seam = seed.section === 'keeled' ? smoothstep(0.012, 0, Math.abs(point.z) / seed.thicknessMm) : 0;
+      const density = Math.exp(
+        0.2 * patch -
+          0.13 * (1 - gloss) * grain -
+          2 * contrast * sampleHeight(point) +
+          0.9 * seam +
+          0.5 * smoothstep(1.15, 1, hilumDistance),
+      );
+      const coat = deepenColor(mixColors(color, tipColor, smoothstep(0.35, 0.85, point.v)), density);
+      if (hilumDistance > 1.02) return coat;
+      const scar = deepenColor(
+        hilumColor,
+        1 + 0.45 * smoothstep(0.95, 0.4, hilumDistance) + 0.2 * patch - 0.12 * grain,
+      );
+      return mixColors(scar, coat, smoothstep(0.97, 1.02, hilumDistance));
     },
   };
 }
@@ -174,7 +174,7 @@ export function addSeedBody(
   if (seed.finish === 'downy')
     addPubescence(scene, random, getShapePoint, widthMm * 0.04, isMagnified ? 2200 : 200);
   if (!beakMm) return;
-  const radiusMm = Math.min(beakMm * 0.8, widthMm * 0.11, seed.thicknessMm * 0.2);
+  const radiusMm = Math.min(beakMm * 1.4, widthMm * 0.12, seed.thicknessMm * 0.2);
   const beakColor = tipColor ?? color ?? parseHexColor(seed.color);
   addLathe(scene, {
     profile: (v) => [

@@ -1,6 +1,7 @@
-import { parseHexColor, scaleColor } from '../color.ts';
+import { parseHexColor } from '../color.ts';
 import { createFruitModel } from '../fruit/models.ts';
 import { createSpecimen, type Specimen } from '../fruit/specimen.ts';
+import { deepenColor } from '../fruit/tissue.ts';
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
 import { addFigure, renderPlate, renderWithInset, Scene, type Pose } from '../scene/index.ts';
@@ -10,7 +11,7 @@ import { addSeedSection } from './section.ts';
 
 type View = readonly [pose: Pose, addPart: (scene: Scene) => void];
 
-const SEGMENT_COUNT = 108;
+const SEGMENT_COUNT = 96;
 
 /** Each view's preferred side of the views before it: a row, or reading order on a square. */
 const VIEW_SIDES = [
@@ -24,8 +25,10 @@ function toDrySpecimen(specimen: Specimen): Specimen {
   const { fruit, seed } = specimen;
   if (!seed.dryFruitColor) return specimen;
   const color = parseHexColor(seed.dryFruitColor);
-  const dryFruit = fruit.kind === 'pairedSamara' ? { ...fruit, nutletColor: seed.color } : fruit;
-  return { ...specimen, fruit: dryFruit, color, flushColor: scaleColor(color, 0.84) };
+  const cluster = { ...fruit.cluster, stalkColor: seed.color };
+  const dryFruit =
+    fruit.kind === 'pairedSamara' ? { ...fruit, cluster, nutletColor: seed.color } : { ...fruit, cluster };
+  return { ...specimen, fruit: dryFruit, color, flushColor: deepenColor(color, 1.3) };
 }
 
 function selectViews(specimen: Specimen): View[] {
@@ -44,7 +47,7 @@ function selectViews(specimen: Specimen): View[] {
       fruit.kind === 'birchCatkin' ? reverse : [{ rotate: [0, 0, -7], roll: 160 }, addDiaspore];
     return [[{ rotate: [0, 0, 6] }, addDiaspore], second, face];
   }
-  if (seed.plume) return [[{ rotate: [0, 0, -18] }, addSeed]];
+  if (seed.plume) return [[{ rotate: [0, 0, 22] }, addSeed]];
   if (seed.wing)
     return [face, reverse, [{ rotate: [-25, 0, 12], roll: seed.wing.form === 'fringed' ? 20 : 58 }, addSeed]];
   if (seed.arilColor)
@@ -54,6 +57,9 @@ function selectViews(specimen: Specimen): View[] {
     : undefined;
   if (seed.lengthMm > seed.widthMm * 2) return [face, edge, section ?? reverse];
   const base: View = [{ rotate: [-62, 0, 35] }, addSeed];
+  // The edge view of a round body would only repeat its face.
+  if (seed.thicknessMm > seed.widthMm * 0.76 && seed.section === 'elliptic')
+    return [face, section ?? [{ rotate: [40, 0, -50] }, addSeed], base];
   return [face, edge, section ?? reverse, base];
 }
 
@@ -72,5 +78,5 @@ export const renderSeedPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   detail.addGroup({ rotate: [0, 0, -8] }, () =>
     addSeedBody(detail, specimen, { segmentCount: SEGMENT_COUNT }),
   );
-  return renderWithInset(scene, detail, sizePx, 0.5);
+  return renderWithInset(scene, detail, sizePx, 0.56);
 };

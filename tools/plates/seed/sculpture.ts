@@ -20,6 +20,8 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
     return Math.abs(phase - Math.round(phase)) * 2;
   };
   const ribWidth = Math.min(0.75, ribCount * 0.06);
+  const getRibHeight: Sculpture['getHeight'] = (x, y, z, u, v) =>
+    (smoothstep(ribWidth, 0, getRibDistance(x, y, z, u)) - 0.2) * Math.sin(v * Math.PI) ** 0.5;
   const sculptures: Record<SeedTraits['sculpture'], Sculpture> = {
     smooth: { depthRatio: 0.004, contrast: 0.05, getHeight: (x, y, z) => sample3D(x * 4, y * 3, z * 4) },
     granular: {
@@ -41,9 +43,16 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
       },
     },
     rugose: {
-      depthRatio: 0.02,
-      contrast: 0.16,
-      getHeight: (x, y, z) => 0.8 - 2.2 * Math.hypot(0.1, sample3D(x * 3.8, y * 2.4, z * 3.8)),
+      depthRatio: 0.016,
+      contrast: 0.14,
+      getHeight: (x, y, z) =>
+        0.6 -
+        1.5 *
+          smoothstep(
+            0.05,
+            0.5,
+            Math.abs(sample3D(x * 3.6, y * 2.2, z * 3.6) + 0.14 * sample3D(x * 11, y * 9, z * 11)),
+          ),
     },
     pitted: {
       depthRatio: 0.014,
@@ -53,9 +62,9 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
     ribbed: {
       depthRatio: 0.04,
       contrast: 0.22,
-      getHeight: (x, y, z, u, v) =>
-        (smoothstep(ribWidth, 0, getRibDistance(x, y, z, u)) - 0.2) * Math.sin(v * Math.PI) ** 0.5,
+      getHeight: getRibHeight,
     },
+    ridged: { depthRatio: 0.085, contrast: 0.2, getHeight: getRibHeight },
     grooved: {
       depthRatio: 0.04,
       contrast: 0.36,
@@ -79,7 +88,10 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
     veined: {
       depthRatio: 0.014,
       contrast: 0.2,
-      getHeight: (x, y, z) => 1.3 * smoothstep(-0.12, 0.42, Math.abs(sample3D(x * 3.4, y * 2, z * 3.4))) - 1,
+      getHeight: (x, y, z) =>
+        smoothstep(-0.12, 0.4, Math.abs(sample3D(x * 3, y * 1.3, z * 3))) +
+        0.55 * smoothstep(-0.1, 0.5, Math.abs(sample3D(x * 6, y * 5, z * 6))) -
+        1.2,
     },
   };
   return sculptures[sculpture];

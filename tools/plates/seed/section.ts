@@ -1,4 +1,4 @@
-import { mixColors, parseHexColor, scaleColor } from '../color.ts';
+import { mixColors, parseHexColor } from '../color.ts';
 import { addCutHalf } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
 import { createTissue } from '../fruit/tissue.ts';

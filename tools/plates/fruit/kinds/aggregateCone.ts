@@ -10,6 +10,7 @@ import {
   GOLDEN_ANGLE_DEGREES,
   type Curve,
   type Scene,
+  type Vec3,
 } from '../../scene/index.ts';
 import { addArillateSeed } from '../../seed/appendages.ts';
 import type { FruitModel, Specimen } from '../specimen.ts';
@@ -17,6 +18,7 @@ import { addSpine } from '../spine.ts';
 import { addStalkStub } from '../stalks.ts';
 import { createTissue } from '../tissue.ts';
 
+const THREAD_COLOR = parseHexColor('#e2dac4');
 const WOODY_COLOR = parseHexColor('#54382a');
 
 /** One carpel along +y, facing +z. An open one parts down the middle around its seed. */
@@ -37,17 +39,17 @@ function addFollicle(scene: Scene, specimen: Specimen, radiusMm: number, isOpen:
       { at: [side * radiusMm * (isOpen ? 0.62 : 0.14), 0, 0], roll: isOpen ? side * 24 : 0 },
       () =>
         addEllipsoid(scene, {
-          radius: [radiusMm * (isOpen ? 0.45 : 0.82), radiusMm * 1.45, radiusMm],
+          radius: [radiusMm * (isOpen ? 0.45 : 0.82), radiusMm * (fruit.isDowny ? 1.35 : 1.12), radiusMm],
           segments: [20, 20],
           material,
         }),
     );
   }
   addSpine(scene, {
-    start: [0, radiusMm * 0.95, radiusMm * 0.5],
+    start: [0, radiusMm * 0.85, radiusMm * 0.5],
     direction: [0, 1, 0.7],
     curl: [random.jitter(0.2), -0.3, 0.5],
-    lengthMm: radiusMm * 0.85,
+    lengthMm: radiusMm * 0.7,
     radiusMm: radiusMm * 0.2,
     material: { color: WOODY_COLOR },
   });
@@ -90,20 +92,33 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
         const at = addScaled(
           axis(lerp(0.24, 0.92, t)),
           facing,
-          (fruit.widthMm / 2 - (isSwollen ? 5.5 : 8)) * getWidth(t),
+          (fruit.widthMm / 2 - (isFullySet ? 5.5 : isSwollen ? 4 : 8.5)) * getWidth(t),
         );
         scene.addGroup({ at, toward: addScaled([0, 1, 0], facing, 0.2 - facing[1]), facing }, () =>
           addFollicle(
             scene,
             specimen,
             isSwollen ? random.range(5.8, 6.8) : 3.8,
-            isSwollen && random.next() < (isFullySet ? 0.36 : 0.6),
+            isSwollen && random.next() < (isFullySet ? 0.28 : 0.5),
           ),
         );
       }
     },
-    addDetail: (scene) =>
-      scene.addGroup({ rotate: [0, -14, -8] }, () => addFollicle(scene, specimen, 6.5, true)),
+    // Shed seeds dangle from their follicles on silky threads.
+    addDetail: (scene) => {
+      const { lengthMm, widthMm } = specimen.seed;
+      for (const side of [-1, 1]) {
+        const at: Vec3 = [side * widthMm * 0.62, -lengthMm * (0.9 + side * 0.3), 0];
+        addTube(scene, {
+          path: [[0, 0, 0], [at[0] * 0.7, at[1] * 0.5, 0], at],
+          radius: 0.09,
+          material: { color: THREAD_COLOR },
+        });
+        scene.addGroup({ at, rotate: [0, 0, 180 + side * 6], roll: side * 20 }, () =>
+          addArillateSeed(scene, specimen),
+        );
+      }
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import { mixColors, parseHexColor } from '../../color.ts';
+import { lerp } from '../../interpolation.ts';
 import { addBlade, addFigure, addLathe, createSpline, type Scene } from '../../scene/index.ts';
 import { addBasalCup } from '../basalCup.ts';
 import { addCotton, addPubescence } from '../hairs.ts';
@@ -30,7 +31,8 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
     patchMm: widthMm,
     gloss: fruit.isDowny ? 0.05 : 0.35,
     velvet: fruit.isDowny ? 0.45 : 0,
-    contour: 0.55,
+    contour: 0.5,
+    translucency: 0.55,
   });
 
   const addClosedCapsule = (scene: Scene, detail: number) => {
@@ -73,7 +75,13 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
         }),
       );
     }
-    addCotton(scene, random, [0, lengthMm * 0.95, 0], lengthMm * (detail > 1 ? 0.55 : 0.85), 70 * detail);
+    addCotton(
+      scene,
+      random,
+      [0, lengthMm * 0.22, 0],
+      detail > 1 ? lengthMm * 0.72 : lerp(lengthMm, specimen.seed.plume?.lengthMm ?? 0, 0.7) * 1.4,
+      90 * detail,
+    );
   };
   const addCapsule = (scene: Scene, isOpen: boolean, detail: number) => {
     (isOpen ? addOpenCapsule : addClosedCapsule)(scene, detail);
@@ -93,13 +101,9 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
     });
   };
   return {
-    // Capsules ripen in patches along the catkin.
+    // Every second catkin is shedding its seed.
     addFruit: (scene, index) =>
-      addCapsule(
-        scene,
-        Math.sin((index / fruit.cluster.fruitCount) * 4.2 - 2.4) + random.jitter(0.7) > 0.55,
-        1,
-      ),
+      addCapsule(scene, random.next() < (Math.floor(index / fruit.cluster.fruitCount) % 2 ? 0.62 : 0.03), 1),
     addDetail: (scene) => {
       for (const isOpen of [false, true]) {
         const addStalkedCapsule = (figure: Scene) => {

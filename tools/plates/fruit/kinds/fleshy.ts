@@ -29,9 +29,9 @@ import {
 /** `v` locates the ring of sepals; `lengthRatio` is relative to that ring's radius. */
 const CALYCES = {
   closedCalyx: { v: 0.915, polarDegrees: -62, lengthRatio: 1.05, bend: 25 },
-  erectCalyx: { v: 0.91, polarDegrees: 14, lengthRatio: 1.9, bend: 50 },
-  reflexedCalyx: { v: 0.9, polarDegrees: 48, lengthRatio: 1.35, bend: 85 },
-  openCalyx: { v: 0.8, polarDegrees: 12, lengthRatio: 1.3, bend: -30 },
+  erectCalyx: { v: 0.93, polarDegrees: 14, lengthRatio: 1.9, bend: 50 },
+  reflexedCalyx: { v: 0.9, polarDegrees: 48, lengthRatio: 1, bend: 95 },
+  openCalyx: { v: 0.8, polarDegrees: 38, lengthRatio: 1.25, bend: -65 },
 };
 
 const SEPAL_TIP_COLOR = parseHexColor('#6f5a40');
@@ -72,7 +72,7 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
         addBlade(scene, {
           lengthMm: ringMm * lengthRatio,
           widthMm: ringMm * 1.1,
-          outline: apex === 'openCalyx' ? [0.95, 0.5, 0.34, 0.2, 0] : [1, 0.85, 0.5, 0],
+          outline: apex === 'openCalyx' ? [0.8, 0.38, 0.26, 0.16, 0] : [1, 0.85, 0.5, 0],
           bend: bend + random.jitter(25),
           cup: -35,
           twist: random.jitter(35),
@@ -115,7 +115,7 @@ function addSkinOutgrowths(
     gloss: 0.35,
     contour: 0.3,
   };
-  for (const point of getSpherePoints(skin === 'warty' ? 340 : Math.ceil(segmentCount ** 2 / 3))) {
+  for (const point of getSpherePoints(skin === 'warty' ? 340 : Math.ceil(segmentCount ** 2 * 0.6))) {
     const normal = add(point, createJitter(random, 0.025));
     const at: Vec3 = [
       normal[0] * widthMm * 0.485,
@@ -131,7 +131,11 @@ function addSkinOutgrowths(
         }),
       );
     } else {
-      const tip = addScaled(at, add(normal, createJitter(random, 0.4)), widthMm * 0.3);
+      const tip = addScaled(
+        at,
+        add(normal, createJitter(random, 0.7)),
+        widthMm * (segmentCount > 20 ? 0.16 : 0.4),
+      );
       scene.addHair({
         points: [at, tip],
         widthMm: (widthMm * 0.12) / Math.sqrt(segmentCount),
@@ -176,8 +180,8 @@ export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
       ),
     addDetail: (scene) => {
       // A small fruit is also shown whole, since its apex is too small to see on the sprig.
-      if (fruit.widthMm < 21) {
-        scene.addGroup({ rotate: [42, 0, 196] }, () => {
+      if (fruit.widthMm < 21 || fruit.apex === 'openCalyx') {
+        scene.addGroup({ rotate: [fruit.apex === 'openCalyx' ? 68 : 42, 0, 196] }, () => {
           addWholeFruit(scene, 0, 56);
           addStalkStub(scene, specimen);
         });

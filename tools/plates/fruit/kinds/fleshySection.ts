@@ -29,10 +29,10 @@ function getCoreStrength(
     (Math.abs(x) - seed.widthMm * 0.8) / (seed.widthMm * 0.8),
     (y - centerY) / (seed.lengthMm * 0.85),
   );
-  const coreDistance = v + (0.9 * Math.abs(x)) / fruit.widthMm;
+  const coreDistance = Math.abs(x) / (fruit.widthMm * 0.21) + ((y - centerY) / (fruit.widthMm * 0.27)) ** 2;
   return Math.max(
     0.75 * smoothstep(1.08, 0.92, chamberDistance),
-    0.4 * smoothstep(0.035, 0, Math.abs(coreDistance - 0.68)),
+    0.3 * smoothstep(0.08, 0, Math.abs(coreDistance - 1)) + 0.1 * smoothstep(1.05, 0.95, coreDistance),
     0.55 * smoothstep(0.014 + 0.03 * smoothstep(0.7, 1, v), 0, Math.abs(x) / fruit.widthMm),
   );
 }
@@ -142,12 +142,17 @@ function addTransverseSection(scene: Scene, specimen: FleshySpecimen, profile: P
   });
   const ringMm = Math.min(
     fruit.widthMm * 0.25,
-    Math.max(seed.thicknessMm * 0.45, (seed.widthMm * fruit.seedCount) / (fruit.seedCount > 6 ? 3.6 : 6.6)),
+    Math.max(seed.thicknessMm * 0.52, (seed.widthMm * fruit.seedCount) / (fruit.seedCount > 6 ? 3.6 : 6)),
   );
   for (let index = 0; index < fruit.seedCount; index++) {
     scene.addGroup({ roll: 70 + (index * 360) / fruit.seedCount }, () =>
-      scene.addGroup({ at: [0, centerY - seed.lengthMm * 0.36, ringMm], scale: [0.88, 0.7, 0.88] }, () =>
-        addSeedBody(scene, specimen),
+      scene.addGroup(
+        {
+          at: [0, centerY - seed.lengthMm * 0.36, ringMm],
+          roll: seed.section === 'trigonous' ? 180 : 0,
+          scale: [0.88, 0.7, 0.88],
+        },
+        () => addSeedBody(scene, specimen),
       ),
     );
   }

@@ -7,13 +7,14 @@ import type { Specimen } from '../specimen.ts';
 export type FleshySpecimen = Specimen<'berry' | 'drupe' | 'pome' | 'fig' | 'walnut' | 'fleshySeed'>;
 type FleshyTraits = FleshySpecimen['fruit'];
 
-/** Width relative to an ellipsoid's, along the axis from the stalk. */
-const TAPERS: Record<FleshyTraits['shape'], (t: number) => number> = {
+/** Width relative to an ellipsoid's, along the axis from the stalk. `elongation` is length over width. */
+const TAPERS: Record<FleshyTraits['shape'], (t: number, elongation: number) => number> = {
   ellipsoid: () => 1,
   ovoid: (t) => 1 - 0.34 * t * t,
   obovoid: (t) => 0.72 + 0.36 * t,
   oblong: (t) => 1 + 0.8 * (t - 0.5) ** 2,
-  pyriform: (t) => lerp(0.52, 1, smoothstep(0.2, 0.74, t)),
+  pyriform: (t, elongation) =>
+    lerp(lerp(0.74, 0.52, smoothstep(1.15, 1.3, elongation)), 1, smoothstep(0.2, 0.74, t)),
   turbinate: (t) => 0.6 + 0.6 * t,
 };
 
@@ -97,7 +98,7 @@ export function createSkinMaterial(
   const { gloss, roughness, bloom = 0 } = SKINS[skin];
   const lenticelColor = fruit.lenticelColor ? parseHexColor(fruit.lenticelColor) : undefined;
   const grainFrequency = 5.6 / Math.sqrt(widthMm);
-  const lenticelThreshold = skin === 'russet' ? 0.52 : 0.7;
+  const lenticelThreshold = skin === 'russet' ? 0.54 : 0.74;
   const sunAngle = random.range(0.36, 0.62) * TAU;
   const eyeSize = EYE_SIZES[fruit.apex] * (widthMm > 40 ? 0.6 : 1);
   return {
@@ -145,7 +146,7 @@ export function createSkinMaterial(
         result = mixColors(
           result,
           lenticelColor,
-          0.8 * smoothstep(lenticelThreshold, lenticelThreshold + 0.14, grain),
+          0.6 * smoothstep(lenticelThreshold, lenticelThreshold + 0.14, grain),
         );
       if (fruit.hasSuture) result = scaleColor(result, 1 - 0.25 * Math.exp(-(((u - 0.57) / 0.007) ** 2)));
       const eyeDistance = (1 - v) / eyeSize / (fruit.kind === 'pome' ? 1 + 0.16 * Math.cos(u * TAU * 5) : 1);

@@ -28,9 +28,9 @@ function addInvolucre(
   const isLaciniate = fruit.involucre === 'laciniate';
   const noiseOffset = random.range(0, 100);
   const radiusMm = seed.widthMm * 0.55;
-  const heightMm = seed.lengthMm * (isLaciniate ? 0.75 : 1.08);
+  const heightMm = seed.lengthMm * (isLaciniate ? 0.75 : 0.98);
   const profile: Profile = (v) => [
-    radiusMm * (Math.sin(Math.min(1, v * 2) * (Math.PI / 2)) ** 0.6 + 0.24 * smoothstep(0.65, 1.1, v)),
+    radiusMm * (Math.sin(Math.min(1, v * 2) * (Math.PI / 2)) ** 0.6 + 0.36 * smoothstep(0.65, 1.1, v)),
     heightMm * v ** 1.5 - 1,
   ];
   const getPoint = (u: number, v: number): Vec3 => {
@@ -51,9 +51,9 @@ function addInvolucre(
   const rimHeights = Array.from({ length: 401 }, (_, index) => {
     const phase = (index / 400) * LOBE_COUNT + 0.35 * noise.sample2D(index / 30, noiseOffset);
     // The two bracts part at the front and back.
-    const cleft = 0.3 * Math.cos((index / 400) * TAU) ** 8;
+    const cleft = 0.2 * Math.cos((index / 400) * TAU) ** 8;
     return (
-      1 - cleft - 0.36 * Math.abs(phase - Math.round(phase)) - 0.07 * Math.abs(Math.sin(phase * Math.PI * 3))
+      1 - cleft - 0.75 * (phase - Math.round(phase)) ** 2 - 0.035 * Math.abs(Math.sin(phase * Math.PI * 3))
     );
   });
   const material: Material = {
@@ -74,7 +74,7 @@ function addInvolucre(
     const facing = getDirection(90, azimuthDegrees);
     scene.addGroup(
       {
-        at: addScaled([0, heightMm - 2.5, 0], facing, radiusMm * 1.13),
+        at: addScaled([0, heightMm - 2.5, 0], facing, radiusMm * 1.2),
         toward: getDirection(random.range(12, 40), azimuthDegrees),
         facing,
       },

@@ -15,7 +15,7 @@ export function createLimeNutModel(specimen: Specimen<'limeNut'>): FruitModel {
   const { bractLengthMm, bractWidthMm } = fruit;
   const addNut = (scene: Scene) =>
     addSeedBody(scene, specimen, {
-      segmentCount: fruit.ribs === 'strong' ? 72 : 48,
+      segmentCount: fruit.cluster.fruitCount > 3 ? 60 : 120,
       color,
       tipColor: mixColors(color, flushColor, random.next()),
     });
@@ -43,13 +43,13 @@ export function createLimeNutModel(specimen: Specimen<'limeNut'>): FruitModel {
       });
       const forkT = Math.min(0.9, 0.12 + (bractLengthMm * FUSED_FRACTION) / fruit.cluster.peduncleMm);
       const heading = getTangent(peduncle, forkT);
-      const outward = normalize(cross([0, 0, 1], heading));
+      const outward = normalize(cross([0, 0, Math.sign(getTangent(peduncle, 0)[0])], heading));
       const midrib = createCurve([
         ...[0.12, (0.12 + forkT) / 2, forkT].map(peduncle),
         ...[0.2, 0.4, 0.6].map((reach) =>
           addScaled(
             peduncle(forkT),
-            normalize(addScaled(heading, outward, reach * 1.5)),
+            normalize(addScaled(heading, outward, 0.35 + reach * 1.2)),
             reach * bractLengthMm,
           ),
         ),

@@ -8,15 +8,15 @@ import { createTissue } from '../tissue.ts';
 
 /** `depthRatio` is thickness over width, `waist` the narrowing between seeds, `bow` the tip's offset over the length. */
 const FORMS = {
-  flat: { depthRatio: 0.1, swelling: 0.14, waist: 0.06, bow: 0.07, twistTurns: 0.07 },
-  constricted: { depthRatio: 0.2, swelling: 0.36, waist: 0.3, bow: 0.08, twistTurns: 0.1 },
+  flat: { depthRatio: 0.1, swelling: 0.08, waist: 0.035, bow: 0.07, twistTurns: 0.07 },
+  constricted: { depthRatio: 0.2, swelling: 0.3, waist: 0.18, bow: 0.08, twistTurns: 0.1 },
   twisted: { depthRatio: 0.08, swelling: 0.08, waist: 0.05, bow: 0.26, twistTurns: 0.85 },
   cylindrical: { depthRatio: 1, swelling: 0, waist: 0.02, bow: 0.1, twistTurns: 0 },
   curved: { depthRatio: 0.8, swelling: 0, waist: 0, bow: 0.3, twistTurns: 0 },
 };
 
 /** The opened detail of a longer pod shows only this many widths of it. */
-const MAX_DETAIL_WIDTHS = 7;
+const MAX_DETAIL_WIDTHS = 8;
 
 const getSeedPosition = (index: number, seedCount: number): number =>
   lerp(0.14, 0.88, (index + 0.5) / seedCount);
@@ -152,10 +152,7 @@ function addOpenValve(scene: Scene, specimen: Specimen<'pod'>, startT: number, h
 /** Legumes, the bean-like capsules of catalpa and the follicles of katsura. */
 export function createPodModel(specimen: Specimen<'pod'>): FruitModel {
   const { lengthMm, widthMm, form } = specimen.fruit;
-  const startT =
-    form === 'twisted'
-      ? 0.6
-      : Math.max(0, 1 - ((form === 'cylindrical' ? 1.5 : 1) * MAX_DETAIL_WIDTHS * widthMm) / lengthMm);
+  const startT = form === 'twisted' ? 0.6 : Math.max(0, 1 - (MAX_DETAIL_WIDTHS * widthMm) / lengthMm);
   return {
     addFruit: (scene) => addClosedPod(scene, specimen),
     collisionRadiusMm: widthMm * 0.8,

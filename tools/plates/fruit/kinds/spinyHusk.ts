@@ -52,9 +52,9 @@ function createArmature({ fruit, color, flushColor, random }: HuskSpecimen): Hus
         start: addScaled(root, normal, -spineLengthMm * 0.06),
         direction: add(normal, createJitter(random, 0.2)),
         lengthMm: spineLengthMm * random.range(0.65, 1.1),
-        radiusMm: spineLengthMm * (isConker ? 0.27 : spineCount ? 0.1 : 0.55),
+        radiusMm: spineLengthMm * (isConker ? 0.27 : spineCount ? 0.12 : 0.55),
         taperExponent: isConker ? 2 : 0.8,
-        curl: add(createJitter(random, isConker ? 0.08 : 0.45), [0, isConker ? 0 : 0.35, 0]),
+        curl: add(createJitter(random, isConker ? 0.08 : 0.55), [0, isConker ? 0 : 0.6, 0]),
         material,
       }),
   };
@@ -70,7 +70,7 @@ function addNuts(scene: Scene, specimen: HuskSpecimen): void {
     return;
   }
   for (const side of fruit.kind === 'burr' ? [-1, 0, 1] : [-0.42, 0.42]) {
-    const at: Vec3 = [side * seed.thicknessMm * 0.7, fruit.lengthMm * 0.17, 0];
+    const at: Vec3 = [side * seed.thicknessMm * 0.7, fruit.lengthMm * 0.22, 0];
     scene.addGroup(
       { at, rotate: [0, 0, -side * 10], roll: side < 0 ? -90 : 90, scale: [1, 1.08, side ? 1 : 0.7] },
       addNut,
@@ -112,7 +112,7 @@ export function createSpinyHuskModel(specimen: HuskSpecimen): FruitModel {
     collisionRadiusMm: fruit.widthMm * 0.56 + fruit.spineLengthMm * 0.5,
     addDetail: (scene) =>
       scene.addGroup(
-        { rotate: [fruit.kind === 'mast' ? 30 : 44, 0, -12], roll: fruit.kind === 'conker' ? 0 : 16 },
+        { rotate: [fruit.kind === 'mast' ? 34 : 56, 0, -12], roll: fruit.kind === 'conker' ? 0 : 24 },
         () => {
           addOpenHusk(scene, openDegrees);
           if (fruit.kind === 'mast') addStalkStub(scene, specimen);
