@@ -80,6 +80,8 @@ export const leafTraitsSchema = z.strictObject({
   undulate: z.boolean(),
   /** The hairs beneath are rust-coloured, not white. */
   rustyHair: z.boolean(),
+  /** The margin is fringed with hairs. */
+  ciliate: z.literal(true).optional(),
   teeth: z
     .strictObject({
       countPerSide: z.int().positive(),

@@ -55,11 +55,17 @@ function createHalfBlade(
 
 function createHeightFunction({ traits, random }: Specimen): Blade['getHeight'] {
   const noise = createNoise(random);
+  if (traits.venation === 'fan') {
+    return (x, y) =>
+      0.012 * (x * x + y * y) * noise.sampleFractal2D(Math.atan2(x, Math.abs(y)) * 3, 0, 3, 0.36) -
+      0.14 * x * x;
+  }
   const halfWidth = traits.widthRatio / 2;
   const convexity = random.range(0.1, 0.17) / halfWidth;
   const arch = random.range(0.12, 0.24);
   const waveFrequency = random.range(24, 30) / clamp(traits.widthRatio * 2, 0.6, 1.4);
-  const waveAmplitude = (traits.undulate ? 0.5 : 0.13) / waveFrequency;
+  const waveAmplitude =
+    (traits.undulate ? Math.min(0.5, 0.2 + halfWidth * 2) : Math.min(0.13, halfWidth)) / waveFrequency;
   const crinkle = (traits.texture === 'leathery' ? 0.0011 : 0.0026) * Math.min(1, halfWidth * 4);
   return (x, y) => {
     const wavePhase = y * waveFrequency + 2.2 * noise.sample2D(y * 2.2, Math.sign(x) * 5 + x);
@@ -108,7 +114,10 @@ export function createBlade(specimen: Specimen): Blade {
       return { x: x + getMidribX(point.y) + lift * 0.2 + offset * 0.7, y: point.y + lift * 0.16 + offset };
     };
     return {
-      margin: half.margin.map(projectPoint),
+      // The blade narrows to the width of its petiole, not to a point.
+      margin: half.margin.map(({ x, y }, index) =>
+        projectPoint({ x: x + 0.55 * midribWidth * Math.exp(-index / 40), y }),
+      ),
       veins: half.veins.map((vein) => ({
         ...vein,
         points: addZigzag(vein, noise, wander).map(projectPoint),

@@ -3,10 +3,10 @@ import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
 import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
 import { fillPolygon, formatColor, strokePolylines, tracePolylines } from './canvasPaths.ts';
 import { paintDamage } from './damage.ts';
-import { paintHairs } from './hairs.ts';
+import { paintCilia, paintHairs } from './hairs.ts';
 import { getDistance } from './polyline.ts';
 
-const UPPER_VEIN_COLOR: Rgb = [0.74, 0.81, 0.45];
+const UPPER_VEIN_COLOR: Rgb = [0.72, 0.8, 0.5];
 const UNDERSIDE_VEIN_COLOR: Rgb = [0.85, 0.87, 0.64];
 /** Stroke width of the tertiary veins and each finer order, in midrib lengths. */
 const RETICULUM_WIDTHS = [0.0016, 0.001, 0.0007];
@@ -80,6 +80,7 @@ export function paintBlade(context: SKRSContext2D, raster: BladeRaster, appearan
   );
   if (appearance.damage > 0) paintDamage(context, raster, appearance);
   context.globalCompositeOperation = 'source-over';
+  if (traits.ciliate) paintCilia(context, raster, appearance);
   if (contourOpacity > 0) {
     const contourColor = mixColors(scaleColor(color, 0.5), [0.2, 0.22, 0.1], 0.4);
     // The contour stays open where the petiole enters.

@@ -117,7 +117,7 @@ export function shadeBlade(
     const slopeY = slopesY[index]! + (heights[index + width]! - heights[index - width]!) / 2;
     const normalZ = 1 / Math.sqrt(1 + slopeX * slopeX + slopeY * slopeY);
     const incidence = (lightZ - slopeX * lightX - slopeY * lightY) * normalZ;
-    const exposure = (incidence / lightZ - (isUpper ? 0.96 : 1.13)) * contrast;
+    const exposure = (incidence / lightZ - (isUpper ? 0.96 : 0.92 + 0.2 * appearance.color[2])) * contrast;
     // Schlick's approximation of cosine ** exponent.
     const cosine = Math.max(0, (incidence + normalZ * HIGHLIGHT_BIAS) / halfwayLength);
     const lobe = cosine / (exponent * 0.5 * (1 - cosine) + cosine);

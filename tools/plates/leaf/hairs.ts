@@ -85,11 +85,11 @@ function paintAxilTufts(
     if (order !== 'secondary' || !flank || getDistance(origin, start) > pxPerUnit * 0.66) return [];
     if (getDistance(start, findNearestPoint(primaryPoints, start)) > pxPerUnit * 0.01) return [];
     const axil = mixPoints(flank, findNearestPoint(primaryPoints, flank), 0.4);
-    return Array.from({ length: 60 }, () => {
-      const root = mixPoints(start, axil, random.range(0.65, 1.15));
+    return Array.from({ length: 130 }, () => {
+      const root = mixPoints(start, axil, random.range(0.6, 1.45));
       return [
         root,
-        movePoint(root, getHeading(start, axil) + random.jitter(1.7), pxPerUnit * random.range(0.004, 0.014)),
+        movePoint(root, getHeading(start, axil) + random.jitter(1.7), pxPerUnit * random.range(0.005, 0.022)),
       ];
     });
   });
@@ -99,6 +99,21 @@ function paintAxilTufts(
     pxPerUnit * 0.0008,
     formatColor(traits.rustyHair ? RUSTY_HAIR_COLOR : [0.9, 0.87, 0.72], 0.8),
   );
+}
+
+export function paintCilia(
+  context: SKRSContext2D,
+  { outline, pxPerUnit }: BladeRaster,
+  { random }: LeafAppearance,
+): void {
+  const hairs = Array.from({ length: 420 }, () => {
+    const { point, heading } = getPoseAt(outline, random.next());
+    return [
+      point,
+      movePoint(point, heading + Math.PI / 2 + random.jitter(0.6), pxPerUnit * random.range(0.006, 0.013)),
+    ];
+  });
+  strokePolylines(context, hairs, pxPerUnit * 0.0007, formatColor(scaleColor(HAIR_COLOR, 0.68), 0.85));
 }
 
 export function paintHairs(context: SKRSContext2D, raster: BladeRaster, appearance: LeafAppearance): void {

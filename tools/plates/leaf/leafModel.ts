@@ -44,7 +44,7 @@ export function createPetiole(specimen: Specimen, widthMm: number): Stalk {
   const turn =
     random.pick([-1, 1]) * random.range(0.25, 0.3 + 0.2 * variation) * Math.min(1, lengthMm / widthMm / 16);
   return {
-    points: sampleArc({ x: 0, y: widthMm * 0.5 }, Math.PI, lengthMm + widthMm * 0.5, turn),
+    points: sampleArc({ x: 0, y: widthMm }, Math.PI, lengthMm + widthMm, turn),
     startWidthMm: widthMm,
     endWidthMm: widthMm * 1.22,
     flare: 0.55,

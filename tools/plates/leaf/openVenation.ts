@@ -4,7 +4,7 @@ import { getHeading, getPoseAt, getDistance, movePoint, ORIGIN, sampleCurve } fr
 import type { Vein } from './veinGrowth.ts';
 
 const PARALLEL_VEIN_COUNT = 7;
-const FAN_FORK_RADII = [0, 0.2, 0.42, 0.66, 1.1];
+const FAN_FORK_RADII = [0, 0.15, 0.33, 0.58, 1.1];
 
 /** Monocot veins, which run the length of the blade. */
 export function createParallelVeins({ margin }: HalfOutline): Vein[] {
@@ -24,14 +24,14 @@ export function createFanVeins({ margin, corners }: HalfOutline): Vein[] {
   const getFlankHeading = (radius: number) =>
     getHeading(ORIGIN, flank.find((point) => getDistance(ORIGIN, point) >= radius) ?? flank.at(-1)!);
   return FAN_FORK_RADII.slice(1).flatMap((outerRadius, level) => {
-    const count = 4 * 2 ** level;
+    const count = 6 * 2 ** level;
     return Array.from({ length: count }, (_, index): Vein => ({
       points: sampleCurve(12, (fraction) => {
         const radius = lerp(FAN_FORK_RADII[level]!, outerRadius, fraction);
         const position = lerp(index - (index % 2) + 1, index + 0.5, Math.min(1, fraction * 1.6)) / count;
         return movePoint(ORIGIN, position * getFlankHeading(radius), radius);
       }),
-      width: 0.0026,
+      width: 0.003,
       order: 'branch',
     }));
   });

@@ -6,7 +6,7 @@ import { attachModels, type LeafModel, type Stalk } from './leafModel.ts';
 import { getPoseAt, ORIGIN, sampleArc, type Placement } from './polyline.ts';
 
 const BARK_COLOR: Rgb = [0.42, 0.33, 0.2];
-const ROSETTE_LEAF_COUNT = 34;
+const ROSETTE_LEAF_COUNT = 47;
 const GOLDEN_RATIO = 0.618;
 
 /** A stem, and the node, heading and relative size of each leaf on it. */
@@ -17,7 +17,7 @@ interface ShootArrangement {
 
 function arrangeRosette({ traits, random }: Specimen): ShootArrangement {
   const lengthMm = getTypicalValue(traits.lengthMm);
-  const points = sampleArc(ORIGIN, Math.PI, lengthMm * 0.9, 0.08);
+  const points = sampleArc(ORIGIN, Math.PI, lengthMm * 0.8, 0.08);
   return {
     stem: {
       points,
@@ -27,7 +27,7 @@ function arrangeRosette({ traits, random }: Specimen): ShootArrangement {
       color: [0.58, 0.53, 0.43],
     },
     placements: Array.from({ length: ROSETTE_LEAF_COUNT }, (_, index) => ({
-      origin: ORIGIN,
+      origin: getPoseAt(points, 0.4 * Math.abs(((index * GOLDEN_RATIO) % 1) - 0.5)).point,
       heading: lerp(-2.6, 2.6, (index * GOLDEN_RATIO) % 1) + random.jitter(0.06),
       // The later leaves point towards the viewer and are foreshortened.
       scale: lerp(1.05, 0.62, (index / ROSETTE_LEAF_COUNT) ** 2),

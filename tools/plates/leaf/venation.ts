@@ -123,7 +123,10 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
         'branch',
       );
     } else {
-      const width = parent.width * lerp(0.46, 0.24, fraction) * Math.min(1.3, (9 / pairCount) ** 0.4);
+      const width =
+        parent.width *
+        lerp(0.46, 0.24, fraction) *
+        Math.min(1.3, (9 / pairCount) ** 0.4, 0.2 + traits.widthRatio * 2);
       addGrownVein(venation, start, width, 'secondary');
     }
   }
@@ -186,7 +189,7 @@ export function createVenation(
   random: Random,
 ): { veins: Vein[]; veinEnds: number[] } {
   const { margin, primaryEnds, secondaryEnds } = outline;
-  const stepLength = clamp(traits.widthRatio * 0.02, 0.003, 0.009);
+  const stepLength = clamp(traits.widthRatio * 0.017, 0.002, 0.009);
   const primaries = [margin.length - 1, ...primaryEnds].map((index): Vein => {
     const tip = margin[index]!;
     const length = getDistance(ORIGIN, tip);
@@ -209,7 +212,7 @@ export function createVenation(
     stepLength,
     loopReturn: traits.venation === 'arcuate' ? 0.04 : 0.5,
     loopRadius:
-      primaryEnds.length > 0 ? 0.05 : Math.min(traits.widthRatio * 0.17, 0.7 / traits.veins.pairCount, 0.1),
+      primaryEnds.length > 0 ? 0.05 : Math.min(traits.widthRatio * 0.14, 0.7 / traits.veins.pairCount, 0.1),
   };
   const midrib = primaries[0]!;
   for (const index of secondaryEnds) addLobeVein(venation, primaries, margin[index]!);
@@ -220,9 +223,10 @@ export function createVenation(
   }
   for (const vein of lobeVeins) addLobeBranches(venation, vein);
   if (primaryEnds.length + secondaryEnds.length === 0) {
-    if (traits.veins.basalPairCount > 0) addBasalVeins(venation, midrib);
-    else if (traits.venation === 'straight' && traits.widthRatio > 0.58) {
-      addOuterBranches(venation, venation.veins.at(-1)!, 0.3, 'branch');
+    const lowestSecondary = venation.veins.at(-1)!;
+    addBasalVeins(venation, midrib);
+    if (!lowestSecondary.isFading && traits.widthRatio > 0.66) {
+      addOuterBranches(venation, lowestSecondary, traits.veins.basalPairCount > 0 ? 0.55 : 0.3, 'branch');
     }
   }
   return { veins: venation.veins, veinEnds: venation.marginEnds.map((end) => findNearestIndex(margin, end)) };
