@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getSpeciesParts, SPECIES, type Species } from '@leafmark/domain/catalogue';
-import { InvalidArgumentError, program } from 'commander';
+import { InvalidArgumentError, Option, program } from 'commander';
 import sharp from 'sharp';
+import { createIntegerParser, parseSpeciesList } from '../cliArguments.ts';
 import { generateAssetIndex } from './assetIndex.ts';
 import { composePlate } from './compose.ts';
 import { writeContactSheets, type SheetCell } from './contactSheet.ts';
@@ -13,14 +14,6 @@ import { renderArtwork } from './registry.ts';
 
 const PARTS: string[] = [...new Set(SPECIES.flatMap(getSpeciesParts))];
 
-function parseSpeciesList(list: string): Species[] {
-  return list.split(',').flatMap((name) => {
-    const matches = SPECIES.filter(({ id }) => id === name || id.startsWith(`${name}-`));
-    if (matches.length === 0) throw new InvalidArgumentError(`"${name}" is not a species id or genus.`);
-    return matches;
-  });
-}
-
 function parsePartList(list: string): string[] {
   const parts = list.split(',');
   if (parts.some((part) => !PARTS.includes(part)))
@@ -28,20 +21,11 @@ function parsePartList(list: string): string[] {
   return parts;
 }
 
-function createIntegerParser(min: number, max: number) {
-  return (text: string) => {
-    const value = Number(text);
-    if (!Number.isInteger(value) || value < min || value > max) {
-      throw new InvalidArgumentError(`Expected an integer from ${min} to ${max}.`);
-    }
-    return value;
-  };
-}
-
 const options = program
   .name('npm run plates --')
   .description('Renders the botanical plates from the species traits.')
   .option('--species <ids>', 'comma-separated species ids or genera (default: all)', parseSpeciesList)
+  .addOption(new Option('--group <group>', 'only species of this group').choices(['broadleaf', 'conifer']))
   .option('--parts <parts>', 'comma-separated parts', parsePartList, PARTS)
   .option('--size <px>', 'width and height', createIntegerParser(250, 2400), FULL_SIZE_PX)
   .option('--seed <integer>', 'seed of the natural variation', createIntegerParser(0, 2 ** 32), 1)
@@ -52,6 +36,7 @@ const options = program
   .parse()
   .opts<{
     species?: Species[];
+    group?: Species['group'];
     parts: string[];
     size: number;
     seed: number;
@@ -67,6 +52,7 @@ const cells: SheetCell[] = [];
 let plateCount = 0;
 
 for (const species of options.species ?? SPECIES.toSorted((a, b) => a.id.localeCompare(b.id))) {
+  if (options.group && species.group !== options.group) continue;
   for (const part of getSpeciesParts(species).filter((name) => options.parts.includes(name))) {
     try {
       const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });

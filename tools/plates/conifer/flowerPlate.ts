@@ -1,0 +1,293 @@
+import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
+import { clamp, lerp } from '../interpolation.ts';
+import type { PlateArtwork, PlateRequest } from '../plate.ts';
+import {
+  createOutline,
+  getDirection,
+  getTangent,
+  GOLDEN_ANGLE_DEGREES,
+  renderWithInset,
+  type Pose,
+} from '../scene/index.ts';
+import { addBackgroundFoliage, shortenFoliage } from './background.ts';
+import { createAxis, growSpray } from './branching.ts';
+import { addCone } from './cone.ts';
+import type { ConeTraits } from './coneBody.ts';
+
+import { addRosette } from './needleGroups.ts';
+import { addShoot } from './shoot.ts';
+import { createSpecimen, type Specimen } from './specimen.ts';
+import { addScalyBody, addStem } from './wood.ts';
+
+const POLLEN_COLOR: Rgb = [0.9, 0.78, 0.36];
+const BUD_SCALE_COLOR: Rgb = [0.62, 0.42, 0.24];
+const CANDLE_COLOR: Rgb = [0.62, 0.7, 0.38];
+
+function addBudScales(specimen: Specimen, widthMm: number): void {
+  addScalyBody(specimen, {
+    lengthMm: widthMm,
+    widthMm,
+    outline: createOutline(0.65, 0.4, 0.3),
+    scalesAround: 4,
+    scalesAlong: 2,
+    color: BUD_SCALE_COLOR,
+    gapColor: scaleColor(BUD_SCALE_COLOR, 0.7),
+    gloss: 0.25,
+    segments: [24, 14],
+  });
+}
+
+function addPollenCone(specimen: Specimen, pose: Pose, sizeRatio = 1): void {
+  const { pollenCone, foliage, cone } = specimen.traits;
+  const lengthMm = pollenCone.lengthMm * sizeRatio * specimen.random.range(0.88, 1.1);
+  const widthMm = pollenCone.widthMm * sizeRatio;
+  const color = scaleColor(parseHexColor(pollenCone.color), specimen.random.range(1.02, 1.14));
+  // The pine family has many minute pollen scales; the cypress family has a dozen or two.
+  const isCoarse = foliage.attachment === 'decurrent' || foliage.attachment === 'jointed';
+  const scalesAround = isCoarse ? (foliage.form === 'scale' ? 3 : 4) : 9;
+  specimen.scene.addGroup(pose, () => {
+    if (cone.form === 'spiny') {
+      const catkin = {
+        ...cone,
+        shape: 'fusiform',
+        color: pollenCone.color,
+        unripeColor: pollenCone.color,
+        scaleCount: 300,
+      } as const;
+      return addCone(specimen, { cone: catkin, lengthMm, widthMm, color, openness: 0 });
+    }
+    if (!isCoarse) addBudScales(specimen, widthMm * 0.66);
+    specimen.scene.addGroup({ at: [0, isCoarse ? 0 : widthMm * 0.35, 0] }, () =>
+      addScalyBody(specimen, {
+        lengthMm,
+        widthMm,
+        scalesAround,
+        color,
+        outline: createOutline(0.45, 0.36, lengthMm > 3 * widthMm ? 0.36 : 0.46),
+        scalesAlong: (0.5 * scalesAround * lengthMm) / widthMm,
+        gapColor: scaleColor(mixColors(color, POLLEN_COLOR, isCoarse ? 0.1 : 0.45), 0.78),
+        gloss: 0.08,
+        segments: [36, 40],
+      }),
+    );
+  });
+}
+
+function addCandle(specimen: Specimen, lengthMm: number): void {
+  const widthMm = specimen.traits.shoot.diameterMm * 1.25;
+  addScalyBody(specimen, {
+    lengthMm,
+    widthMm,
+    outline: createOutline(0.6, 0.1, 0.3),
+    scalesAround: 5,
+    scalesAlong: (1.3 * lengthMm) / widthMm,
+    color: CANDLE_COLOR,
+    gapColor: BUD_SCALE_COLOR,
+    gloss: 0.15,
+    segments: [30, 90],
+  });
+}
+
+function addPineCluster(specimen: Specimen): void {
+  const { scene, traits } = specimen;
+  const { pollenCone, shoot } = traits;
+  const clusterMm = pollenCone.widthMm * 7.5;
+  const [minNeedleMm] = traits.foliage.lengthMm;
+  const foliage = {
+    ...shortenFoliage(traits.foliage),
+    posture: 'radial' as const,
+    divergenceDeg: 34,
+    nodesPerCm: 3.2,
+  };
+  const twigMm = 22 + 0.3 * minNeedleMm;
+  // The old shoot leans away, which keeps its needles behind the cluster.
+  scene.addGroup({ rotate: [-24, 0, 0] }, () =>
+    addBackgroundFoliage(specimen, () =>
+      addShoot(
+        { ...specimen, traits: { ...traits, foliage, shoot: { ...shoot, bud: undefined } } },
+        createAxis([0, -twigMm, 0], [0, 1, 0], twigMm + 1, [0, 0, 0]),
+        0.2,
+      ),
+    ),
+  );
+  addCandle(specimen, clusterMm * 1.6 + pollenCone.lengthMm);
+  const coneCount = 52;
+  for (let index = 0; index < coneCount; index++) {
+    const fraction = index / coneCount;
+    const toward = getDirection(
+      lerp(80, 35, fraction) + specimen.random.jitter(6),
+      index * GOLDEN_ANGLE_DEGREES,
+    );
+    addPollenCone(
+      specimen,
+      {
+        at: [
+          toward[0] * shoot.diameterMm * 0.5,
+          3 + fraction * clusterMm,
+          toward[2] * shoot.diameterMm * 0.5,
+        ],
+        toward,
+      },
+      1 - 0.2 * fraction ** 3,
+    );
+  }
+}
+
+function addCatkins(specimen: Specimen): void {
+  const { random, traits } = specimen;
+  const twig = createAxis([0, 0, 0], [1, 0.25, 0], 62, [0, -0.4, 0]);
+  addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm * 1.3 });
+  for (const start of [0.3, 0.52, 0.76, 1]) {
+    const catkin = createAxis(
+      twig.curve(start),
+      [start - 0.55, -0.4, 0.1],
+      random.range(78, 92) - 22 * start,
+      [0, -3.5, 0],
+    );
+    addStem(specimen, { ...catkin, diameterMm: 1 });
+    const coneCount = Math.round((2.2 * catkin.lengthMm) / traits.pollenCone.lengthMm);
+    for (let index = 0; index < coneCount; index++) {
+      const t = lerp(0.12, 1, (traits.foliage.opposite ? index & ~1 : index) / coneCount);
+      const azimuthDeg = traits.foliage.opposite
+        ? (index >> 1) * 90 + index * 180 + 20
+        : index * GOLDEN_ANGLE_DEGREES;
+      addPollenCone(
+        specimen,
+        { at: catkin.curve(t), toward: getDirection(random.range(112, 135), azimuthDeg) },
+        1.1 - 0.3 * t * t,
+      );
+    }
+  }
+}
+
+function addSpurCones(specimen: Specimen): void {
+  const { scene, traits } = specimen;
+  if (!traits.foliage.deciduous) {
+    const twig = createAxis([0, 0, 0], [1, 0.2, 0], 1.7 * traits.pollenCone.lengthMm, [0, -0.1, 0]);
+    addBackgroundFoliage(specimen, () => addShoot(specimen, twig));
+    for (const t of [0.22, 0.52, 0.82])
+      addPollenCone(specimen, { at: twig.curve(t), toward: [(t - 0.5) * 0.5, 1, 0.5] });
+    return;
+  }
+  // A larch flowers as its needles break, with the pollen cones beneath the twig.
+  const twig = createAxis([0, 0, 0], [1, 0.9, 0], 58, [0.2, 0, 0]);
+  addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm });
+  for (const t of [0.14, 0.32, 0.5, 0.68, 0.86])
+    addPollenCone(specimen, { at: twig.curve(t), toward: [specimen.random.range(0.2, 0.9), -1, 0.4] });
+  for (const t of [0.24, 0.6, 0.97])
+    scene.addGroup({ at: twig.curve(t), toward: [t - 0.9, 1, 0.2] }, () => addRosette(specimen, 0.36));
+}
+
+function addFloweringSpray(specimen: Specimen): void {
+  const { scene, traits, random } = specimen;
+  const { pollenCone, foliage } = traits;
+  const axes = growSpray(
+    specimen,
+    foliage.form === 'scale' ? 21 * foliage.widthMm : 30 + 3.2 * pollenCone.lengthMm,
+  );
+  const isAxillary = pollenCone.position === 'axillary';
+  // Pollen cones hang beneath a flat shoot, so that shoot is shown from below.
+  const showsUnderside = isAxillary && foliage.form === 'flat' && foliage.posture !== 'radial';
+  scene.addGroup(
+    { scale: [1, 1, foliage.form === 'scale' || foliage.form === 'awl' ? 1 : showsUnderside ? -0.5 : 0.45] },
+    () =>
+      axes.forEach((axis) =>
+        addShoot({ ...specimen, traits: { ...traits, foliage: shortenFoliage(foliage) } }, axis),
+      ),
+  );
+  for (const axis of axes) {
+    if (!isAxillary) {
+      if (axes.length < 12 || random.next() < 0.7)
+        addPollenCone(specimen, { at: axis.curve(0.99), toward: getTangent(axis.curve, 1) });
+      continue;
+    }
+    const coneCount = Math.round(
+      (axis.lengthMm * (foliage.attachment === 'peg' ? 0.36 : 1)) / pollenCone.widthMm,
+    );
+    for (let index = 0; index < coneCount; index++) {
+      const t = lerp(0.96, foliage.form === 'awl' ? 0.7 : 0.3, index / coneCount);
+      scene.addGroup({ at: axis.curve(t), toward: getTangent(axis.curve, t) }, () =>
+        addPollenCone(specimen, {
+          at: [0, 0, 1],
+          toward: getDirection(random.range(48, 68), (index % 2 ? 1 : -1) * random.range(35, 70)),
+        }),
+      );
+    }
+  }
+}
+
+function addTerminalCluster(specimen: Specimen): void {
+  const twig = createAxis([0, 0, 0], [0.5, 1, 0], 1.1 * specimen.traits.pollenCone.lengthMm, [0, 0, 0]);
+  addShoot(specimen, twig);
+  for (const x of [-0.6, 0.4, 1.9]) addPollenCone(specimen, { at: twig.curve(1), toward: [x, 1, 0.3] });
+}
+
+/** Shields and berries thicken and close only after pollination. */
+function getYoungConeForm({ form, scaleCount }: ConeTraits): ConeTraits['form'] {
+  if (form === 'spiny' || form === 'aril') return form;
+  return scaleCount <= 10 ? 'valvate' : 'imbricate';
+}
+
+function addYoungCone(specimen: Specimen): void {
+  const { scene, traits } = specimen;
+  const { youngCone, foliage, shoot } = traits;
+  // At pollination the bracts of firs, larches and Douglas fir are longer than their scales.
+  const hasBracts =
+    foliage.attachment === 'sucker' ||
+    traits.cone.bract !== undefined ||
+    (foliage.attachment === 'spur' && foliage.deciduous);
+  const isTrident = traits.cone.bract?.form === 'threePronged';
+  const cone: ConeTraits = {
+    ...traits.cone,
+    form: getYoungConeForm(traits.cone),
+    shape: youngCone.lengthMm > 2 * youngCone.widthMm ? 'fusiform' : 'ovoid',
+    widthMm: youngCone.widthMm,
+    scaleCount: traits.cone.form === 'spiny' ? 220 : clamp(traits.cone.scaleCount, 6, 110),
+    scaleMargin: 'rounded',
+    umbo: undefined,
+    bract: hasBracts
+      ? {
+          form: isTrident ? 'threePronged' : 'straight',
+          lengthMm: youngCone.widthMm * (isTrident ? 1 : 0.42),
+          color: youngCone.color,
+        }
+      : undefined,
+    curved: false,
+    disintegrates: false,
+  };
+  const stalkMm = Math.max(youngCone.widthMm * 0.7, 4);
+  const stalk = createAxis([0, -stalkMm, 0], [0, 1, 0], stalkMm * 1.1, [0, 0, 0]);
+  if (foliage.form === 'scale' || foliage.posture === 'cords' || foliage.form === 'triangular') {
+    addShoot(specimen, stalk);
+  } else {
+    addStem(specimen, { ...stalk, diameterMm: Math.min(shoot.diameterMm * 1.2, youngCone.widthMm * 0.4) });
+    scene.addGroup({ at: [0, -youngCone.widthMm * 0.4, 0] }, () =>
+      addBudScales(specimen, youngCone.widthMm * 0.62),
+    );
+  }
+  scene.addGroup({ rotate: [12, 0, 0], roll: 25 }, () =>
+    addCone(specimen, {
+      ...youngCone,
+      cone,
+      color: parseHexColor(youngCone.color),
+      openness: cone.form === 'aril' ? 0 : cone.form === 'valvate' ? 1.6 : 0.35,
+    }),
+  );
+}
+
+/** Shows the pollen cones on their shoot, with a young seed cone as the inset. */
+export function renderConiferFlowerPlate(request: PlateRequest): PlateArtwork {
+  const specimen = createSpecimen(request, 'pollen cones', 2);
+  const { scene, traits } = specimen;
+  const { position } = traits.pollenCone;
+  if (position === 'catkin') addCatkins(specimen);
+  else if (position === 'spur') addSpurCones(specimen);
+  else if (traits.cone.form === 'spiny') addTerminalCluster(specimen);
+  else
+    scene.addGroup({ rotate: [0, 0, -25] }, () =>
+      position === 'shootBase' ? addPineCluster(specimen) : addFloweringSpray(specimen),
+    );
+  const detail = createSpecimen(request, 'young cone', 3);
+  addYoungCone(detail);
+  return renderWithInset(scene, detail.scene, request.sizePx);
+}
