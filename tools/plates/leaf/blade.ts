@@ -57,8 +57,9 @@ function createHeightFunction({ traits, random }: Specimen): Blade['getHeight'] 
   const noise = createNoise(random);
   if (traits.venation === 'fan') {
     return (x, y) =>
-      0.012 * (x * x + y * y) * noise.sampleFractal2D(Math.atan2(x, Math.abs(y)) * 3, 0, 3, 0.36) -
-      0.14 * x * x;
+      0.04 * (x * x + y * y) * noise.sampleFractal2D(Math.atan2(x, Math.abs(y)) * 3, 0, 3, 0.36) -
+      0.14 * x * x -
+      0.15 * (y - 0.5) ** 2;
   }
   const halfWidth = traits.widthRatio / 2;
   const convexity = random.range(0.1, 0.17) / halfWidth;

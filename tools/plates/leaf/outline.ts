@@ -22,7 +22,7 @@ interface Profile {
   taper: number;
   /** Depth of the sinus at the midrib. */
   sinusDepth?: number;
-  /** Length of a drawn-out tip, as a fraction of the distance from the widest point to the apex. */
+  /** Length of a drawn-out tip. */
   tipLength?: number;
 }
 
@@ -38,8 +38,8 @@ const BASE_PROFILES: Record<LeafTraits['base'], Profile> = {
 };
 
 const APEX_PROFILES: Record<LeafTraits['apex'], Profile> = {
-  acuminate: { shoulder: 1.9, taper: 0.92, tipLength: 0.21 },
-  cuspidate: { shoulder: 2.15, taper: 0.6, tipLength: 0.22 },
+  acuminate: { shoulder: 1.9, taper: 0.92, tipLength: 0.135 },
+  cuspidate: { shoulder: 2.15, taper: 0.6, tipLength: 0.12 },
   acute: { shoulder: 1.95, taper: 0.92 },
   obtuse: { shoulder: 2.05, taper: 0.68 },
   rounded: { shoulder: 2.2, taper: 0.5 },
@@ -51,9 +51,11 @@ function getRelativeWidth({ shoulder, taper }: Profile, fraction: number): numbe
 }
 
 function adaptProfile(profile: Profile, outline: LeafTraits['outline'], isApex: boolean): Profile {
-  if (outline === 'oblong' || outline === 'linear') return { ...profile, shoulder: profile.shoulder + 0.9 };
+  if (outline === 'oblong' || outline === 'linear')
+    return { ...profile, shoulder: profile.shoulder + 0.9, tipLength: (profile.tipLength ?? 0) * 0.6 };
   if (outline === 'sword') return isApex ? { shoulder: 2.2, taper: 1 } : { shoulder: 1.3, taper: 0.2 };
   if (!isApex) return profile;
+  if (outline === 'obovate' && profile === APEX_PROFILES.cuspidate) return { ...profile, tipLength: 0.085 };
   if (outline === 'deltoid') return { ...profile, shoulder: 1.55, taper: 1 };
   if (outline === 'ovate' || outline === 'cordate') return { ...profile, taper: profile.taper + 0.08 };
   return profile;
@@ -61,13 +63,13 @@ function adaptProfile(profile: Profile, outline: LeafTraits['outline'], isApex: 
 
 /** Points from the widest level (y = 0) to the midrib (y = `length`). */
 function sampleQuadrant(profile: Profile, halfWidth: number, length: number): Point[] {
-  const { tipLength = 0 } = profile;
+  const tipLength = profile.tipLength ?? 0;
   const sinusDepth = (profile.sinusDepth ?? 0) * (halfWidth / 0.46) ** 1.6;
-  const bodyLength = length * (1 - tipLength) + sinusDepth;
+  const bodyLength = length - tipLength + sinusDepth;
   return sampleCurve(160, (step) => {
     const fraction = 1 - (1 - step) ** 3;
     const width = getRelativeWidth(profile, fraction);
-    const tip = length * tipLength * Math.exp(-width * 8) * (1 - width);
+    const tip = tipLength * Math.exp(-width * 8) * (1 - width);
     const sinus = sinusDepth * Math.exp(-width * 4.2) * (1 - width);
     return { x: halfWidth * width, y: fraction * bodyLength + tip - sinus };
   });
@@ -81,8 +83,8 @@ function getBaseShape(
   const profile = BASE_PROFILES[base];
   if (baseAsymmetry === 'strong') {
     return isShortHalf
-      ? { profile: BASE_PROFILES.obtuse, y: 0.06 }
-      : { profile: BASE_PROFILES.auriculate, y: 0.02 };
+      ? { profile: BASE_PROFILES.obtuse, y: 0.045 }
+      : { profile: BASE_PROFILES.auriculate, y: 0 };
   }
   if (baseAsymmetry === 'slight' && isShortHalf) {
     const sinusDepth = (profile.sinusDepth ?? 0) * 0.62;
