@@ -51,7 +51,8 @@ function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number
   let azimuthDegrees =
     (fruitCount > FAN_AZIMUTHS.length ? 80 + index * GOLDEN_ANGLE_DEGREES : FAN_AZIMUTHS[index]!) +
     random.jitter(12);
-  let polarDegrees = Math.sqrt((index + 0.5) / fruitCount);
+  let polarDegrees =
+    fruitCount > FAN_AZIMUTHS.length ? Math.sqrt((index + 0.5) / fruitCount) : index < 2 ? 1 : 0.3;
   let stalkMm = pedicelMm * random.range(0.92, 1.12) * (index % 3 === 1 ? 0.78 : 1);
   if (form === 'fascicle')
     polarDegrees *=
@@ -87,11 +88,14 @@ function relaxPlacements(
   axis: Curve,
   spacingMm: number,
 ): void {
+  // In a sparse cluster depth counts for less, so that fruit spreads across the page.
+  const depthWeight = placements.length > CROWDED_COUNT ? 1 : 0.72;
   for (let step = 0; step < RELAXATION_STEP_COUNT; step++) {
     for (const placement of placements) {
       const neighbors = placements.filter((other) => other !== placement).map((other) => other.center);
       for (const neighbor of [...neighbors, ...obstacles]) {
-        const offset = subtract(placement.center, neighbor);
+        const [x, y, z] = subtract(placement.center, neighbor);
+        const offset: Vec3 = [x, y, z * depthWeight];
         const overlapMm = spacingMm - getLength(offset);
         if (overlapMm > 0)
           placement.center = addScaled(placement.center, normalize(offset), overlapMm * 0.55);

@@ -4,7 +4,7 @@ import { add, addEllipsoid, addScaled, normalize, type Scene, type Vec3 } from '
 import { createJitter } from './spine.ts';
 
 const COTTON_COLOR: Rgb = [1, 1, 0.99];
-const COTTON_SHADE_COLOR: Rgb = [0.62, 0.63, 0.62];
+const COTTON_SHADE_COLOR: Rgb = [0.56, 0.57, 0.56];
 
 /** Adds `count` short hairs that lean toward the tip of a solid built along +y. */
 export function addPubescence(
@@ -58,24 +58,24 @@ export function addCotton(
   // The dense middle of the tuft is a solid, so that it takes light and shade.
   addEllipsoid(scene, {
     center: addScaled(center, [0, 1, 0], radiusMm * 0.5),
-    radius: [radiusMm * 0.3, radiusMm * 0.42, radiusMm * 0.3],
+    radius: [radiusMm * 0.2, radiusMm * 0.42, radiusMm * 0.2],
     segments: [14, 10],
-    material: { color: COTTON_COLOR, contour: 0, gloss: 0, translucency: 0.75 },
+    material: { color: [0.93, 0.93, 0.91], contour: 0, gloss: 0, translucency: 0.8 },
   });
   for (let index = 0; index < fiberCount; index++) {
     const normal = normalize(createJitter(random, 1));
-    const start = addScaled(center, [normal[0] * 0.3, 0.5 + normal[1] * 0.42, normal[2] * 0.3], radiusMm);
+    const start = addScaled(center, [normal[0] * 0.2, 0.45 + normal[1] * 0.42, normal[2] * 0.2], radiusMm);
     const isShaded = index % 3 === 0;
     scene.addHair({
       points: traceFiber(
         random,
         start,
-        add(normal, [0, 1.1, 0]),
+        add(normal, [0, 0.8, 0]),
         radiusMm * random.range(0.35, 0.95),
         0.3,
         [0, 0, 0],
       ),
-      widthMm: (radiusMm * (isShaded ? 0.12 : 0.26)) / Math.sqrt(fiberCount),
+      widthMm: (radiusMm * (isShaded ? 0.13 : 0.3)) / Math.sqrt(fiberCount),
       color: isShaded ? COTTON_SHADE_COLOR : COTTON_COLOR,
       opacity: isShaded ? 0.6 : 0.42,
     });

@@ -50,10 +50,11 @@ function selectLeafPoses(
   const { lengthMm, widthMm, petioleMm } = size;
   const { min, max } = measureBounds(scene);
   const leavesPerNode = getPartTraits(speciesId, 'leaf').arrangement === 'alternate' ? 1 : 2;
+  const minLeafCount = lengthMm < measureExtent(scene) * 0.62 ? leavesPerNode : 1;
   const leafCount = Math.round(
     clamp(
       (0.5 * measureExtent(scene) ** 2) / ((lengthMm + petioleMm) * Math.max(widthMm, lengthMm * 0.3)) + 0.3,
-      1,
+      minLeafCount,
       nodePositions.length * leavesPerNode,
     ),
   );

@@ -13,7 +13,7 @@ export { addFigure } from './layout.ts';
 export { applyDensity } from './lighting.ts';
 export type { Material, SurfacePoint } from './material.ts';
 export { renderScene, type SceneImage } from './renderScene.ts';
-export { renderPlate, renderWithInset } from './renderPlate.ts';
+export { addInset, renderPlate, renderWithInset, type Inset } from './renderPlate.ts';
 export { getSpherePoints, GOLDEN_ANGLE_DEGREES } from './scatter.ts';
 export { Scene } from './scene.ts';
 export { addEllipsoid, addLathe, addTube } from './solids.ts';

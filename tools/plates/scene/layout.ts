@@ -26,7 +26,7 @@ function getOccupiedCells(scene: Scene, { min, max }: Bounds, cellMm: number): [
   return [...keys].map((key) => [key % size, Math.floor(key / size)]);
 }
 
-interface FigureOptions {
+export interface FigureOptions {
   /** Preferred side as [x, y]. Default lower right, [1, -1]. */
   side?: readonly [number, number];
   /** Clearance as a fraction of the larger subject's size. Default 0.05. */

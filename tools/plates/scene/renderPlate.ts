@@ -1,9 +1,9 @@
 import type { PlateArtwork } from '../plate.ts';
 import { measureBounds, measureExtent } from './bounds.ts';
-import { addFigure, framePlate } from './layout.ts';
+import { addFigure, framePlate, type FigureOptions } from './layout.ts';
 import { renderScene } from './renderScene.ts';
 import type { Scene } from './scene.ts';
-import { add, type Vec3 } from './vector.ts';
+import { add, addScaled, type Vec3 } from './vector.ts';
 
 /** Below this magnification a second scale bar costs more space than the enlargement gains. */
 const MIN_MAGNIFICATION = 1.35;
@@ -11,17 +11,22 @@ const MIN_MAGNIFICATION = 1.35;
 /** Fractions of the main subject's extent. */
 const BAR_SPACE = { width: 0.2, height: 0.085 };
 
-function renderFrame(
-  scene: Scene,
-  { center, sizeMm }: ReturnType<typeof framePlate>,
-  sizePx: number,
-): PlateArtwork {
-  return renderScene(scene, { sizePx, view: { center, pxPerMm: sizePx / sizeMm } });
+/** A magnified figure: its factor and the world position of its scale bar. */
+export interface Inset {
+  magnification: number;
+  barCenter: Vec3;
 }
 
 /** Renders `scene` as large as fits on a square plate, clear of the scale bar. */
-export function renderPlate(scene: Scene, sizePx: number): PlateArtwork {
-  return renderFrame(scene, framePlate(scene), sizePx);
+export function renderPlate(scene: Scene, sizePx: number, insets: readonly Inset[] = []): PlateArtwork {
+  const { center, sizeMm } = framePlate(scene);
+  const { pixels, pxPerMm } = renderScene(scene, { sizePx, view: { center, pxPerMm: sizePx / sizeMm } });
+  const insetScales = insets.map(({ magnification, barCenter: [x, y] }) => ({
+    pxPerMm: pxPerMm * magnification,
+    x: 0.5 + (x - center[0]) / sizeMm,
+    y: 0.5 - (y - center[1]) / sizeMm,
+  }));
+  return { pixels, pxPerMm, insetScales };
 }
 
 /** Transparent strokes make layout and framing treat the bar's rectangle as occupied. */
@@ -38,6 +43,31 @@ function reserveBarSpace(figure: Scene, barCenter: Vec3, extentMm: number): void
   }
 }
 
+interface InsetOptions extends FigureOptions {
+  magnification: number;
+  /** Size of the main subject, which sets the space kept for the scale bar. */
+  extentMm: number;
+}
+
+/** Moves `detail`, magnified, into the free space of `scene`. Pass the result to `renderPlate`. */
+export function addInset(
+  scene: Scene,
+  detail: Scene,
+  { magnification, extentMm, ...options }: InsetOptions,
+): Inset {
+  const { min, max } = measureBounds(detail);
+  const barCenter = addScaled(
+    [0, -BAR_SPACE.height * extentMm, 0],
+    [(min[0] + max[0]) / 2, min[1], max[2]],
+    magnification,
+  );
+  const buildFigure = (figure: Scene) => {
+    figure.mergeScene(detail, [0, 0, 0], magnification);
+    reserveBarSpace(figure, barCenter, extentMm);
+  };
+  return { magnification, barCenter: add(barCenter, addFigure(scene, buildFigure, options)) };
+}
+
 /**
  * Moves `detail` into the free space of `scene` and renders the plate. A detail much smaller than
  * `sizeRatio` of the main subject is magnified to that size and gets its own scale bar.
@@ -49,23 +79,5 @@ export function renderWithInset(scene: Scene, detail: Scene, sizePx: number, siz
     addFigure(scene, (figure) => figure.mergeScene(detail, [0, 0, 0]));
     return renderPlate(scene, sizePx);
   }
-  const { min, max } = measureBounds(detail);
-  const barCenter: Vec3 = [
-    ((min[0] + max[0]) / 2) * magnification,
-    min[1] * magnification - BAR_SPACE.height * extentMm,
-    max[2] * magnification,
-  ];
-  const offset = addFigure(scene, (figure) => {
-    figure.mergeScene(detail, [0, 0, 0], magnification);
-    reserveBarSpace(figure, barCenter, extentMm);
-  });
-  const frame = framePlate(scene);
-  const artwork = renderFrame(scene, frame, sizePx);
-  const [x, y] = add(barCenter, offset);
-  const inset = {
-    pxPerMm: artwork.pxPerMm * magnification,
-    x: 0.5 + (x - frame.center[0]) / frame.sizeMm,
-    y: 0.5 - (y - frame.center[1]) / frame.sizeMm,
-  };
-  return { ...artwork, insetScales: [inset] };
+  return renderPlate(scene, sizePx, [addInset(scene, detail, { magnification, extentMm })]);
 }

@@ -198,10 +198,10 @@ export function addArillateSeed(scene: Scene, { seed, noise }: Specimen): void {
   const coatMm = seed.widthMm * 0.18;
   scene.addGroup({ scale: [1, 1, (seed.thicknessMm + coatMm * 1.5) / (seed.widthMm + coatMm)] }, () =>
     addLathe(scene, {
-      profile: createProfile(seed.lengthMm + coatMm, seed.widthMm + coatMm, [0.56, 0.54, 0.48]),
+      profile: createProfile(seed.lengthMm + coatMm, seed.widthMm + coatMm, [0.6, 0.62, 0.42]),
       displace: (u, v) =>
         coatMm *
-        0.1 *
+        0.14 *
         Math.sin(v * Math.PI) *
         noise.sample3D(Math.sin(u * TAU) * 1.3, v * 2, Math.cos(u * TAU) * 1.3),
       segments: [48, 48],

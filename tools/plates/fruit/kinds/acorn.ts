@@ -38,10 +38,10 @@ function addCupScales(scene: Scene, { fruit, random }: Specimen<'acorn'>, profil
         addSpine(scene, {
           start,
           direction,
-          lengthMm: random.range(4, 7),
-          radiusMm: 0.65,
+          lengthMm: random.range(3.4, 5.6),
+          radiusMm: 0.55,
           taperExponent: 0.7,
-          curl: add([0, rowV > 0.85 ? 0.1 : -0.65, 0], createJitter(random, 0.35)),
+          curl: add([0, rowV > 0.85 ? 0.1 : -0.65, 0], createJitter(random, 0.5)),
           material: mossMaterial,
         });
         continue;

@@ -3,6 +3,7 @@ import { lerp, smoothstep } from '../../interpolation.ts';
 import {
   addBlade,
   addEllipsoid,
+  addFigure,
   addScaled,
   addTube,
   createOutline,
@@ -10,7 +11,6 @@ import {
   GOLDEN_ANGLE_DEGREES,
   type Curve,
   type Scene,
-  type Vec3,
 } from '../../scene/index.ts';
 import { addArillateSeed } from '../../seed/appendages.ts';
 import type { FruitModel, Specimen } from '../specimen.ts';
@@ -18,7 +18,6 @@ import { addSpine } from '../spine.ts';
 import { addStalkStub } from '../stalks.ts';
 import { createTissue } from '../tissue.ts';
 
-const THREAD_COLOR = parseHexColor('#e2dac4');
 const WOODY_COLOR = parseHexColor('#54382a');
 
 /** One carpel along +y, facing +z. An open one parts down the middle around its seed. */
@@ -104,20 +103,12 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
         );
       }
     },
-    // Shed seeds dangle from their follicles on silky threads.
     addDetail: (scene) => {
-      const { lengthMm, widthMm } = specimen.seed;
-      for (const side of [-1, 1]) {
-        const at: Vec3 = [side * widthMm * 0.62, -lengthMm * (0.9 + side * 0.3), 0];
-        addTube(scene, {
-          path: [[0, 0, 0], [at[0] * 0.7, at[1] * 0.5, 0], at],
-          radius: 0.09,
-          material: { color: THREAD_COLOR },
-        });
-        scene.addGroup({ at, rotate: [0, 0, 180 + side * 6], roll: side * 20 }, () =>
-          addArillateSeed(scene, specimen),
-        );
-      }
+      scene.addGroup({ rotate: [0, 0, 14] }, () => addArillateSeed(scene, specimen));
+      addFigure(scene, (figure) => addSeedBody(figure, specimen, { segmentCount: 56 }), {
+        side: [1, 0],
+        gap: 0.1,
+      });
     },
   };
 }

@@ -80,7 +80,7 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
       random,
       [0, lengthMm * 0.22, 0],
       detail > 1 ? lengthMm * 0.72 : lerp(lengthMm, specimen.seed.plume?.lengthMm ?? 0, 0.7) * 1.4,
-      90 * detail,
+      110 * detail,
     );
   };
   const addCapsule = (scene: Scene, isOpen: boolean, detail: number) => {
@@ -103,7 +103,7 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
   return {
     // Every second catkin is shedding its seed.
     addFruit: (scene, index) =>
-      addCapsule(scene, random.next() < (Math.floor(index / fruit.cluster.fruitCount) % 2 ? 0.62 : 0.03), 1),
+      addCapsule(scene, Math.floor(index / fruit.cluster.fruitCount) % 2 === 1 && random.next() < 0.55, 1),
     addDetail: (scene) => {
       for (const isOpen of [false, true]) {
         const addStalkedCapsule = (figure: Scene) => {

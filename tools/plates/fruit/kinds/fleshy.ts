@@ -34,7 +34,7 @@ const CALYCES = {
   openCalyx: { v: 0.8, polarDegrees: 38, lengthRatio: 1.25, bend: -65 },
 };
 
-const SEPAL_TIP_COLOR = parseHexColor('#6f5a40');
+const SEPAL_TIP_COLOR = parseHexColor('#7d6c44');
 
 function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile: Profile, color: Rgb): void {
   const { apex, widthMm } = fruit;
@@ -59,6 +59,7 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
       0.6,
     ),
     velvet: 0.15,
+    translucency: 0.5,
   };
   for (let index = 0; index < 5; index++) {
     const facing = getDirection(90, index * 72 + 36);
@@ -72,7 +73,7 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
         addBlade(scene, {
           lengthMm: ringMm * lengthRatio,
           widthMm: ringMm * 1.1,
-          outline: apex === 'openCalyx' ? [0.8, 0.38, 0.26, 0.16, 0] : [1, 0.85, 0.5, 0],
+          outline: apex === 'openCalyx' ? [0.8, 0.44, 0.38, 0.28, 0] : [1, 0.85, 0.5, 0],
           bend: bend + random.jitter(25),
           cup: -35,
           twist: random.jitter(35),

@@ -53,7 +53,8 @@ export function createFleshyProfile({
   cavityDepth = 0,
   apex,
 }: FleshyTraits): Profile {
-  const getRadius = (v: number) => Math.sin(v * Math.PI) * TAPERS[shape](toAxialFraction(v));
+  const getRadius = (v: number) =>
+    Math.sin(v * Math.PI) * TAPERS[shape](toAxialFraction(v), lengthMm / widthMm);
   const maxRadius = Math.max(...Array.from({ length: 21 }, (_, index) => getRadius(index / 20)));
   const basinDepth = apex === 'openCalyx' ? 0.2 : kind === 'pome' ? Math.max(0.05, cavityDepth * 0.85) : 0;
   const basinWidth = apex === 'openCalyx' ? 0.24 : 0.13;
@@ -156,7 +157,7 @@ export function createSkinMaterial(
           ? mixColors(
               EYE_COLOR,
               RUSSET_COLOR,
-              Math.abs(Math.sin(u * Math.PI * 5)) ** 0.4 * Math.min(0.8, eyeDistance * 1.6),
+              Math.abs(Math.sin(u * Math.PI * 5)) ** 0.4 * Math.min(1, eyeDistance * 2.2),
             )
           : EYE_COLOR;
       return mixColors(

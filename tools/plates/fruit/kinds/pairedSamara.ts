@@ -121,7 +121,7 @@ export function createPairedSamaraModel(specimen: Specimen<'pairedSamara'>): Fru
   };
   return {
     addFruit: (scene) => addPair(scene, 44),
-    collisionRadiusMm: lengthMm * 0.48,
+    collisionRadiusMm: lengthMm * (0.28 + fruit.wingAngleDegrees / 480),
     addDiaspore: (scene) =>
       scene.addGroup({ rotate: [0, 0, fruit.wingCurveDegrees * 0.3] }, () => addHalf(scene, 120)),
     addDetail: (scene) =>

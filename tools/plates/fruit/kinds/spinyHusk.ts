@@ -12,7 +12,7 @@ type HuskSpecimen = Specimen<'conker' | 'burr' | 'mast'>;
 
 const HUSKS = {
   conker: { valveCount: 3, wallRatio: 0.22, openDegrees: 27, shape: [0.52, 0.54, 0.5] },
-  burr: { valveCount: 4, wallRatio: 0.12, openDegrees: 30, shape: [0.48, 0.45, 0.5] },
+  burr: { valveCount: 4, wallRatio: 0.12, openDegrees: 36, shape: [0.48, 0.45, 0.5] },
   mast: { valveCount: 4, wallRatio: 0.14, openDegrees: 36, shape: [0.42, 0.5, 0.8] },
 } as const;
 
@@ -112,7 +112,7 @@ export function createSpinyHuskModel(specimen: HuskSpecimen): FruitModel {
     collisionRadiusMm: fruit.widthMm * 0.56 + fruit.spineLengthMm * 0.5,
     addDetail: (scene) =>
       scene.addGroup(
-        { rotate: [fruit.kind === 'mast' ? 34 : 56, 0, -12], roll: fruit.kind === 'conker' ? 0 : 24 },
+        { rotate: [fruit.kind === 'mast' ? 34 : 56, 0, -12], roll: fruit.kind === 'conker' ? 0 : 30 },
         () => {
           addOpenHusk(scene, openDegrees);
           if (fruit.kind === 'mast') addStalkStub(scene, specimen);
