@@ -97,12 +97,11 @@ const petioleSchema = z.strictObject({
   hairy: z.boolean(),
   /** Swollen where it meets the blade. */
   pulvinus: z.literal(true).optional(),
-  /** Exudes milky sap when cut. */
-  latex: z.literal(true).optional(),
+
   glands: z.strictObject({ count: z.int().positive(), color: hexColorSchema }).optional(),
   stipules: z
     .strictObject({
-      shape: z.enum(['linear', 'strap', 'lanceolate', 'ovate', 'auricle', 'leafy', 'collar']),
+      shape: z.enum(['linear', 'lanceolate', 'ovate', 'auricle', 'leafy', 'collar']),
       lengthMm: sizeMm,
       color: hexColorSchema,
     })

@@ -14,10 +14,11 @@ import {
   toRadians,
   type Curve,
   type Vec3,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import { getTubePoint } from '../twig/axis.ts';
 import { getFloretWidth } from './floret.ts';
-import { getCapDirection, GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
+import { getCapDirection } from './phyllotaxis.ts';
 
 export interface FloretSite {
   position: Vec3;
@@ -88,7 +89,7 @@ function layOutRaceme({ cluster, rachis, peduncleEnd, random }: Architecture): F
       rachis,
       0,
       lerp(peduncleEnd, 1, fraction),
-      index * GOLDEN_ANGLE_DEG + random.jitter(18),
+      index * GOLDEN_ANGLE_DEGREES + random.jitter(18),
     );
     const direction = normalize(addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.jitter(0.15)));
     const lengthMm = cluster.pedicelMm * lerp(1.1, 0.55, fraction ** 2) * random.range(0.8, 1.1);
@@ -127,7 +128,9 @@ function layOutCorymb({ cluster, rachis, random }: Architecture): FloretGroup[] 
 
 /** Side branches shorten toward the tip, each carrying a loose cloud of florets. */
 function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): FloretGroup[] {
-  const branchCount = Math.round(clamp(Math.sqrt(cluster.floretCount) * 2.2, 8, 34));
+  const branchCount = Math.round(
+    clamp(Math.sqrt(cluster.floretCount) * 2.2, 8, cluster.floretCount > 2000 ? 70 : 34),
+  );
   const getReach = (fraction: number) => lerp(1, 0.16, fraction ** 1.25) * Math.min(1, 0.8 + fraction * 2);
   const fractions = Array.from({ length: branchCount }, (_, index) => index / (branchCount - 1));
   const totalWeight = fractions.reduce((sum, fraction) => sum + getReach(fraction) ** 1.4, 0);
@@ -137,7 +140,7 @@ function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): 
       rachis,
       0,
       lerp(peduncleEnd, 1, fraction),
-      index * GOLDEN_ANGLE_DEG + random.jitter(14),
+      index * GOLDEN_ANGLE_DEGREES + random.jitter(14),
     );
     const heading = normalize(addScaled(normal, axis, 0.4 + 1.8 * fraction ** 6));
     const branchMm = Math.max(floretMm * 0.4, cluster.widthMm * 0.55 - floretMm * 0.5) * getReach(fraction);

@@ -9,10 +9,10 @@ import {
   subtract,
   type Curve,
   type Material,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addPetal } from './petal.ts';
-import { GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 type BractTraits = NonNullable<FlowerClusterTraits['bracts']>;
@@ -34,7 +34,9 @@ function createVeinedMaterial({ noise }: TwigContext, hex: string): Material {
       mixColors(
         color,
         VEIN_COLOR,
-        0.36 * smoothstep(0.2, 0.02, getVeinDistance(u, v)) + 0.35 * smoothstep(0.25, 0, v),
+        0.36 * smoothstep(0.2, 0.02, getVeinDistance(u, v)) +
+          0.35 * smoothstep(0.25, 0, v) +
+          0.1 * (1 - getVeinDistance(u, v)),
       ),
     bump: ({ u, v, x }) => Math.min(0.5, Math.abs(x) * 0.04) * Math.sqrt(getVeinDistance(u, v)),
   };
@@ -52,7 +54,7 @@ export function addBudScales(context: TwigContext, rachis: Curve, lengthMm: numb
         widthMm: Math.min(scaleMm * 0.8, 2.2 + scaleMm * 0.25),
         angleDeg: 62 - index * 4,
         curveDeg: lengthMm > 8 ? -20 : 45,
-        azimuthDeg: index * GOLDEN_ANGLE_DEG,
+        azimuthDeg: index * GOLDEN_ANGLE_DEGREES,
         radiusMm: lengthMm * 0.06,
         heightMm: 0,
         detail: 1,
@@ -97,11 +99,11 @@ export function addBracts(context: TwigContext, { kind, lengthMm, color }: Bract
           lengthMm: lengthMm * sizeRatio,
           widthMm: lengthMm * sizeRatio * 0.54,
           outline: createOutline(0.36, 0.5, 1.35),
-          cup: 38,
+          cup: 55,
           bend: (v) => -14 + 42 * v,
           twist: random.jitter(35),
           sweep: random.jitter(0.12),
-          ruffle: { amplitudeMm: 3, waveCount: 3 },
+          ruffle: { amplitudeMm: 6, waveCount: 2.5 },
           segments: [20, 40],
           material,
         }),

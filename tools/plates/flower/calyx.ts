@@ -1,10 +1,17 @@
 import type { FloretTraits } from '@leafmark/domain/traits';
 import { lerp } from '../interpolation.ts';
-import { addLathe, addScaled, addTube, createArc, createSpline, getDirection } from '../scene/index.ts';
+import {
+  addLathe,
+  addScaled,
+  addTube,
+  createArc,
+  createSpline,
+  getDirection,
+  GOLDEN_ANGLE_DEGREES,
+} from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addHairCoat, type HairRoot } from '../twig/surface.ts';
 import { addPetal, type DetailLevel } from './petal.ts';
-import { GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 type CalyxTraits = FloretTraits['calyx'];
@@ -56,7 +63,7 @@ export function addCalyx(context: TwigContext, calyx: CalyxTraits, detail: Detai
     addHairCoat(context, { surface: 'downy', lengthMm, diameterMm: widthMm, getRoot });
   for (let index = 0; calyx.surface === 'bristly' && index < 90; index++) {
     const t = lerp(0.15, 0.95, index / 90);
-    const { position, normal, axis } = getRoot(t, index * GOLDEN_ANGLE_DEG);
+    const { position, normal, axis } = getRoot(t, index * GOLDEN_ANGLE_DEGREES);
     const path = createArc(
       position,
       addScaled(normal, axis, t * 2),

@@ -1,5 +1,5 @@
 import type { CatkinTraits } from '@leafmark/domain/traits';
-import { lerp, smoothstep } from '../interpolation.ts';
+import { clamp, lerp, smoothstep } from '../interpolation.ts';
 import {
   add,
   addScaled,
@@ -9,30 +9,34 @@ import {
   scale,
   toRadians,
   type Curve,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import { getTubePoint } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addBudScales } from './bracts.ts';
 import { CATKIN_FLORET_BUILDERS } from './catkinFlorets.ts';
 import type { DetailLevel } from './petal.ts';
-import { GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
 import { createRachis, type Attachment } from './stalk.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 /** `density` is the floret count in a length equal to the catkin's width; `angleDeg` is from the rachis. */
 const PACKING: Record<CatkinTraits['structure'], { density: number; angleDeg: number; coreRatio: number }> = {
-  scaly: { density: 12, angleDeg: 74, coreRatio: 0.42 },
-  beaded: { density: 3.4, angleDeg: 80, coreRatio: 0.09 },
+  scaly: { density: 12, angleDeg: 86, coreRatio: 0.36 },
+  beaded: { density: 2.3, angleDeg: 80, coreRatio: 0.09 },
   brush: { density: 50, angleDeg: 78, coreRatio: 0.26 },
-  fringed: { density: 19, angleDeg: 70, coreRatio: 0.2 },
-  pistillate: { density: 24, angleDeg: 56, coreRatio: 0.26 },
+  fringed: { density: 24, angleDeg: 70, coreRatio: 0.3 },
+  pistillate: { density: 36, angleDeg: 58, coreRatio: 0.26 },
   leafy: { density: 7, angleDeg: 32, coreRatio: 0.2 },
 };
 
-function getFloretCount({ structure, lengthMm, widthMm, stamensPerFloret = 2 }: CatkinTraits): number {
+function getFloretCount({ structure, sex, lengthMm, widthMm, stamensPerFloret = 2 }: CatkinTraits): number {
   // Stamens keep their size, so a stout brush needs more of them to look full.
-  const crowding = structure === 'brush' ? (widthMm / 10) ** 2 * (2 / stamensPerFloret) ** 0.7 : 1;
-  return Math.round((PACKING[structure].density * crowding * lengthMm) / widthMm) + 6;
+  const crowding = structure === 'brush' ? (widthMm / 8) ** 1.7 * (2 / stamensPerFloret) ** 0.7 : 1;
+  const density =
+    PACKING[structure].density *
+    crowding *
+    (structure === 'beaded' && (sex === 'female' || stamensPerFloret === 2) ? 3.6 : 1);
+  return Math.round((density * lengthMm) / widthMm) + 6;
 }
 
 export function addCatkin(
@@ -52,6 +56,10 @@ export function addCatkin(
   const phase = random.range(0, 100);
   const rachis: Curve = (t) => add(course(t), [noise.sample2D(phase, t * 1.1) * t * totalMm * 0.035, 0, 0]);
   const start = 1 - lengthMm / totalMm;
+  // A stout scaly catkin, such as a walnut's, has more florets on a thicker core rather than larger ones.
+  const floretTraits =
+    catkin.structure === 'scaly' && catkin.widthMm > 10 ? { ...catkin, widthMm: 7.5 } : catkin;
+  const extraRadiusMm = (catkin.widthMm - floretTraits.widthMm) / 2;
   const stalkRadiusMm = Math.min(0.3 + catkin.widthMm * 0.035, catkin.widthMm * coreRatio * 0.6);
   addTube(scene, {
     path: (t) => rachis(t * (start + 0.03)),
@@ -60,12 +68,13 @@ export function addCatkin(
   });
   addTube(scene, {
     path: (t) => rachis(lerp(start, 1, t)),
-    radius: (t) => (catkin.widthMm / 2) * coreRatio * Math.max(0, 1 - (2 * t - 1) ** 6) ** 0.5,
+    radius: (t) =>
+      ((floretTraits.widthMm / 2) * coreRatio + extraRadiusMm) * Math.max(0, 1 - (2 * t - 1) ** 6) ** 0.5,
     segments: [10, 30],
     material: createTissueMaterial(context, catkin.color),
   });
-  const floretCount = getFloretCount({ ...catkin, lengthMm });
-  for (let index = 0; index < floretCount; index++) {
+  const floretCount = getFloretCount({ ...catkin, lengthMm }) * (catkin.widthMm / floretTraits.widthMm) ** 2;
+  for (let index = 0; index + 1 <= floretCount; index++) {
     const fraction = (index + 0.5 + random.jitter(0.5)) / floretCount;
     const [fromBase, fromTip] = [
       (fraction * lengthMm) / catkin.widthMm,
@@ -73,18 +82,20 @@ export function addCatkin(
     ];
     const { position, normal, axis } = getTubePoint(
       rachis,
-      0,
+      extraRadiusMm * smoothstep(-0.4, 0.9, Math.min(fromBase, fromTip)),
       lerp(start, 1, fraction),
-      index * GOLDEN_ANGLE_DEG + random.jitter(9),
+      index * GOLDEN_ANGLE_DEGREES + random.jitter(9),
     );
     const polar = toRadians(
-      angleDeg * Math.min(1, Math.sqrt(fromTip * 3.6)) + 32 * smoothstep(0.3, 0, fromBase) + random.jitter(7),
+      angleDeg * clamp(Math.sqrt(fromTip * 3.6), catkin.structure === 'scaly' ? 0.72 : 0, 1) +
+        32 * smoothstep(0.3, 0, fromBase) +
+        random.jitter(7),
     );
     const sizeRatio =
       lerp(0.78, 1, smoothstep(0, 0.6, fromBase)) * lerp(1, 0.8, fraction ** 3) * random.range(0.92, 1.08);
     const toward = addScaled(scale(axis, Math.cos(polar)), normal, Math.sin(polar));
     scene.addGroup({ at: position, toward, facing: scale(axis, -1), scale: sizeRatio }, () =>
-      CATKIN_FLORET_BUILDERS[catkin.structure](context, catkin, detail),
+      CATKIN_FLORET_BUILDERS[catkin.structure](context, floretTraits, detail),
     );
   }
   return rachis;
@@ -107,8 +118,10 @@ export function addCatkins(
             (index % 2) - 0.3,
           ] as const)
         : normalize(rotateAround(direction, [0, 0, 1], offset * 26 * catkin.countPerNode + random.jitter(6)));
-    const rachis = addCatkin(context, catkin, { position, direction: heading }, 1);
+    // Catkins of one cluster stand at different heights on their stalks.
+    const peduncleMm = catkin.peduncleMm * (index % 2 ? 1.35 : 0.9);
+    const rachis = addCatkin(context, { ...catkin, peduncleMm }, { position, direction: heading }, 1);
     if (index === 0 && catkin.structure !== 'scaly')
-      addBudScales(context, rachis, Math.min(6, twig.bud.lengthMm), twig.bud.color);
+      addBudScales(context, rachis, Math.min(catkin.widthMm * 0.45, twig.bud.lengthMm), twig.bud.color);
   }
 }

@@ -1,12 +1,22 @@
 import type { CatkinTraits } from '@leafmark/domain/traits';
 import { parseHexColor, scaleColor } from '../color.ts';
-import { addLathe, addScaled, getDirection, normalize, scale, type Vec3 } from '../scene/index.ts';
+import {
+  addEllipsoid,
+  addLathe,
+  addScaled,
+  getDirection,
+  normalize,
+  scale,
+  type Vec3,
+} from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addPetal, type DetailLevel, type PetalTraits } from './petal.ts';
 import { getCapDirection } from './phyllotaxis.ts';
-import { addPistil } from './pistil.ts';
-import { addAnther, addStamen } from './stamens.ts';
+import { addPistil, OVARY_HEX } from './pistil.ts';
+import { addAnther, addStamen, addStamens } from './stamens.ts';
 import { createTissueMaterial } from './tissue.ts';
+
+const FILAMENT_HEX = '#f3eba6';
 
 /** Builds one floret with +y pointing out of the catkin and +z toward its base. */
 type FloretBuilder = (context: TwigContext, catkin: CatkinTraits, detail: DetailLevel) => void;
@@ -28,7 +38,12 @@ function addBract(context: TwigContext, catkin: CatkinTraits, detail: DetailLeve
     radiusMm: radiusMm * 0.05,
     azimuthDeg: 0,
     detail,
-    material: createTissueMaterial(context, catkin.color, catkin.bractTipColor),
+    material: createTissueMaterial(
+      context,
+      catkin.color,
+      catkin.bractTipColor,
+      catkin.structure === 'scaly' ? 0.5 : 0.35,
+    ),
   });
 }
 
@@ -43,8 +58,8 @@ function addSilk(
   const radiusMm = catkin.widthMm / 2;
   const color = parseHexColor(catkin.hairColor);
   for (let index = 0; index < (detail === 2 ? 60 : 18); index++) {
-    const root = scale([random.jitter(0.09), height * random.range(0.6, 1), 0.14], radiusMm);
-    const direction = normalize([random.jitter(0.7), 1, random.jitter(0.6)]);
+    const root = scale([random.jitter(0.09), height * random.range(0.6, 1), 0.2 - height * 0.22], radiusMm);
+    const direction = normalize([random.jitter(1.1), 1, random.range(-1.3, 0.5)]);
     const middle = addScaled(root, direction, (radiusMm * length) / 2);
     const tip = addScaled(
       middle,
@@ -53,7 +68,7 @@ function addSilk(
     );
     scene.addHair({
       points: [root, middle, tip],
-      widthMm: detail === 2 ? 0.035 : 0.06,
+      widthMm: detail === 2 ? 0.035 : 0.075,
       color: scaleColor(color, random.range(0.74, 1.06)),
       opacity: 0.7,
     });
@@ -98,33 +113,66 @@ function addStigmas(
 }
 
 const addScalyFloret: FloretBuilder = (context, catkin, detail) => {
+  if (catkin.sex === 'female') {
+    addBract(context, catkin, detail, {
+      shape: 'elliptic',
+      length: 1.2,
+      width: 1.1,
+      height: 0.36,
+      angleDeg: -32,
+      curveDeg: 62,
+    });
+    context.scene.addGroup({ rotate: [-28, 0, 0] }, () => addStigmas(context, catkin, detail, 0.72, 0.85));
+    return;
+  }
   addBract(context, catkin, detail, {
     shape: 'elliptic',
-    length: 1.12,
-    width: 0.78,
-    height: 0.2,
-    angleDeg: 20,
-    curveDeg: 85,
+    length: 1.02,
+    width: 0.98,
+    height: 0.32,
+    angleDeg: -16,
+    curveDeg: 100,
   });
-  if (catkin.sex === 'female') return addStigmas(context, catkin, detail, 0.75, 0.65);
-  addAntherCluster(context, catkin, detail, scale([0, 0.34, -0.13], catkin.widthMm), catkin.widthMm * 0.125);
+  addAntherCluster(context, catkin, detail, scale([0, 0.27, -0.27], catkin.widthMm), catkin.widthMm * 0.17);
 };
 
+/** The rounded ovary and lobed stigmas of a poplar. */
+function addGloboseOvary(context: TwigContext, catkin: CatkinTraits, detail: DetailLevel): void {
+  addEllipsoid(context.scene, {
+    center: [0, catkin.widthMm * 0.24, 0],
+    radius: scale([0.16, 0.2, 0.16], catkin.widthMm),
+    segments: detail === 2 ? [24, 18] : [8, 6],
+    material: createTissueMaterial(context, OVARY_HEX),
+  });
+  for (const roll of [0, 80])
+    context.scene.addGroup({ roll }, () => addStigmas(context, catkin, detail, 0.84, 0.42));
+}
+
 const addBeadedFloret: FloretBuilder = (context, catkin, detail) => {
+  const { widthMm, stamensPerFloret: count = 6 } = catkin;
   for (const roll of [0, 72, 144, 216, 288]) {
     context.scene.addGroup({ roll }, () =>
       addBract(context, catkin, detail === 2 ? 2 : 0, {
         shape: 'pointed',
-        length: 0.55,
-        width: 0.24,
+        length: 0.5,
+        width: 0.26,
         height: 0.05,
         angleDeg: 55,
         curveDeg: 30,
       }),
     );
   }
-  addAntherCluster(context, catkin, detail, [0, catkin.widthMm * 0.27, 0], catkin.widthMm * 0.19);
   addSilk(context, catkin, detail, 0.2, 0.3);
+  if (catkin.sex === 'female') return addGloboseOvary(context, catkin, detail);
+  const stamens = {
+    count,
+    lengthMm: widthMm * 0.5,
+    spreadDeg: 30,
+    filamentColor: FILAMENT_HEX,
+    antherColor: catkin.organColor,
+    antherMm: (widthMm * 0.62) / Math.sqrt(count),
+  };
+  addStamens(context, stamens, { radiusMm: 0.1, heightMm: 0.2, isDeclinate: false, detail });
 };
 
 const addBrushFloret: FloretBuilder = (context, catkin, detail) => {
@@ -141,9 +189,9 @@ const addBrushFloret: FloretBuilder = (context, catkin, detail) => {
   addSilk(context, catkin, detail, 0.45, 0.3);
   const stamen = {
     lengthMm: catkin.widthMm * 0.45,
-    filamentColor: '#f1edbb',
+    filamentColor: FILAMENT_HEX,
     antherColor: catkin.organColor,
-    antherMm: 0.5 + catkin.widthMm * 0.022,
+    antherMm: 0.72 + catkin.widthMm * 0.018,
   };
   for (let index = 0; index < count; index++) {
     const direction = getDirection(
@@ -160,7 +208,15 @@ const addBrushFloret: FloretBuilder = (context, catkin, detail) => {
 };
 
 const addFringedFloret: FloretBuilder = (context, catkin, detail) => {
-  addAntherCluster(context, catkin, detail, scale([0, 0.27, -0.04], catkin.widthMm), catkin.widthMm * 0.125);
+  if (catkin.sex === 'female') addGloboseOvary(context, catkin, detail);
+  else
+    addAntherCluster(
+      context,
+      catkin,
+      detail,
+      scale([0, 0.28, -0.04], catkin.widthMm),
+      catkin.widthMm * (catkin.hairColor ? 0.1 : 0.15),
+    );
   for (const turnDeg of [-36, -18, 0, 18, 36]) {
     context.scene.addGroup({ at: scale([0, 0.18, 0.06], catkin.widthMm), rotate: [0, 0, turnDeg] }, () =>
       addBract(context, catkin, detail === 2 ? 2 : 0, {
@@ -173,17 +229,17 @@ const addFringedFloret: FloretBuilder = (context, catkin, detail) => {
       }),
     );
   }
-  addSilk(context, catkin, detail, 0.9, 0.5);
-  addSilk(context, catkin, detail, 0.8, 0.4);
+  for (const height of [0.7, 0.85, 0.95, 1.05, 1.1])
+    addSilk(context, catkin, detail === 2 ? 1 : detail, height, 0.42);
 };
 
 const addPistillateFloret: FloretBuilder = (context, catkin, detail) => {
   const profile = [
-    [0.05, 0.1],
-    [0.17, 0.28],
-    [0.21, 0.46],
-    [0.13, 0.72],
-    [0.04, 0.98],
+    [0.04, 0.1],
+    [0.13, 0.28],
+    [0.165, 0.46],
+    [0.1, 0.72],
+    [0.035, 0.98],
   ] as const;
   const material = { ...createTissueMaterial(context, catkin.color), velvet: catkin.hairColor ? 0.4 : 0 };
   context.scene.addGroup({ scale: catkin.widthMm / 2 }, () =>

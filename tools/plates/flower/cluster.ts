@@ -5,7 +5,7 @@ import type { TwigContext } from '../twig/context.ts';
 import { LAYOUTS, separateSites, type FloretSite } from './architecture.ts';
 import { addBracts } from './bracts.ts';
 import { addBranch, addBranches, addPedicel, getStalkRadius, type StalkStyle } from './branching.ts';
-import { addFloret, addFloretBud, getFloretWidth } from './floret.ts';
+import { addFloret, addFloretBud, getFloretSize, getFloretWidth } from './floret.ts';
 import type { DetailLevel } from './petal.ts';
 import { createRachis, type Attachment } from './stalk.ts';
 import { createTissueMaterial } from './tissue.ts';
@@ -15,9 +15,8 @@ const MARGINAL_FLORET_COUNT = 13;
 const OPEN_FRACTION = 0.84;
 
 function getDetailLevel(floret: FloretTraits, figureMm: number): DetailLevel {
-  const fraction =
-    Math.max(getFloretWidth(floret), floret.stamens?.lengthMm ?? 0, floret.pistil?.lengthMm ?? 0) / figureMm;
-  return fraction > 0.11 ? 2 : fraction > 0.04 ? 1 : 0;
+  const fraction = getFloretSize(floret) / figureMm;
+  return fraction > 0.085 ? 2 : fraction > 0.04 || !floret.petals ? 1 : 0;
 }
 
 /** Turns showy florets toward the viewer, as an illustrator poses them. Goblets stay nearly upright. */
@@ -26,9 +25,11 @@ function poseSite(site: FloretSite, { form, petals, corollaTube }: FloretTraits)
   else if (form === 'pea' || form === 'bilateral')
     site.direction = normalize([site.direction[0], site.direction[1] * 0.4, site.direction[2] + 0.3]);
   else if (petals && petals.curveDeg > 60)
-    site.direction = normalize(add(site.direction, [0, 0.6, petals.angleDeg > 60 ? 0.95 : 0.2]));
+    site.direction = normalize(add(site.direction, [0, 0.6, petals.angleDeg > 60 ? 0.7 : 0.2]));
   else if (petals && petals.angleDeg > 60)
-    site.direction = normalize(add(site.direction, [0, 0, petals.lengthMm > 5 ? 0.85 : 0.4]));
+    site.direction = normalize(
+      add(site.direction, [0, 0, petals.whorlCount === 3 ? 1.3 : petals.lengthMm > 5 ? 0.75 : 0.4]),
+    );
 }
 
 /** Moves the outermost sites out to form a rim, and the others in. */

@@ -36,9 +36,13 @@ function addCorollaTube(
       color: ({ u, v, isBack, noiseOffset }) => {
         if (!isBack || !guideColors) return scaleColor(color, 0.98 + 0.025 * Math.cos(u * Math.PI * 10));
         const fromFloor = Math.min(u, 1 - u);
-        const striped = mixColors(color, guideColors[0], smoothstep(0.07, 0.03, Math.abs(fromFloor - 0.075)));
+        const striped = mixColors(
+          mixColors(color, [1, 0.98, 0.92], 0.6),
+          guideColors[0],
+          smoothstep(0.09, 0.05, Math.abs(fromFloor - 0.075)),
+        );
         const spot =
-          smoothstep(0.2, 0.45, noise.sample2D(u * 38 + noiseOffset, v * 11)) *
+          smoothstep(0.3, 0.55, noise.sample2D(u * 38 + noiseOffset, v * 11)) *
           smoothstep(0.42, 0.2, fromFloor);
         return mixColors(striped, guideColors[1], spot);
       },
@@ -112,7 +116,7 @@ export function addCorolla(context: TwigContext, floret: FloretTraits, detail: D
       heightMm: baseHeightMm + (tube?.lengthMm ?? 0) * 0.98,
       baseWidthMm: tube && radiusMm * 2 * Math.tan(Math.PI / petals.count),
       detail,
-      material: form === 'bilateral' && index > 3 ? plainMaterial : markedMaterial,
+      material: form === 'bilateral' && index > (petals.count === 5 ? 1 : 3) ? plainMaterial : markedMaterial,
     });
   }
 }

@@ -4,13 +4,14 @@ import type { TwigContext } from '../twig/context.ts';
 import type { ScaledFigure } from '../twig/figures.ts';
 import { addCatkin } from './catkin.ts';
 import { CATKIN_FLORET_BUILDERS } from './catkinFlorets.ts';
-import { addFloret, getFloretWidth } from './floret.ts';
+import { addCluster } from './cluster.ts';
+import { addFloret, getFloretSize, getFloretWidth } from './floret.ts';
 import type { Inflorescence } from './spray.ts';
 import { addSyconium } from './syconium.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 /** A floret wider than this fraction of the spray needs no magnifying. */
-const MAX_MAGNIFIED_FRACTION = 0.17;
+const MAX_MAGNIFIED_FRACTION = 0.15;
 
 function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
   const { scene } = context;
@@ -24,11 +25,15 @@ function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
         2,
       );
     } else {
-      scene.addGroup({ rotate: [12, 0, -10], roll: 150 }, () =>
+      scene.addGroup({ rotate: [12, 0, -10], roll: inflorescence.structure === 'fringed' ? 110 : 150 }, () =>
         CATKIN_FLORET_BUILDERS[inflorescence.structure](context, inflorescence, 2),
       );
     }
     return;
+  }
+  if (inflorescence.type === 'head') {
+    const head = { ...inflorescence, peduncleMm: inflorescence.widthMm * 0.7, bracts: undefined };
+    return addCluster(context, head, { position: [0, 0, 0], direction: [0.3, -1, 0] }, head.widthMm * 4);
   }
   const { floret, pedicelMm, stalkColor } = inflorescence;
   if (floret.form === 'syconium') return addSyconium(context, floret, 'section');
@@ -58,9 +63,10 @@ function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
 function needsDetail(inflorescence: Inflorescence, sprayMm: number): boolean {
   if (inflorescence.type === 'catkin')
     return inflorescence.structure !== 'scaly' || inflorescence.sex === 'female';
+  if (inflorescence.type === 'head') return inflorescence.widthMm < sprayMm * MAX_MAGNIFIED_FRACTION * 0.8;
   return (
     inflorescence.floret.form === 'syconium' ||
-    getFloretWidth(inflorescence.floret) < sprayMm * MAX_MAGNIFIED_FRACTION
+    getFloretSize(inflorescence.floret) < sprayMm * MAX_MAGNIFIED_FRACTION
   );
 }
 

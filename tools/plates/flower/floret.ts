@@ -23,12 +23,23 @@ export function getFloretWidth({ form, calyx, corollaTube, petals, stamens }: Fl
   );
 }
 
+export const getFloretSize = (floret: FloretTraits): number =>
+  Math.max(getFloretWidth(floret), floret.stamens?.lengthMm ?? 0, floret.pistil?.lengthMm ?? 0);
+
 /** Adds an open floret along +y. The top of a bilateral or pea floret is +z. */
 export function addFloret(context: TwigContext, floret: FloretTraits, detail: DetailLevel): void {
   const { scene, twig } = context;
   const { form, calyx, corollaTube, discColor, stamens, pistil } = floret;
   if (form === 'syconium') return addSyconium(context, floret, 'whole');
-  if (form === 'budlike') addBud(context, { ...twig.bud, lengthMm: calyx.lengthMm, widthMm: calyx.widthMm });
+  if (form === 'budlike')
+    addBud(context, {
+      ...twig.bud,
+      shape: 'ovoid',
+      color: calyx.color,
+      whiskerMm: undefined,
+      lengthMm: calyx.lengthMm * 1.08,
+      widthMm: calyx.widthMm,
+    });
   else addCalyx(context, calyx, detail);
   addCorolla(context, floret, detail);
   if (discColor) {

@@ -2,7 +2,7 @@ import { getPartTraits, type FlowerTraits } from '@leafmark/domain/traits';
 import { clamp } from '../interpolation.ts';
 import type { PlateRenderer, PlateRequest } from '../plate.ts';
 import { createRandom } from '../random.ts';
-import { addFigure, measureBounds, Scene } from '../scene/index.ts';
+import { addFigure, measureExtent, Scene } from '../scene/index.ts';
 import { createTwigContext } from '../twig/context.ts';
 import { renderFigures } from '../twig/figures.ts';
 import { createFoliage } from '../twig/foliage.ts';
@@ -12,7 +12,7 @@ import { addInflorescence, addSpray, getExtent } from './spray.ts';
 import type { SprayLeaves } from './sprayLeaves.ts';
 
 /** The natural range of leaf size at each stage, as fractions of a typical summer leaf. */
-const LEAF_SIZE_RATIOS = { unfolding: [0.16, 0.42], young: [0.36, 0.7], mature: [0.48, 0.9] } as const;
+const LEAF_SIZE_RATIOS = { unfolding: [0.16, 0.55], young: [0.42, 0.78], mature: [0.48, 0.9] } as const;
 
 function createSprayLeaves(
   { species, seed, sizePx }: PlateRequest,
@@ -20,15 +20,21 @@ function createSprayLeaves(
 ): SprayLeaves | undefined {
   if (flower.foliage === 'absent') return undefined;
   const isUnfolding = flower.foliage === 'unfolding';
-  const foliage = createFoliage(species.id, seed, sizePx * (isUnfolding ? 0.35 : 0.5), flower.youngLeafColor);
-  const targetMm = getExtent(flower.inflorescences[0]!) * (isUnfolding ? 0.62 : 1);
+  const foliage = createFoliage(
+    species.id,
+    seed,
+    sizePx * (isUnfolding ? 0.45 : 0.65),
+    flower.youngLeafColor,
+  );
+  const primary = flower.inflorescences[0]!;
+  const targetMm = getExtent(primary) * (isUnfolding ? 0.72 : 1.15) * (primary.type === 'catkin' ? 0.72 : 1);
   const [minRatio, maxRatio] = LEAF_SIZE_RATIOS[flower.foliage];
   const { texture, bladeMm, petioleMm } = foliage;
   const leafMm = Math.max(bladeMm + petioleMm * 0.5, (texture.width / texture.pxPerMm) * 1.3);
   return {
     foliage,
     isUnfolding,
-    isSmall: leafMm < 110,
+    isSmall: leafMm < 85,
     sizeRatio: clamp(targetMm / leafMm, minRatio, maxRatio),
   };
 }
@@ -46,13 +52,13 @@ export const renderFlowerPlate: PlateRenderer = (request) => {
   } else if (flower.sexuality === 'dioecious' && flower.inflorescences.length > 1) {
     for (const inflorescence of flower.inflorescences) {
       addFigure(context.scene, (scene) => addSpray({ ...context, scene }, [inflorescence], leaves, true), {
-        side: [1.4, 0],
+        side: [2, inflorescence.posture === 'pendent' ? -0.8 : 0],
+        gap: 0.07,
       });
     }
   } else {
     addSpray(context, flower.inflorescences, leaves, false);
   }
-  const { min, max } = measureBounds(context.scene);
-  const sprayMm = Math.max(max[0] - min[0], max[1] - min[1]);
+  const sprayMm = measureExtent(context.scene);
   return renderFigures(context.scene, createDetailFigures(context, flower, sprayMm), sizePx);
 };

@@ -43,7 +43,7 @@ export function createPetalMaterial(
   return {
     translucency: 0.5,
     gloss: 0.06,
-    contour: 0.62,
+    contour: 0.75,
     color: ({ u, v, isBack, noiseOffset }) => {
       const streak = noise.sample2D(u * 15 + noiseOffset, v * 1.3);
       let result = mixColors(baseColor, color, smoothstep(0.08, 0.52, v + streak * 0.05));
@@ -60,9 +60,16 @@ export function createPetalMaterial(
         const distance =
           petals.shape === 'notched'
             ? Math.hypot((u - 0.5) * 4.4, (v - 0.36) * 5) + 0.6 * Math.abs(Math.sin(u * 44))
-            : Math.hypot((u - 0.5) * 1.5, (v - 0.34) * 6) + streak * 0.16;
+            : Math.hypot(
+                (u - 0.5) * (petals.whorlCount ? 1.2 : 1.9),
+                (v - (petals.whorlCount ? 0.42 : 0.32)) * 6.4,
+              ) +
+              streak * 0.16;
         result = mixColors(result, blotchColor, smoothstep(1, 0.62, distance) * (isBack ? 0.8 : 1));
       }
+      // Soft painted folds give a white petal form against the paper.
+      const fold = smoothstep(-0.3, 0.9, noise.sample2D(u * 3.5 - noiseOffset, v * 0.9));
+      result = mixColors(result, veinColor, 0.2 * fold + 0.16 * smoothstep(0.6, 0.1, v));
       return mixColors(result, veinColor, 0.2 * smoothstep(0.2, 0, Math.abs(streak)) * (1.1 - v));
     },
     bump: ({ u, v, noiseOffset }) =>
@@ -90,12 +97,20 @@ export function addPetal({ scene, random, noise }: TwigContext, options: PetalOp
   const cupping = clamp(0.14 + options.curveDeg / 150, -0.1, 0.62);
   const slant = 0.1 + random.jitter(0.12);
   const phase = random.range(0, 100);
-  const frill = shape === 'frilled' ? 1 : 0.16;
+  const frill = shape === 'frilled' ? 1.5 : 0.16;
   const sine = Math.sin(toRadians(options.azimuthDeg));
   const cosine = Math.cos(toRadians(options.azimuthDeg));
   scene.addSurface({
     segments: SEGMENTS[options.detail],
-    material: options.material,
+    // A full contour would turn a mass of tiny florets grey.
+    material:
+      options.detail === 2
+        ? options.material
+        : {
+            ...options.material,
+            contour: 0.28 + options.detail * 0.2,
+            translucency: 0.75 - options.detail * 0.12,
+          },
     point: (u, v) => {
       const side = 1 - u * 2;
       // Rows crowd toward both ends, where the outline turns fastest.

@@ -11,16 +11,17 @@ import {
   getDirection,
   scale,
   type Curve,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import { getTubePoint } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
 import type { DetailLevel } from './petal.ts';
-import { getCapDirection, GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
+import { getCapDirection } from './phyllotaxis.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 type PistilTraits = NonNullable<FloretTraits['pistil']>;
 
-const OVARY_HEX = '#86a848';
+export const OVARY_HEX = '#92b04e';
 const getStigmaWidth = createOutline(0.5, 0.5, 0.7);
 
 /** The spirally packed carpels of a magnolia or tulip tree. */
@@ -34,7 +35,7 @@ function addCarpelCone(context: TwigContext, { lengthMm, color }: PistilTraits):
   const material = createTissueMaterial(context, color, '#a88f45');
   for (let index = 0; index < 70; index++) {
     const v = lerp(0.22, 0.92, index / 70);
-    const outward = getDirection(90, index * GOLDEN_ANGLE_DEG);
+    const outward = getDirection(90, index * GOLDEN_ANGLE_DEGREES);
     const start = addScaled([0, lengthMm * v, 0], outward, radiusMm * getWidth(v) * 0.85);
     const path = createArc(start, [0, 1, 0], lengthMm * 0.19, scale(outward, 1.1));
     addTube(context.scene, {
@@ -100,10 +101,11 @@ export function addPistil(context: TwigContext, pistil: PistilTraits, detail: De
     const curl = { capitate: 0.1, thread: 0.8, feathery: 1.9 }[stigma] * splay * random.range(0.6, 1.3);
     const outward = getDirection(
       stigma === 'feathery' ? 115 : 90,
-      styleCount > 5 ? index * GOLDEN_ANGLE_DEG : azimuthDeg,
+      styleCount > 5 ? index * GOLDEN_ANGLE_DEGREES : azimuthDeg,
     );
     const path = createArc([0, 0, 0], direction, lengthMm * random.range(0.88, 1.05), scale(outward, curl));
-    const radiusMm = stigma === 'feathery' ? 0.16 + lengthMm * 0.06 : 0.08 + lengthMm * 0.014;
+    const radiusMm =
+      stigma === 'feathery' ? 0.16 + lengthMm * 0.06 : (stigma === 'thread' ? 0.13 : 0.08) + lengthMm * 0.014;
     const isFeathery = stigma === 'feathery';
     addTube(scene, {
       path,

@@ -19,8 +19,14 @@ interface Spray {
   figureMm: number;
 }
 
-export const getExtent = ({ peduncleMm, lengthMm, widthMm }: Inflorescence): number =>
-  Math.max(peduncleMm + lengthMm, widthMm);
+const getWidth = (inflorescence: Inflorescence): number =>
+  Math.max(
+    inflorescence.widthMm,
+    inflorescence.type === 'catkin' ? 0 : (inflorescence.bracts?.lengthMm ?? 0) * 0.72,
+  );
+
+export const getExtent = (inflorescence: Inflorescence): number =>
+  Math.max(inflorescence.peduncleMm + inflorescence.lengthMm, getWidth(inflorescence));
 
 export function addInflorescence(
   context: TwigContext,
@@ -53,14 +59,17 @@ function addFloweringAxil(
   inflorescence: Inflorescence,
 ): void {
   const { twig } = context;
-  const root = getTubePoint(axis.path, axis.radiusMm * 0.8, axil.t, axil.azimuthDeg);
+  // On a level twig, erect flowers stand on the upper side.
+  const isLevel = getTangent(axis.path, axil.t)[1] < 0.55;
+  const azimuthDeg = isLevel && inflorescence.posture === 'erect' ? -70 : axil.azimuthDeg;
+  const root = getTubePoint(axis.path, axis.radiusMm * 0.8, axil.t, azimuthDeg);
   const isPendent = inflorescence.posture === 'pendent';
   const outward = addScaled(addScaled(root.normal, root.axis, 0.6), [0, 0, 1], 0.25);
   let attachment: Attachment = {
     position: root.position,
     direction: normalize(
       isPendent
-        ? [outward[0], Math.min(outward[1], -0.1), 0.6]
+        ? [0.75 - axil.nodeIndex * 0.42, -0.35, 0.6]
         : [outward[0], outward[1], Math.min(outward[2], 0.55)],
     ),
   };
@@ -72,18 +81,24 @@ function addFloweringAxil(
     );
     const tip = addSpur(
       context,
-      createArc(axis.path(axil.t), attachment.direction, spurMm, [0, 0.4, 0]),
+      createArc(axis.path(axil.t), attachment.direction, spurMm, [0, 0.25, 0]),
       spurMm,
     );
     attachment = { position: tip.at, direction: tip.toward };
   }
-  addInflorescence(context, inflorescence, attachment, figureMm);
+  if (!isPendent || (azimuthDeg < 90 && azimuthDeg > -120) || twig.arrangement !== 'opposite')
+    addInflorescence(context, inflorescence, attachment, figureMm);
   if (!leaves) return;
   const isLeafyStalk =
     inflorescence.type === 'catkin' && inflorescence.peduncleMm >= 7 && inflorescence.lengthMm < 100;
   if (isOnSpur || isLeafyStalk) {
-    for (const turnDeg of [-48, 42])
-      addSprayLeaf(context, { ...leaves, sizeRatio: leaves.sizeRatio * 0.85 }, attachment, turnDeg);
+    for (const turnDeg of [-62, 54])
+      addSprayLeaf(
+        context,
+        { ...leaves, sizeRatio: leaves.sizeRatio * (isOnSpur ? 0.95 : 0.7) },
+        attachment,
+        turnDeg,
+      );
   } else if (!leaves.isUnfolding) {
     addAxilLeaf(context, leaves, axis, axil);
   }
@@ -106,13 +121,14 @@ function addSprayTip(
   const tip: Attachment = { position: axis.path(1), direction: getTangent(axis.path, 1) };
   if (terminal) addInflorescence(context, terminal, tip, figureMm);
   else addShootTip(context, axis);
-  if (!leaves) return;
+  // Leaves beyond the last lateral flowers would only make those flowers smaller on the plate.
+  if (!leaves || (!terminal && !leaves.isUnfolding && axis.axils.length < 3)) return;
   const turnsDeg = leaves.isUnfolding
     ? [-52, 4, 58]
     : terminal
       ? leaves.isSmall
-        ? [-40, 44]
-        : [-27, 30]
+        ? [-46, 50]
+        : [-33, 38]
       : context.twig.arrangement === 'opposite'
         ? [-24, 28]
         : [14];
@@ -121,7 +137,7 @@ function addSprayTip(
 
 /** Degrees from upright. A twig from which flowers hang is drawn nearly level. */
 function getTilt({ posture, position, nodeCount }: Inflorescence, isPaired: boolean): number {
-  if (posture === 'pendent') return isPaired ? 52 : 66;
+  if (posture === 'pendent') return isPaired ? 44 : 66;
   if (isPaired) return 10;
   if (posture === 'arching') return 52;
   return position === 'terminal' && nodeCount === 1 ? 8 : 32;
@@ -143,14 +159,16 @@ export function addSpray(
   const internodeMm =
     nodes.length > 0
       ? Math.max(
-          primary.widthMm * (primary.posture === 'pendent' || twig.arrangement === 'opposite' ? 1.05 : 0.76),
-          extentMm * (primary.posture === 'pendent' ? 0.26 : 0.4),
+          getWidth(primary) *
+            (primary.posture === 'pendent' || twig.arrangement === 'opposite' ? 1.05 : 0.76),
+          extentMm * (primary.posture === 'pendent' || extentMm > 90 ? 0.26 : 0.42),
           twig.shoot.diameterMm * 2.6,
         )
       : extentMm * 0.16;
-  const tipMm = internodeMm * (terminal ? 1 : 0.6);
+  const tipMm =
+    internodeMm * (primary.type === 'solitary' && terminal === primary ? 1.35 : terminal ? 1 : 0.6);
   const lengthMm =
-    tipMm + (nodeCount - 1) * internodeMm + Math.max(internodeMm * 0.8, twig.shoot.diameterMm * 4);
+    tipMm + (nodeCount - 1) * internodeMm + Math.max(internodeMm * 0.65, twig.shoot.diameterMm * 4);
   const axis = createShootAxis(context, {
     path: createArc(
       [0, 0, 0],

@@ -1,5 +1,5 @@
 import { lerp } from '../interpolation.ts';
-import { addTube, createArc, getTangent, rotateAround, type Vec3 } from '../scene/index.ts';
+import { add, toRadians, addTube, createArc, getTangent, rotateAround, type Vec3 } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addLeafBlade, type Foliage } from '../twig/foliage.ts';
 import type { Attachment } from './stalk.ts';
@@ -37,13 +37,15 @@ export function addSprayLeaf(
     radius: (t) => twig.petiole.diameterMm * Math.sqrt(sizeRatio) * lerp(0.55, 0.36, t),
     material: createTissueMaterial(context, foliage.petioleHex),
   });
+  const roll = random.jitter(22);
+  const fold = isUnfolding ? random.range(16, 34) : random.range(4, 14);
+  // The view is orthographic, so setting the blade back keeps its raised margin behind the flowers without moving it.
+  const riseMm =
+    (foliage.texture.width / foliage.texture.pxPerMm / 2) *
+    sizeRatio *
+    Math.sin(toRadians(fold + Math.abs(roll)));
   scene.addGroup(
-    { at: path(1), toward: getTangent(path, 1), roll: random.jitter(22), scale: sizeRatio },
-    () =>
-      addLeafBlade(scene, foliage, {
-        bend: random.range(-30, 10),
-        fold: isUnfolding ? random.range(18, 38) : random.range(4, 14),
-        sweep: random.jitter(0.07),
-      }),
+    { at: add(path(1), [0, 0, -riseMm * 0.7]), toward: getTangent(path, 1), roll, scale: sizeRatio },
+    () => addLeafBlade(scene, foliage, { bend: random.range(-18, 22), fold, sweep: random.jitter(0.07) }),
   );
 }

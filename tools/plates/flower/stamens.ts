@@ -8,10 +8,11 @@ import {
   normalize,
   subtract,
   type Vec3,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import type { DetailLevel } from './petal.ts';
-import { getCapDirection, GOLDEN_ANGLE_DEG } from './phyllotaxis.ts';
+import { getCapDirection } from './phyllotaxis.ts';
 
 type StamenTraits = NonNullable<FloretTraits['stamens']>;
 
@@ -72,7 +73,7 @@ export function addStamen(
     scene.addHair({
       points,
       widthMm: radiusMm * 2.6,
-      color: mixColors(filamentColor, STROKE_SHADE, random.range(0, 0.4)),
+      color: mixColors(filamentColor, STROKE_SHADE, random.range(0, 0.25)),
     });
   }
   if (detail === 0) {
@@ -106,7 +107,7 @@ export function addStamens(context: TwigContext, stamens: StamenTraits, options:
   for (let index = 0; index < stamens.count; index++) {
     const azimuthDeg = isSingleWhorl
       ? ((index + 0.5) * 360) / stamens.count + random.jitter(8)
-      : index * GOLDEN_ANGLE_DEG;
+      : index * GOLDEN_ANGLE_DEGREES;
     const direction = isSingleWhorl
       ? getDirection(stamens.spreadDeg * random.range(0.7, 1.2), azimuthDeg)
       : getCapDirection(index, stamens.count, stamens.spreadDeg * 1.3);

@@ -80,13 +80,16 @@ export function addSpur(
 ): { at: Vec3; toward: Vec3 } {
   const radiusMm = twig.shoot.diameterMm * 0.38;
   const color = parseHexColor(twig.shoot.color);
+  // A long side shoot is ringed only at its base.
   const getRidge = (u: number, v: number) =>
-    Math.abs(
-      Math.sin(
-        ((v * lengthMm) / radiusMm) * 4.5 +
-          1.3 * noise.sample2D(Math.sin(u * Math.PI) * 1.5, (v * lengthMm) / radiusMm),
-      ),
-    );
+    v * lengthMm > radiusMm * 7
+      ? 0.7 + 0.15 * noise.sample2D(u * 14, v * 6)
+      : Math.abs(
+          Math.sin(
+            ((v * lengthMm) / radiusMm) * 4.5 +
+              1.3 * noise.sample2D(Math.sin(u * Math.PI) * 1.5, (v * lengthMm) / radiusMm),
+          ),
+        );
   addTube(scene, {
     path,
     radius: (t) => radiusMm * (0.92 + 0.35 * smoothstep(0.4, 0, t)),

@@ -9,6 +9,7 @@ import {
   getDirection,
   type Material,
   type Vec3,
+  GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
 import { getTubePoint } from './axis.ts';
 import type { TwigContext } from './context.ts';
@@ -79,7 +80,8 @@ function addScales(context: TwigContext, bud: BudTraits, getPoint: BudSurface): 
     const tipHeight = lerp(0.16, 1, (tier + 1) / tierCount);
     const baseHeight = Math.max(0, tipHeight - (tierCount > 4 ? 0.62 : 1));
     const azimuthDeg =
-      startAzimuthDeg + (isDecussate ? tier * 90 + index * 180 : index * (totalCount > 3 ? 137.5 : 172));
+      startAzimuthDeg +
+      (isDecussate ? tier * 90 + index * 180 : index * (totalCount > 3 ? GOLDEN_ANGLE_DEGREES : 172));
     scene.addSurface({
       segments: [14, 18],
       material: createScaleMaterial(context, bud, lerp(0.86, 1.08, tipHeight) + random.jitter(0.05)),
@@ -135,7 +137,7 @@ function addLeafPrimordia(context: TwigContext, bud: BudTraits, leafCount: numbe
 
 function addWhiskers({ scene, random }: TwigContext, bud: BudTraits, whiskerMm: number): void {
   for (let index = 0; index < 7; index++) {
-    const azimuthDeg = index * 137.5;
+    const azimuthDeg = index * GOLDEN_ANGLE_DEGREES;
     const [x, , z] = getDirection(90, azimuthDeg);
     const pull: Vec3 = [random.jitter(1.6), random.jitter(0.8), random.jitter(1)];
     addTube(scene, {

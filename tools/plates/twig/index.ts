@@ -4,9 +4,12 @@ import { Scene } from '../scene/index.ts';
 import { createTwigContext } from './context.ts';
 import { renderFigures, type ScaledFigure } from './figures.ts';
 import { createFoliage } from './foliage.ts';
-import { addGlandDetail, addLeafyNode } from './petiole.ts';
+import { addGlandDetail, addLeafyNode, addNodeDetail } from './petiole.ts';
 import { addRosette } from './rosette.ts';
 import { addWinterTwig } from './winterTwig.ts';
+
+/** Beside a longer leaf, the node is too small to make out unless it is magnified. */
+const LARGE_LEAF_MM = 240;
 
 /** The winter twig, beside a summer node with its petiole and leaf. */
 export const renderTwigPlate: PlateRenderer = ({ species, seed, sizePx }) => {
@@ -21,11 +24,13 @@ export const renderTwigPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const figures: ScaledFigure[] = [
     { build: (scene) => addLeafyNode({ ...context, scene }, foliage), maxSize: [0.68, 0.88], side: [1.2, 0] },
   ];
-  if (petiole.glands)
+  if (petiole.glands || petiole.base === 'hollow' || foliage.bladeMm + foliage.petioleMm > LARGE_LEAF_MM) {
+    const addDetail = petiole.glands ? addGlandDetail : addNodeDetail;
     figures.push({
-      build: (scene) => addGlandDetail({ ...context, scene }, foliage),
-      maxSize: [0.24, 0.26],
+      build: (scene) => addDetail({ ...context, scene }, foliage),
+      maxSize: [0.3, 0.28],
       side: [1.2, -0.8],
     });
+  }
   return renderFigures(context.scene, figures, sizePx);
 };

@@ -9,6 +9,7 @@ import {
   getTangent,
   type Curve,
 } from '../scene/index.ts';
+import { addAxilThorns } from './appendages.ts';
 import { getTubePoint, type ShootAxis } from './axis.ts';
 import type { TwigContext } from './context.ts';
 import { addLeafBlade, type Foliage } from './foliage.ts';
@@ -38,13 +39,13 @@ function addGlands({ scene, twig }: TwigContext, path: Curve, lengthMm: number):
   }
 }
 
-/** Adds the part of a petiole of `lengthMm` from `startT` to the blade. */
+/** Adds the part of a petiole of `lengthMm` between `startT` and `endT`; the blade is at t = 1. */
 function addPetiole(
   context: TwigContext,
   foliage: Foliage,
   path: Curve,
   lengthMm: number,
-  startT: number,
+  [startT, endT]: readonly [number, number],
 ): void {
   const {
     scene,
@@ -66,8 +67,8 @@ function addPetiole(
   };
   const getGroove = (u: number) => (petiole.section === 'grooved' ? Math.exp(-(((u - 0.5) * 16) ** 2)) : 0);
   addTube(scene, {
-    path: (t) => path(lerp(startT, 1, t)),
-    radius: (t) => getRadius(lerp(startT, 1, t)),
+    path: (t) => path(lerp(startT, endT, t)),
+    radius: (t) => getRadius(lerp(startT, endT, t)),
     depthRatio: isFlattened ? 0.3 : 1,
     displace: (u) => -petiole.diameterMm * 0.16 * getGroove(u),
     segments: [28, 48],
@@ -82,15 +83,16 @@ function addPetiole(
     endMaterial: petiole.base === 'hollow' ? undefined : { color },
   });
   const getRoot = (fraction: number, azimuthDeg: number) =>
-    getTubePoint(path, getRadius(lerp(startT, 1, fraction)), lerp(startT, 1, fraction), azimuthDeg);
+    getTubePoint(path, getRadius(lerp(startT, endT, fraction)), lerp(startT, endT, fraction), azimuthDeg);
   if (petiole.hairy)
     addHairCoat(context, {
       surface: 'hairy',
       hairColor: context.twig.shoot.hairColor,
-      lengthMm: lengthMm * (1 - startT),
+      lengthMm: lengthMm * (endT - startT),
       diameterMm: petiole.diameterMm,
       getRoot,
     });
+  if (endT < 1) return;
   addGlands(context, path, lengthMm);
   // The petiole tapers on into the midrib.
   addTube(scene, {
@@ -101,52 +103,72 @@ function addPetiole(
   });
 }
 
-/** Adds one summer node: a piece of shoot, the bud in the axil, stipules, the petiole and the leaf. */
-export function addLeafyNode(context: TwigContext, foliage: Foliage): void {
+/** Adds a piece of summer shoot with its bud, stipules and up to `maxPetioleMm` of petiole, whose path it returns. */
+function addNode(context: TwigContext, foliage: Foliage, shootMm: number, maxPetioleMm: number): Curve {
   const { scene, twig } = context;
   const { petiole, shoot, bud } = twig;
-  const bladeRatio = 0.8;
-  const shootMm = Math.max(shoot.diameterMm * 8, bud.lengthMm * 2.4, foliage.bladeMm * 0.3);
-  const axil = { t: 0.48, azimuthDeg: 80, nodeIndex: 0 };
+  const isHollow = petiole.base === 'hollow';
+  const nodeT = 0.46;
   const axis: ShootAxis = {
-    path: createArc([0, 0, 0], [-1, 0.5, 0], shootMm, [0, -0.15, 0]),
+    path: createArc([0, 0, 0], [-1, 0.6, 0], shootMm, [0, -0.15, 0]),
     lengthMm: shootMm,
-    radiusMm: shoot.diameterMm / 2,
+    radiusMm: Math.min(shoot.diameterMm / 2, petiole.diameterMm),
     axils: [],
   };
-  addShoot(context, axis);
-  const isHollow = petiole.base === 'hollow';
-  addLateralBud(
-    context,
-    axis,
-    { ...axil, t: axil.t + (isHollow ? 0 : petiole.diameterMm / shootMm) },
-    isHollow
-      ? { ...bud, divergenceDeg: 55 }
-      : {
-          ...bud,
-          divergenceDeg: Math.min(bud.divergenceDeg, 22),
-          lengthMm: bud.lengthMm * 0.75,
-          widthMm: bud.widthMm * 0.75,
-        },
-  );
-
-  const root = getTubePoint(axis.path, axis.radiusMm * 0.6, axil.t, axil.azimuthDeg);
-  const direction = addScaled(root.normal, root.axis, 0.55);
-  // A hollow base is drawn lifted off, to show the bud that it hides.
-  const start = addScaled(root.position, direction, isHollow ? bud.lengthMm * 1.35 : 0);
+  const summerBud = isHollow
+    ? { ...bud, divergenceDeg: 55 }
+    : {
+        ...bud,
+        divergenceDeg: Math.min(bud.divergenceDeg, 22),
+        lengthMm: bud.lengthMm * 0.75,
+        widthMm: bud.widthMm * 0.75,
+      };
   const lengthMm = Math.max(foliage.petioleMm, 1) + axis.radiusMm;
-  const path = createArc(start, direction, lengthMm, [0.5, 0.2, -0.2]);
-  addPetiole(context, foliage, path, lengthMm, 0);
-  scene.addGroup({ at: path(1), toward: getTangent(path, 1), scale: bladeRatio }, () =>
-    addLeafBlade(scene, foliage, { bend: -22, fold: 7, sweep: 0.04 }),
-  );
+  const addAxil = (azimuthDeg: number, endT: number): Curve => {
+    addLateralBud(
+      context,
+      axis,
+      { t: nodeT + (isHollow ? 0 : petiole.diameterMm / shootMm), azimuthDeg, nodeIndex: 0 },
+      summerBud,
+    );
+    const root = getTubePoint(axis.path, axis.radiusMm * (isHollow ? 1 : 0.3), nodeT, azimuthDeg);
+    const direction = addScaled(root.normal, root.axis, 0.55);
+    // A hollow base is drawn lifted off, to show the bud that it hides.
+    const start = addScaled(root.position, direction, isHollow ? bud.lengthMm * 1.15 : 0);
+    const path = createArc(start, direction, lengthMm, [0.3, 0.2, -0.2]);
+    addPetiole(context, foliage, path, lengthMm, [0, endT]);
+    return path;
+  };
+  addShoot(context, axis);
+  const path = addAxil(80, Math.min(1, maxPetioleMm / lengthMm));
+  if (twig.arrangement === 'opposite' || twig.arrangement === 'whorled')
+    addAxil(-80, Math.min(0.9, (shootMm * 0.28) / lengthMm));
+  if (shoot.thorns?.kind === 'stipular')
+    addAxilThorns(context, axis, { t: nodeT - 0.04, azimuthDeg: 20, nodeIndex: 0 }, shoot.thorns);
   const { stipules } = petiole;
-  if (!stipules) return;
-  const pose =
-    stipules.shape === 'collar'
-      ? { at: axis.path(axil.t + 0.14), toward: addScaled(root.axis, [0, 0, 1], 0.3) }
-      : { at: addScaled(root.position, [0, 0, 1], axis.radiusMm), toward: direction };
-  scene.addGroup(pose, () => addStipules(context, stipules));
+  if (stipules) {
+    const pose =
+      stipules.shape === 'collar'
+        ? { at: axis.path(nodeT + 0.14), toward: addScaled(getTangent(axis.path, nodeT), [0, 0, 1], 0.3) }
+        : { at: addScaled(path(0), [0, 0, 1], axis.radiusMm), toward: getTangent(path, 0) };
+    scene.addGroup(pose, () => addStipules(context, stipules));
+  }
+  return path;
+}
+
+export function addLeafyNode(context: TwigContext, foliage: Foliage): void {
+  const { scene, twig } = context;
+  const shootMm = Math.max(twig.petiole.diameterMm * 16, twig.bud.lengthMm * 2.4, foliage.bladeMm * 0.3);
+  const path = addNode(context, foliage, shootMm, Infinity);
+  scene.addGroup({ at: path(1), toward: getTangent(path, 1), scale: 0.85 }, () =>
+    addLeafBlade(scene, foliage, { bend: -12, fold: 6, sweep: 0.04 }),
+  );
+}
+
+/** Adds the node alone, with the petiole cut short. */
+export function addNodeDetail(context: TwigContext, foliage: Foliage): void {
+  const { shoot, petiole } = context.twig;
+  addNode(context, foliage, shoot.diameterMm * 6, petiole.diameterMm * 8);
 }
 
 /** Adds the top of the petiole with its glands, and a disc of the blade around it. */
@@ -154,7 +176,7 @@ export function addGlandDetail(context: TwigContext, foliage: Foliage): void {
   const { texture } = foliage;
   const radiusMm = context.twig.petiole.diameterMm * 5.5;
   const lengthMm = Math.max(foliage.petioleMm, radiusMm);
-  addPetiole(context, foliage, (t) => [0, (t - 1) * lengthMm, 0], lengthMm, 1 - radiusMm / lengthMm);
+  addPetiole(context, foliage, (t) => [0, (t - 1) * lengthMm, 0], lengthMm, [1 - radiusMm / lengthMm, 1]);
   const isOpaque = createTextureMaterial(texture).mask!;
   const mask = (u: number, v: number) =>
     Math.hypot(u * texture.width - texture.base.x, (1 - v) * texture.height - texture.base.y) <

@@ -1,10 +1,10 @@
 import { mixColors, parseHexColor, scaleColor } from '../color.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
-import { addScaled, addTube, getDirection, TAU } from '../scene/index.ts';
+import { addScaled, addTube, getDirection, TAU, GOLDEN_ANGLE_DEGREES } from '../scene/index.ts';
 import type { TwigContext } from './context.ts';
 import { addLeafBlade, type Foliage } from './foliage.ts';
 
-const LEAF_COUNT = 44;
+const LEAF_COUNT = 56;
 
 /** Adds a stout stem, banded with leaf scars, under a crown of sheathing leaves at the origin. */
 export function addRosette(
@@ -18,7 +18,7 @@ export function addRosette(
     Math.abs(Math.sin(v * 60 + 1.6 * Math.sin(u * TAU + v * 34) + noise.sample2D(u * 9, v * 9) * 0.4)) ** 0.4;
   addTube(scene, {
     path: [
-      [-radiusMm * 0.3, -radiusMm * 10, 0],
+      [-radiusMm * 0.3, -radiusMm * 15, 0],
       [0, radiusMm, 0],
     ],
     radius: radiusMm,
@@ -35,7 +35,10 @@ export function addRosette(
   });
   for (let index = 0; index < LEAF_COUNT; index++) {
     const age = index / LEAF_COUNT;
-    const [x, y, z] = getDirection(lerp(innerAngleDeg, 88, age) + random.jitter(5), index * 137.5);
+    const [x, y, z] = getDirection(
+      lerp(innerAngleDeg, 122, age) + random.jitter(5),
+      index * GOLDEN_ANGLE_DEGREES,
+    );
     const at = addScaled([0, radiusMm * (1 - 2.6 * age), 0], [x, 0, z], radiusMm * 0.9);
     scene.addGroup({ at, toward: [x, y, z * 0.5], scale: random.range(0.62, 0.78) }, () =>
       addLeafBlade(scene, foliage, { bend: -20, fold: 14, sweep: x * 0.16, segments: [4, 16] }),

@@ -68,7 +68,8 @@ export class ShootSkin {
       cushion * (this.features.has('flattenedNodes') ? 0.42 : 0.32) + 0.1 * Math.exp(-((axilY / 1.6) ** 2));
     height += 0.035 * noise.sample3D(Math.sin(u * TAU), Math.cos(u * TAU), along * 0.3);
     height +=
-      0.2 * smoothstep(2.8, 0.8, this.toRadii(1 - v)) - 0.42 * Math.max(0, 1 - this.toRadii(1 - v)) ** 2;
+      0.08 * smoothstep(2.8, 0.8, this.toRadii(1 - v)) -
+      0.4 * Math.max(0, 1 - this.toRadii(1 - v) * 1.6) ** 2;
     if (twig.shoot.section === 'angled') height += 0.06 * Math.cos(u * TAU * 5 + along * 0.05);
     if (twig.shoot.section === 'square') height += 0.09 * Math.cos(u * TAU * 4 + 1);
     height += this.getCorkHeight(u, v);
@@ -81,7 +82,7 @@ export class ShootSkin {
     this.locateAxil(u, v);
     const scarDistance = getScarDistance(this.context.twig.scar, this.axilX, this.axilY);
     const bark =
-      0.011 * this.getStriation(u, v) +
+      0.016 * this.getStriation(u, v) +
       LENTICELS[this.context.twig.shoot.lenticels].height * this.getLenticelCoverage(u, v) -
       0.03 * this.getRingCoverage(u, v);
     return this.axis.radiusMm * lerp(-0.06, bark, smoothstep(0.75, 1.05, scarDistance));
@@ -96,7 +97,10 @@ export class ShootSkin {
     let color = mixColors(this.baseColor, this.sunColor, smoothstep(0.68, 0.45, u + mottle * 0.14));
     // The epidermis weathers to grey toward the older end.
     color = mixColors(color, [0.62, 0.6, 0.54], 0.2 * smoothstep(0.1, 0.6, mottle) * (1.1 - v));
-    color = scaleColor(color, 1 + 0.09 * this.getStriation(u, v) + 0.1 * mottle);
+    color = scaleColor(
+      color,
+      1 + 0.11 * this.getStriation(u, v) + 0.13 * mottle + 0.05 * noise.sample2D(u * 90, along * 11),
+    );
     if (twig.shoot.surface === 'scurfy') {
       const speckle = noise.sample2D(u * 55, along * 9);
       color = mixColors(

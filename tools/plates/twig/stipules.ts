@@ -8,7 +8,7 @@ type StipuleTraits = NonNullable<TwigTraits['petiole']['stipules']>;
 
 const SHAPES = {
   linear: { widthRatio: 0.11, angleDeg: 30, toothCount: 0, sweep: 0.2 },
-  strap: { widthRatio: 0.17, angleDeg: 55, toothCount: 0, sweep: 0.3 },
+
   lanceolate: { widthRatio: 0.26, angleDeg: 38, toothCount: 0, sweep: 0.12 },
   ovate: { widthRatio: 0.52, angleDeg: 42, toothCount: 0, sweep: 0.05 },
   auricle: { widthRatio: 0.85, angleDeg: 88, toothCount: 8, sweep: -0.3 },

@@ -1,3 +1,4 @@
+import { lerp, smoothstep } from '../interpolation.ts';
 import {
   addScaled,
   createArc,
@@ -20,7 +21,9 @@ export function addLateralBud(
   bud = context.twig.bud,
 ): void {
   const divergence = toRadians(bud.divergenceDeg + 5 + context.random.jitter(3));
-  const offsetMm = getShootRadius(axis, axil.t) * 0.88 + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
+  // A bud much smaller than its shoot would sink into the leaf cushion.
+  const seatRatio = lerp(1.24, 0.88, smoothstep(0.5, 1.6, bud.lengthMm / axis.radiusMm));
+  const offsetMm = getShootRadius(axis, axil.t) * seatRatio + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
   const root = getTubePoint(axis.path, offsetMm, axil.t, axil.azimuthDeg);
   const toward = addScaled(scale(root.axis, Math.cos(divergence)), root.normal, Math.sin(divergence));
   context.scene.addGroup(
@@ -54,7 +57,11 @@ export function addShootTip(context: TwigContext, axis: ShootAxis): void {
     sizeRatio: number,
   ) => {
     const facing = getDirection(90, azimuthDeg);
-    const at = addScaled([0, -radiusMm * offsetRatio * 0.7, 0], facing, radiusMm * offsetRatio);
+    const at = addScaled(
+      [0, -Math.min(radiusMm, bud.lengthMm ** 2 / radiusMm / 2) * offsetRatio * 0.7, 0],
+      facing,
+      radiusMm * offsetRatio,
+    );
     scene.addGroup({ at, toward: getDirection(polarDeg, azimuthDeg), facing, scale: sizeRatio }, () =>
       addBud(context, bud),
     );
@@ -112,7 +119,13 @@ export function addWinterTwig(context: TwigContext, direction: Vec3): void {
     lengthMm,
     nodePositions: (isAlternate ? [0.79, 0.56, 0.32] : [0.69, 0.34]).map((t) => t + random.jitter(0.025)),
   });
-  addShoot(context, axis);
+  const tipAzimuthsDeg = isAlternate ? [-48] : [-72, 108];
+  const tipAxils = tipAzimuthsDeg.map((azimuthDeg) => ({
+    t: 1 - (axis.radiusMm * (isAlternate ? 0.3 : 0.7)) / lengthMm,
+    azimuthDeg,
+    nodeIndex: -1,
+  }));
+  addShoot(context, { ...axis, axils: [...axis.axils, ...tipAxils] });
   addShootTip(context, axis);
   for (const axil of axis.axils) {
     if (shoot.thorns) addAxilThorns(context, axis, axil, shoot.thorns);
