@@ -1,0 +1,2 @@
+export { createOnnxRecognizer } from './onnxRecognizer.ts';
+export * from './recognizer.ts';
