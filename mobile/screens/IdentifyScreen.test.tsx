@@ -15,7 +15,7 @@ jest.mock('expo-camera', () => {
 
 async function readStoredFinds(services) {
   const entries = [...(await services.store.keyValueStorage.readAll())];
-  return entries.map(([, value]) => JSON.parse(value).data).filter((record) => 'candidates' in record);
+  return entries.flatMap(([, value]) => JSON.parse(value).find ?? []);
 }
 
 it('saves one Find with the shutter-time position after double taps', async () => {

@@ -1,4 +1,4 @@
-import catalogue from '../../data/catalogue.json';
+import catalogue from '../../data/catalogue.json' with { type: 'json' };
 import type { Species } from './species.ts';
 
 export * from './species.ts';

@@ -1,4 +1,4 @@
-import guide from '../../data/guide.json';
+import guide from '../../data/guide.json' with { type: 'json' };
 import { getGenus, getSpecies } from '../catalogue/index.ts';
 import type { GuideEntry } from './guideEntrySchema.ts';
 
@@ -31,4 +31,9 @@ export function getGuideEntry(speciesId: string): GuideEntry {
   const entry = { ...storedEntry, lookAlikes: collectLookAlikes(speciesId, storedEntry) };
   resolvedEntries.set(speciesId, entry);
   return entry;
+}
+
+/** Returns the sentence that separates two species, if the guide lists them as look-alikes. */
+export function findDifference(speciesId: string, otherSpeciesId: string): string | undefined {
+  return getGuideEntry(speciesId).lookAlikes.find((other) => other.speciesId === otherSpeciesId)?.difference;
 }

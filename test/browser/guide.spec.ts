@@ -1,0 +1,116 @@
+import { createEolImage, startEolServer } from '../fakes/eolServer.ts';
+import { dragFingers, openTab, pressButton } from './actions.ts';
+import { expect, test } from './fixtures.ts';
+
+/** Scrolls the virtualised list to its end and returns the text of every row. */
+async function readAllRows(page, expectedCount) {
+  const rows = page.getByTestId('species-row');
+  const rowTexts = new Set<string>();
+  await expect(async () => {
+    for (const text of await rows.allInnerTexts()) rowTexts.add(text);
+    await rows.last().scrollIntoViewIfNeeded({ timeout: 1000 });
+    expect(rowTexts.size).toBe(expectedCount);
+  }).toPass({ intervals: [60] });
+  return [...rowTexts];
+}
+
+test('acceptance 2: the guide lists 156 species, and the needle filter only needle species', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await openTab(page, 'Guide');
+  await expect(page.getByText('156 species')).toBeVisible();
+  const names = (await readAllRows(page, 156)).map((text) => text.split('\n')[0]);
+  expect([names[0], names.at(-1)]).toEqual(['Alder', 'Yew']);
+
+  await page.getByRole('checkbox', { name: 'Needle' }).click();
+  await expect(page.getByText('156 species')).toBeHidden();
+  const needleCount = parseInt(await page.getByText(/^\d+ species$/).innerText());
+  const needleRows = await readAllRows(page, needleCount);
+  expect(needleRows.filter((text) => !text.endsWith('Needle'))).toEqual([]);
+  expect(needleRows.join()).toContain('Scots pine');
+});
+
+test('acceptance 3: a conifer’s carousel has groups for needle, cone and bark', async ({ page }) => {
+  await page.goto('/guide');
+  await page.getByRole('searchbox').fill('scots pine');
+  await page.getByRole('button', { name: /Scots pine/ }).click();
+
+  for (const part of ['needle', 'cone', 'bark']) {
+    await page.getByRole('radio', { name: part }).click();
+    const plate = page.locator(`img[src*="pinus-sylvestris/${part}."]`);
+    await expect(plate).toBeInViewport({ ratio: 0.9 });
+    await expect(plate).toHaveJSProperty('naturalWidth', 1200);
+  }
+});
+
+test('the carousel swipes, and a plate zooms full screen by double tap and by pinch', async ({ page }) => {
+  await page.goto('/species/quercus-robur');
+  await expect(page.getByRole('radio', { name: 'Leaf' })).toBeChecked();
+  await expect(async () => {
+    await dragFingers(page, { from: [340, 380], to: [60, 380] });
+    await expect(page.getByRole('radio', { name: 'Leaf' })).not.toBeChecked({ timeout: 3000 });
+  }).toPass();
+
+  const getZoomedWidth = async () =>
+    (await page.getByRole('dialog').locator('img').first().boundingBox())!.width;
+  const zoomGestures = [
+    () => page.mouse.dblclick(195, 400, { delay: 30 }),
+    () => dragFingers(page, { from: [180, 400], to: [40, 400] }, { from: [210, 400], to: [350, 400] }),
+  ];
+  for (const performGesture of zoomGestures) {
+    await page.getByTestId('plate-carousel').tap();
+    await expect.poll(getZoomedWidth).toBe(390);
+    await expect(async () => {
+      await performGesture();
+      await expect.poll(getZoomedWidth, { timeout: 3000 }).toBeGreaterThan(700);
+    }).toPass();
+    await pressButton(page, 'Close');
+  }
+});
+
+test('a search with no match offers the whole guide again', async ({ page }) => {
+  await page.goto('/guide');
+  await page.getByRole('searchbox').fill('zzzz');
+  await pressButton(page, 'Show all trees');
+  await expect(page.getByText('156 species')).toBeVisible();
+});
+
+test('a Find added from the guide marks its species as found', async ({ page }) => {
+  await page.goto('/species/alnus-glutinosa');
+  await pressButton(page, 'Add a find');
+  await pressButton(page, 'No, add without a pin');
+  await page.waitForURL(/\/find\//);
+
+  await page.goto('/guide');
+  await expect(page.getByTestId('species-row').filter({ hasText: 'Found' })).toHaveText([/Alnus glutinosa/]);
+});
+
+test('encyclopedia photographs appear with their credit, and a failure is silent', async ({ page }) => {
+  const eol = await startEolServer([{ id: 1, name: 'Quercus robur', images: [createEolImage()] }]);
+  await page.route(/eol\.org/, async (route) => {
+    const { pathname, search } = new URL(route.request().url());
+    const response = await fetch(eol.url + pathname + search);
+    await route.fulfill({
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+
+  await page.goto('/species/quercus-robur');
+  await pressButton(page, 'Photograph by Test Herbarium · CC BY-NC 2.0');
+  await expect(page.getByRole('dialog').locator('img').first()).toHaveJSProperty('naturalWidth', 580);
+
+  eol.state.isUnavailable = true;
+  await Promise.all([page.waitForResponse(/api\/search/), page.reload()]);
+  await expect(page.getByText('How to be sure')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Photographs' })).toBeHidden();
+  await expect(page.getByRole('alert')).toBeHidden();
+  eol.close();
+});
+
+test('a link to an unknown species explains itself', async ({ page }) => {
+  await page.goto('/species/unknown');
+  await expect(page.getByText('This tree isn’t in the guide')).toBeVisible();
+});

@@ -1,0 +1,135 @@
+import sharp from 'sharp';
+import { loadLeafPlate } from '../support/leafPhotos.ts';
+import {
+  confirmFirstCandidate,
+  importPhoto,
+  openTab,
+  pressButton,
+  takePhoto,
+  waitForCameraPreview,
+} from './actions.ts';
+import { expect, test } from './fixtures.ts';
+
+const createImage = (width, height, background, noise?) =>
+  sharp({ create: { width, height, channels: 3, background, ...(noise && { noise }) } });
+
+/** Imports the file and returns the JPEG that the server received. */
+async function uploadPhoto(page, fakeRecognizer, buffer, mimeType?) {
+  await importPhoto(page, buffer, mimeType);
+  await expect(page.getByTestId('candidate').first()).toBeVisible();
+  await pressButton(page, 'Retake');
+  return fakeRecognizer.requests.at(-1).photo;
+}
+
+async function readPixel(photo, left, top) {
+  return [...(await sharp(photo).extract({ left, top, width: 1, height: 1 }).raw().toBuffer())];
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('every kind of picture is uploaded as a JPEG within the limits', async ({ page, fakeRecognizer }) => {
+  const leaf = () => loadLeafPlate('quercus-robur').resize(600);
+  const cases = [
+    [leaf().png(), 'image/png', [600, 600]],
+    [leaf().webp(), 'image/webp', [600, 600]],
+    [leaf().toColorspace('b-w').jpeg(), 'image/jpeg', [600, 600]],
+    [createImage(3, 2, 'green').png(), 'image/png', [3, 2]],
+    [createImage(8000, 6000, 'green').jpeg(), 'image/jpeg', [1024, 768]],
+    [
+      createImage(1024, 1024, 'grey', { type: 'gaussian', mean: 128, sigma: 200 }).png(),
+      'image/png',
+      [1024, 1024],
+    ],
+  ] as const;
+
+  for (const [image, mimeType, [width, height]] of cases) {
+    const photo = await uploadPhoto(page, fakeRecognizer, await image.toBuffer(), mimeType);
+    expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width, height });
+    expect(photo.length).toBeLessThanOrEqual(400 * 1024);
+  }
+});
+
+test('transparent pixels become white', async ({ page, fakeRecognizer }) => {
+  const png = await createImage(64, 64, 'black').ensureAlpha(0).png().toBuffer();
+  expect(await readPixel(await uploadPhoto(page, fakeRecognizer, png, 'image/png'), 5, 5)).toEqual([
+    255, 255, 255,
+  ]);
+});
+
+test('all eight EXIF orientations arrive upright', async ({ page, fakeRecognizer }) => {
+  const marked = await createImage(40, 40, 'black')
+    .extend({ right: 120, bottom: 40, background: 'white' })
+    .png()
+    .toBuffer();
+  const readPattern = (image) =>
+    image
+      .resize({ width: 4, height: 4, fit: 'inside' })
+      .threshold()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+
+  for (let orientation = 1; orientation <= 8; orientation += 1) {
+    const original = await sharp(marked).withMetadata({ orientation }).jpeg().toBuffer();
+    const photo = await uploadPhoto(page, fakeRecognizer, original);
+    expect(await readPattern(sharp(photo)), `orientation ${orientation}`).toEqual(
+      await readPattern(sharp(original).autoOrient()),
+    );
+  }
+});
+
+test('a gallery photo keeps its own day and position, and is uploaded without them', async ({
+  page,
+  fakeRecognizer,
+}) => {
+  const original = await loadLeafPlate('quercus-robur')
+    .withExif({
+      IFD2: { DateTimeOriginal: '2024:07:02 00:30:00' },
+      IFD3: {
+        GPSLatitudeRef: 'N',
+        GPSLatitude: '55/1 55/1 2922/100',
+        GPSLongitudeRef: 'W',
+        GPSLongitude: '3/1 17/1 4125/100',
+      },
+    })
+    .jpeg()
+    .toBuffer();
+  await importPhoto(page, original);
+  await confirmFirstCandidate(page);
+
+  await expect(page.getByText(/\b2 Jul(y)? 2024/)).toBeVisible();
+  await expect(page.getByText(/NT 191\d* 709/)).toBeVisible();
+  expect((await sharp(fakeRecognizer.requests[0].photo).metadata()).exif).toBeUndefined();
+});
+
+for (const mimeType of ['text/plain', 'image/jpeg']) {
+  test(`a file that is no image gets a plain message (${mimeType})`, async ({ page, fakeRecognizer }) => {
+    await importPhoto(page, Buffer.from('shopping list'), mimeType);
+    await expect(page.getByRole('alert')).toContainText('That file isn’t a photo');
+    expect(fakeRecognizer.requests).toEqual([]);
+  });
+}
+
+test('the preview is live again after another tab, and the photo is cropped to the frame', async ({
+  page,
+  fakeRecognizer,
+}) => {
+  await waitForCameraPreview(page);
+  await openTab(page, 'Guide');
+  await expect(page.locator('video')).toHaveCount(0);
+  await openTab(page, 'Identify');
+  await waitForCameraPreview(page);
+
+  const frame = (await page.getByTestId('placement-frame').boundingBox())!;
+  const scale = await page
+    .locator('video')
+    .evaluate((video: HTMLVideoElement) =>
+      Math.min(video.videoWidth / video.clientWidth, video.videoHeight / video.clientHeight),
+    );
+  await takePhoto(page);
+  await expect(page.getByTestId('candidate').first()).toBeVisible();
+
+  expect(await sharp(fakeRecognizer.requests[0].photo).metadata()).toMatchObject({
+    width: Math.round(frame.width * scale),
+    height: Math.round(frame.height * scale),
+  });
+});
