@@ -26,14 +26,26 @@ function measureBarCoverage(
   return alphaSum / 255 / pixelCount;
 }
 
+/** Returns 1 when a bar on the bottom margin would touch an inset's bar. Arguments are plate fractions. */
+function measureInsetOverlap({ insetScales = [] }: PlateArtwork, centerX: number, length: number): number {
+  const minDistance = (length + MAX_INSET_BAR_LENGTH) / 2;
+  return Number(
+    insetScales.some(
+      ({ x, y }) => y > 1 - BAR_MARGIN - 1.4 * BAR_HEIGHT && Math.abs(x - centerX) < minDistance,
+    ),
+  );
+}
+
 function createMainBarOverlays(artwork: PlateArtwork, sizePx: number) {
   const bar = selectScaleBar(artwork.pxPerMm, sizePx * MAX_BAR_LENGTH);
   const leftX = sizePx * BAR_MARGIN + bar.lengthPx / 2;
   const rightX = sizePx - leftX;
   const leftCoverage = measureBarCoverage(artwork, sizePx, leftX, bar.lengthPx);
   const rightCoverage = measureBarCoverage(artwork, sizePx, rightX, bar.lengthPx);
+  const leftCost = leftCoverage + measureInsetOverlap(artwork, leftX / sizePx, bar.lengthPx / sizePx);
+  const rightCost = rightCoverage + measureInsetOverlap(artwork, rightX / sizePx, bar.lengthPx / sizePx);
   return createScaleBarOverlays(bar, {
-    centerX: rightCoverage < leftCoverage ? rightX : leftX,
+    centerX: rightCost < leftCost ? rightX : leftX,
     baselineY: sizePx * (1 - BAR_MARGIN),
     fontSizePx: sizePx * 0.028,
     hasBackground: Math.min(leftCoverage, rightCoverage) > 0.02,
