@@ -2,7 +2,7 @@ import { toSharedPosition, type RemoteFind, type SharedFind } from '../api/index
 import type { LocationPrecision } from '../location/index.ts';
 import { hasPosition, type Find } from './find.ts';
 
-export type SyncState = Find['syncState'];
+type SyncState = Find['syncState'];
 export type SyncFailure = NonNullable<Find['syncFailure']>;
 
 type SyncEvent =
