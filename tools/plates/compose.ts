@@ -26,14 +26,11 @@ function measureBarCoverage(
   return alphaSum / 255 / pixelCount;
 }
 
-/** Returns 1 when a bar on the bottom margin would touch an inset's bar. Arguments are plate fractions. */
-function measureInsetOverlap({ insetScales = [] }: PlateArtwork, centerX: number, length: number): number {
-  const minDistance = (length + MAX_INSET_BAR_LENGTH) / 2;
-  return Number(
-    insetScales.some(
-      ({ x, y }) => y > 1 - BAR_MARGIN - 1.4 * BAR_HEIGHT && Math.abs(x - centerX) < minDistance,
-    ),
-  );
+/** Returns the cost of a bar at `centerX`, a plate fraction, that lies near the bar of an inset. */
+function getInsetPenalty({ insetScales = [] }: PlateArtwork, centerX: number): number {
+  return insetScales
+    .filter(({ x, y }) => y > 0.8 && Math.abs(x - centerX) < MAX_BAR_LENGTH)
+    .reduce((penalty, { y }) => penalty + (y > 1 - BAR_MARGIN - 1.4 * BAR_HEIGHT ? 1 : 0.015), 0);
 }
 
 function createMainBarOverlays(artwork: PlateArtwork, sizePx: number) {
@@ -42,8 +39,8 @@ function createMainBarOverlays(artwork: PlateArtwork, sizePx: number) {
   const rightX = sizePx - leftX;
   const leftCoverage = measureBarCoverage(artwork, sizePx, leftX, bar.lengthPx);
   const rightCoverage = measureBarCoverage(artwork, sizePx, rightX, bar.lengthPx);
-  const leftCost = leftCoverage + measureInsetOverlap(artwork, leftX / sizePx, bar.lengthPx / sizePx);
-  const rightCost = rightCoverage + measureInsetOverlap(artwork, rightX / sizePx, bar.lengthPx / sizePx);
+  const leftCost = leftCoverage + getInsetPenalty(artwork, leftX / sizePx);
+  const rightCost = rightCoverage + getInsetPenalty(artwork, rightX / sizePx);
   return createScaleBarOverlays(bar, {
     centerX: rightCost < leftCost ? rightX : leftX,
     baselineY: sizePx * (1 - BAR_MARGIN),

@@ -6,7 +6,7 @@ import type { Specimen } from './specimen.ts';
 
 function isInsideTrident(u: number, v: number): boolean {
   const side = Math.abs(2 * u - 1);
-  return side < 0.5 * (1.04 - v) || v < (side < 0.8 ? 0.42 + 0.4 * side : 0.74 - (side - 0.8));
+  return side < 0.46 * (1.06 - v) || v < (side < 0.8 ? 0.34 + 0.4 * side : 0.66 - (side - 0.8));
 }
 
 /** Adds a bract that leaves the cone along +y, with +z pointing away from the cone. */

@@ -1,5 +1,5 @@
 import type { ConiferTraits } from '@leafmark/domain/traits';
-import { scaleColor, type Rgb } from '../color.ts';
+import { mixColors, scaleColor, type Rgb } from '../color.ts';
 import { clamp, lerp, smoothstep } from '../interpolation.ts';
 import { addLathe, createOutline, TAU, type Scene, type Vec3 } from '../scene/index.ts';
 
@@ -23,6 +23,7 @@ const OUTLINES: Record<ConeTraits['shape'], (t: number) => number> = {
   conical: createOutline(0.27, 0.48, 0.78),
   globose: createOutline(0.5, 0.5, 0.5),
 };
+export const INNER_SCALE_COLOR: Rgb = [0.4, 0.24, 0.15];
 const SAMPLE_COUNT = 64;
 
 interface MeridianSample {
@@ -120,7 +121,7 @@ export class ConeBody {
           (OUTLINES[cone.shape](v) * widthMm * radiusRatio) / 2,
           lerp(0.02, cone.form === 'umbonate' ? 0.7 : 0.88, v) * lengthMm,
         ],
-        material: { color: scaleColor(color, 0.5) },
+        material: { color: scaleColor(mixColors(color, INNER_SCALE_COLOR, 0.6), 0.75) },
       }),
     );
   }

@@ -7,6 +7,7 @@ import {
   getLength,
   getTangent,
   renderPlate,
+  scale,
   subtract,
   type Vec3,
 } from '../scene/index.ts';
@@ -43,7 +44,12 @@ function createConeSpec({ traits: { cone }, random }: Specimen, isRipe: boolean)
 /** Adds a stalk from `start` and the cone on it, which leans to the viewer to clear the foliage. */
 function addStalkedCone(specimen: Specimen, spec: ConeSpec, start: Vec3, toward: Vec3): void {
   const { cone, shoot } = specimen.traits;
-  const stalk = createAxis(start, add(toward, [0, 0, 0.7]), cone.stalkMm + 0.1 * spec.widthMm, toward);
+  const stalk = createAxis(
+    start,
+    add(toward, [0, cone.stalkMm > spec.lengthMm ? 1.1 : 0, 0.7]),
+    cone.stalkMm + 0.1 * spec.widthMm,
+    scale(toward, 2),
+  );
   const color = mixColors(parseHexColor(shoot.color), scaleColor(spec.color, 0.8), 0.5);
   addStem(specimen, {
     ...stalk,
@@ -59,7 +65,10 @@ function addStalkedCone(specimen: Specimen, spec: ConeSpec, start: Vec3, toward:
 function addConeGroup(specimen: Specimen): void {
   const { traits, random } = specimen;
   const coneMm = getMidpoint(traits.cone.lengthMm);
-  const axes = growSpray(specimen, 24 + 3.1 * coneMm);
+  const axes = growSpray(
+    specimen,
+    24 + 3.1 * coneMm + (traits.foliage.form === 'scale' ? 5 * traits.foliage.widthMm : 0),
+  );
   addBackgroundFoliage(specimen, () => axes.forEach((axis) => addShoot(specimen, axis)));
   const centers: Vec3[] = [];
   for (let attempt = 0; attempt < 200 && centers.length < (traits.cone.widthMm > 9 ? 4 : 7); attempt++) {
@@ -90,7 +99,7 @@ function addPineCones(specimen: Specimen): void {
   const sparseFoliage = {
     ...shortenFoliage(foliage),
     nodesPerCm: foliage.nodesPerCm * 0.9,
-    divergenceDeg: 20,
+    divergenceDeg: 25,
   };
   addBackgroundFoliage(specimen, () =>
     addShoot({ ...specimen, traits: { ...specimen.traits, foliage: sparseFoliage } }, twig, 0.55),
@@ -104,11 +113,14 @@ function addPineCones(specimen: Specimen): void {
     -1,
     0.15,
   ]);
-  addFigure(specimen.scene, (scene) =>
-    scene.addGroup(
-      { rotate: [cone.form === 'umbonate' ? 16 : 4, 0, cone.form === 'umbonate' ? -14 : 186] },
-      () => addCone({ ...specimen, scene }, ripe),
-    ),
+  addFigure(
+    specimen.scene,
+    (scene) =>
+      scene.addGroup(
+        { rotate: [cone.form === 'umbonate' ? 16 : 4, 0, cone.form === 'umbonate' ? -14 : 186] },
+        () => addCone({ ...specimen, scene }, ripe),
+      ),
+    { side: [0.5, -0.6] },
   );
 }
 
@@ -139,7 +151,7 @@ function addConePair(specimen: Specimen): void {
       0.26 * direction - 0.08,
       0.26,
     ]);
-    addStalkedCone(specimen, createConeSpec(specimen, false), twig.curve(isFeathery(foliage) ? 0.98 : 0.76), [
+    addStalkedCone(specimen, createConeSpec(specimen, false), twig.curve(isFeathery(foliage) ? 0.86 : 0.76), [
       -direction,
       0.26 * direction + 0.08,
       0.26,

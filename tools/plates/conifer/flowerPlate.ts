@@ -1,5 +1,5 @@
 import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
-import { clamp, lerp } from '../interpolation.ts';
+import { lerp } from '../interpolation.ts';
 import type { PlateArtwork, PlateRequest } from '../plate.ts';
 import {
   createOutline,
@@ -12,30 +12,15 @@ import {
 import { addBackgroundFoliage, shortenFoliage } from './background.ts';
 import { createAxis, growSpray } from './branching.ts';
 import { addCone } from './cone.ts';
-import type { ConeTraits } from './coneBody.ts';
 
 import { addRosette } from './needleGroups.ts';
 import { addShoot } from './shoot.ts';
 import { createSpecimen, type Specimen } from './specimen.ts';
-import { addScalyBody, addStem } from './wood.ts';
+import { addBudScales, addScalyBody, addStem, BUD_SCALE_COLOR } from './wood.ts';
+import { addYoungCone } from './youngCone.ts';
 
 const POLLEN_COLOR: Rgb = [0.9, 0.78, 0.36];
-const BUD_SCALE_COLOR: Rgb = [0.62, 0.42, 0.24];
 const CANDLE_COLOR: Rgb = [0.62, 0.7, 0.38];
-
-function addBudScales(specimen: Specimen, widthMm: number): void {
-  addScalyBody(specimen, {
-    lengthMm: widthMm,
-    widthMm,
-    outline: createOutline(0.65, 0.4, 0.3),
-    scalesAround: 4,
-    scalesAlong: 2,
-    color: BUD_SCALE_COLOR,
-    gapColor: scaleColor(BUD_SCALE_COLOR, 0.7),
-    gloss: 0.25,
-    segments: [24, 14],
-  });
-}
 
 function addPollenCone(specimen: Specimen, pose: Pose, sizeRatio = 1): void {
   const { pollenCone, foliage, cone } = specimen.traits;
@@ -91,15 +76,16 @@ function addCandle(specimen: Specimen, lengthMm: number): void {
 function addPineCluster(specimen: Specimen): void {
   const { scene, traits } = specimen;
   const { pollenCone, shoot } = traits;
-  const clusterMm = pollenCone.widthMm * 7.5;
   const [minNeedleMm] = traits.foliage.lengthMm;
+  const clusterMm = pollenCone.widthMm * (6 + minNeedleMm / 30);
+
   const foliage = {
     ...shortenFoliage(traits.foliage),
     posture: 'radial' as const,
-    divergenceDeg: 34,
-    nodesPerCm: 3.2,
+    divergenceDeg: minNeedleMm > 60 ? 22 : 42,
+    nodesPerCm: minNeedleMm > 60 ? 2.6 : 6,
   };
-  const twigMm = 22 + 0.3 * minNeedleMm;
+  const twigMm = 24 + 0.12 * minNeedleMm;
   // The old shoot leans away, which keeps its needles behind the cluster.
   scene.addGroup({ rotate: [-24, 0, 0] }, () =>
     addBackgroundFoliage(specimen, () =>
@@ -111,7 +97,7 @@ function addPineCluster(specimen: Specimen): void {
     ),
   );
   addCandle(specimen, clusterMm * 1.6 + pollenCone.lengthMm);
-  const coneCount = 52;
+  const coneCount = Math.round((7 * clusterMm) / pollenCone.widthMm);
   for (let index = 0; index < coneCount; index++) {
     const fraction = index / coneCount;
     const toward = getDirection(
@@ -137,11 +123,11 @@ function addCatkins(specimen: Specimen): void {
   const { random, traits } = specimen;
   const twig = createAxis([0, 0, 0], [1, 0.25, 0], 62, [0, -0.4, 0]);
   addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm * 1.3 });
-  for (const start of [0.3, 0.52, 0.76, 1]) {
+  for (const start of [0.4, 0.66, 0.85, 1]) {
     const catkin = createAxis(
       twig.curve(start),
-      [start - 0.55, -0.4, 0.1],
-      random.range(78, 92) - 22 * start,
+      [2.4 * (start - 0.7), -0.35, 0.1],
+      random.range(68, 92) - 22 * start,
       [0, -3.5, 0],
     );
     addStem(specimen, { ...catkin, diameterMm: 1 });
@@ -181,19 +167,18 @@ function addSpurCones(specimen: Specimen): void {
 function addFloweringSpray(specimen: Specimen): void {
   const { scene, traits, random } = specimen;
   const { pollenCone, foliage } = traits;
-  const axes = growSpray(
-    specimen,
-    foliage.form === 'scale' ? 21 * foliage.widthMm : 30 + 3.2 * pollenCone.lengthMm,
-  );
   const isAxillary = pollenCone.position === 'axillary';
+  const spray = { ...specimen, traits: { ...traits, foliage: shortenFoliage(foliage) } };
+  const axes = growSpray(
+    spray,
+    foliage.form === 'scale' ? 25 * foliage.widthMm : (isAxillary ? 30 : 50) + 3.2 * pollenCone.lengthMm,
+  );
   // Pollen cones hang beneath a flat shoot, so that shoot is shown from below.
-  const showsUnderside = isAxillary && foliage.form === 'flat' && foliage.posture !== 'radial';
+  const showsUnderside =
+    isAxillary && foliage.form === 'flat' && foliage.posture !== 'radial' && foliage.attachment !== 'peg';
   scene.addGroup(
     { scale: [1, 1, foliage.form === 'scale' || foliage.form === 'awl' ? 1 : showsUnderside ? -0.5 : 0.45] },
-    () =>
-      axes.forEach((axis) =>
-        addShoot({ ...specimen, traits: { ...traits, foliage: shortenFoliage(foliage) } }, axis),
-      ),
+    () => axes.forEach((axis) => addShoot(spray, axis)),
   );
   for (const axis of axes) {
     if (!isAxillary) {
@@ -220,59 +205,6 @@ function addTerminalCluster(specimen: Specimen): void {
   const twig = createAxis([0, 0, 0], [0.5, 1, 0], 1.1 * specimen.traits.pollenCone.lengthMm, [0, 0, 0]);
   addShoot(specimen, twig);
   for (const x of [-0.6, 0.4, 1.9]) addPollenCone(specimen, { at: twig.curve(1), toward: [x, 1, 0.3] });
-}
-
-/** Shields and berries thicken and close only after pollination. */
-function getYoungConeForm({ form, scaleCount }: ConeTraits): ConeTraits['form'] {
-  if (form === 'spiny' || form === 'aril') return form;
-  return scaleCount <= 10 ? 'valvate' : 'imbricate';
-}
-
-function addYoungCone(specimen: Specimen): void {
-  const { scene, traits } = specimen;
-  const { youngCone, foliage, shoot } = traits;
-  // At pollination the bracts of firs, larches and Douglas fir are longer than their scales.
-  const hasBracts =
-    foliage.attachment === 'sucker' ||
-    traits.cone.bract !== undefined ||
-    (foliage.attachment === 'spur' && foliage.deciduous);
-  const isTrident = traits.cone.bract?.form === 'threePronged';
-  const cone: ConeTraits = {
-    ...traits.cone,
-    form: getYoungConeForm(traits.cone),
-    shape: youngCone.lengthMm > 2 * youngCone.widthMm ? 'fusiform' : 'ovoid',
-    widthMm: youngCone.widthMm,
-    scaleCount: traits.cone.form === 'spiny' ? 220 : clamp(traits.cone.scaleCount, 6, 110),
-    scaleMargin: 'rounded',
-    umbo: undefined,
-    bract: hasBracts
-      ? {
-          form: isTrident ? 'threePronged' : 'straight',
-          lengthMm: youngCone.widthMm * (isTrident ? 1 : 0.42),
-          color: youngCone.color,
-        }
-      : undefined,
-    curved: false,
-    disintegrates: false,
-  };
-  const stalkMm = Math.max(youngCone.widthMm * 0.7, 4);
-  const stalk = createAxis([0, -stalkMm, 0], [0, 1, 0], stalkMm * 1.1, [0, 0, 0]);
-  if (foliage.form === 'scale' || foliage.posture === 'cords' || foliage.form === 'triangular') {
-    addShoot(specimen, stalk);
-  } else {
-    addStem(specimen, { ...stalk, diameterMm: Math.min(shoot.diameterMm * 1.2, youngCone.widthMm * 0.4) });
-    scene.addGroup({ at: [0, -youngCone.widthMm * 0.4, 0] }, () =>
-      addBudScales(specimen, youngCone.widthMm * 0.62),
-    );
-  }
-  scene.addGroup({ rotate: [12, 0, 0], roll: 25 }, () =>
-    addCone(specimen, {
-      ...youngCone,
-      cone,
-      color: parseHexColor(youngCone.color),
-      openness: cone.form === 'aril' ? 0 : cone.form === 'valvate' ? 1.6 : 0.35,
-    }),
-  );
 }
 
 /** Shows the pollen cones on their shoot, with a young seed cone as the inset. */

@@ -39,10 +39,10 @@ function createScaleMaterial({ noise, random }: Specimen, { cone, color }: ConeS
     cone.umbo === 'terminal' ? random.next() < 0.55 : cone.disintegrates && random.next() < 0.06;
   return {
     color: ({ u, v, isBack, noiseOffset }) => {
-      const streak = noise.sampleFractal2D(u * 13 + noiseOffset, v * 1.5, 2);
+      const streak = noise.sampleFractal2D(u * 9 + noiseOffset, v * 1.8, 4, 0.75);
       let tone = scaleColor(
         scaleTone,
-        lerp(0.66, 1.08, smoothstep(0.15, 0.72, v)) * (1 + 0.09 * streak) * (isBack ? 0.85 : 1),
+        lerp(0.66, 1.08, smoothstep(0.15, 0.72, v)) * (1 + 0.13 * streak) * (isBack ? 0.85 : 1),
       );
       tone = mixColors(tone, RIM_COLOR, 0.45 * smoothstep(0.78, 0.95, v));
       if (cone.umbo === 'terminal')
@@ -114,7 +114,7 @@ export function addImbricateCone(specimen: Specimen, spec: ConeSpec): void {
     scene.addSurface({ point: getPoint, segments: [16, 9], material: createScaleMaterial(specimen, spec) });
 
     const { bract } = cone;
-    if (!bract || fraction < 0.04) continue;
+    if (!bract || fraction < 0.04 || fraction === 1) continue;
     const facing = body.getNormal(apexArc, azimuth);
     const meridian = cross(facing, [Math.cos(azimuth), 0, -Math.sin(azimuth)]);
     const toward =

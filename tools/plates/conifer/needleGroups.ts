@@ -5,7 +5,7 @@ import { addNeedle } from './needle.ts';
 import { type Specimen } from './specimen.ts';
 import { addScalyBody } from './wood.ts';
 
-const SHEATH_BASE_COLOR: Rgb = [0.5, 0.33, 0.19];
+const SHEATH_BASE_COLOR: Rgb = [0.46, 0.34, 0.22];
 const SHEATH_TIP_COLOR: Rgb = [0.68, 0.62, 0.52];
 
 /** Adds a pine's sheathed bundle along +y. */
@@ -16,7 +16,7 @@ export function addBundle(specimen: Specimen, lengthMm: number, youth: number, s
   // Five-needled pines shed all but the base of the sheath.
   const sheathMm = needleCount === 5 ? 3.5 : 3 + lengthMm * 0.075;
   addLathe(scene, {
-    profile: (v) => [widthMm * (0.5 + 0.13 * needleCount) * Math.min(1, 0.5 + v * 3), v * sheathMm],
+    profile: (v) => [widthMm * (0.38 + 0.13 * needleCount) * Math.min(1, 0.5 + v * 3), v * sheathMm],
     segments: [6 * meshDetail, 5],
     material: {
       color: ({ u, v }) =>

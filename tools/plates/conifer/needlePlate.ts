@@ -10,7 +10,7 @@ import { addStem } from './wood.ts';
 
 function getSprayLengthMm({ foliage }: ConiferTraits): number {
   const leafMm = getMidpoint(foliage.lengthMm);
-  if (foliage.form === 'scale') return 44 + 30 * foliage.widthMm;
+  if (foliage.form === 'scale') return 34 + 38 * foliage.widthMm;
   if (foliage.form === 'triangular') return 7.5 * leafMm;
   if (foliage.attachment === 'sheath') return 95 + 0.4 * leafMm;
   if (isFeathery(foliage)) return 45 + 5.8 * leafMm;
@@ -53,7 +53,7 @@ function addFoliageDetail(specimen: Specimen): void {
   const { form, attachment, widthMm, lengthMm } = specimen.traits.foliage;
   if (form === 'scale') {
     scene.addGroup({ roll: 180 }, () =>
-      growSpray(specimen, widthMm * 7.5).forEach((axis) => addShoot(specimen, axis)),
+      growSpray(specimen, widthMm * 8.2).forEach((axis) => addShoot(specimen, axis)),
     );
   } else if (form === 'triangular') {
     addNeedle(specimen, { lengthMm: getMidpoint(lengthMm), youth: 0.3 });
@@ -73,7 +73,7 @@ function addFoliageDetail(specimen: Specimen): void {
 }
 
 export function renderNeedlePlate(request: PlateRequest): PlateArtwork {
-  const specimen = createSpecimen(request, 'spray', 1);
+  const specimen = createSpecimen(request, 'spray', 2);
   addSpray(specimen, 1);
   const { attachment, lengthMm, posture } = specimen.traits.foliage;
   if (attachment === 'sheath') {
@@ -84,7 +84,7 @@ export function renderNeedlePlate(request: PlateRequest): PlateArtwork {
     );
     return renderPlate(specimen.scene, request.sizePx);
   }
-  const detail = createSpecimen(request, 'detail', 4);
+  const detail = createSpecimen(request, 'detail', 5);
   addFoliageDetail(detail);
   return renderWithInset(specimen.scene, detail.scene, request.sizePx, 0.48);
 }

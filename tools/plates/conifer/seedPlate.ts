@@ -3,6 +3,8 @@ import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import type { PlateArtwork, PlateRequest } from '../plate.ts';
 import { addBlade, addFigure, createOutline, renderPlate, TAU } from '../scene/index.ts';
+import { addBract } from './bracts.ts';
+import { INNER_SCALE_COLOR, type ConeTraits } from './coneBody.ts';
 import { createSpecimen, type Specimen } from './specimen.ts';
 
 type Seed = ConiferTraits['seed'];
@@ -18,11 +20,11 @@ const BODY_SHAPES: Record<
   ovoid: { outline: createOutline(0.58, 0.72, 0.48), depthRatio: 0.7, angularity: 0.02 },
   wedge: { outline: createOutline(0.72, 0.85, 0.42), depthRatio: 0.6, angularity: 0.09 },
   flattened: { outline: createOutline(0.48, 0.55, 0.7), depthRatio: 0.45, angularity: 0.02 },
-  angular: { outline: createOutline(0.38, 0.4, 0.75), depthRatio: 0.7, angularity: 0.2 },
+  angular: { outline: createOutline(0.38, 0.4, 0.75), depthRatio: 0.7, angularity: 0.3 },
 };
 
 const WING_OUTLINES = {
-  oblong: createOutline(0.55, 0.33, 0.62),
+  oblong: createOutline(0.55, 0.33, 0.45),
   obovate: createOutline(0.7, 0.46, 0.48),
   triangular: createOutline(0.85, 0.85, 0.3),
   lateral: createOutline(0.5, 0.48, 0.42),
@@ -32,6 +34,8 @@ function addSeedBody({ scene, traits: { seed }, noise, random }: Specimen): void
   const { outline, depthRatio, angularity } = BODY_SHAPES[seed.shape];
   const color = scaleColor(parseHexColor(seed.color), random.range(0.94, 1.12));
   const phase = random.range(0, 50);
+  // A winged seed points at the base of its cone scale; a yew's stands on its broad end.
+  const isInverted = seed.shape === 'ovoid' && !seed.wing;
   const frequency = 5 / seed.widthMm;
   scene.addSurface({
     isClosed: true,
@@ -44,22 +48,22 @@ function addSeedBody({ scene, traits: { seed }, noise, random }: Specimen): void
         0.6 -
         1.3 * Math.abs(Math.sin(1.5 * u * TAU + phase + 0.5 * v)) +
         0.6 * noise.sample3D(sin * 0.6 + phase, cos * 0.6, v * 1.8);
-      const radius = 0.5 * seed.widthMm * outline(v) * (1 + angularity * facets);
+      const radius = 0.5 * seed.widthMm * outline(isInverted ? 1 - v : v) * (1 + angularity * facets);
       return [-radius * sin, v * seed.lengthMm, -radius * depthRatio * cos];
     },
     material: {
       color: ({ x, y, v }) => {
         const mottle = noise.sampleFractal2D(
           x * frequency + phase,
-          y * frequency * (seed.mottled ? 0.7 : 0.2),
-          3,
-          0.65,
+          y * frequency * (seed.mottled ? 0.7 : 0.35),
+          5,
+          0.8,
         );
-        const tone = scaleColor(color, 1 + (seed.mottled ? 0.55 : 0.22) * mottle);
+        const tone = scaleColor(color, 1 + (seed.mottled ? 0.75 : 0.24) * mottle);
         return mixColors(tone, HILUM_COLOR, 0.7 * smoothstep(0.24, 0.14, v + 0.03 * mottle));
       },
       bump: ({ x, y }) =>
-        (0.03 / frequency) * noise.sampleFractal2D(x * frequency * 1.5 + phase, y * frequency * 0.4, 2),
+        (0.03 / frequency) * noise.sampleFractal2D(x * frequency + phase, y * frequency * 0.3, 4),
       gloss: 0.34,
     },
   });
@@ -117,29 +121,47 @@ function addSeed(specimen: Specimen): void {
   if (specimen.traits.seed.wing) addWing(specimen, specimen.traits.seed.wing);
 }
 
+function getScaleOutline({ form, scaleMargin, umbo }: ConeTraits): (v: number) => number {
+  if (form === 'umbonate') return (v) => Math.min(createOutline(0.7, 0.3, 0.1)(v), (6 * (1 - v)) ** 0.75);
+  if (scaleMargin === 'straight')
+    return (v) => Math.max(0.1 * Math.min(1, v * 30), createOutline(0.74, 1.35, 0.42)(v));
+  const outline = createOutline(0.6, 0.55, scaleMargin === 'rhombic' || umbo ? 0.72 : 0.48);
+  return (v) =>
+    outline(v) *
+    (1 + (scaleMargin === 'crinkled' ? 0.07 * smoothstep(0.65, 1, v) * Math.sin(v ** 3 * 70) : 0));
+}
+
 /** Adds the inner face of a cone scale with its two seeds in place. */
 function addSeedScale(specimen: Specimen, wing: Wing): void {
   const { scene, traits, noise } = specimen;
   const color = parseHexColor(traits.cone.color);
-  const isFan = wing.form === 'triangular';
+  const lengthMm = wing.lengthMm * (wing.form === 'triangular' ? 1.24 : 1.42);
   const getGrain = (u: number, v: number) => noise.sampleFractal2D(u * 24, v * 2, 3, 0.7);
   scene.addGroup({ at: [0, -0.14 * wing.lengthMm, -0.35 * traits.seed.widthMm] }, () =>
     addBlade(scene, {
-      lengthMm: wing.lengthMm * (isFan ? 1.24 : 1.42),
-      widthMm: wing.widthMm * 2.4,
-      outline: isFan
-        ? createOutline(0.74, 1, 0.42)
-        : createOutline(0.6, 0.55, traits.cone.scaleMargin === 'rhombic' || traits.cone.umbo ? 0.72 : 0.48),
-      segments: [24, 120],
+      lengthMm,
+      widthMm: wing.widthMm * 2.3,
+      outline: getScaleOutline(traits.cone),
+      segments: [24, 160],
       cup: 6,
       material: {
         color: ({ u, v }) =>
-          scaleColor(color, lerp(0.62, 1.08, smoothstep(0.45, 0.92, v)) + 0.13 * getGrain(u, v)),
+          scaleColor(
+            mixColors(INNER_SCALE_COLOR, color, lerp(0.3, 1, smoothstep(0.72, 0.86, v))),
+            1 + 0.13 * getGrain(u, v),
+          ),
         bump: ({ u, v }) => 0.008 * wing.widthMm * getGrain(u, v),
         gloss: 0.18,
       },
     }),
   );
+  const { bract } = traits.cone;
+  if (bract) {
+    const at = [0, 0.96 * lengthMm - 0.14 * wing.lengthMm, -traits.seed.widthMm] as const;
+    // A reflexed bract would be hidden behind its scale, so it is drawn straightened.
+    const form = bract.form === 'reflexed' ? 'straight' : bract.form;
+    scene.addGroup({ at, rotate: [-25, 0, 0] }, () => addBract(specimen, { ...bract, form }, 0.8));
+  }
   for (const side of [-1, 1])
     scene.addGroup({ at: [side * 0.6 * traits.seed.widthMm, 0, 0], scale: [side, 1, 1] }, () =>
       addSeed(specimen),

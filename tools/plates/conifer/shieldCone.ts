@@ -15,12 +15,11 @@ import {
   type Material,
   type Vec3,
 } from '../scene/index.ts';
-import { ConeBody, type ConeSpec } from './coneBody.ts';
+import { ConeBody, INNER_SCALE_COLOR, type ConeSpec } from './coneBody.ts';
 import { type Specimen } from './specimen.ts';
 
 const RIM_POINT_COUNT = 36;
 const UMBO_COLOR: Rgb = [0.44, 0.33, 0.25];
-const INNER_SCALE_COLOR: Rgb = [0.4, 0.24, 0.15];
 
 interface Site {
   arc: number;
@@ -84,10 +83,13 @@ function createFaceMaterial(
   const getWrinkle = (u: number, v: number, offset: number) =>
     noise.sample3D(3.6 * Math.cos(u * TAU) + offset, 3.6 * Math.sin(u * TAU), v * 1.6);
   return {
-    color: ({ u, v, noiseOffset }) => {
+    color: ({ u, v, x, y, noiseOffset }) => {
       const tone = scaleColor(
         faceColor,
-        1 + 0.1 * getWrinkle(u, v, noiseOffset) + 0.1 * Math.cos(u * TAU) ** 40,
+        1 +
+          0.07 * noise.sampleFractal2D((7 * x) / sizeMm + noiseOffset, (7 * y) / sizeMm, 3, 0.8) +
+          0.1 * getWrinkle(u, v, noiseOffset) +
+          0.1 * Math.cos(u * TAU) ** 40,
       );
       const umbo = isPine
         ? smoothstep(0.66, 0.72, v) * (1 - 0.5 * smoothstep(0.76, 0.86, v))
@@ -162,7 +164,7 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
   const sites = getSites(specimen, spec, body);
   const sizeMm = Math.sqrt(body.areaMm2 / cone.scaleCount);
   const isPine = cone.form === 'umbonate';
-  const aspect = cone.umbo === 'sunken' ? 1.9 : isPine ? 1.25 : 1;
+  const aspect = cone.umbo === 'sunken' ? 1.9 : isPine ? 1.35 : 1;
   const stalkMaterial: Material = {
     color: ({ u, v, noiseOffset }) =>
       scaleColor(
@@ -170,7 +172,7 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
         1.05 + 0.18 * noise.sample2D(u * 30 + noiseOffset, v),
       ),
   };
-  body.addCore(scene, openness > 0 && isPine ? 0.36 : 0.8);
+  body.addCore(scene, openness > 0 && isPine ? 0.26 : 0.72);
   for (const site of sites) {
     const center = body.getPoint(site.arc, 0);
     const normal = body.getNormal(site.arc, 0);
@@ -195,7 +197,7 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
       ? openness *
         40 *
         smoothstep(-0.25, 0.5, fraction) *
-        smoothstep(1.12, 0.8, fraction) *
+        smoothstep(1.12, 0.55, fraction) *
         random.range(0.92, 1.08)
       : 0;
     const shift = scale(normal, isPine ? 0 : openness * widthMm * 0.13 * random.range(0.8, 1.2));
@@ -213,7 +215,7 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
               const [x, y, z] = subtract(rim[Math.round(u * RIM_POINT_COUNT) % RIM_POINT_COUNT]!, center);
               const thickness = 0.1 + 0.9 * v ** 4;
               return add(lerpVectors(pivot, center, v), [
-                x * (isPine ? Math.sqrt(v) : thickness),
+                x * (isPine ? 1.3 * v ** 0.3 - 0.3 * v : thickness),
                 y * thickness,
                 z * thickness,
               ]);

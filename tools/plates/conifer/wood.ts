@@ -3,6 +3,7 @@ import { smoothstep } from '../interpolation.ts';
 import { addLathe, addTube, createOutline, type Curve } from '../scene/index.ts';
 import type { Specimen } from './specimen.ts';
 
+export const BUD_SCALE_COLOR: Rgb = [0.62, 0.42, 0.24];
 const CUT_WOOD_COLOR: Rgb = [0.85, 0.76, 0.56];
 const WEATHERED_COLOR: Rgb = [0.42, 0.36, 0.3];
 
@@ -49,10 +50,15 @@ export function addStem({ scene, traits, noise, meshDetail }: Specimen, options:
         const ground = mixColors(mixColors(color, tipColor, v), WEATHERED_COLOR, 0.2 + 0.4 * stain);
         return scaleColor(
           ground,
-          1 + relief * 0.36 * (getScaleRelief(u * 4, v * rowCount + 0.1 * stain) - 0.45),
+          1 + relief * 0.24 * (getScaleRelief(u * 4, v * rowCount + 0.1 * stain) - 0.45),
         );
       },
-      bump: ({ u, v }) => relief * 0.05 * diameterMm * getScaleRelief(u * 4, v * rowCount),
+      bump: ({ u, v, noiseOffset }) => {
+        const grain = noise.sampleFractal2D(u * 9 + noiseOffset, v * rowCount * 1.2, 3);
+        return (
+          diameterMm * (0.02 * grain + 0.035 * relief * getScaleRelief(u * 4 + 0.2 * grain, v * rowCount))
+        );
+      },
       gloss: 0.14,
     },
   });
@@ -107,5 +113,20 @@ export function addBud(specimen: Specimen, sizeRatio: number): void {
     gapColor: scaleColor(color, 0.75),
     gloss: 0.35,
     segments: [20, 20],
+  });
+}
+
+/** Adds the cup of burst bud scales from which a young cone emerges. */
+export function addBudScales(specimen: Specimen, widthMm: number): void {
+  addScalyBody(specimen, {
+    lengthMm: widthMm,
+    widthMm,
+    outline: createOutline(0.65, 0.4, 0.3),
+    scalesAround: 4,
+    scalesAlong: 2,
+    color: BUD_SCALE_COLOR,
+    gapColor: scaleColor(BUD_SCALE_COLOR, 0.7),
+    gloss: 0.25,
+    segments: [24, 14],
   });
 }
