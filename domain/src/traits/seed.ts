@@ -31,6 +31,8 @@ export const seedTraitsSchema = z.strictObject({
     'pitted',
     'ribbed',
     'ridged',
+    'obliquelyRidged',
+    'mottled',
     'grooved',
     'crossWrinkled',
     'furrowed',

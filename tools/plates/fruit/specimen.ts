@@ -26,7 +26,7 @@ export interface FruitModel {
   /** Half the distance between neighbours in a cluster. Default: half the fruit's width. */
   collisionRadiusMm?: number;
   addBract?: (scene: Scene, peduncle: Curve) => void;
-  /** The wing, bract or scale that falls with the seed, for the seed plate. */
+  /** The wing, bract, scale or capsule that is found with the seed, for the seed plate. */
   addDiaspore?: (scene: Scene) => void;
 }
 

@@ -174,7 +174,7 @@ export function addSeedBody(
   if (seed.finish === 'downy')
     addPubescence(scene, random, getShapePoint, widthMm * 0.04, isMagnified ? 2200 : 200);
   if (!beakMm) return;
-  const radiusMm = Math.min(beakMm * 1.4, widthMm * 0.12, seed.thicknessMm * 0.2);
+  const radiusMm = Math.min(beakMm * 1.4, widthMm * 0.12, seed.thicknessMm * 0.13);
   const beakColor = tipColor ?? color ?? parseHexColor(seed.color);
   addLathe(scene, {
     profile: (v) => [

@@ -1,7 +1,7 @@
-import { parseHexColor } from '../color.ts';
+import { mixColors, parseHexColor } from '../color.ts';
 import { createFruitModel } from '../fruit/models.ts';
 import { createSpecimen, type Specimen } from '../fruit/specimen.ts';
-import { deepenColor } from '../fruit/tissue.ts';
+
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
 import { addFigure, renderPlate, renderWithInset, Scene, type Pose } from '../scene/index.ts';
@@ -28,7 +28,12 @@ function toDrySpecimen(specimen: Specimen): Specimen {
   const cluster = { ...fruit.cluster, stalkColor: seed.color };
   const dryFruit =
     fruit.kind === 'pairedSamara' ? { ...fruit, cluster, nutletColor: seed.color } : { ...fruit, cluster };
-  return { ...specimen, fruit: dryFruit, color, flushColor: deepenColor(color, 1.3) };
+  return {
+    ...specimen,
+    fruit: dryFruit,
+    color,
+    flushColor: mixColors(color, parseHexColor(seed.color), 0.7),
+  };
 }
 
 function selectViews(specimen: Specimen): View[] {
@@ -42,20 +47,26 @@ function selectViews(specimen: Specimen): View[] {
   ];
   const reverse: View = [{ rotate: [8, 0, -14], roll: 165 }, addSeed];
   const edge: View = [{ rotate: [0, 0, -5], roll: 76 }, addSeed];
+  if (seed.plume) {
+    const plumed: View = [{ rotate: [0, 0, 22] }, addSeed];
+    return addDiaspore ? [plumed, [{ rotate: [0, 0, -8] }, addDiaspore]] : [plumed];
+  }
   if (addDiaspore) {
     const second: View =
       fruit.kind === 'birchCatkin' ? reverse : [{ rotate: [0, 0, -7], roll: 160 }, addDiaspore];
     return [[{ rotate: [0, 0, 6] }, addDiaspore], second, face];
   }
-  if (seed.plume) return [[{ rotate: [0, 0, 22] }, addSeed]];
+
   if (seed.wing)
     return [face, reverse, [{ rotate: [-25, 0, 12], roll: seed.wing.form === 'fringed' ? 20 : 58 }, addSeed]];
-  if (seed.arilColor)
-    return [[{ rotate: [0, 0, 10] }, (scene) => addArillateSeed(scene, specimen)], face, edge, reverse];
+  if (seed.arilColor) {
+    const addArillate = (scene: Scene) => addArillateSeed(scene, specimen);
+    return [[{ rotate: [0, 0, 10] }, addArillate], [edge[0], addArillate], face];
+  }
   const section: View | undefined = shellMm
     ? [{ rotate: [-6, 0, -4], roll: -16 }, (scene) => addSeedSection(scene, specimen, shellMm)]
     : undefined;
-  if (seed.lengthMm > seed.widthMm * 2) return [face, edge, section ?? reverse];
+  if (seed.lengthMm > seed.widthMm * (section ? 2 : 1.4)) return [face, edge, section ?? reverse];
   const base: View = [{ rotate: [-62, 0, 35] }, addSeed];
   // The edge view of a round body would only repeat its face.
   if (seed.thicknessMm > seed.widthMm * 0.76 && seed.section === 'elliptic')
@@ -78,5 +89,5 @@ export const renderSeedPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   detail.addGroup({ rotate: [0, 0, -8] }, () =>
     addSeedBody(detail, specimen, { segmentCount: SEGMENT_COUNT }),
   );
-  return renderWithInset(scene, detail, sizePx, 0.56);
+  return renderWithInset(scene, detail, sizePx, 0.46);
 };

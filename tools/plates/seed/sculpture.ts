@@ -24,6 +24,20 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
     (smoothstep(ribWidth, 0, getRibDistance(x, y, z, u)) - 0.2) * Math.sin(v * Math.PI) ** 0.5;
   const sculptures: Record<SeedTraits['sculpture'], Sculpture> = {
     smooth: { depthRatio: 0.004, contrast: 0.05, getHeight: (x, y, z) => sample3D(x * 4, y * 3, z * 4) },
+    obliquelyRidged: {
+      depthRatio: 0.011,
+      contrast: 0.12,
+      getHeight: (x, y, z) =>
+        0.3 * sample3D(x * 4, y * 3, z * 4) +
+        Math.sin((x - y * y * 0.3) * 62 + sample3D(x * 3, y * 3, z)) * smoothstep(0.02, 0.3, x - y * 0.3),
+    },
+    mottled: {
+      depthRatio: 0.0003,
+      contrast: 0.4,
+      getHeight: (x, y, z) =>
+        0.3 -
+        1.2 * smoothstep(0.1, 0.6, sample3D(x * 9, y * 5, z * 9) + 0.4 * sample3D(x * 22, y * 18, z * 22)),
+    },
     granular: {
       depthRatio: 0.0035,
       contrast: 0.09,
@@ -55,9 +69,9 @@ export function createSculpture({ sculpture, ribCount = 10 }: SeedTraits, { samp
           ),
     },
     pitted: {
-      depthRatio: 0.014,
-      contrast: 0.2,
-      getHeight: (x, y, z) => 0.4 - 1.4 * smoothstep(-0.1, 0.75, sample3D(x * 8, y * 6, z * 8)),
+      depthRatio: 0.02,
+      contrast: 0.1,
+      getHeight: (x, y, z) => 0.4 - 1.4 * smoothstep(-0.4, 0.9, sample3D(x * 8, y * 6, z * 8)),
     },
     ribbed: {
       depthRatio: 0.04,

@@ -13,6 +13,7 @@ import {
   type Scene,
 } from '../../scene/index.ts';
 import { addArillateSeed } from '../../seed/appendages.ts';
+import { addSeedBody } from '../../seed/body.ts';
 import type { FruitModel, Specimen } from '../specimen.ts';
 import { addSpine } from '../spine.ts';
 import { addStalkStub } from '../stalks.ts';

@@ -104,6 +104,10 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
     // Every second catkin is shedding its seed.
     addFruit: (scene, index) =>
       addCapsule(scene, Math.floor(index / fruit.cluster.fruitCount) % 2 === 1 && random.next() < 0.55, 1),
+    addDiaspore: (scene) => {
+      addCapsule(scene, true, 6);
+      addStalkStub(scene, specimen);
+    },
     addDetail: (scene) => {
       for (const isOpen of [false, true]) {
         const addStalkedCapsule = (figure: Scene) => {
