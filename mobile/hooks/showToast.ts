@@ -1,12 +1,55 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { describeError } from '../store';
+import { describeError, UNDO_WINDOW_MS } from '../store';
 
-const VISIBILITY_MS = { success: 3000, error: 6000 };
+const VISIBILITY_MS = { success: 3000, error: 6000, undo: UNDO_WINDOW_MS };
+
+type ToastContent =
+  | { type: 'success' | 'error'; title: string; message?: string }
+  | { type: 'undo'; title: string; onUndo: () => void };
+
+export type StackedToast = ToastContent & { key: number };
+
+/** The library shows one toast at a time, so open undo offers, and messages that arrive meanwhile, share one. */
+let stackedToasts: StackedToast[] = [];
+let nextKey = 0;
+
+function setStackedToasts(toasts: StackedToast[]): void {
+  stackedToasts = toasts;
+  if (toasts.length === 0) Toast.hide();
+  else
+    Toast.show({ type: 'stack', position: 'bottom', autoHide: false, swipeable: false, props: { toasts } });
+}
+
+/** Returns a function that removes the toast early. */
+function addStackedToast(content: ToastContent): () => void {
+  const toast = { ...content, key: nextKey++ };
+  const timer = setTimeout(removeToast, VISIBILITY_MS[toast.type]);
+  function removeToast(): void {
+    clearTimeout(timer);
+    setStackedToasts(stackedToasts.filter((other) => other !== toast));
+  }
+  // Messages and older offers are above, so no Undo button moves when they expire.
+  setStackedToasts(toast.type === 'undo' ? [...stackedToasts, toast] : [toast, ...stackedToasts]);
+  return removeToast;
+}
 
 export function showToast(type: 'success' | 'error', title: string, message?: string): void {
-  Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
+  if (stackedToasts.length > 0) addStackedToast({ type, title, message });
+  else Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`);
+}
+
+export function showUndoToast(title: string, onUndo: () => void): void {
+  const removeToast = addStackedToast({
+    type: 'undo',
+    title,
+    onUndo() {
+      removeToast();
+      onUndo();
+    },
+  });
+  AccessibilityInfo.announceForAccessibility(`${title}. Undo is at the bottom of the screen.`);
 }
 
 export function showSaveError(error: unknown): void {

@@ -1,5 +1,43 @@
-import { ScrollScreen } from '../components/base/ScrollScreen';
+import type { Find } from '@leafmark/domain/finds';
+import { useState } from 'react';
+import { NotFoundScreen } from '../components/base/NotFoundScreen';
+import { FindEditor } from '../components/find/FindEditor';
+import { getFindName } from '../components/find/labels';
+import { useDeleteFind } from '../hooks/useDeleteFind';
+import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { useGoBack } from '../hooks/useGoBack';
+import { useAppSelector } from '../hooks/useStore';
+import type { StackScreenProps } from '../navigation/routes';
+import { selectFindById } from '../store';
 
-export function FindDetailScreen() {
-  return <ScrollScreen title="FindDetail" />;
+export function FindDetailScreen({ route }: StackScreenProps<'FindDetail'>) {
+  const goBack = useGoBack();
+  const deleteFind = useDeleteFind();
+  const { runAction } = useExclusiveAction();
+  // Stays on display while the screen slides away.
+  const [deletedFind, setDeletedFind] = useState<Find>();
+  const find = useAppSelector((state) => selectFindById(state, route.params.findId)) ?? deletedFind;
+
+  if (!find)
+    return (
+      <NotFoundScreen
+        title="This find isn’t here"
+        message="It may have been deleted, or saved on another device."
+      />
+    );
+
+  const deleteAndLeave = async () => {
+    setDeletedFind(find);
+    if (await deleteFind(find.id, getFindName(find))) goBack();
+    else setDeletedFind(undefined);
+  };
+
+  return (
+    <FindEditor
+      key={find.id}
+      find={find}
+      isDeleting={deletedFind !== undefined}
+      onDelete={() => runAction(deleteAndLeave)}
+    />
+  );
 }

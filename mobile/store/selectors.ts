@@ -1,9 +1,8 @@
 import {
   canRetryAutomatically,
-  hasPosition,
+  countFindsBySpecies,
   isAwaitingRecognition,
   type Find,
-  type LocatedFind,
 } from '@leafmark/domain/finds';
 import { createSelector } from '@reduxjs/toolkit';
 import { getActiveAccount, type Account, type Settings } from './account/profile';
@@ -16,24 +15,7 @@ export const selectUnreadableFindCount = (state: RootState) => state.activity.un
 /** Newest first. */
 export const selectFinds = (state: RootState) => state.finds.items;
 export const selectFindById = (state: RootState, findId: string) => getFind(state.finds, findId);
-export const selectLocatedFinds = createSelector([selectFinds], (finds): LocatedFind[] =>
-  finds.filter(hasPosition),
-);
-
-export const selectFindsBySpecies = createSelector(
-  [selectFinds, (_state: RootState, speciesId: string) => speciesId],
-  (finds, speciesId) => finds.filter((find) => find.speciesId === speciesId),
-);
-
-/** The count of Finds for each species that has any. */
-export const selectFindCountsBySpecies = createSelector(
-  [selectFinds],
-  (finds): ReadonlyMap<string, number> => {
-    const counts = new Map<string, number>();
-    for (const { speciesId } of finds) if (speciesId) counts.set(speciesId, (counts.get(speciesId) ?? 0) + 1);
-    return counts;
-  },
-);
+export const selectFindCountsBySpecies = createSelector([selectFinds], countFindsBySpecies);
 
 export type RecognitionStatus = 'recognizing' | 'ready' | 'offline' | 'retrying' | 'failed';
 

@@ -1,3 +1,4 @@
+export * from './bySpecies.ts';
 export * from './edits.ts';
 export * from './find.ts';
 export * from './localTime.ts';

@@ -7,6 +7,10 @@ export function isAwaitingRecognition(find: Find): boolean {
   return find.status === 'pending' && find.recognitionRetryCount !== undefined;
 }
 
+export function isReadyToReview(find: Find): boolean {
+  return find.status === 'pending' && find.candidates.length > 0;
+}
+
 export function canRetryAutomatically(find: Find): boolean {
   return isAwaitingRecognition(find) && (find.recognitionRetryCount ?? 0) < MAX_RECOGNITION_RETRIES;
 }

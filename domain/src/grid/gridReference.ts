@@ -19,6 +19,23 @@ function getAxisDigitCount(accuracyM = 0): number {
   return accuracyM > 30 ? 3 : 4;
 }
 
+/** Returns `undefined` if `easting` and `northing`, in meters, lie outside the lettered squares of `grid`. */
+export function formatGridReference(
+  grid: Grid,
+  easting: number,
+  northing: number,
+  axisDigitCount: number,
+): string | undefined {
+  const letters = grid.squares[Math.floor(northing / SQUARE_SIZE_M)]?.[Math.floor(easting / SQUARE_SIZE_M)];
+  if (!letters) return undefined;
+  // A reference names a square by its south-west corner, so digits are truncated, never rounded.
+  const formatAxis = (meters: number) =>
+    String(Math.floor(meters % SQUARE_SIZE_M))
+      .padStart(MAX_AXIS_DIGITS, '0')
+      .slice(0, axisDigitCount);
+  return `${letters} ${formatAxis(easting)} ${formatAxis(northing)}`;
+}
+
 /** Returns the Irish Grid reference in Ireland, the National Grid one in Britain, and otherwise `undefined`. */
 export function toGridReference(
   position: Position,
@@ -27,18 +44,8 @@ export function toGridReference(
   const grid = findGrid(position);
   if (!grid) return undefined;
   const { x: easting, y: northing } = grid.projection.forward({ x: position.lng, y: position.lat });
-  const letters = grid.squares[Math.floor(northing / SQUARE_SIZE_M)]?.[Math.floor(easting / SQUARE_SIZE_M)];
-  if (!letters) return undefined;
-  // A reference names a square by its south-west corner, so digits are truncated, never rounded.
-  const formatAxis = (meters: number) =>
-    String(Math.floor(meters % SQUARE_SIZE_M))
-      .padStart(MAX_AXIS_DIGITS, '0')
-      .slice(0, axisDigitCount);
-  return {
-    system: grid.system,
-    name: grid.name,
-    text: `${letters} ${formatAxis(easting)} ${formatAxis(northing)}`,
-  };
+  const text = formatGridReference(grid, easting, northing, axisDigitCount);
+  return text === undefined ? undefined : { system: grid.system, name: grid.name, text };
 }
 
 /** Returns the center of a square, or `undefined` if `letters` names none. The digit strings have equal length. */

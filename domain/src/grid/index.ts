@@ -1,2 +1,3 @@
 export { toGridReference, type GridReference } from './gridReference.ts';
+export { getGridSquares } from './gridSquares.ts';
 export { parsePosition } from './parsePosition.ts';

@@ -1,2 +1,3 @@
+export * from './searchFinds.ts';
 export * from './searchSpecies.ts';
 export * from './splitSearchWords.ts';

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { StackedToast } from '../../hooks/showToast';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { sizes, spacing, type Tone } from '../../styles/tokens';
 import { Notice } from '../base/Notice';
+import { UndoToast } from './UndoToast';
 
 function createMessageRenderer(tone: Tone): ToastConfig[string] {
   return function renderMessage({ isVisible, text1 = '', text2 }) {
@@ -17,16 +19,39 @@ function createMessageRenderer(tone: Tone): ToastConfig[string] {
   };
 }
 
+function renderStack({ isVisible, props }: ToastConfigParams<{ toasts: StackedToast[] }>) {
+  return (
+    isVisible &&
+    props.toasts.map((toast) => (
+      <View key={toast.key} role="alert" style={[styles.toast, styles.stacked]}>
+        {toast.type === 'undo' ? (
+          <UndoToast title={toast.title} onUndo={toast.onUndo} />
+        ) : (
+          <Notice tone={toast.type} title={toast.title} message={toast.message} />
+        )}
+      </View>
+    ))
+  );
+}
+
 const config: ToastConfig = {
+  stack: renderStack,
   success: createMessageRenderer('success'),
   error: createMessageRenderer('error'),
 };
 
 export function ToastHost() {
-  const { contentPadding } = useScreenLayout();
-  return <Toast config={config} topOffset={contentPadding.paddingTop - spacing.sm} />;
+  const { contentPadding, tabBarBottom } = useScreenLayout();
+  return (
+    <Toast
+      config={config}
+      topOffset={contentPadding.paddingTop - spacing.sm}
+      bottomOffset={tabBarBottom + sizes.tabBar}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
+  stacked: { marginBottom: spacing.sm },
   toast: { width: '100%', maxWidth: sizes.sheetWidth, paddingHorizontal: spacing.md },
 });

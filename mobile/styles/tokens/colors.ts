@@ -62,3 +62,14 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
+
+/** The bundled map. */
+export const mapColors = {
+  sea: '#CFE4E8',
+  land: '#F1F5E6',
+  otherLand: '#E6EAE3',
+  coast: '#8FB1A2',
+  grid: '#BBD3D2',
+  gridText: '#3B626B',
+  userPosition: '#1A66D1',
+} as const;

@@ -1,0 +1,42 @@
+import { isReadyToReview, type Find } from '@leafmark/domain/finds';
+import { useNavigation } from '@react-navigation/native';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectRecognitionStatus } from '../../store';
+import { Button } from '../base/Button';
+import { Notice } from '../base/Notice';
+import { Row } from '../base/Row';
+import { RecognitionProgress } from '../identify/RecognitionProgress';
+
+/** The next steps for a Find that has no species. */
+export function IdentificationNotice({ find }: { find: Find }) {
+  const navigation = useNavigation();
+  const findId = find.id;
+  const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
+
+  if (find.status === 'identified') return null;
+  if (find.status === 'pending' && status && status !== 'ready') {
+    return <RecognitionProgress findId={findId} status={status} />;
+  }
+  return (
+    <Notice
+      tone="neutral"
+      icon="help-circle-outline"
+      title={
+        find.status === 'pending' && !isReadyToReview(find) ? 'No match for this photo' : 'Which tree is it?'
+      }
+      message="The leaf key narrows it down in a few questions, and works without a signal."
+    >
+      <Row>
+        {find.candidates.length > 0 && (
+          <Button label="Review matches" compact onPress={() => navigation.navigate('Results', { findId })} />
+        )}
+        <Button
+          label="Use the leaf key"
+          variant="secondary"
+          compact
+          onPress={() => navigation.navigate('LeafKey', { findId })}
+        />
+      </Row>
+    </Notice>
+  );
+}

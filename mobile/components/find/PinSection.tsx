@@ -1,0 +1,74 @@
+import type { Find } from '@leafmark/domain/finds';
+import type { Position } from '@leafmark/domain/location';
+import { getViewBounds } from '@leafmark/domain/map';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, surfaces } from '../../styles/tokens';
+import { Button } from '../base/Button';
+import { InfoSection } from '../base/InfoSection';
+import { Row } from '../base/Row';
+import { Text } from '../base/Text';
+import { FindMap } from '../map/FindMap';
+import { PinEditorSheet } from './PinEditorSheet';
+
+interface PinSectionProps {
+  find: Find;
+  /** `null` removes the pin. */
+  onChange: (position: Position | null) => void;
+}
+
+export function PinSection({ find: { lat, lng, accuracyM, positionSource }, onChange }: PinSectionProps) {
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
+  const pin = useMemo(() => {
+    if (lat === undefined || lng === undefined) return undefined;
+    return { position: { lat, lng, accuracyM, positionSource }, bounds: getViewBounds([{ lat, lng }]) };
+  }, [lat, lng, accuracyM, positionSource]);
+
+  return (
+    <InfoSection title="Location" icon="map-outline">
+      {pin ? (
+        <View aria-hidden style={styles.preview}>
+          <FindMap isStatic bounds={pin.bounds} activePin={pin.position} />
+        </View>
+      ) : (
+        <Text variant="note">No location yet. Add a pin to see this find on your map.</Text>
+      )}
+      <Row>
+        <Button
+          label={pin ? 'Move pin' : 'Add a pin'}
+          variant="secondary"
+          compact
+          onPress={() => setIsEditorOpen(true)}
+          style={styles.action}
+        />
+        {pin && (
+          <Button
+            label="Remove pin"
+            variant="secondary"
+            compact
+            onPress={() => onChange(null)}
+            style={styles.action}
+          />
+        )}
+      </Row>
+      {isEditorOpen && (
+        <PinEditorSheet
+          initialPosition={pin?.position}
+          onConfirm={onChange}
+          onClose={() => setIsEditorOpen(false)}
+        />
+      )}
+    </InfoSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    ...surfaces.outlined,
+    height: 150,
+    borderRadius: radii.row,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  action: { flexGrow: 1 },
+});

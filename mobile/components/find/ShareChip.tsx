@@ -1,0 +1,20 @@
+import type { Find } from '@leafmark/domain/finds';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectShareStatus, type ShareStatus } from '../../store';
+import type { Tone } from '../../styles/tokens';
+import { StatusChip } from '../base/StatusChip';
+
+const SHARE_CHIPS: Record<ShareStatus, { label: string; tone: Tone }> = {
+  private: { label: 'Private', tone: 'neutral' },
+  needsSpecies: { label: 'Needs a species', tone: 'warning' },
+  needsSignIn: { label: 'Sign in to share', tone: 'warning' },
+  otherAccount: { label: 'Other account', tone: 'warning' },
+  queued: { label: 'Waiting to share', tone: 'warning' },
+  synced: { label: 'Shared', tone: 'success' },
+  failed: { label: 'Share failed', tone: 'error' },
+};
+
+export function ShareChip({ find }: { find: Find }) {
+  const status = useAppSelector((state) => selectShareStatus(state, find));
+  return <StatusChip {...SHARE_CHIPS[status]} />;
+}

@@ -1,0 +1,59 @@
+import { getSpecies } from '@leafmark/domain/catalogue';
+import { searchSpecies } from '@leafmark/domain/search';
+import { useCallback, useState } from 'react';
+import { Button } from '../base/Button';
+import { SearchField } from '../base/SearchField';
+import { Sheet } from '../base/Sheet';
+import { Text } from '../base/Text';
+import { SpeciesList } from '../guide/SpeciesList';
+
+interface SpeciesPickerSheetProps {
+  title: string;
+  /** Badge text by species id. These species come first, in this order, until the user searches. */
+  badges: ReadonlyMap<string, string | undefined>;
+  isLimitedToBadges?: boolean;
+  /** Labels a button that selects `undefined`. */
+  clearLabel?: string;
+  onSelect: (speciesId: string | undefined) => void;
+  /** Also called after `onSelect`. */
+  onClose: () => void;
+}
+
+export function SpeciesPickerSheet({
+  title,
+  badges,
+  isLimitedToBadges,
+  clearLabel,
+  onSelect,
+  onClose,
+}: SpeciesPickerSheetProps) {
+  const [query, setQuery] = useState('');
+  const matches = searchSpecies(query).filter(({ id }) => !isLimitedToBadges || badges.has(id));
+  const suggestions = query === '' ? [...badges.keys()].map(getSpecies) : [];
+  const selectSpecies = useCallback(
+    (speciesId?: string) => {
+      onSelect(speciesId);
+      onClose();
+    },
+    [onSelect, onClose],
+  );
+
+  return (
+    <Sheet title={title} layout="fullHeightList" onClose={onClose}>
+      <SearchField label="Search trees" value={query} onChangeText={setQuery} />
+      {clearLabel !== undefined && query === '' && (
+        <Button label={clearLabel} variant="secondary" compact onPress={selectSpecies} />
+      )}
+      <SpeciesList
+        species={[...new Set([...suggestions, ...matches])]}
+        getBadge={(speciesId) => badges.get(speciesId)}
+        onSelect={selectSpecies}
+        ListEmptyComponent={
+          <Text color="textMuted" centered>
+            No trees match. Try another name.
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,167 @@
+import type { LocatedFind } from '@leafmark/domain/finds';
+import type { Coordinates } from '@leafmark/domain/location';
+import type { Bounds } from '@leafmark/domain/map';
+import { createContext, use, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ClusteredMapView from 'react-native-map-clustering';
+import type MapView from 'react-native-maps';
+import { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+import { PIN_IMAGES } from '../../assets/map/markerImages';
+import { getMarkerImage } from './getMarkerImage';
+import { getMarkerLabel } from './getMarkerLabel';
+import type { FindMapProps } from './types';
+
+const REGION_MARGIN_SCALE = 1.3;
+const CLUSTER_RADIUS = 32;
+// Markers are images, because Android's New Architecture clips those drawn from views.
+const MARKER_PROPS = { anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
+
+const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
+const toCoordinates = ({ latitude, longitude }: LatLng): Coordinates => ({ lat: latitude, lng: longitude });
+
+function toRegion({ south, west, north, east }: Bounds): Region {
+  return {
+    latitude: (south + north) / 2,
+    longitude: (west + east) / 2,
+    latitudeDelta: Math.min(170, (north - south) * REGION_MARGIN_SCALE),
+    longitudeDelta: Math.min(350, (east - west) * REGION_MARGIN_SCALE),
+  };
+}
+
+/** New children rebuild the cluster index, so the active pin is a constant child that reads this context. */
+const ActivePinContext = createContext<Pick<FindMapProps, 'activePin' | 'onActivePinMove'>>({});
+
+function ActiveMarker() {
+  const { activePin, onActivePinMove } = use(ActivePinContext);
+  if (!activePin) return null;
+  return (
+    <Marker
+      {...MARKER_PROPS}
+      testID="active-pin"
+      coordinate={toLatLng(activePin)}
+      image={PIN_IMAGES.activePin}
+      zIndex={1}
+      draggable={onActivePinMove !== undefined}
+      onDragEnd={({ nativeEvent }) => onActivePinMove?.(toCoordinates(nativeEvent.coordinate))}
+    />
+  );
+}
+
+interface FindMarkerProps {
+  find: LocatedFind;
+  /** The clustering library reads this prop. */
+  coordinate: LatLng;
+  onPress: FindMapProps['onFindsPress'];
+}
+
+function FindMarker({ find, coordinate, onPress }: FindMarkerProps) {
+  return (
+    <Marker
+      {...MARKER_PROPS}
+      accessibilityLabel={getMarkerLabel(find)}
+      coordinate={coordinate}
+      image={PIN_IMAGES.pin}
+      onPress={() => onPress?.([find])}
+    />
+  );
+}
+
+interface Cluster {
+  id: number;
+  geometry: { coordinates: [lng: number, lat: number] };
+  properties: { point_count: number };
+  onPress: () => void;
+}
+
+function renderCluster({ id, geometry, properties: { point_count: findCount }, onPress }: Cluster) {
+  const [longitude, latitude] = geometry.coordinates;
+  return (
+    <Marker
+      key={id}
+      {...MARKER_PROPS}
+      accessibilityLabel={getMarkerLabel(undefined, findCount)}
+      coordinate={{ latitude, longitude }}
+      image={getMarkerImage(findCount)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function GoogleMap({
+  bounds,
+  insets,
+  finds,
+  onFindsPress,
+  activePin,
+  onActivePinMove,
+  userPosition,
+  isStatic = false,
+  ref,
+}: FindMapProps) {
+  const mapRef = useRef<MapView>(null);
+  const [initialRegion] = useState(() => toRegion(bounds));
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) mapRef.current?.animateToRegion(toRegion(bounds));
+  }, [bounds, isReady]);
+
+  useImperativeHandle(ref, () => ({
+    changeZoom: (levelCount) =>
+      void mapRef.current
+        ?.getCamera()
+        .then(
+          ({ zoom = 0 }) => mapRef.current?.animateCamera({ zoom: zoom + levelCount }, { duration: 200 }),
+          console.error,
+        ),
+  }));
+
+  const markers = useMemo(
+    () => [
+      ...(finds ?? []).map((find) => (
+        <FindMarker key={find.id} find={find} coordinate={toLatLng(find)} onPress={onFindsPress} />
+      )),
+      <ActiveMarker key="active" />,
+    ],
+    [finds, onFindsPress],
+  );
+
+  return (
+    <ActivePinContext value={{ activePin, onActivePinMove }}>
+      <ClusteredMapView
+        testID="google-map"
+        provider={PROVIDER_GOOGLE}
+        // The library's types misdescribe both callbacks: they receive the map itself, and GeoJSON features.
+        mapRef={(map) => void (mapRef.current = map as unknown as MapView)}
+        onClusterPress={(_cluster, leaves) =>
+          onFindsPress?.(
+            (leaves as unknown as { properties: FindMarkerProps }[]).map(({ properties }) => properties.find),
+          )
+        }
+        initialRegion={initialRegion}
+        // Android throws if padding is set before the map exists.
+        mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
+        onMapReady={() => setIsReady(true)}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== 'marker-press') onActivePinMove?.(toCoordinates(nativeEvent.coordinate));
+        }}
+        radius={CLUSTER_RADIUS}
+        renderCluster={renderCluster}
+        preserveClusterPressBehavior
+        spiralEnabled={false}
+        animationEnabled={false}
+        showsUserLocation={userPosition !== undefined}
+        showsMyLocationButton={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scrollEnabled={!isStatic}
+        zoomEnabled={!isStatic}
+        style={StyleSheet.absoluteFill}
+      >
+        {markers}
+      </ClusteredMapView>
+    </ActivePinContext>
+  );
+}

@@ -1,0 +1,97 @@
+/* createLeafletMap.ts sets the --map-* variables from the style tokens. */
+.find-map.leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: var(--map-sea);
+  color: var(--map-text);
+  font:
+    11px/14px var(--map-font),
+    sans-serif;
+}
+
+.find-map .leaflet-bottom {
+  bottom: max(4px, var(--map-bottom-inset) - 8px);
+}
+
+.find-map.leaflet-container .leaflet-left .leaflet-control {
+  margin: 0 0 4px 16px;
+}
+
+.find-map.leaflet-container .leaflet-control-attribution {
+  padding: 0;
+  background: none;
+  color: inherit;
+  font-size: 10px;
+}
+
+.find-map .leaflet-control-scale-line {
+  border-color: var(--map-heading);
+  background: var(--map-glass);
+  color: var(--map-heading);
+  text-shadow: none;
+}
+
+.map-vicinity:not(:empty) {
+  padding: 4px 10px;
+  border-radius: 12px;
+  background: var(--map-surface);
+  color: var(--map-heading);
+  font:
+    12px/16px var(--map-font-strong),
+    sans-serif;
+}
+
+.map-label span {
+  position: absolute;
+  white-space: nowrap;
+}
+
+.map-grid-label span {
+  bottom: 2px;
+  left: 4px;
+  color: var(--map-grid-text);
+  font-size: 10px;
+}
+
+.map-town span {
+  bottom: 4px;
+  transform: translateX(-50%);
+  -webkit-text-stroke: 3px var(--map-land);
+  paint-order: stroke;
+}
+
+.map-town::before {
+  content: '';
+  position: absolute;
+  inset: -3px;
+  border: 1px solid currentColor;
+  border-radius: 50%;
+  background: var(--map-surface);
+}
+
+.map-town-major {
+  color: var(--map-heading);
+  font:
+    12px/15px var(--map-font-strong),
+    sans-serif;
+}
+
+.map-cluster span {
+  position: absolute;
+  inset: 0;
+  z-index: 201;
+  color: var(--map-surface);
+  font:
+    12px/44px var(--map-font-strong),
+    sans-serif;
+  text-align: center;
+}
+
+.map-user-position {
+  box-sizing: border-box;
+  border: 3px solid var(--map-surface);
+  border-radius: 50%;
+  background: var(--map-user-position);
+  box-shadow: 0 0 0 10px color-mix(in srgb, var(--map-user-position) 20%, transparent);
+}

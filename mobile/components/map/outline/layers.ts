@@ -1,0 +1,29 @@
+import coast from '../../../assets/map/coast.json' with { type: 'json' };
+import { mapColors } from '../../../styles/tokens';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 19;
+export const ATTRIBUTION = 'Natural Earth · GeoNames';
+
+interface OutlineLayer {
+  /** [lng, lat] points. Lines are closed rings if the layer has a `fill`. */
+  lines: number[][][];
+  fill?: string;
+  stroke: string;
+  strokeWidth: number;
+  strokeDasharray?: string;
+}
+
+/** In drawing order. */
+export const OUTLINE_LAYERS: OutlineLayer[] = [
+  { lines: coast.otherLand, fill: mapColors.otherLand, stroke: mapColors.coast, strokeWidth: 0.5 },
+  { lines: coast.localLand, fill: mapColors.land, stroke: mapColors.coast, strokeWidth: 1 },
+  { lines: coast.borders, stroke: mapColors.coast, strokeWidth: 1, strokeDasharray: '3 3' },
+];
+
+/** The side in meters of the grid squares that are drawn at `zoom`. */
+export function getGridSize(zoom: number): 100 | 1000 | 10_000 | undefined {
+  if (zoom >= 16.5) return 100;
+  if (zoom >= 13.25) return 1000;
+  return zoom >= 10 ? 10_000 : undefined;
+}

@@ -1,0 +1,44 @@
+import { applyFindEdit, validateFindEdit, type Find, type FindEdit } from '@leafmark/domain/finds';
+import { useState } from 'react';
+import { editFind } from '../store';
+import { useAppDispatch } from './useStore';
+
+/** Removes the fields of `draft` that equal those of `saved`. */
+function omitSavedFields(draft: FindEdit, saved: FindEdit): FindEdit {
+  return Object.fromEntries(
+    Object.entries(draft).filter(([field, value]) => value !== saved[field as keyof FindEdit]),
+  );
+}
+
+/** Holds only the fields that the user changed, so that saving never overwrites a change made elsewhere. */
+export function useFindDraft(find: Find) {
+  const dispatch = useAppDispatch();
+  const [draft, setDraft] = useState<FindEdit>({});
+
+  // A species that was saved since, in the leaf key for example, is the user's latest choice.
+  const [savedSpeciesId, setSavedSpeciesId] = useState(find.speciesId);
+  if (savedSpeciesId !== find.speciesId) {
+    setSavedSpeciesId(find.speciesId);
+    setDraft({ ...draft, speciesId: undefined });
+  }
+
+  const savedText = { label: find.label ?? '', notes: find.notes ?? '' };
+  const errors = validateFindEdit(draft);
+  const { speciesId, position } = draft;
+
+  return {
+    label: draft.label ?? savedText.label,
+    notes: draft.notes ?? savedText.notes,
+    /** `find` with the draft's species and position. */
+    preview: applyFindEdit(find, { speciesId, position }, 0),
+    errors,
+    isDirty: Object.keys(errors).length > 0 || applyFindEdit(find, draft, 0) !== find,
+    updateDraft: (edit: FindEdit) =>
+      setDraft((current) => omitSavedFields({ ...current, ...edit }, savedText)),
+    /** Anything typed while the write is in progress stays in the draft. */
+    saveDraft: async (extraEdit?: FindEdit) => {
+      await dispatch(editFind(find.id, { ...draft, ...extraEdit }));
+      setDraft((current) => omitSavedFields(current, draft));
+    },
+  };
+}
