@@ -6,10 +6,10 @@ import { SMALL_SIZE_PX } from './plate.ts';
 
 export const ASSET_DIRECTORY = path.resolve(import.meta.dirname, '../../mobile/assets/species');
 
-const WEBP_QUALITIES = [80, 68, 56, 44, 34];
+const WEBP_QUALITIES = [75, 62, 50, 40, 32, 25, 19];
 // Bark has detail in every pixel; the other plates are mostly plain paper.
-const BARK_TARGET_BYTES = { full: 150_000, small: 24_000 };
-const TARGET_BYTES = { full: 90_000, small: 16_000 };
+const BARK_TARGET_BYTES = { full: 120_000, small: 20_000 };
+const TARGET_BYTES = { full: 75_000, small: 14_000 };
 
 /** Paths are relative to the asset directory. */
 export function getPlatePaths(speciesId: string, part: SpeciesPart): { full: string; small: string } {
