@@ -168,10 +168,13 @@ function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): 
 /** Pushes overlapping florets apart. Only sites close together in the list are compared. */
 export function separateSites(sites: FloretSite[], minDistanceMm: number): void {
   const windowSize = 60;
+  // In a small cluster every floret should be in view, so distance in depth counts for less.
+  const depthWeight = sites.length <= 6 ? 0.35 : 1;
   for (let pass = 0; pass < 6; pass++) {
     for (const [index, site] of sites.entries()) {
       for (const other of sites.slice(index + 1, index + windowSize)) {
-        const offset = subtract(other.position, site.position);
+        const [x, y, z] = subtract(other.position, site.position);
+        const offset: Vec3 = [x, y, z * depthWeight];
         const overlapMm = minDistanceMm - getLength(offset);
         if (overlapMm <= 0) continue;
         site.position = addScaled(site.position, normalize(offset), -overlapMm * 0.35);

@@ -52,7 +52,7 @@ export function addBudScales(context: TwigContext, rachis: Curve, lengthMm: numb
         shape: 'elliptic',
         lengthMm: scaleMm,
         widthMm: Math.min(scaleMm * 0.8, 2.2 + scaleMm * 0.25),
-        angleDeg: 62 - index * 4,
+        angleDeg: (lengthMm > 8 ? 48 : 62) - index * 4,
         curveDeg: lengthMm > 8 ? -20 : 45,
         azimuthDeg: index * GOLDEN_ANGLE_DEGREES,
         radiusMm: lengthMm * 0.06,

@@ -54,11 +54,18 @@ export function addCatkin(
   const totalMm = catkin.peduncleMm + catkin.widthMm * 0.15 + lengthMm;
   const course = createRachis(attachment, totalMm, catkin.posture);
   const phase = random.range(0, 100);
-  const rachis: Curve = (t) => add(course(t), [noise.sample2D(phase, t * 1.1) * t * totalMm * 0.035, 0, 0]);
+  const rachis: Curve = (t) =>
+    add(course(t), [
+      noise.sample2D(phase, t * 1.1) * t * totalMm * (catkin.posture === 'pendent' ? 0.045 : 0.11),
+      0,
+      0,
+    ]);
   const start = 1 - lengthMm / totalMm;
   // A stout scaly catkin, such as a walnut's, has more florets on a thicker core rather than larger ones.
   const floretTraits =
-    catkin.structure === 'scaly' && catkin.widthMm > 10 ? { ...catkin, widthMm: 7.5 } : catkin;
+    catkin.structure === 'scaly' && catkin.widthMm > 10
+      ? { ...catkin, widthMm: catkin.widthMm * 0.74 }
+      : catkin;
   const extraRadiusMm = (catkin.widthMm - floretTraits.widthMm) / 2;
   const stalkRadiusMm = Math.min(0.3 + catkin.widthMm * 0.035, catkin.widthMm * coreRatio * 0.6);
   addTube(scene, {
@@ -73,7 +80,8 @@ export function addCatkin(
     segments: [10, 30],
     material: createTissueMaterial(context, catkin.color),
   });
-  const floretCount = getFloretCount({ ...catkin, lengthMm }) * (catkin.widthMm / floretTraits.widthMm) ** 2;
+  const floretCount =
+    getFloretCount({ ...catkin, lengthMm }) * (catkin.widthMm / floretTraits.widthMm) ** 1.3;
   for (let index = 0; index + 1 <= floretCount; index++) {
     const fraction = (index + 0.5 + random.jitter(0.5)) / floretCount;
     const [fromBase, fromTip] = [

@@ -28,7 +28,7 @@ function poseSite(site: FloretSite, { form, petals, corollaTube }: FloretTraits)
     site.direction = normalize(add(site.direction, [0, 0.6, petals.angleDeg > 60 ? 0.7 : 0.2]));
   else if (petals && petals.angleDeg > 60)
     site.direction = normalize(
-      add(site.direction, [0, 0, petals.whorlCount === 3 ? 1.3 : petals.lengthMm > 5 ? 0.75 : 0.4]),
+      add(site.direction, [0, 0, petals.widthMm >= 18 ? 1.4 : petals.lengthMm > 5 ? 0.75 : 0.4]),
     );
 }
 

@@ -1,5 +1,5 @@
 import type { FlowerTraits } from '@leafmark/domain/traits';
-import { addTube } from '../scene/index.ts';
+import { addTube, measureBounds, measureExtent, Scene } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import type { ScaledFigure } from '../twig/figures.ts';
 import { addCatkin } from './catkin.ts';
@@ -11,7 +11,7 @@ import { addSyconium } from './syconium.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 /** A floret wider than this fraction of the spray needs no magnifying. */
-const MAX_MAGNIFIED_FRACTION = 0.15;
+const MAX_MAGNIFIED_FRACTION = 0.17;
 
 function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
   const { scene } = context;
@@ -40,7 +40,7 @@ function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
   const isFlat = floret.petals && floret.petals.angleDeg > 60;
   const toward =
     floret.form === 'pea' || floret.form === 'bilateral'
-      ? ([-0.6, floret.corollaTube ? 0.25 : 0, 1] as const)
+      ? ([-0.6, floret.corollaTube ? -0.15 : 0, 1] as const)
       : ([-0.3, 0.75, isFlat ? 1 : 0.3] as const);
   scene.addGroup(
     { toward: floret.corollaTube?.shape === 'urn' ? [-0.2, -1, 0.5] : toward, facing: [0, 1, 0] },
@@ -63,7 +63,7 @@ function addDetail(context: TwigContext, inflorescence: Inflorescence): void {
 function needsDetail(inflorescence: Inflorescence, sprayMm: number): boolean {
   if (inflorescence.type === 'catkin')
     return inflorescence.structure !== 'scaly' || inflorescence.sex === 'female';
-  if (inflorescence.type === 'head') return inflorescence.widthMm < sprayMm * MAX_MAGNIFIED_FRACTION * 0.8;
+  if (inflorescence.type === 'head') return inflorescence.widthMm < sprayMm * MAX_MAGNIFIED_FRACTION * 0.7;
   return (
     inflorescence.floret.form === 'syconium' ||
     getFloretSize(inflorescence.floret) < sprayMm * MAX_MAGNIFIED_FRACTION
@@ -77,10 +77,22 @@ export function createDetailFigures(
   sprayMm: number,
 ): ScaledFigure[] {
   const subjects = flower.inflorescences.filter((inflorescence) => needsDetail(inflorescence, sprayMm));
+  if (flower.sexuality === 'dioecious' && subjects.length > 1) {
+    // The sexes are of like size, so they share a scale, male on the left as with the sprays.
+    const build = (pair: Scene) => {
+      for (const subject of subjects) {
+        const scene = new Scene();
+        addDetail({ ...context, scene }, subject);
+        const rightMm = pair.meshes.length > 0 ? measureBounds(pair).max[0] + measureExtent(pair) * 0.2 : 0;
+        pair.mergeScene(scene, [rightMm - measureBounds(scene).min[0], 0, 0]);
+      }
+    };
+    return [{ build, maxSize: [0.4, 0.21], side: [1, -1] }];
+  }
   const size = subjects.length > 1 ? 0.2 : 0.3;
-  return subjects.map((inflorescence, index) => ({
-    build: (scene) => addDetail({ ...context, scene }, inflorescence),
+  return subjects.map((subject) => ({
+    build: (scene) => addDetail({ ...context, scene }, subject),
     maxSize: [size, size],
-    side: [index < subjects.length - 1 && flower.sexuality === 'dioecious' ? -0.2 : 1, -1],
+    side: [1, -1],
   }));
 }

@@ -39,7 +39,11 @@ export function createPetalMaterial(
     : mixColors(color, [0.78, 0.8, 0.45], 0.35);
   const reverseColor = petals.reverseColor ? parseHexColor(petals.reverseColor) : undefined;
   const blotchColor = blotchHex ? parseHexColor(blotchHex) : undefined;
-  const veinColor = mixColors(scaleColor(reverseColor ?? color, 0.78), VEIN_COLOR, 0.2);
+  const veinColor = mixColors(
+    scaleColor(mixColors(color, reverseColor ?? color, 0.5), 0.82),
+    VEIN_COLOR,
+    0.2,
+  );
   return {
     translucency: 0.5,
     gloss: 0.06,
@@ -52,7 +56,7 @@ export function createPetalMaterial(
         result = mixColors(
           result,
           reverseColor,
-          isBack ? 0.12 + 0.88 * flush : 0.3 * smoothstep(-0.5, 0.8, noise.sample2D(u * 2 + noiseOffset, v)),
+          isBack ? 0.12 + 0.88 * flush : 0.26 * smoothstep(-0.2, 0.8, noise.sample2D(u * 2 + noiseOffset, v)),
         );
       }
       if (blotchColor) {

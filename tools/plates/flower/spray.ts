@@ -13,6 +13,7 @@ import type { Attachment } from './stalk.ts';
 export type Inflorescence = FlowerTraits['inflorescences'][number];
 
 interface Spray {
+  primary: Inflorescence;
   axis: ShootAxis;
   leaves: SprayLeaves | undefined;
   /** Approximate size of the whole spray. */
@@ -59,9 +60,11 @@ function addFloweringAxil(
   inflorescence: Inflorescence,
 ): void {
   const { twig } = context;
-  // On a level twig, erect flowers stand on the upper side.
+  // Rising flowers take the upper side, where they do not cross the twig.
   const isLevel = getTangent(axis.path, axil.t)[1] < 0.55;
-  const azimuthDeg = isLevel && inflorescence.posture === 'erect' ? -70 : axil.azimuthDeg;
+  const isOnlySideShoot = axis.axils.length === 1 && inflorescence.position === 'terminal';
+  const isRising = inflorescence.posture === 'erect' || inflorescence.posture === 'spreading';
+  const azimuthDeg = isRising && (isLevel || isOnlySideShoot) ? -75 : axil.azimuthDeg;
   const root = getTubePoint(axis.path, axis.radiusMm * 0.8, axil.t, azimuthDeg);
   const isPendent = inflorescence.posture === 'pendent';
   const outward = addScaled(addScaled(root.normal, root.axis, 0.6), [0, 0, 1], 0.25);
@@ -86,8 +89,9 @@ function addFloweringAxil(
     );
     attachment = { position: tip.at, direction: tip.toward };
   }
-  if (!isPendent || (azimuthDeg < 90 && azimuthDeg > -120) || twig.arrangement !== 'opposite')
-    addInflorescence(context, inflorescence, attachment, figureMm);
+  // The two inflorescences of an opposite pair would hang one over the other.
+  const isHidden = isPendent && twig.arrangement === 'opposite' && Math.abs(azimuthDeg) > 90;
+  if (!isHidden) addInflorescence(context, inflorescence, attachment, figureMm);
   if (!leaves) return;
   const isLeafyStalk =
     inflorescence.type === 'catkin' && inflorescence.peduncleMm >= 7 && inflorescence.lengthMm < 100;
@@ -100,29 +104,40 @@ function addFloweringAxil(
         turnDeg,
       );
   } else if (!leaves.isUnfolding) {
-    addAxilLeaf(context, leaves, axis, axil);
+    // Petals show best against a leaf, and greenish florets that hang down show best against the paper.
+    const isRaised =
+      isPendent && (axil.azimuthDeg < 0 || inflorescence.type === 'catkin' || !inflorescence.floret.petals);
+    const turnDeg = isRaised
+      ? 24 + axil.nodeIndex * 22
+      : -Math.sign(axil.azimuthDeg) * (52 + axil.nodeIndex * 7);
+    addAxilLeaf(context, leaves, axis, axil.t, turnDeg);
   }
 }
 
-function addAxilLeaf(context: TwigContext, leaves: SprayLeaves, axis: ShootAxis, axil: Axil): void {
-  addSprayLeaf(
-    context,
-    leaves,
-    { position: axis.path(axil.t), direction: getTangent(axis.path, axil.t) },
-    -Math.sign(axil.azimuthDeg) * (52 + axil.nodeIndex * 7),
-  );
+function addAxilLeaf(
+  context: TwigContext,
+  leaves: SprayLeaves,
+  axis: ShootAxis,
+  t: number,
+  turnDeg: number,
+): void {
+  addSprayLeaf(context, leaves, { position: axis.path(t), direction: getTangent(axis.path, t) }, turnDeg);
 }
 
 function addSprayTip(
   context: TwigContext,
-  { axis, leaves, figureMm }: Spray,
+  { axis, leaves, figureMm, primary }: Spray,
   terminal: Inflorescence | undefined,
 ): void {
   const tip: Attachment = { position: axis.path(1), direction: getTangent(axis.path, 1) };
   if (terminal) addInflorescence(context, terminal, tip, figureMm);
   else addShootTip(context, axis);
   // Leaves beyond the last lateral flowers would only make those flowers smaller on the plate.
-  if (!leaves || (!terminal && !leaves.isUnfolding && axis.axils.length < 3)) return;
+  if (
+    !leaves ||
+    (!terminal && !leaves.isUnfolding && (primary.type === 'catkin' || primary.posture === 'pendent'))
+  )
+    return;
   const turnsDeg = leaves.isUnfolding
     ? [-52, 4, 58]
     : terminal
@@ -183,6 +198,7 @@ export function addSpray(
     ),
   });
   const spray: Spray = {
+    primary,
     axis,
     leaves,
     figureMm: lengthMm * 0.7 + Math.max(extentMm, leaves ? leaves.foliage.bladeMm * leaves.sizeRatio : 0),
@@ -192,7 +208,7 @@ export function addSpray(
   for (const axil of axis.axils) {
     const inflorescence = nodes[axil.nodeIndex];
     if (inflorescence) addFloweringAxil(context, spray, axil, inflorescence);
-    else if (leaves?.isSmall) addAxilLeaf(context, leaves, axis, { ...axil, nodeIndex: 4 });
+    else if (leaves?.isSmall) addAxilLeaf(context, leaves, axis, axil.t, -Math.sign(axil.azimuthDeg) * 80);
     else addLateralBud(context, axis, axil);
     if (twig.shoot.thorns && axil.nodeIndex % 3 === 1)
       addAxilThorns(context, axis, { ...axil, azimuthDeg: -axil.azimuthDeg }, twig.shoot.thorns);

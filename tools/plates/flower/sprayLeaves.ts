@@ -45,7 +45,12 @@ export function addSprayLeaf(
     sizeRatio *
     Math.sin(toRadians(fold + Math.abs(roll)));
   scene.addGroup(
-    { at: add(path(1), [0, 0, -riseMm * 0.7]), toward: getTangent(path, 1), roll, scale: sizeRatio },
+    {
+      at: add(path(1), [0, 0, -riseMm * 0.7 - Math.min(18, foliage.bladeMm * sizeRatio * 0.4)]),
+      toward: getTangent(path, 1),
+      roll,
+      scale: sizeRatio,
+    },
     () => addLeafBlade(scene, foliage, { bend: random.range(-18, 22), fold, sweep: random.jitter(0.07) }),
   );
 }

@@ -7,6 +7,7 @@ import {
   getDirection,
   normalize,
   subtract,
+  type Material,
   type Vec3,
   GOLDEN_ANGLE_DEGREES,
 } from '../scene/index.ts';
@@ -28,17 +29,23 @@ interface AntherOptions {
 }
 
 export function addAnther(
-  { scene, random }: TwigContext,
+  { scene, random, noise }: TwigContext,
   { center, direction, lengthMm, color, detail }: AntherOptions,
 ): void {
-  const material = { color: scaleColor(color, random.range(0.88, 1.08)), contour: 0.4, translucency: 0.35 };
+  const material: Material = {
+    color: scaleColor(color, random.range(0.88, 1.08)),
+    contour: 0.4,
+    translucency: 0.35,
+  };
+  if (detail === 2)
+    material.bump = ({ u, v, noiseOffset }) => lengthMm * 0.006 * noise.sample2D(u * 14 + noiseOffset, v * 9);
   const radiusMm = Math.min(lengthMm * 0.38, 0.42 + lengthMm * 0.05);
   scene.addGroup({ at: center, toward: direction, roll: random.jitter(50) }, () => {
     if (detail < 2)
       return addEllipsoid(scene, { radius: [radiusMm, lengthMm / 2, radiusMm], segments: [5, 4], material });
     for (const side of [-0.5, 0.5]) {
       const radius: Vec3 = [radiusMm * 0.62, lengthMm / 2, radiusMm * 0.72];
-      addEllipsoid(scene, { center: [side * radiusMm, 0, 0], radius, segments: [8, 8], material });
+      addEllipsoid(scene, { center: [side * radiusMm, 0, 0], radius, segments: [10, 11], material });
     }
   });
 }

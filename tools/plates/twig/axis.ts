@@ -7,7 +7,6 @@ import {
   rotateAround,
   toRadians,
   type Curve,
-  type Vec3,
 } from '../scene/index.ts';
 import type { TwigContext } from './context.ts';
 import type { HairRoot } from './surface.ts';

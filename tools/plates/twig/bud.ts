@@ -158,8 +158,18 @@ function addBudBody(context: TwigContext, bud: BudTraits): void {
   if (bud.shape === 'naked') return addLeafPrimordia(context, bud, 2);
   const getPoint = createBudSurface(bud, PROFILES[bud.shape], bud.incurved ? 0.16 : 0.04);
   context.scene.addSurface({
-    point: (u, v) => getPoint(v, u * 360 - 180),
-    segments: [20, 24],
+    // The first rows round the base off into the shoot.
+    point: (u, v) => {
+      const rim = getPoint(Math.max(0, (v - 0.15) / 0.85), u * 360 - 180);
+      const sink = Math.max(0, 1 - v / 0.15);
+      const closure = Math.sqrt(1 - sink * sink);
+      return [
+        rim[0] * closure,
+        rim[1] - sink * bud.widthMm * 0.16,
+        rim[2] * closure - sink * bud.widthMm * 0.2,
+      ];
+    },
+    segments: [24, 34],
     isClosed: true,
     material: createScaleMaterial(context, { ...bud, scaleCount: 1 }, 1),
   });
@@ -181,15 +191,17 @@ function addBudBody(context: TwigContext, bud: BudTraits): void {
 /** Adds a winter bud along +y, with +z away from its shoot. */
 export function addBud(context: TwigContext, bud: BudTraits = context.twig.bud): void {
   const { scene, twig } = context;
-  const stalkMm = bud.stalkMm ?? 0;
-  addTube(scene, {
-    path: [
-      [0, -bud.widthMm * 0.3, 0],
-      [0, stalkMm + bud.lengthMm * 0.04, 0],
-    ],
-    radius: bud.widthMm * 0.25,
-    segments: [12, 2],
-    material: { color: parseHexColor(twig.shoot.color) },
-  });
+  const { stalkMm = 0, widthMm } = bud;
+  if (stalkMm > 0) {
+    addTube(scene, {
+      path: [
+        [0, -widthMm * 0.6, -widthMm * 0.16],
+        [0, stalkMm * 0.3, 0],
+        [0, stalkMm + 0.2, 0],
+      ],
+      radius: widthMm * 0.21,
+      material: { color: parseHexColor(twig.shoot.color) },
+    });
+  }
   scene.addGroup({ at: [0, stalkMm, 0] }, () => addBudBody(context, bud));
 }
