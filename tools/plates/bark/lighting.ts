@@ -42,7 +42,9 @@ function computeShadowHeights({ heightMm, sizePx, pxPerMm }: BarkSurface): Float
 
 /** Lights the height field as the side of a cylinder and returns opaque RGBA bytes. */
 export function shadeSurface(surface: BarkSurface): Uint8ClampedArray {
-  const { heightMm, albedo, gloss, sizePx, pxPerMm, grainMm } = surface;
+  const { albedo, gloss, sizePx, pxPerMm, grainMm } = surface;
+  // Weathering rounds every step; unblurred, a step shades as an aliased hairline.
+  const heightMm = blurField(surface.heightMm, sizePx, sizePx * 0.00062);
   const shadowMm = computeShadowHeights(surface);
   const nearMeanMm = blurField(heightMm, sizePx, sizePx * 0.004);
   const farMeanMm = blurField(heightMm, sizePx, sizePx * 0.022);

@@ -29,7 +29,7 @@ export function addLenticels(surface: BarkSurface, lenticels: NonNullable<BarkTr
     if (random.next() < rowFraction) region.y = random.pick(rows) + random.jitter(0.016);
     const opacity = random.range(0.6, 1);
     visitRegion(surface, region, (index, across, along) => {
-      const cork = noise.sample2D(u[index]! / grainMm / 2.2, v[index]! / grainMm / 3);
+      const cork = 1.4 * noise.sampleFractal2D(u[index]! / grainMm / 7, v[index]! / grainMm / 6, 3, 0.8);
       const radius = isDiamond
         ? Math.abs(across) + Math.abs(along)
         : across * across + Math.abs(along) ** 1.4;
@@ -60,17 +60,18 @@ export function addSplits(surface: BarkSurface, splits: NonNullable<BarkTraits['
       const inset = 0.82 - axisDistance ** 0.85 - Math.abs(along) + 0.34 * tear;
       scaleAlbedo(surface, index, 1 - 0.12 * smoothstep(-0.18, 0, inset));
       if (inset <= 0) return;
-      crust.locate(u[index]!, v[index]!);
+      const grit = noise.sampleFractal2D(u[index]! / grainMm / 5, v[index]! / grainMm / 3.5, 2, 0.8);
+      crust.locate(u[index]! + 1.5 * grainMm * grit, v[index]! + 2 * grainMm * grit);
       const coverage = clamp(inset * 30);
       const cleft = smoothstep(0.2, 0, axisDistance) * clamp(inset * 2);
       blendAlbedo(surface, index, color, coverage * 0.96);
       scaleAlbedo(
         surface,
         index,
-        1 + coverage * (0.15 + 0.25 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
+        1 + coverage * (0.15 + 0.25 * grit + 0.16 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
       );
       heightMm[index]! +=
-        coverage * grainMm * (0.9 + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
+        coverage * grainMm * (0.9 + 0.5 * grit + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
       surface.gloss[index]! *= 1 - coverage;
     });
   }
