@@ -1,4 +1,4 @@
-import type { ImageData } from '@napi-rs/canvas';
+import type { SKRSContext2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { sampleField } from '../plates/leaf/field.ts';
 import { createNoise } from '../plates/noise.ts';
@@ -8,12 +8,13 @@ import type { Random } from '../plates/random.ts';
  * Applies a phone camera's exposure, white balance, vignette, noise, blur and JPEG compression.
  * `dappling` is the amplitude of patchy sunlight, from 0 to 1.
  */
-export function encodePhoto(image: ImageData, dappling: number, random: Random): Promise<Buffer> {
-  const { data, width, height } = image;
+export function encodePhoto(context: SKRSContext2D, dappling: number, random: Random): Promise<Buffer> {
+  const { width, height } = context.canvas;
+  const { data } = context.getImageData(0, 0, width, height);
   const noise = createNoise(random);
   const exposure = 1.1 - 0.4 * random.next() ** 2 + dappling * 0.6;
   const vignette = random.range(0, 0.5);
-  const illumination = sampleField(image, 8, (x, y) => {
+  const illumination = sampleField({ width, height }, 8, (x, y) => {
     const falloff = vignette * ((x / width - 0.5) ** 2 + (y / height - 0.5) ** 2);
     return (
       exposure *

@@ -5,7 +5,7 @@ import { SPECIES, type Species } from '@leafmark/domain/catalogue';
 import { program } from 'commander';
 import { stringify } from 'csv-stringify/sync';
 import { createIntegerParser, parseSpeciesList } from '../cliArguments.ts';
-import { renderSyntheticPhoto } from './photo.ts';
+import { renderEmptyPhoto, renderSyntheticPhoto, type SyntheticPhoto } from './photo.ts';
 
 const MANIFEST_COLUMNS = [
   'file',
@@ -19,8 +19,9 @@ const MANIFEST_COLUMNS = [
   'licence',
   'origin',
 ];
+const NON_LEAF_ID = '_non-leaf';
+const EMPTY_PHOTOS_PER_ROUND = 5;
 const CONSTANT_FIELDS = {
-  part: 'leaf',
   source: 'synthetic',
   labelOrigin: 'renderer',
   author: 'Leafmark',
@@ -42,21 +43,33 @@ if (existsSync(manifestPath)) program.error(`--output already holds a dataset: $
 await mkdir(options.output, { recursive: true });
 await writeFile(manifestPath, stringify([MANIFEST_COLUMNS]));
 
+async function writePhoto(
+  speciesId: string,
+  photoIndex: number,
+  { jpeg, background }: SyntheticPhoto,
+): Promise<void> {
+  const name = `${speciesId}/synthetic-${options.seed}-${String(photoIndex).padStart(3, '0')}`;
+  const row = {
+    ...CONSTANT_FIELDS,
+    file: `${name}.jpg`,
+    speciesId,
+    background,
+    specimenGroup: `synthetic:${name}`,
+    part: speciesId === NON_LEAF_ID ? 'unknown' : 'leaf',
+  };
+  await mkdir(path.join(options.output, speciesId), { recursive: true });
+  await writeFile(path.join(options.output, row.file), jpeg);
+  await appendFile(manifestPath, stringify([row], { columns: MANIFEST_COLUMNS }));
+}
+
 // Species are the inner loop, so that an interrupted run leaves a balanced dataset.
 for (let photoIndex = 0; photoIndex < options.count; photoIndex++) {
   for (const species of options.species ?? SPECIES) {
-    const { jpeg, background } = await renderSyntheticPhoto(species, options.seed, photoIndex);
-    const name = `${species.id}/synthetic-${options.seed}-${String(photoIndex).padStart(3, '0')}`;
-    const row = {
-      ...CONSTANT_FIELDS,
-      file: `${name}.jpg`,
-      speciesId: species.id,
-      background,
-      specimenGroup: `synthetic:${name}`,
-    };
-    await mkdir(path.join(options.output, species.id), { recursive: true });
-    await writeFile(path.join(options.output, row.file), jpeg);
-    await appendFile(manifestPath, stringify([row], { columns: MANIFEST_COLUMNS }));
+    await writePhoto(species.id, photoIndex, await renderSyntheticPhoto(species, options.seed, photoIndex));
+  }
+  for (let offset = 0; offset < EMPTY_PHOTOS_PER_ROUND; offset++) {
+    const emptyIndex = photoIndex * EMPTY_PHOTOS_PER_ROUND + offset;
+    await writePhoto(NON_LEAF_ID, emptyIndex, await renderEmptyPhoto(options.seed, emptyIndex));
   }
   console.log(`Rendered image ${photoIndex + 1} of ${options.count} for each species.`);
 }

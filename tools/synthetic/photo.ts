@@ -1,9 +1,9 @@
 import type { Species } from '@leafmark/domain/catalogue';
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { createRandom, type Random } from '../plates/random.ts';
 import { encodePhoto } from './camera.ts';
 import { drawFoliageScene, renderBroadleafSpray } from './foliageScene.ts';
-import { drawSingleScene } from './singleScene.ts';
+import { drawBackground, drawSubject } from './singleScene.ts';
 import {
   createVariedSpecimen,
   pickSeasonalColor,
@@ -36,6 +36,11 @@ export interface SyntheticPhoto {
   background: 'plain' | 'natural';
 }
 
+function createFrame(random: Random): SKRSContext2D {
+  const [width, height] = random.next() < 0.6 ? [SHORT_SIDE_PX, LONG_SIDE_PX] : [LONG_SIDE_PX, SHORT_SIDE_PX];
+  return createCanvas(width, height).getContext('2d');
+}
+
 function renderSingleSubject(species: Species, random: Random): Subject {
   if (species.group === 'conifer') return renderConiferSubject(species, LONG_SIDE_PX, random);
   const specimen = createVariedSpecimen(species, random);
@@ -50,8 +55,7 @@ export async function renderSyntheticPhoto(
 ): Promise<SyntheticPhoto> {
   const random = createRandom(species.id, 'synthetic', seed, photoIndex);
   const setting = SETTINGS[photoIndex % SETTINGS.length]!;
-  const [width, height] = random.next() < 0.6 ? [SHORT_SIDE_PX, LONG_SIDE_PX] : [LONG_SIDE_PX, SHORT_SIDE_PX];
-  const context = createCanvas(width, height).getContext('2d');
+  const context = createFrame(random);
   if (setting === 'foliage') {
     const spray =
       species.group === 'conifer'
@@ -59,11 +63,25 @@ export async function renderSyntheticPhoto(
         : renderBroadleafSpray(createVariedSpecimen(species, random), LONG_SIDE_PX * 1.6);
     drawFoliageScene(context, spray, random);
   } else {
-    drawSingleScene(context, renderSingleSubject(species, random), setting, random);
+    const subject = renderSingleSubject(species, random);
+    drawBackground(context, setting, random);
+    drawSubject(context, subject, random);
   }
   const dappling = setting === 'foliage' ? random.range(0.1, 0.5) : 0;
   return {
-    jpeg: await encodePhoto(context.getImageData(0, 0, width, height), dappling, random),
+    jpeg: await encodePhoto(context, dappling, random),
     background: setting === 'foliage' ? 'natural' : 'plain',
   };
+}
+
+/** A background with no leaf, so that a model does not learn that a hand or a table is one. */
+export async function renderEmptyPhoto(seed: number, photoIndex: number): Promise<SyntheticPhoto> {
+  const random = createRandom('empty', seed, photoIndex);
+  const context = createFrame(random);
+  drawBackground(
+    context,
+    photoIndex % 2 ? 'hand' : random.pick(['paper', 'table', 'pavement', 'grass'] as const),
+    random,
+  );
+  return { jpeg: await encodePhoto(context, 0, random), background: 'plain' };
 }

@@ -6,26 +6,24 @@ import { drawHand } from './hand.ts';
 import type { Subject } from './subjects.ts';
 import { drawSurface, type Surface } from './surfaces.ts';
 
-/** One picked leaf or spray, lying on a surface or in a hand. */
-export function drawSingleScene(
-  context: SKRSContext2D,
-  subject: Subject,
-  setting: Surface | 'hand',
-  random: Random,
-): void {
-  const { width, height } = context.canvas;
+export function drawBackground(context: SKRSContext2D, setting: Surface | 'hand', random: Random): void {
   drawSurface(context, setting === 'hand' ? random.pick(['grass', 'pavement'] as const) : setting, random);
+  if (setting !== 'hand') return;
+  const { width, height } = context.canvas;
   context.save();
-  if (setting === 'hand') {
-    context.filter = `blur(${random.range(1, 3).toFixed(1)}px)`;
-    context.drawImage(context.canvas, 0, 0);
-    context.filter = 'none';
-    context.translate(width / 2, height / 2);
-    context.rotate(Math.PI + random.jitter(1.4));
-    drawHand(context, Math.max(width, height) * random.range(1.45, 1.9), random);
-    context.resetTransform();
-  }
+  context.filter = `blur(${random.range(1, 3).toFixed(1)}px)`;
+  context.drawImage(context.canvas, 0, 0);
+  context.filter = 'none';
+  context.translate(width / 2, height / 2);
+  context.rotate(Math.PI + random.jitter(1.4));
+  drawHand(context, Math.max(width, height) * random.range(1.45, 1.9), random);
+  context.restore();
+}
 
+/** One picked leaf or spray, with its shadow on the background. */
+export function drawSubject(context: SKRSContext2D, subject: Subject, random: Random): void {
+  const { width, height } = context.canvas;
+  context.save();
   // People mostly align a leaf with the frame.
   const heading =
     random.next() < 0.6
