@@ -56,7 +56,7 @@ function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number
   let stalkMm = pedicelMm * random.range(0.92, 1.12) * (index % 3 === 1 ? 0.78 : 1);
   if (form === 'fascicle')
     polarDegrees *=
-      fruitCount === 1 ? 0 : pedicelMm > fruit.lengthMm * 0.7 ? 44 : Math.min(110, 48 + fruitCount * 6);
+      fruitCount === 1 ? 0 : pedicelMm > fruit.lengthMm * 0.7 ? 36 : Math.min(110, 48 + fruitCount * 6);
   if (form === 'corymb') polarDegrees *= carriage === 'pendent' ? 76 : 60;
   if (form === 'raceme')
     polarDegrees = fraction === 1 ? 8 : lerp(carriage === 'pendent' ? 78 : 62, 42, fraction ** 6);

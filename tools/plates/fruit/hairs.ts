@@ -57,8 +57,8 @@ export function addCotton(
 ): void {
   // The dense middle of the tuft is a solid, so that it takes light and shade.
   addEllipsoid(scene, {
-    center: addScaled(center, [0, 1, 0], radiusMm * 0.5),
-    radius: [radiusMm * 0.2, radiusMm * 0.42, radiusMm * 0.2],
+    center: addScaled(center, [0, 1, 0], radiusMm * 0.38),
+    radius: [radiusMm * 0.13, radiusMm * 0.34, radiusMm * 0.13],
     segments: [14, 10],
     material: { color: [0.93, 0.93, 0.91], contour: 0, gloss: 0, translucency: 0.8 },
   });
@@ -70,12 +70,12 @@ export function addCotton(
       points: traceFiber(
         random,
         start,
-        add(normal, [0, 0.8, 0]),
+        add(normal, [0, 1.05, 0]),
         radiusMm * random.range(0.35, 0.95),
         0.3,
         [0, 0, 0],
       ),
-      widthMm: (radiusMm * (isShaded ? 0.13 : 0.3)) / Math.sqrt(fiberCount),
+      widthMm: (radiusMm * (isShaded ? 0.12 : 0.36)) / Math.sqrt(fiberCount),
       color: isShaded ? COTTON_SHADE_COLOR : COTTON_COLOR,
       opacity: isShaded ? 0.6 : 0.42,
     });

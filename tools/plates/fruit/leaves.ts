@@ -20,7 +20,8 @@ import { createGradient } from './tissue.ts';
 interface Sprig {
   axis: ShootAxis;
   nodePositions: readonly number[];
-  fruitCenters: readonly Vec3[];
+  /** Points that leaves should leave clear. */
+  focalPoints: readonly Vec3[];
 }
 
 interface LeafSize {
@@ -43,21 +44,26 @@ const isGreen = ([red, green, blue]: Rgb): boolean => green > red * 0.93 && gree
 function selectLeafPoses(
   scene: Scene,
   specimen: Specimen,
-  { axis, nodePositions, fruitCenters }: Sprig,
+  { axis, nodePositions, focalPoints }: Sprig,
   size: LeafSize,
 ) {
   const { speciesId, fruit, color, random } = specimen;
   const { lengthMm, widthMm, petioleMm } = size;
   const { min, max } = measureBounds(scene);
   const leavesPerNode = getPartTraits(speciesId, 'leaf').arrangement === 'alternate' ? 1 : 2;
-  const minLeafCount = lengthMm < measureExtent(scene) * 0.62 ? leavesPerNode : 1;
+  const minLeafCount =
+    lengthMm < measureExtent(scene) * 0.7 && (leavesPerNode > 1 || fruit.cluster.form === 'fascicle') ? 2 : 1;
   const leafCount = Math.round(
     clamp(
-      (0.5 * measureExtent(scene) ** 2) / ((lengthMm + petioleMm) * Math.max(widthMm, lengthMm * 0.3)) + 0.3,
+      ((fruit.cluster.form === 'raceme' ? 0.38 : 0.5) * measureExtent(scene) ** 2) /
+        ((lengthMm + petioleMm) * Math.max(widthMm, lengthMm * 0.3)) +
+        0.3,
       minLeafCount,
       nodePositions.length * leavesPerNode,
     ),
   );
+  // White down shows best against a leaf, and green fruit worst.
+  const overlapWeight = fruit.kind === 'downCapsule' ? 0.25 : isGreen(color) ? 1.5 : 0.8;
   const layouts = Array.from({ length: LAYOUT_ATTEMPT_COUNT }, (_, attempt) => {
     const poses = Array.from({ length: leafCount }, (_, index) => {
       const t =
@@ -83,9 +89,9 @@ function selectLeafPoses(
       for (const other of poses.slice(0, index))
         cost += 1.5 * Math.max(0, lerp(widthMm, lengthMm, 0.25) - getPlaneDistance(center, other.center));
       const clearanceMm =
-        Math.min(...fruitCenters.map((fruitCenter) => getPlaneDistance(center, fruitCenter))) -
+        Math.min(...focalPoints.map((point) => getPlaneDistance(center, point))) -
         (widthMm + fruit.widthMm) / 2;
-      cost += (isGreen(color) && fruit.kind !== 'downCapsule' ? 1.3 : 0.6) * Math.max(0, -clearanceMm);
+      cost += overlapWeight * Math.max(0, -clearanceMm);
     });
     return { poses, cost };
   });
@@ -114,45 +120,54 @@ export function addLeaves(scene: Scene, specimen: Specimen, sprig: Sprig, sizePx
     petioleMm,
     widthMm: (lengthMm * texture.width) / texture.height,
   });
+  const rearMm = measureBounds(scene).min[2];
   poses.forEach(({ at, toward: [x, y] }, index) => {
     const washStrength = (isGreen(color) ? 0.16 : 0.08) + (index % 3) * 0.05;
-    scene.addGroup({ at, toward: [x, y, -0.3 - (index % 3) * 0.08], roll: random.jitter(12) - 8 * y }, () => {
-      addTube(scene, {
-        path: (t) => [
-          0.08 * petioleMm * Math.sin(t * Math.PI) * (1 - t),
-          t * (petioleMm + petioleRadiusMm),
-          0,
-        ],
-        radius: (t) => petioleRadiusMm * (lerp(1, 0.7, t) + 0.5 * smoothstep(0.25, 0, t)),
-        material: {
-          color: createGradient(scaleColor(petioleColor, 0.85), petioleColor),
-          gloss: 0.2,
-          contour: 0.5,
-        },
-      });
-      scene.addGroup(
-        {
-          at: [0, petioleMm, 0],
-          scale: (lengthMm * texture.pxPerMm * random.range(0.9, 1.04)) / texture.height,
-        },
-        () =>
-          addLeafBlade(
-            scene,
-            foliage,
-            {
-              bend: random.range(-12, 22),
-              fold: random.range(6, 14),
-              cup: -36,
-              twist: random.jitter(24),
-              sweep: random.jitter(0.1),
-            },
-            {
-              contour: 0.45,
-              translucency: 0.45,
-              color: ({ u, v }) => mixColors(sampleTexture(texture, u, v), WASH_COLOR, washStrength),
-            },
-          ),
-      );
-    });
+    // The view is orthographic, so a leaf moved behind the fruit still appears to join its twig.
+    scene.addGroup(
+      {
+        at: [at[0], at[1], rearMm - index * lengthMm * 0.05],
+        toward: [x, y, -0.18],
+        roll: random.jitter(12) - 8 * y,
+      },
+      () => {
+        addTube(scene, {
+          path: (t) => [
+            0.08 * petioleMm * Math.sin(t * Math.PI) * (1 - t),
+            t * (petioleMm + petioleRadiusMm),
+            0,
+          ],
+          radius: (t) => petioleRadiusMm * (lerp(1, 0.7, t) + 0.5 * smoothstep(0.25, 0, t)),
+          material: {
+            color: createGradient(scaleColor(petioleColor, 0.85), petioleColor),
+            gloss: 0.2,
+            contour: 0.5,
+          },
+        });
+        scene.addGroup(
+          {
+            at: [0, petioleMm, 0],
+            scale: (lengthMm * texture.pxPerMm * random.range(0.9, 1.04)) / texture.height,
+          },
+          () =>
+            addLeafBlade(
+              scene,
+              foliage,
+              {
+                bend: random.range(-12, 22),
+                fold: random.range(6, 14),
+                cup: -36,
+                twist: random.jitter(24),
+                sweep: random.jitter(0.1),
+              },
+              {
+                contour: 0.45,
+                translucency: 0.45,
+                color: ({ u, v }) => mixColors(sampleTexture(texture, u, v), WASH_COLOR, washStrength),
+              },
+            ),
+        );
+      },
+    );
   });
 }

@@ -1,8 +1,15 @@
-import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { Delaunay } from 'd3-delaunay';
 import { mixColors, scaleColor, type Rgb } from '../color.ts';
 import { lerp } from '../interpolation.ts';
-import { createCurve, createTextureMaterial, sampleTexture, type Scene, type Vec3 } from '../scene/index.ts';
+import {
+  createCurve,
+  createTextureMaterial,
+  sampleTexture,
+  type Scene,
+  type Texture,
+  type Vec3,
+} from '../scene/index.ts';
 import type { Specimen } from './specimen.ts';
 
 export type Point = readonly [xMm: number, yMm: number];
@@ -24,10 +31,12 @@ interface MembraneStyle {
   /** Bends the flat shape into space. */
   warp: (xMm: number, yMm: number) => Vec3;
 
-  segments?: readonly [number, number];
+  /** A coarse mesh is small on the plate, so it also gets a smaller texture, which does not alias. */
+  segments: readonly [number, number];
 }
 
-const TEXTURE_SIZE_PX = 800;
+const TEXTURE_SIZE_PX = 1000;
+const MIN_FINE_ROW_COUNT = 48;
 
 /** `count` + 1 evenly spaced samples of `getPoint` over 0..1. */
 export const samplePoints = (count: number, getPoint: (t: number) => Point): Point[] =>
@@ -62,6 +71,15 @@ function tracePath(context: SKRSContext2D, points: readonly Point[]): void {
   points.forEach(([x, y], index) => (index === 0 ? context.moveTo(x, y) : context.lineTo(x, y)));
 }
 
+function resampleCanvas(source: Canvas, factor: number): Texture {
+  const width = Math.ceil(source.width * factor);
+  const height = Math.ceil(source.height * factor);
+  const context = createCanvas(width, height).getContext('2d');
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(source, 0, 0, width, height);
+  return { pixels: context.getImageData(0, 0, width, height).data, width, height };
+}
+
 /** Rasterizes a thin veined wing or bract once, and returns a function that adds copies of it. */
 export function createMembrane({ random, noise }: Specimen, { outline, veins, areoleMm }: MembraneShape) {
   const left = Math.min(...outline.map(([x]) => x));
@@ -73,7 +91,8 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
   const width = Math.ceil((right - left) * pxPerMm);
   const height = Math.ceil((top - bottom) * pxPerMm);
   // Alpha holds the silhouette, and red the strength of the veins.
-  const context = createCanvas(width, height).getContext('2d');
+  const canvas = createCanvas(width, height);
+  const context = canvas.getContext('2d');
   context.setTransform(pxPerMm, 0, 0, -pxPerMm, -left * pxPerMm, top * pxPerMm);
   tracePath(context, outline);
   context.fill();
@@ -88,7 +107,7 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
     context.beginPath();
     Delaunay.from(sites).voronoi([left, bottom, right, top]).render(context);
     context.strokeStyle = '#700';
-    context.lineWidth = 2 / pxPerMm;
+    context.lineWidth = 2.5 / pxPerMm;
     context.stroke();
   }
   for (const { points, widthMm } of veins) {
@@ -99,9 +118,11 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
       context.stroke();
     }
   }
-  const texture = { pixels: context.getImageData(0, 0, width, height).data, width, height };
-  const { mask } = createTextureMaterial(texture);
-  return (scene: Scene, { paint, warp, segments = [14, 28] }: MembraneStyle): void =>
+  const fineTexture = resampleCanvas(canvas, 1);
+  const coarseTexture = resampleCanvas(canvas, 0.3);
+  const { mask } = createTextureMaterial(fineTexture);
+  return (scene: Scene, { paint, warp, segments }: MembraneStyle): void => {
+    const texture = segments[1] < MIN_FINE_ROW_COUNT ? coarseTexture : fineTexture;
     scene.addSurface({
       segments,
       point: (u, v) => warp(lerp(left, right, u), lerp(bottom, top, v)),
@@ -125,4 +146,5 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
         },
       },
     });
+  };
 }

@@ -6,6 +6,7 @@ import {
   createArc,
   getDirection,
   getTangent,
+  lerpVectors,
   normalize,
   rotateAround,
   type Scene,
@@ -45,7 +46,7 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
       ? (pedicelMm + fruit.lengthMm) * 1.2
       : fruit.widthMm * Math.sqrt(fruitCount) + pedicelMm * (fruitCount > 1 ? 0.3 : 0);
   const spacingMm =
-    carriage === 'pendent' ? clusterWidthMm * 1.05 : Math.min(clusterWidthMm, fruit.widthMm * 2) * 0.72;
+    clusterWidthMm * (carriage === 'pendent' ? 1.12 : Math.min(0.85, 0.2 + 3.6 / countPerShoot));
   const minLengthMm = Math.max(
     MIN_SHOOT_MM,
     context.twig.shoot.diameterMm * 7,
@@ -96,5 +97,6 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
     );
     obstacles.push(...addCluster(scene, specimen, model, { origin: axis.path(t), direction, obstacles }));
   }
-  addLeaves(scene, specimen, { axis, nodePositions, fruitCenters: obstacles }, sizePx);
+  const stalkMidpoints = peduncleMm > fruit.lengthMm ? [lerpVectors(axis.path(1), obstacles[0]!, 0.5)] : [];
+  addLeaves(scene, specimen, { axis, nodePositions, focalPoints: [...obstacles, ...stalkMidpoints] }, sizePx);
 }

@@ -12,7 +12,7 @@ import {
 import { createProfile } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
 import { addSpine } from '../fruit/spine.ts';
-import { createTissue } from '../fruit/tissue.ts';
+import { createTissue, deepenColor } from '../fruit/tissue.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import { addLathe, getDirection, TAU, type Scene, type Vec3 } from '../scene/index.ts';
 import { addSeedBody } from './body.ts';
@@ -119,7 +119,7 @@ function addWing(scene: Scene, specimen: Specimen, wing: Wing): void {
         Math.abs(x) * (0.09 * noise.sample2D((x / sizeMm) * 2, (y / sizeMm) * 4) + (1 - sizeRatio) * 0.25) +
           (1 - sizeRatio) * seed.thicknessMm * 0.3,
       ],
-      segments: [28, 28],
+      segments: [32, 48],
     });
   }
   for (let index = 0; wing.form === 'fringed' && index < 150; index++) {
@@ -195,6 +195,7 @@ export function addShedSeed(scene: Scene, specimen: Specimen, segmentCount: numb
 
 /** Adds the seed inside its fleshy coat. */
 export function addArillateSeed(scene: Scene, { seed, noise }: Specimen): void {
+  const color = parseHexColor(seed.arilColor ?? seed.color);
   const coatMm = seed.widthMm * 0.18;
   scene.addGroup({ scale: [1, 1, (seed.thicknessMm + coatMm * 1.5) / (seed.widthMm + coatMm)] }, () =>
     addLathe(scene, {
@@ -206,9 +207,11 @@ export function addArillateSeed(scene: Scene, { seed, noise }: Specimen): void {
         noise.sample3D(Math.sin(u * TAU) * 1.3, v * 2, Math.cos(u * TAU) * 1.3),
       segments: [48, 48],
       material: createTissue(noise, {
-        color: parseHexColor(seed.arilColor ?? seed.color),
-        patchMm: seed.widthMm,
-        roughness: 0.018,
+        color,
+        patchColor: deepenColor(color, 2.4),
+        patchMm: seed.widthMm * 0.7,
+        elongation: 2,
+        roughness: 0.03,
         gloss: 0.85,
       }),
     }),

@@ -1,5 +1,5 @@
 import type { SeedTraits } from '@leafmark/domain/traits';
-import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
+import { mixColors, parseHexColor, type Rgb } from '../color.ts';
 import { addPubescence } from '../fruit/hairs.ts';
 import { toAxialFraction, type OutlineShape } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
@@ -183,7 +183,7 @@ export function addSeedBody(
     ],
     segments: [12, 10],
     material: {
-      color: createGradient(scaleColor(beakColor, 0.86), scaleColor(parseHexColor(seed.color), 0.62)),
+      color: createGradient(deepenColor(beakColor, 1.3), deepenColor(parseHexColor(seed.color), 2.2)),
       contour: 0.5,
     },
   });

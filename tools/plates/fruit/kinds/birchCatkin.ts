@@ -79,7 +79,7 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
       warp: (x, y) => [x, y, (0.35 * x * x + 0.22 * y * y) / scaleMm],
       segments: [segmentCount, segmentCount],
     });
-  const addDiaspore = (scene: Scene) => addScale(scene, flushColor, 20);
+  const addDiaspore = (scene: Scene) => addScale(scene, flushColor, 48);
   return {
     addDiaspore,
     addFruit: (scene, index) => {

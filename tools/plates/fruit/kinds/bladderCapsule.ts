@@ -23,7 +23,7 @@ export function createBladderCapsuleModel(specimen: Specimen): FruitModel {
     veins: [...veins, createVein([0, 0], [0, 1], [0, lengthMm], 0.7)],
     areoleMm: 1.7,
   });
-  const addValve = (scene: Scene, ripeness: number) =>
+  const addValve = (scene: Scene, ripeness: number, rowCount: number) =>
     addMembrane(scene, {
       paint: (x, y) =>
         mixColors(
@@ -42,20 +42,19 @@ export function createBladderCapsuleModel(specimen: Specimen): FruitModel {
             (Math.tan(Math.PI / 6) + 0.14 * Math.sin(across ** 0.7 * Math.PI) + 0.1 * (1 - across)),
         ];
       },
-      segments: [24, 36],
+      segments: [24, rowCount],
     });
   return {
     addFruit: (scene) => {
       const ripeness = random.next();
-      for (const roll of [40, 160, 280]) scene.addGroup({ roll }, () => addValve(scene, ripeness));
+      for (const roll of [40, 160, 280]) scene.addGroup({ roll }, () => addValve(scene, ripeness, 36));
     },
     addDetail: (scene) =>
       scene.addGroup({ rotate: [0, 0, 186], roll: 172 }, () => {
-        addValve(scene, 0.3);
-        for (const side of [-1, 1])
-          scene.addGroup({ at: [side * seed.widthMm * 0.52, lengthMm * 0.28, widthMm * 0.18] }, () =>
-            addSeedBody(scene, specimen),
-          );
+        addValve(scene, 0.3, 64);
+        scene.addGroup({ at: [seed.widthMm * 0.45, lengthMm * 0.28, widthMm * 0.18] }, () =>
+          addSeedBody(scene, specimen),
+        );
       }),
   };
 }

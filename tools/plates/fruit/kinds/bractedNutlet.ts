@@ -57,11 +57,12 @@ export function createBractedNutletModel(specimen: Specimen): FruitModel {
     veins: [...veins, createVein([0, 0], [0, 1], [0, lengthMm], 0.55)],
     areoleMm: 1.1,
   });
-  const addBractedNutlet = (scene: Scene) => {
+  const addBractedNutlet = (scene: Scene, segmentCount = 66) => {
     const ripeness = random.next();
     const bow = random.range(-0.1, 0.22);
     const sweep = random.jitter(0.1);
     addMembrane(scene, {
+      segments: [segmentCount / 2, segmentCount],
       paint: (_, y) => mixColors(color, flushColor, ripeness * smoothstep(-0.3, 0.9, y / lengthMm)),
       warp: (x, y) => [
         x + (sweep * y * y) / lengthMm,
@@ -72,13 +73,13 @@ export function createBractedNutletModel(specimen: Specimen): FruitModel {
       ],
     });
     scene.addGroup({ at: [0, 0.4, 1.7] }, () =>
-      addSeedBody(scene, specimen, { color: scaleColor(color, 0.72) }),
+      addSeedBody(scene, specimen, { segmentCount, color: scaleColor(color, 0.72) }),
     );
   };
   return {
     addFruit: (scene) =>
       scene.addGroup({ toward: addScaled([0, 1, 0], scene.toLocalDirection([0, -1, 0]), 0.55) }, () =>
-        addBractedNutlet(scene),
+        addBractedNutlet(scene, 28),
       ),
     collisionRadiusMm: widthMm * 0.3,
     addDiaspore: addBractedNutlet,

@@ -16,7 +16,7 @@ import type { Profile } from '../profile.ts';
 import type { FruitModel } from '../specimen.ts';
 import { addSpine, createJitter } from '../spine.ts';
 import { addStalkStub } from '../stalks.ts';
-import { createGradient } from '../tissue.ts';
+import { createGradient, deepenColor } from '../tissue.ts';
 import { addFleshySection } from './fleshySection.ts';
 import {
   createFleshyProfile,
@@ -89,7 +89,7 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
     addSpine(scene, {
       start,
       direction,
-      lengthMm: Math.min(4, ringMm * (seed.kind === 'stone' ? 2 : 1)),
+      lengthMm: Math.min(4, ringMm * (seed.kind === 'stone' ? 1.5 : 1)),
       radiusMm: Math.min(0.25, ringMm * 0.11),
       taperExponent: 0.3,
       curl: createJitter(random, 0.2),
@@ -151,7 +151,7 @@ export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
   const profile = createFleshyProfile(fruit);
   const unripeColor = fruit.unripeColor ? parseHexColor(fruit.unripeColor) : specimen.color;
   const addWholeFruit = (scene: Scene, unripeness: number, segmentCount: number) => {
-    const color = scaleColor(mixColors(specimen.color, unripeColor, unripeness), random.range(0.92, 1.06));
+    const color = deepenColor(mixColors(specimen.color, unripeColor, unripeness), random.range(0.9, 1.35));
     const flushColor = mixColors(
       specimen.flushColor,
       mixColors(unripeColor, specimen.color, 0.35),

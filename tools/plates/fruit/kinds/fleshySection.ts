@@ -2,9 +2,10 @@ import { mixColors, parseHexColor, scaleColor, type Rgb } from '../../color.ts';
 import { smoothstep } from '../../interpolation.ts';
 import {
   addEllipsoid,
+  addScaled,
+  getDirection,
   lerpVectors,
   subtract,
-  TAU,
   type Material,
   type Scene,
   type SurfacePoint,
@@ -59,12 +60,7 @@ function createFleshMaterial(
 }
 
 /** The florets that line a fig, each pointing at the central hollow. */
-function addFigPulp(
-  scene: Scene,
-  specimen: FleshySpecimen,
-  getPoint: (u: number, v: number) => Vec3,
-  center: Vec3,
-): void {
+function addFigPulp(scene: Scene, specimen: FleshySpecimen, center: Vec3): void {
   const { fruit, random } = specimen;
   const fleshColor = parseHexColor(fruit.fleshColor);
   const material = {
@@ -74,10 +70,10 @@ function addFigPulp(
     translucency: 0.5,
   };
   for (let index = 0; index < fruit.seedCount * 2; index++) {
-    const at = lerpVectors(
+    const at = addScaled(
       center,
-      getPoint(index % 2 ? 0.25 : 0.75, random.range(0.2, 1)),
-      0.72 * Math.sqrt(random.range(0.06, 1)),
+      getDirection(random.range(0, 360), 90),
+      fruit.widthMm * 0.34 * Math.sqrt(random.range(0.06, 1)),
     );
     scene.addGroup({ at: [at[0], at[1], random.range(0, 0.6)], toward: subtract(center, at) }, () => {
       if (index % 7 < 2)
@@ -96,7 +92,7 @@ function addLongitudinalSection(scene: Scene, specimen: FleshySpecimen, profile:
       return mixColors(
         scaleColor(flesh, 0.4 + point.v),
         FIG_RIND_COLOR,
-        smoothstep(0.7, 0.8, point.v + smoothstep(0.36, 0.16, point.y / fruit.lengthMm)),
+        smoothstep(0.33, 0.42, Math.hypot(point.x, point.y - centerY) / fruit.widthMm),
       );
     return seed.kind === 'seed' && fruit.kind === 'pome'
       ? mixColors(flesh, CORE_COLOR, getCoreStrength(specimen, point, centerY))
@@ -109,7 +105,7 @@ function addLongitudinalSection(scene: Scene, specimen: FleshySpecimen, profile:
     material: createSkinMaterial(specimen, specimen.color, specimen.flushColor),
   });
   addStalkStub(scene, specimen);
-  if (fruit.kind === 'fig') return addFigPulp(scene, specimen, getPoint, [0, centerY, 0]);
+  if (fruit.kind === 'fig') return addFigPulp(scene, specimen, [0, centerY, 0]);
   for (const side of fruit.seedCount === 1 ? [0] : [-1, 1]) {
     const at: Vec3 = [side * seed.widthMm * 0.62, centerY - seed.lengthMm / 2, 0];
     scene.addGroup({ at, rotate: [0, 0, -side * 8], scale: [-side || 1, 1, 0.7] }, () =>

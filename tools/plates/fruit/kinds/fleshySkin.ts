@@ -3,6 +3,7 @@ import { lerp, smoothstep } from '../../interpolation.ts';
 import { TAU, type Material, type Vec3 } from '../../scene/index.ts';
 import { getProfilePoint, toAxialFraction, type Profile } from '../profile.ts';
 import type { Specimen } from '../specimen.ts';
+import { deepenColor } from '../tissue.ts';
 
 export type FleshySpecimen = Specimen<'berry' | 'drupe' | 'pome' | 'fig' | 'walnut' | 'fleshySeed'>;
 type FleshyTraits = FleshySpecimen['fruit'];
@@ -19,7 +20,7 @@ const TAPERS: Record<FleshyTraits['shape'], (t: number, elongation: number) => n
 };
 
 const SKINS: Record<FleshyTraits['skin'], { gloss: number; roughness: number; bloom?: number }> = {
-  glossy: { gloss: 1, roughness: 0.004 },
+  glossy: { gloss: 1, roughness: 0.008 },
   waxy: { gloss: 0.66, roughness: 0.012 },
   striped: { gloss: 0.62, roughness: 0.008 },
   matt: { gloss: 0.25, roughness: 0.025 },
@@ -75,7 +76,7 @@ export function createFleshyShape(
 ): (u: number, v: number) => Vec3 {
   const noiseOffset = random.range(0, 100);
   const frequency = 1.3 / fruit.widthMm;
-  const lumpiness = fruit.shape === 'pyriform' ? 0.05 : 0.026;
+  const lumpiness = fruit.shape === 'pyriform' ? 0.05 : 0.034;
   return (u, v) => {
     const [x, y, z] = getProfilePoint(profile, u, v);
     const lump = noise.sample3D(x * frequency + noiseOffset, y * frequency, z * frequency);
@@ -130,7 +131,10 @@ export function createSkinMaterial(
           0.13 * noise.sample3D(sine * 21, v * 9, cosine * 21);
         flush = streak + (fruit.kind === 'fig' ? 1.25 - v * 2.4 + 0.15 * patch : flush + 0.85 - v * 0.75);
       }
-      let result = scaleColor(mixColors(color, flushColor, smoothstep(-0.1, 0.95, flush)), 1 + 0.05 * patch);
+      let result = deepenColor(
+        mixColors(color, flushColor, smoothstep(-0.1, 0.95, flush)),
+        Math.exp(0.07 * grain - 0.22 * patch + 0.45 * smoothstep(0.7, 1, v)),
+      );
       if (skin === 'russet')
         result = mixColors(
           result,

@@ -1,6 +1,14 @@
 import { mixColors, parseHexColor } from '../../color.ts';
 import { smoothstep } from '../../interpolation.ts';
-import { addScaled, createCurve, cross, getTangent, normalize, type Scene } from '../../scene/index.ts';
+import {
+  addFigure,
+  addScaled,
+  createCurve,
+  cross,
+  getTangent,
+  normalize,
+  type Scene,
+} from '../../scene/index.ts';
 import { addSeedBody } from '../../seed/body.ts';
 import { createMembrane, createVein, mirrorOutline, samplePoints } from '../membrane.ts';
 import { createProfile } from '../profile.ts';
@@ -22,11 +30,15 @@ export function createLimeNutModel(specimen: Specimen<'limeNut'>): FruitModel {
   return {
     addFruit: addNut,
     collisionRadiusMm: fruit.widthMm * 0.7,
-    addDetail: (scene) =>
-      scene.addGroup({ rotate: [24, 0, 190], roll: 20 }, () => {
+    addDetail: (scene) => {
+      scene.addGroup({ rotate: [16, 0, 190], roll: 20 }, () => {
         addNut(scene);
         addStalkStub(scene, specimen);
-      }),
+      });
+      addFigure(scene, (figure) => figure.addGroup({ rotate: [80, 0, 200] }, () => addNut(figure)), {
+        side: [1, 0],
+      });
+    },
     addBract: (scene, peduncle) => {
       const bractColor = parseHexColor(fruit.bractColor);
       const veins = Array.from({ length: 26 }, (_, index) => {

@@ -70,12 +70,7 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
   const seedY = fruit.seedPosition * lengthMm;
   const getSeedDistance = (x: number, y: number) =>
     2 * Math.hypot(x / seed.widthMm, (y - seedY) / seed.lengthMm);
-  const addSamara = (
-    scene: Scene,
-    twistRatio: number,
-    side: number,
-    segments?: readonly [number, number],
-  ) => {
+  const addSamara = (scene: Scene, twistRatio: number, side: number, segments: readonly [number, number]) => {
     const noiseOffset = random.range(0, 100);
     const ripeness = random.range(0, isDisc ? 0.18 : 0.9);
     const tone = random.range(0.92, 1.08);
@@ -115,8 +110,11 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
           [0.7, 0.4],
           [1.1, 1.8],
         ],
-        segments: [10, 4],
-        material: { color: createGradient(scaleColor(color, 0.7), [0.45, 0.27, 0.18]) },
+        segments: [16, 4],
+        material: {
+          mask: (u, v) => v < 0.7 + 0.3 * Math.abs(Math.sin(u * Math.PI * 5)),
+          color: createGradient(scaleColor(color, 0.7), [0.45, 0.27, 0.18]),
+        },
       });
   };
   const addSingle = (scene: Scene) => {
@@ -124,7 +122,7 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
     addStalkStub(scene, { ...specimen, fruit: { ...fruit, lengthMm: lengthMm * 0.4 } });
   };
   return {
-    addFruit: (scene) => addSamara(scene, random.jitter(1), 1),
+    addFruit: (scene) => addSamara(scene, random.jitter(1), 1, [14, 28]),
     collisionRadiusMm: widthMm * (isDisc ? 0.3 : 0.5),
     addDiaspore: addSingle,
     addDetail: (scene) => scene.addGroup({ rotate: [0, 0, isDisc ? -8 : 188] }, () => addSingle(scene)),

@@ -41,7 +41,7 @@ export function createWingedNutModel(specimen: Specimen): FruitModel {
       paint: (x) =>
         mixColors(color, flushColor, ripeness * smoothstep(0.1, 0.5, Math.abs(x) / fruit.widthMm)),
       warp: (x, y) => [x, y, Math.abs(x) * (0.25 + 0.08 * noise.sample2D(x * 0.1 + ripeness * 50, y * 0.3))],
-      segments: [segmentCount, segmentCount / 2],
+      segments: [segmentCount, segmentCount],
     });
     addSeedBody(scene, specimen, { segmentCount, color: scaleColor(color, 0.8) });
   };
