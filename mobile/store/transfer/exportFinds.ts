@@ -1,3 +1,5 @@
+// Not exported from the store's index, which would put the grid projections in the first screen's bundle.
+import { formatCsv, formatGeoJson } from '@leafmark/domain/export';
 import { formatCaptureTime, toTimestamp } from '@leafmark/domain/finds';
 import type { Clock, PhotoSize } from '../../services/storeServices';
 import { StoreError } from '../errors';
@@ -20,7 +22,6 @@ function throwExportError(cause: unknown): never {
 /** Opens the share sheet on phones, and downloads the file on web. */
 export function exportFinds(format: 'csv' | 'geojson'): AppThunk {
   return async (_dispatch, getState, { clock, fileTransfer }) => {
-    const { formatCsv, formatGeoJson } = await import('@leafmark/domain/export');
     const text = (format === 'csv' ? formatCsv : formatGeoJson)(getState().finds.items);
     await fileTransfer
       .save(describeFile(clock, 'leafmark-finds', format), (write) => write(new TextEncoder().encode(text)))

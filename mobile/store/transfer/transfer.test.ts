@@ -9,16 +9,8 @@ import {
   restartApp,
   type TestApp,
 } from '../../../test/support/storeHarness';
-import {
-  addManualFind,
-  describeError,
-  editFind,
-  exportBackup,
-  exportFinds,
-  recordGameScore,
-  restoreBackup,
-  selectBestScore,
-} from '..';
+import { addManualFind, describeError, editFind, recordGameScore, restoreBackup, selectBestScore } from '..';
+import { exportBackup, exportFinds } from './exportFinds';
 
 async function createBackup(app: TestApp): Promise<Uint8Array> {
   await app.advance(0);
