@@ -6,27 +6,25 @@ const FINDS_PER_USER = 100;
 
 /** Bulk-loads synthetic Finds across Britain for new users. Each has a one-byte placeholder photo. */
 export async function insertFinds(database: TestDatabase, findCount: number): Promise<void> {
+  // The row triggers would update the owner once per Find; find_count is set directly instead.
+  await database.queryRows('begin; alter table finds disable trigger user');
   await database.queryRows(
     `with owners as (
-       insert into users (email, max_finds)
-       select gen_random_uuid() || '@example.org', $1 from generate_series(1, $2::int)
-       returning id
+       insert into users (email, max_finds, find_count)
+       select gen_random_uuid() || '@example.org', $1, least($2::int, $3::int - first_index)
+       from generate_series(0, $3::int - 1, $2::int) as first_index
+       returning id, find_count
      ), inserted as (
        insert into finds (owner_id, id, species_id, created_at, updated_at, utc_offset_minutes,
                           location_precision, lat, lng, confidence, label)
-       select owners.id, gen_random_uuid(), ($3::text[])[1 + floor(random() * cardinality($3::text[]))],
+       select owners.id, gen_random_uuid(), ($4::text[])[1 + floor(random() * cardinality($4::text[]))],
               now() - random() * interval '365 days', now(), 60, 'km1',
-              round((51 + random() * 6)::numeric, 2), round((-4 + random() * 4)::numeric, 2), random(), 'Label'
-       from owners, generate_series(1, $4::int) limit $5
+              round(5100 + random() * 600) / 100, round(-400 + random() * 400) / 100, random(), 'Label'
+       from owners, generate_series(1, owners.find_count)
        returning owner_id, id
      )
      insert into find_photos (owner_id, find_id, jpeg) select owner_id, id, '\\x00' from inserted`,
-    [
-      MAX_SHARED_FINDS,
-      Math.ceil(findCount / FINDS_PER_USER),
-      SPECIES.map(({ id }) => id),
-      FINDS_PER_USER,
-      findCount,
-    ],
+    [MAX_SHARED_FINDS, FINDS_PER_USER, findCount, SPECIES.map(({ id }) => id)],
   );
+  await database.queryRows('alter table finds enable trigger user; commit');
 }

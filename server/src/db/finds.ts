@@ -2,7 +2,7 @@ import type { RemoteFind, SharedFind } from '@leafmark/domain/api';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { getViolatedConstraint } from './constraints.ts';
-import { addMinutesToNow, NOW } from './expiry.ts';
+import { addMinutesToNow } from './expiry.ts';
 import type { QueryBuilder } from './schema.ts';
 
 /** A tombstone only has to outlive the requests that were in flight when the Find was deleted. */

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { type IRateLimiterOptions, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAccountRepository } from './accounts.ts';
+import { detachRowsPlugin } from './detachRowsPlugin.ts';
 import { deleteExpiredRows } from './expiry.ts';
 import { createFindRepository } from './finds.ts';
 import { migrateToLatest } from './migrations/index.ts';
@@ -37,7 +38,7 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
 
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
+    plugins: [detachRowsPlugin, new CamelCasePlugin()],
   });
 
   return {
