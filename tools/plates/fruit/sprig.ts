@@ -13,7 +13,7 @@ import {
   type Vec3,
 } from '../scene/index.ts';
 import { addAxilThorns } from '../twig/appendages.ts';
-import { createShootAxis, type ShootAxis } from '../twig/axis.ts';
+import { createShootAxis } from '../twig/axis.ts';
 import { createTwigContext } from '../twig/context.ts';
 import { addShoot } from '../twig/shoot.ts';
 import { addLateralBud, addShootTip } from '../twig/winterTwig.ts';

@@ -12,8 +12,8 @@ export { createArc, createCurve, createSpline, getTangent, type Curve } from './
 export { addFigure } from './layout.ts';
 export { applyDensity } from './lighting.ts';
 export type { Material, SurfacePoint } from './material.ts';
-export { renderScene, type SceneImage } from './renderScene.ts';
-export { addInset, renderPlate, renderWithInset, type Inset } from './renderPlate.ts';
+export { renderScene } from './renderScene.ts';
+export { addInset, renderPlate, renderWithInset } from './renderPlate.ts';
 export { getSpherePoints, GOLDEN_ANGLE_DEGREES } from './scatter.ts';
 export { Scene } from './scene.ts';
 export { addEllipsoid, addLathe, addTube } from './solids.ts';

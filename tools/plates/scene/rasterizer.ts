@@ -1,7 +1,7 @@
 import type { Mesh } from './mesh.ts';
 
 /** Parallel projection: column = (x + shearX * z) * pxPerMm + offsetX; row = offsetY - (y + shearY * z) * pxPerMm. */
-export interface Projection {
+interface Projection {
   width: number;
   height: number;
   pxPerMm: number;

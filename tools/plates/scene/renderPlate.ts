@@ -12,7 +12,7 @@ const MIN_MAGNIFICATION = 1.35;
 const BAR_SPACE = { width: 0.2, height: 0.085 };
 
 /** A magnified figure: its factor and the world position of its scale bar. */
-export interface Inset {
+interface Inset {
   magnification: number;
   barCenter: Vec3;
 }

@@ -16,7 +16,7 @@ interface RenderOptions {
   view?: { center: readonly [number, number]; pxPerMm: number };
 }
 
-export interface SceneImage {
+interface SceneImage {
   /** Straight RGBA on a transparent ground. */
   pixels: Uint8ClampedArray;
   width: number;

@@ -1,4 +1,4 @@
-import { add, cross, dot, getLength, normalize, rotateAround, scale, type Vec3 } from './vector.ts';
+import { add, cross, dot, getLength, normalize, rotateAround, type Vec3 } from './vector.ts';
 
 /** Applied in the order scale, roll, rotate, toward, at. Angles are degrees. */
 export interface Pose {
