@@ -46,29 +46,32 @@ const options = program
     photoCount: number;
   }>();
 
+const selection = (options.species ?? SPECIES.toSorted((a, b) => a.id.localeCompare(b.id)))
+  .filter(({ group }) => group === (options.group ?? group))
+  .flatMap((species) => getSpeciesParts(species).map((part) => ({ species, part })))
+  .filter(({ part }) => options.parts.includes(part));
+if (selection.length === 0) program.error(`No selected species has any of --parts ${options.parts.join()}.`);
+
 const outputDirectory = options.output ?? (options.sheet ? undefined : ASSET_DIRECTORY);
 const photos = options.photos ? await readReferencePhotos(options.photos) : [];
 const cells: SheetCell[] = [];
 let plateCount = 0;
 
-for (const species of options.species ?? SPECIES.toSorted((a, b) => a.id.localeCompare(b.id))) {
-  if (options.group && species.group !== options.group) continue;
-  for (const part of getSpeciesParts(species).filter((name) => options.parts.includes(name))) {
-    try {
-      const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });
-      const plate = await composePlate(artwork, options.size);
-      if (outputDirectory) await writePlateFiles(plate, outputDirectory, species.id, part);
-      plateCount++;
-      if (!options.sheet) continue;
-      cells.push({ image: plate, caption: `${species.id} ${part}` });
-      for (const photo of findReferencePhotos(photos, species.id, part).slice(0, options.photoCount)) {
-        cells.push({ image: sharp(photo.file), caption: `${species.id} photo` });
-      }
-    } catch (error) {
-      // One bad trait record should not discard a long run.
-      console.error(`Rendering failed for species "${species.id}", part "${part}":`, error);
-      process.exitCode = 1;
+for (const { species, part } of selection) {
+  try {
+    const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });
+    const plate = await composePlate(artwork, options.size);
+    if (outputDirectory) await writePlateFiles(plate, outputDirectory, species.id, part);
+    plateCount++;
+    if (!options.sheet) continue;
+    cells.push({ image: plate, caption: `${species.id} ${part}` });
+    for (const photo of findReferencePhotos(photos, species.id, part).slice(0, options.photoCount)) {
+      cells.push({ image: sharp(photo.file), caption: `${species.id} photo` });
     }
+  } catch (error) {
+    // One bad trait record should not discard a long run.
+    console.error(`Rendering failed for species "${species.id}", part "${part}":`, error);
+    process.exitCode = 1;
   }
 }
 

@@ -30,7 +30,7 @@ function getRipeOpenness(cone: ConeTraits): number {
   return cone.scaleCount > 100 ? 0.26 : 0.55;
 }
 
-function createConeSpec({ traits: { cone }, random }: Specimen, isRipe: boolean): ConeSpec {
+export function createConeSpec({ traits: { cone }, random }: Specimen, isRipe: boolean): ConeSpec {
   const sizeRatio = random.range(0.95, 1.05) * (isRipe ? 1 : 0.86);
   return {
     cone,
