@@ -52,7 +52,7 @@ export default defineConfig(
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.json', 'mobile/tsconfig.json'],
+        project: ['tsconfig.json', 'mobile/tsconfig.json', 'mobile/serviceWorker/tsconfig.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },

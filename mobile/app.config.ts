@@ -3,6 +3,7 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.leafmark.guide';
 const BRAND_BACKGROUND = '#1B4D25';
+const DESCRIPTION = 'Name UK trees from a photo of a leaf, and keep a map of your finds.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
@@ -13,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Leafmark',
   slug: 'leafmark',
   scheme: 'leafmark',
-  description: 'Name UK trees from a photo of a leaf, and keep a map of your finds.',
+  description: DESCRIPTION,
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -26,7 +27,13 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_BACKGROUND,
     },
   },
-  web: { output: 'single', lang: 'en-GB', favicon: './assets/brand/logo.png', themeColor: BRAND_BACKGROUND },
+  web: {
+    output: 'single',
+    lang: 'en-GB',
+    description: DESCRIPTION,
+    favicon: './assets/brand/logo.png',
+    themeColor: BRAND_BACKGROUND,
+  },
   plugins: [
     [
       'expo-camera',

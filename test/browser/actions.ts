@@ -56,3 +56,10 @@ export async function dragFingers(page: Page, ...paths: { from: [number, number]
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
+
+/** After this the app reloads offline. Needs `test.use({ serviceWorkers: 'allow' })`. */
+export async function waitForServiceWorker(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', undefined, {
+    timeout: 60_000,
+  });
+}

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { exportWebApp } from '../support/exportWebApp.ts';
+import { buildWebApp } from '../../tools/web/buildWebApp.ts';
 import { writeCameraFile } from '../support/leafPhotos.ts';
 
 /** Set TEST_WEB_DIRECTORY to reuse a web build. */
@@ -11,7 +11,7 @@ export default async function setUpBrowserTests() {
   await writeCameraFile(process.env.TEST_CAMERA_FILE);
   if (!process.env.TEST_WEB_DIRECTORY) {
     process.env.TEST_WEB_DIRECTORY = path.join(directory, 'web');
-    await exportWebApp(process.env.TEST_WEB_DIRECTORY);
+    await buildWebApp(process.env.TEST_WEB_DIRECTORY);
   }
   return () => rm(directory, { recursive: true });
 }

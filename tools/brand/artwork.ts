@@ -33,6 +33,8 @@ export const ICON_SVG = wrapSvg(1024, 1024, drawTile(0) + drawMark(1));
 export const LOGO_SVG = wrapSvg(1024, 1024, drawTile(280) + drawMark(1.1));
 // Android masks an adaptive icon to the central 61% of the square.
 export const ICON_FOREGROUND_SVG = wrapSvg(1024, 1024, drawMark(0.72));
+// A web manifest's maskable icon must keep its mark within the central 80%.
+export const MASKABLE_ICON_SVG = wrapSvg(1024, 1024, drawTile(0) + drawMark(0.84));
 
 const SPRIG = `<path d="M236 272Q110 262 70 110" fill="none" stroke="#4E9A52" stroke-width="5" stroke-linecap="round"/>
   ${drawLeaf('#A5D6A7', '#EEF6EB', 'translate(166 253) rotate(-102) scale(0.74)')}

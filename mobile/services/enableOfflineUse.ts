@@ -1,0 +1,2 @@
+/** A phone build already contains its code and plates. */
+export function enableOfflineUse(): void {}

@@ -1,0 +1,20 @@
+import { CACHE_PLATES_MESSAGE, SERVICE_WORKER_FILE_NAME } from '../serviceWorker/protocol';
+
+/** Lets the first screen and the deferred chunk use the network first. */
+const REGISTRATION_DELAY_MS = 1500;
+
+/** Both steps are idempotent, so a repeated call resumes an interrupted install. */
+async function installServiceWorker(): Promise<void> {
+  await navigator.serviceWorker.register(`/${SERVICE_WORKER_FILE_NAME}`);
+  (await navigator.serviceWorker.ready).active?.postMessage(CACHE_PLATES_MESSAGE);
+}
+
+export function enableOfflineUse(): void {
+  // Browsers offer service workers only on HTTPS and localhost.
+  if (!('serviceWorker' in navigator)) return;
+  for (const eventType of ['load', 'online']) {
+    window.addEventListener(eventType, () => {
+      setTimeout(() => void installServiceWorker().catch(console.error), REGISTRATION_DELAY_MS);
+    });
+  }
+}
