@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { deleteFind, describeError, undoDeletion, type AppDispatch } from '../store';
+import { deleteFind, describeError, StoreError, undoDeletion, type AppDispatch } from '../store';
 import { showToast, showUndoToast } from './showToast';
 import { useAppDispatch } from './useStore';
 
@@ -7,7 +7,7 @@ function offerUndo(dispatch: AppDispatch, findId: string, name: string): void {
   showUndoToast(`Deleted “${name}”`, () => {
     dispatch(undoDeletion(findId)).catch((error: unknown) => {
       // The store reopens the undo window after a failed write.
-      offerUndo(dispatch, findId, name);
+      if (error instanceof StoreError && error.code === 'storageFailed') offerUndo(dispatch, findId, name);
       showToast('error', 'That wasn’t restored', describeError(error));
     });
   });

@@ -1,5 +1,5 @@
 import { applyFindEdit, validateFindEdit, type Find, type FindEdit } from '@leafmark/domain/finds';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { editFind } from '../store';
 import { useAppDispatch } from './useStore';
 
@@ -22,19 +22,23 @@ export function useFindDraft(find: Find) {
     setDraft({ ...draft, speciesId: undefined });
   }
 
-  const savedText = { label: find.label ?? '', notes: find.notes ?? '' };
-  const errors = validateFindEdit(draft);
+  const { label = '', notes = '' } = find;
   const { speciesId, position } = draft;
+  const errors = validateFindEdit(draft);
+  const preview = useMemo(() => applyFindEdit(find, { speciesId, position }, 0), [find, speciesId, position]);
+  const updateDraft = useCallback(
+    (edit: FindEdit) => setDraft((current) => omitSavedFields({ ...current, ...edit }, { label, notes })),
+    [label, notes],
+  );
 
   return {
-    label: draft.label ?? savedText.label,
-    notes: draft.notes ?? savedText.notes,
+    label: draft.label ?? label,
+    notes: draft.notes ?? notes,
     /** `find` with the draft's species and position. */
-    preview: applyFindEdit(find, { speciesId, position }, 0),
+    preview,
     errors,
     isDirty: Object.keys(errors).length > 0 || applyFindEdit(find, draft, 0) !== find,
-    updateDraft: (edit: FindEdit) =>
-      setDraft((current) => omitSavedFields({ ...current, ...edit }, savedText)),
+    updateDraft,
     /** Anything typed while the write is in progress stays in the draft. */
     saveDraft: async (extraEdit?: FindEdit) => {
       await dispatch(editFind(find.id, { ...draft, ...extraEdit }));

@@ -17,6 +17,9 @@ import { useOpenFind } from '../hooks/useOpenFind';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { spacing } from '../styles/tokens';
 
+/** A keystroke renders only the rows that fit on a phone. The rest follow in the background. */
+const IMMEDIATE_MATCH_COUNT = 5;
+
 export function CollectionScreen() {
   const navigation = useNavigation();
   const { contentPadding } = useScreenLayout();
@@ -25,10 +28,10 @@ export function CollectionScreen() {
   const speciesCount = useMemo(() => countFindsBySpecies(finds).size, [finds]);
   const [query, setQuery] = useState('');
   const [speciesId, setSpeciesId] = useState<string>();
-  const deferredQuery = useDeferredValue(query);
+  const isQuerySettled = useDeferredValue(query) === query;
   const matches = useMemo(
-    () => searchFinds(filterFindsBySpecies(finds, speciesId), deferredQuery),
-    [finds, speciesId, deferredQuery],
+    () => searchFinds(filterFindsBySpecies(finds, speciesId), query),
+    [finds, speciesId, query],
   );
   const listRef = useRef<FlatList<Find>>(null);
   useScrollToTop(listRef);
@@ -81,7 +84,7 @@ export function CollectionScreen() {
       <GestureHandlerRootView>
         <FindList
           ref={listRef}
-          finds={matches}
+          finds={isQuerySettled ? matches : matches.slice(0, IMMEDIATE_MATCH_COUNT)}
           isSwipeable
           onOpen={openFind}
           contentContainerStyle={contentPadding}

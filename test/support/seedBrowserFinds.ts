@@ -1,12 +1,14 @@
 import type { Find } from '@leafmark/domain/finds';
 import type { Page } from '@playwright/test';
-import { encodeFindRecord, getFindKey } from '../../mobile/store/persistence/findRecord.ts';
 import { createSampleFind } from './sampleFinds.ts';
 
-/** Stores one sample Find for each entry of `overrides`. Call it before the app first opens. */
+/** Stores a version 1 record for each entry of `overrides`. Call it before the app first opens. */
 export async function seedBrowserFinds(page: Page, overrides: Partial<Find>[]): Promise<Find[]> {
   const finds = overrides.map(createSampleFind);
-  const entries = finds.map((find) => [getFindKey(find.id), encodeFindRecord({ find, remoteDeletions: [] })]);
+  const entries = finds.map((find) => [
+    `find:${find.id}`,
+    JSON.stringify({ version: 1, find, remoteDeletions: [] }),
+  ]);
   await page.goto('/health');
   await page.evaluate(
     (records) =>

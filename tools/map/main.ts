@@ -37,7 +37,7 @@ function createImageModule(): string {
 await mkdir(path.join(outputDirectory, 'markers'), { recursive: true });
 await writeAsset('coast.json', JSON.stringify(buildCoast()));
 await writeAsset('towns.json', JSON.stringify(buildTowns()));
-await writeAsset('markerSvgs.json', JSON.stringify(MARKER_SVGS));
+await writeAsset('markerSvgs.json', JSON.stringify(MARKER_SVGS, ['pin', 'activePin']));
 await writeAsset('markerImages.ts', createImageModule());
 await writeMarker('pin', MARKER_SVGS.pin);
 await writeMarker('activePin', MARKER_SVGS.activePin);

@@ -24,7 +24,7 @@ function createBeadSvg(diameter: number, fill: string, haloFill: string, content
 }
 
 function createTreeGlyph(scale: number): string {
-  return `<g fill="#FFF" transform="scale(${scale})"><circle cy="-4" r="3.7"/><circle cx="-3.2" cy="-.2" r="3.4"/><circle cx="3.2" cy="-.2" r="3.4"/><path d="M-1-1h2v6.2l1.4 2h-4.8l1.4-2z"/></g>`;
+  return `<g fill="#FFF" transform="scale(${scale})"><path d="M-4.4 3.4a3.3 3.3 0 0 1-1.3-6 3.1 3.1 0 0 1 3.3-3.9 3.2 3.2 0 0 1 5.4.5 3 3 0 0 1 2.9 3.6 3.2 3.2 0 0 1-1.5 5.8zM-1 3h2v3.4l1.2 1.6h-4.4l1.2-1.6z"/><path d="M0 3.4v-6.4M0 1.6l-2.8-2.6M0 .4l2.6-2.4" stroke="#1B4D25" stroke-linecap="round"/></g>`;
 }
 
 export const MARKER_SVGS = {

@@ -23,8 +23,11 @@ const DISTRICT_NAMES = [
   'Archway',
   'Londonderry County Borough',
 ];
+/** These stand for conurbations much larger than their own populations. */
+const REGIONAL_CENTERS = ['Manchester', 'Newcastle upon Tyne'];
 const DISPLAY_NAMES: Record<string, string> = {
   Derry: 'Derry/Londonderry',
+  'Newcastle upon Tyne': 'Newcastle',
   Luimneach: 'Limerick',
   Gaillimh: 'Galway',
   'Loch Garman': 'Wexford',
@@ -36,9 +39,8 @@ const HORIZONTAL_MARGIN = 8;
 const VERTICAL_SPACING = 24;
 
 function getPriority({ featureCode, population }: cities.City): number {
-  return CAPITAL_CODES.includes(featureCode) && population > MIN_CAPITAL_POPULATION
-    ? population * 100
-    : population;
+  const isCapital = CAPITAL_CODES.includes(featureCode) && population > MIN_CAPITAL_POPULATION;
+  return isCapital ? population * 100 : population;
 }
 
 function isOverlapping(first: cities.City, second: cities.City, zoom: number): boolean {
@@ -59,6 +61,9 @@ function isOverlapping(first: cities.City, second: cities.City, zoom: number): b
 export function buildTowns(): [name: string, lat: number, lng: number, minZoom: number][] {
   const towns = cities
     .filter(({ country, name }) => COUNTRY_CODES.includes(country) && !DISTRICT_NAMES.includes(name))
+    .map((town) =>
+      REGIONAL_CENTERS.includes(town.name) ? { ...town, population: town.population * 2.5 } : town,
+    )
     .sort((first, second) => getPriority(second) - getPriority(first));
 
   const labels: { town: cities.City; minZoom: number }[] = [];

@@ -49,7 +49,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
     <ScrollScreen title="Your find" footer={footer}>
       <FindPicture find={preview} />
       <IdentificationNotice find={preview} />
-      <FindSummary find={preview} onSpeciesChange={(speciesId) => updateDraft({ speciesId })} />
+      <FindSummary find={preview} onEdit={updateDraft} />
       <TextField
         ref={labelRef}
         label="Label"
@@ -70,7 +70,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
         error={errors.notes}
         onChangeText={(text) => updateDraft({ notes: text })}
       />
-      <PinSection find={preview} onChange={(position) => updateDraft({ position })} />
+      <PinSection find={preview} onEdit={updateDraft} />
       <SharingSection find={find} onShare={() => saveDraft({ shared: true })} />
       <Button
         label="Delete find"

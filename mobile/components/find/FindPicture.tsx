@@ -1,4 +1,5 @@
 import type { Find } from '@leafmark/domain/finds';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { StatusChip } from '../base/StatusChip';
@@ -8,7 +9,7 @@ import { PhotoHero } from '../identify/PhotoHero';
 const WINDOW_HEIGHT_RATIO = 0.32;
 
 /** The user's photo or, for a Find added by hand, the guide's picture. */
-export function FindPicture({ find }: { find: Find }) {
+export const FindPicture = memo(function FindPicture({ find }: { find: Find }) {
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   if (find.photoLocalUri !== undefined) return <PhotoHero find={find} height={height} />;
   if (find.speciesId === undefined) return null;
@@ -20,7 +21,7 @@ export function FindPicture({ find }: { find: Find }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,7 +1,7 @@
 import { getSpecies, SPECIES } from '@leafmark/domain/catalogue';
-import type { Find } from '@leafmark/domain/finds';
+import type { Find, FindEdit } from '@leafmark/domain/finds';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFindById, selectFindCountsBySpecies } from '../../store';
@@ -32,11 +32,10 @@ function FirstFindChip({ findId, speciesId }: { findId: string; speciesId: strin
 
 interface FindSummaryProps {
   find: Find;
-  /** `null` marks the Find unidentified. */
-  onSpeciesChange: (speciesId: string | null) => void;
+  onEdit: (edit: FindEdit) => void;
 }
 
-export function FindSummary({ find, onSpeciesChange }: FindSummaryProps) {
+export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSummaryProps) {
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const species = find.speciesId === undefined ? undefined : getSpecies(find.speciesId);
@@ -84,13 +83,13 @@ export function FindSummary({ find, onSpeciesChange }: FindSummaryProps) {
           title="Choose a species"
           badges={new Map(find.candidates.map(({ speciesId, score }) => [speciesId, formatMatch(score)]))}
           clearLabel={find.status === 'unidentified' ? undefined : 'Mark as unidentified'}
-          onSelect={(speciesId) => onSpeciesChange(speciesId ?? null)}
+          onSelect={(speciesId) => onEdit({ speciesId: speciesId ?? null })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -1,7 +1,6 @@
-import type { Find } from '@leafmark/domain/finds';
-import type { Position } from '@leafmark/domain/location';
+import type { Find, FindEdit } from '@leafmark/domain/finds';
 import { getViewBounds } from '@leafmark/domain/map';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
@@ -13,11 +12,13 @@ import { PinEditorSheet } from './PinEditorSheet';
 
 interface PinSectionProps {
   find: Find;
-  /** `null` removes the pin. */
-  onChange: (position: Position | null) => void;
+  onEdit: (edit: FindEdit) => void;
 }
 
-export function PinSection({ find: { lat, lng, accuracyM, positionSource }, onChange }: PinSectionProps) {
+export const PinSection = memo(function PinSection({
+  find: { lat, lng, accuracyM, positionSource },
+  onEdit,
+}: PinSectionProps) {
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const pin = useMemo(() => {
     if (lat === undefined || lng === undefined) return undefined;
@@ -46,7 +47,7 @@ export function PinSection({ find: { lat, lng, accuracyM, positionSource }, onCh
             label="Remove pin"
             variant="secondary"
             compact
-            onPress={() => onChange(null)}
+            onPress={() => onEdit({ position: null })}
             style={styles.action}
           />
         )}
@@ -54,13 +55,13 @@ export function PinSection({ find: { lat, lng, accuracyM, positionSource }, onCh
       {isEditorOpen && (
         <PinEditorSheet
           initialPosition={pin?.position}
-          onConfirm={onChange}
+          onConfirm={(position) => onEdit({ position })}
           onClose={() => setIsEditorOpen(false)}
         />
       )}
     </InfoSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   preview: {

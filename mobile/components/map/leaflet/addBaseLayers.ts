@@ -12,7 +12,8 @@ import {
   type Map as LeafletMap,
 } from 'leaflet';
 import { mapColors } from '../../../styles/tokens';
-import { getGridSize, OUTLINE_LAYERS } from '../outline/layers';
+import { getVisibleGrid } from '../outline/grid';
+import { OUTLINE_LAYERS } from '../outline/layers';
 import { describeVicinity, getVisibleTowns } from '../outline/towns';
 import { createMarkerLayer } from './markerLayer';
 import { getVisibleBounds } from './visibleBounds';
@@ -23,6 +24,14 @@ interface Label extends Coordinates {
   text: string;
   className: string;
 }
+
+const SEA_LABELS = [
+  { text: 'North Sea', lat: 56.2, lng: 0.6, minZoom: 4.5 },
+  { text: 'Atlantic Ocean', lat: 59.4, lng: -7, minZoom: 4.5 },
+  { text: 'Celtic Sea', lat: 50.9, lng: -7.4, minZoom: 4.5 },
+  { text: 'Irish Sea', lat: 53.75, lng: -4.9, minZoom: 5.5 },
+  { text: 'English Channel', lat: 50.1, lng: -1.3, minZoom: 5.25 },
+].map((label) => ({ ...label, className: 'map-sea' }));
 
 const landLayers = OUTLINE_LAYERS.map(({ lines, fill, stroke, strokeWidth, strokeDasharray }) => ({
   latLngs: GeoJSON.coordsToLatLngs(lines, 1) as LatLng[][],
@@ -49,7 +58,10 @@ export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSqu
   for (const { latLngs, options } of landLayers) {
     map.addLayer(options.fillColor ? polygon(latLngs, options) : polyline(latLngs, options));
   }
-  const gridLines = polyline([], { interactive: false, color: mapColors.grid, weight: 1 }).addTo(map);
+  const addGridLayer = (weight: number) =>
+    polyline([], { interactive: false, color: mapColors.grid, weight }).addTo(map);
+  const minorGridLayer = addGridLayer(0.4);
+  const majorGridLayer = addGridLayer(1.2);
   const showLabels = createMarkerLayer<Label>(
     map,
     ({ text, lat, className }) => `${text} ${lat} ${className}`,
@@ -62,13 +74,12 @@ export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSqu
   function updateLayers(): void {
     const bounds = getVisibleBounds(map);
     const zoom = map.getZoom();
-    const gridSize = getGridSize(zoom);
-    const squares = gridSize ? getGridSquares(bounds, gridSize) : [];
-    gridLines.setLatLngs(
-      squares.map(({ northWest, southWest, southEast }) => [northWest, southWest, southEast]),
-    );
+    const grid = getVisibleGrid(bounds, zoom, getGridSquares);
+    minorGridLayer.setLatLngs(grid.minorLines);
+    majorGridLayer.setLatLngs(grid.majorLines);
     showLabels([
-      ...squares.map(({ text, southWest }) => ({ ...southWest, text, className: 'map-grid-label' })),
+      ...SEA_LABELS.filter(({ minZoom }) => zoom >= minZoom && zoom < MIN_VICINITY_ZOOM),
+      ...grid.labels.map((label) => ({ ...label, className: 'map-grid-label' })),
       ...getVisibleTowns(bounds, zoom).map(({ name, lat, lng, isMajor }) => ({
         lat,
         lng,

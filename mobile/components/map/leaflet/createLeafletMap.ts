@@ -27,11 +27,13 @@ const CSS_VARIABLES = {
   land: mapColors.land,
   'grid-text': mapColors.gridText,
   'user-position': mapColors.userPosition,
+  cluster: colors.primary,
   text: colors.textMuted,
   heading: colors.heading,
   surface: colors.surface,
   glass: colors.glassCard,
   font: fonts.regular,
+  'font-italic': fonts.italic,
   'font-strong': fonts.semibold,
 };
 
@@ -69,14 +71,34 @@ export function createLeafletMap(container: HTMLElement, options: LeafletMapOpti
     control.scale({ imperial: false }).addTo(map);
   }
 
-  // A screen under another in the stack has no size, and must keep its view.
-  const resizeObserver = new ResizeObserver(() => container.clientWidth > 0 && map.invalidateSize());
+  // A screen under another in the stack has no size. It keeps its view, and any new one waits.
+  let pendingView: { bounds: Bounds; insets: MapInsets } | undefined;
+  function updateView(): void {
+    if (container.clientWidth === 0) return;
+    map.invalidateSize();
+    if (!pendingView) return;
+    const { south, west, north, east } = pendingView.bounds;
+    const { top, bottom } = pendingView.insets;
+    pendingView = undefined;
+    map.fitBounds(
+      [
+        [south, west],
+        [north, east],
+      ],
+      {
+        paddingTopLeft: [
+          isStatic || isEditable ? FIT_PADDING.right : FIT_PADDING.left,
+          top + FIT_PADDING.vertical,
+        ],
+        paddingBottomRight: [FIT_PADDING.right, bottom + FIT_PADDING.vertical],
+      },
+    );
+  }
+  const resizeObserver = new ResizeObserver(updateView);
   resizeObserver.observe(container);
 
   function createClusterMarker({ lat, lng, find, findCount }: FindCluster, getCluster: () => FindCluster) {
-    const icon = find
-      ? createIcon(markerSvgs.pin, 'map-pin')
-      : createIcon(`${markerSvgs.cluster}<span>${findCount}</span>`, 'map-cluster');
+    const icon = find ? createIcon(markerSvgs.pin, 'map-pin') : createIcon(String(findCount), 'map-cluster');
     const label = options.getMarkerLabel(find, findCount);
     const selectFinds = () => options.onFindsPress(getCluster().getFinds());
     const clusterMarker: Marker = marker([lat, lng], { icon })
@@ -121,38 +143,29 @@ export function createLeafletMap(container: HTMLElement, options: LeafletMapOpti
     else target.remove();
   }
 
-  // The pins are painted first, and the land in a task of its own.
-  let baseLayerTimer: ReturnType<typeof setTimeout> | undefined;
+  // The pins are painted one frame before the land, which takes longer.
+  let baseLayerFrame = 0;
   map.whenReady(() => {
-    baseLayerTimer = setTimeout(() => addBaseLayers(map, options.getGridSquares));
+    baseLayerFrame = requestAnimationFrame(() => {
+      baseLayerFrame = requestAnimationFrame(() => addBaseLayers(map, options.getGridSquares));
+    });
   });
 
   return {
-    showBounds({ south, west, north, east }: Bounds, { top, bottom }: MapInsets = { top: 0, bottom: 0 }) {
-      container.style.setProperty('--map-bottom-inset', `${bottom}px`);
-      map.fitBounds(
-        [
-          [south, west],
-          [north, east],
-        ],
-        {
-          paddingTopLeft: [
-            isStatic || isEditable ? FIT_PADDING.right : FIT_PADDING.left,
-            top + FIT_PADDING.vertical,
-          ],
-          paddingBottomRight: [FIT_PADDING.right, bottom + FIT_PADDING.vertical],
-        },
-      );
+    showBounds(bounds: Bounds, insets: MapInsets = { top: 0, bottom: 0 }) {
+      container.style.setProperty('--map-bottom-inset', `${insets.bottom}px`);
+      pendingView = { bounds, insets };
+      updateView();
     },
     setFinds(finds: readonly LocatedFind[] | undefined) {
       queryClusters = createClusterQuery(finds);
-      updateClusters();
+      map.whenReady(updateClusters);
     },
     setActivePin: (coordinates: Coordinates | undefined) => positionMarker(activeMarker, coordinates),
     setUserPosition: (coordinates: Coordinates | undefined) => positionMarker(userMarker, coordinates),
     changeZoom: (levelCount: number) => void map.setZoom(map.getZoom() + levelCount),
     destroy() {
-      clearTimeout(baseLayerTimer);
+      cancelAnimationFrame(baseLayerFrame);
       resizeObserver.disconnect();
       // Leaflet's zoom animation ends on a timer that throws if the map has been removed.
       setTimeout(() => map.remove(), ZOOM_ANIMATION_TIMEOUT_MS);

@@ -70,6 +70,15 @@
   background: var(--map-surface);
 }
 
+.map-sea span {
+  transform: translate(-50%, -50%);
+  color: var(--map-grid-text);
+  font:
+    11px/14px var(--map-font-italic),
+    sans-serif;
+  letter-spacing: 1px;
+}
+
 .map-town-major {
   color: var(--map-heading);
   font:
@@ -77,15 +86,23 @@
     sans-serif;
 }
 
-.map-cluster span {
-  position: absolute;
-  inset: 0;
-  z-index: 201;
+.map-cluster {
   color: var(--map-surface);
   font:
     12px/44px var(--map-font-strong),
     sans-serif;
   text-align: center;
+}
+
+.map-cluster::before {
+  content: '';
+  position: absolute;
+  inset: 4px;
+  z-index: -1;
+  border: 2px solid var(--map-surface);
+  border-radius: 50%;
+  background: var(--map-cluster);
+  box-shadow: 0 0 0 4px color-mix(in srgb, var(--map-cluster) 22%, transparent);
 }
 
 .map-user-position {

@@ -1,11 +1,13 @@
 import { getGridSquares } from '@leafmark/domain/grid';
+import type { Coordinates } from '@leafmark/domain/location';
 import type { Bounds } from '@leafmark/domain/map';
 import type { WebMercatorViewport } from '@math.gl/web-mercator';
 import { bboxClip } from '@turf/bbox-clip';
 import { Fragment, memo } from 'react';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { colors, fonts, mapColors } from '../../../styles/tokens';
-import { getGridSize, OUTLINE_LAYERS } from './layers';
+import { getVisibleGrid } from './grid';
+import { OUTLINE_LAYERS } from './layers';
 import { getVisibleTowns } from './towns';
 import { getViewportBounds, getZoomLevel, projectPoint } from './viewport';
 
@@ -14,12 +16,15 @@ function clipLines(lines: number[][][], isClosed: boolean, { west, south, east, 
     ? { type: 'Polygon' as const, coordinates: lines }
     : { type: 'MultiLineString' as const, coordinates: lines };
   const clipped = bboxClip(geometry, [west, south, east, north]).geometry;
-  return (clipped.type === 'LineString' ? [clipped.coordinates] : clipped.coordinates) as number[][][];
+  const clippedLines = (
+    clipped.type === 'LineString' ? [clipped.coordinates] : clipped.coordinates
+  ) as number[][][];
+  return clippedLines.map((line) => line.map(([lng = 0, lat = 0]) => ({ lat, lng })));
 }
 
-function createPathData(viewport: WebMercatorViewport, lines: number[][][]): string {
-  const formatPoint = ([lng = 0, lat = 0]: number[]) => {
-    const { x, y } = projectPoint(viewport, { lat, lng });
+function createPathData(viewport: WebMercatorViewport, lines: Coordinates[][]): string {
+  const formatPoint = (point: Coordinates) => {
+    const { x, y } = projectPoint(viewport, point);
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   };
   return lines.map((line) => `M${line.map(formatPoint).join('L')}`).join('');
@@ -29,11 +34,7 @@ function createPathData(viewport: WebMercatorViewport, lines: number[][][]): str
 export const OutlineDrawing = memo(function OutlineDrawing({ viewport }: { viewport: WebMercatorViewport }) {
   const bounds = getViewportBounds(viewport);
   const zoom = getZoomLevel(viewport);
-  const gridSize = getGridSize(zoom);
-  const squares = gridSize ? getGridSquares(bounds, gridSize) : [];
-  const gridLines = squares.map(({ northWest, southWest, southEast }) =>
-    [northWest, southWest, southEast].map(({ lng, lat }) => [lng, lat]),
-  );
+  const grid = getVisibleGrid(bounds, zoom, getGridSquares);
 
   return (
     <Svg aria-hidden width={viewport.width} height={viewport.height}>
@@ -46,11 +47,12 @@ export const OutlineDrawing = memo(function OutlineDrawing({ viewport }: { viewp
           {...strokeProps}
         />
       ))}
-      <Path d={createPathData(viewport, gridLines)} fill="none" stroke={mapColors.grid} />
-      {squares.map(({ text, southWest }) => (
+      <Path d={createPathData(viewport, grid.minorLines)} stroke={mapColors.grid} strokeWidth={0.4} />
+      <Path d={createPathData(viewport, grid.majorLines)} fill="none" stroke={mapColors.grid} />
+      {grid.labels.map(({ text, ...corner }) => (
         <SvgText
           key={text}
-          {...projectPoint(viewport, southWest)}
+          {...projectPoint(viewport, corner)}
           dx={4}
           dy={-5}
           fontFamily={fonts.regular}

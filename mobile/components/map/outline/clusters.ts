@@ -3,7 +3,7 @@ import type { Coordinates } from '@leafmark/domain/location';
 import type { Bounds } from '@leafmark/domain/map';
 import Supercluster from 'supercluster';
 
-const CLUSTER_OPTIONS = { radius: 44, extent: 256 };
+const CLUSTER_OPTIONS = { radius: 52, extent: 256 };
 
 export interface FindCluster extends Coordinates {
   findCount: number;

@@ -20,10 +20,3 @@ export const OUTLINE_LAYERS: OutlineLayer[] = [
   { lines: coast.localLand, fill: mapColors.land, stroke: mapColors.coast, strokeWidth: 1 },
   { lines: coast.borders, stroke: mapColors.coast, strokeWidth: 1, strokeDasharray: '3 3' },
 ];
-
-/** The side in meters of the grid squares that are drawn at `zoom`. */
-export function getGridSize(zoom: number): 100 | 1000 | 10_000 | undefined {
-  if (zoom >= 16.5) return 100;
-  if (zoom >= 13.25) return 1000;
-  return zoom >= 10 ? 10_000 : undefined;
-}
