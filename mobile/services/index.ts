@@ -1,10 +1,12 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
+import { getAppInfo, type AppInfo } from './appInfo';
 import { createStoreServices } from './createStoreServices';
 import { addPhotoCache } from './encyclopedia/addPhotoCache';
 import { createEolClient } from './encyclopedia/eolClient';
 import type { Encyclopedia } from './encyclopedia/types';
+import { playAnswerHaptic } from './haptics';
 import { location, type LocationService } from './location';
 import { createPermission, type Permission } from './permission';
 import { gallery, type Gallery } from './photos/gallery';
@@ -12,12 +14,14 @@ import { preparePhoto } from './photos/preparePhoto';
 import type { StoreServices } from './storeServices';
 
 export interface Services {
+  appInfo: AppInfo;
   store: StoreServices;
   cameraPermission: Permission;
   gallery: Gallery;
   preparePhoto: typeof preparePhoto;
   location: LocationService;
   encyclopedia: Encyclopedia;
+  playAnswerHaptic: typeof playAnswerHaptic;
   openUrl: (url: string) => Promise<unknown>;
   /** Undefined on web, where a page cannot open the browser's settings. */
   openSystemSettings?: () => Promise<void>;
@@ -26,6 +30,7 @@ export interface Services {
 /** An empty `apiUrl` means the origin that served the web app. */
 export function createServices({ apiUrl }: { apiUrl: string }): Services {
   return {
+    appInfo: getAppInfo(apiUrl),
     store: createStoreServices({ apiUrl }),
     cameraPermission: createPermission(
       Camera.getCameraPermissionsAsync,
@@ -35,6 +40,7 @@ export function createServices({ apiUrl }: { apiUrl: string }): Services {
     preparePhoto,
     location,
     encyclopedia: addPhotoCache(createEolClient('https://eol.org')),
+    playAnswerHaptic,
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: Platform.OS === 'web' ? undefined : openSettings,
   };

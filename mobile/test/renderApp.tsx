@@ -14,6 +14,7 @@ function createFakePermission(initialState: PermissionState) {
 
 export function createFakeServices() {
   return {
+    appInfo: { version: '1.0.0', serverUrl: 'https://leafmark.example', supportEmail: undefined },
     store: createFakeStoreServices(),
     cameraPermission: createFakePermission('granted'),
     gallery: { pickPhoto: jest.fn(), recoverPhoto: jest.fn().mockResolvedValue(undefined) },
@@ -23,6 +24,7 @@ export function createFakeServices() {
       getCurrentPosition: jest.fn().mockResolvedValue(undefined),
     },
     encyclopedia: { getPhotos: jest.fn().mockResolvedValue([]) },
+    playAnswerHaptic: jest.fn(),
     openUrl: jest.fn(),
     openSystemSettings: jest.fn(),
   };

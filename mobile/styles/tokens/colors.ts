@@ -73,3 +73,20 @@ export const mapColors = {
   gridText: '#3B626B',
   userPosition: '#1A66D1',
 } as const;
+
+/** The leaf key's diagrams. */
+export const diagramColors = {
+  ink: '#1F4A26',
+  green: '#8CC063',
+  darkGreen: '#2F6B3A',
+  blueGreen: '#86AFAA',
+  glaucous: '#BFDAD2',
+  white: '#FFFFFF',
+  grey: '#E8EAE4',
+  rust: '#B9773D',
+  twig: '#7A5A3C',
+  stalk: '#5E8F3E',
+  highlight: '#D1491F',
+  card: '#DCE4EE',
+  cardEdge: '#93A3B8',
+} as const;

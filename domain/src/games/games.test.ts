@@ -1,0 +1,125 @@
+import Alea from 'alea';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { getGenus, getSpecies, SPECIES } from '../catalogue/index.ts';
+import { getContrast, MIN_CONTRAST } from './contrast.ts';
+import {
+  advanceRound,
+  answerRound,
+  createGame,
+  describePicture,
+  GAME_IDS,
+  getMissedSpeciesIds,
+  getRoundLesson,
+  getScore,
+} from './index.ts';
+
+const SUBJECTS = ['foliage', 'fruit', 'bark'] as const;
+const missCountsArbitrary = fc.dictionary(
+  fc.constantFrom('retired-species', ...SPECIES.map(({ id }) => id)),
+  fc.integer({ min: 1, max: 50 }),
+);
+
+const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;
+const createGames = (gameId, missCounts = {}) =>
+  Array.from({ length: 30 }, (_, seed) => createGame(gameId, missCounts, Alea(seed)));
+
+describe.each(GAME_IDS)('%s', (gameId) => {
+  it('has ten rounds of four options, no repeated species and one defensible answer', () => {
+    fc.assert(
+      fc.property(fc.integer(), missCountsArbitrary, (seed, missCounts) => {
+        const { rounds } = createGame(gameId, missCounts, Alea(seed));
+        expect(rounds.map(({ optionIds }) => optionIds.length)).toEqual(Array(10).fill(4));
+        expect(new Set(rounds.flatMap(({ optionIds }) => optionIds)).size).toBe(40);
+        for (const { speciesId, subject, optionIds } of rounds) {
+          expect(optionIds).toContain(speciesId);
+          for (const optionId of optionIds.filter((id) => id !== speciesId)) {
+            expect(getContrast(subject, speciesId, optionId)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+            expect(describePicture(optionId, subject)).not.toBe(describePicture(speciesId, subject));
+            expect(describePicture(optionId, 'foliage')).not.toBe(describePicture(speciesId, 'foliage'));
+          }
+        }
+      }),
+      { seed: 6, numRuns: 40 },
+    );
+  });
+
+  it('moves from common trees with distinct options to rarer trees with closer ones', () => {
+    const games = createGames(gameId);
+    const getHectads = (index) =>
+      getMean(games.map(({ rounds }) => getSpecies(rounds[index].speciesId).gbHectads ?? 0));
+    const getOptionContrast = (index) =>
+      getMean(
+        games.flatMap(({ rounds: { [index]: round } }) =>
+          round.optionIds
+            .filter((id) => id !== round.speciesId)
+            .map((id) => getContrast('foliage', round.speciesId, id)),
+        ),
+      );
+    expect(getHectads(0)).toBeGreaterThan(1.5 * getHectads(9));
+    expect(getOptionContrast(0)).toBeGreaterThan(1.5 * getOptionContrast(9));
+    expect(new Set(games.map(({ rounds: [round] }) => round.optionIds.indexOf(round.speciesId))).size).toBe(
+      4,
+    );
+  });
+
+  it('asks about missed species more often', () => {
+    const missCounts = { 'carpinus-betulus': 1, 'juglans-regia': 1, 'ulmus-glabra': 1, 'tilia-cordata': 1 };
+    const countQuestions = (games) =>
+      games.flatMap(({ rounds }) => rounds).filter(({ speciesId }) => speciesId in missCounts).length;
+    expect(countQuestions(createGames(gameId, missCounts))).toBeGreaterThan(
+      2 * countQuestions(createGames(gameId)),
+    );
+  });
+});
+
+it('shows both fruit and bark in "Match the part"', () => {
+  expect(new Set(createGame('matchPart', {}, Alea(1)).rounds.map(({ subject }) => subject))).toEqual(
+    new Set(['fruit', 'bark']),
+  );
+});
+
+it.each([
+  ['foliage', 'tilia-cordata', 'tilia-europaea'],
+  ['foliage', 'salix-alba', 'salix-fragilis'],
+  ['foliage', 'quercus-robur', 'quercus-petraea'],
+  ['foliage', 'sorbus-aucuparia', 'sorbus-domestica'],
+  ['foliage', 'malus-sylvestris', 'pyrus-communis'],
+  ['foliage', 'chamaecyparis-lawsoniana', 'thuja-plicata'],
+  ['foliage', 'metasequoia-glyptostroboides', 'taxodium-distichum'],
+  ['fruit', 'quercus-robur', 'quercus-ilex'],
+  ['fruit', 'cornus-sanguinea', 'rhamnus-cathartica'],
+  ['fruit', 'salix-caprea', 'populus-tremula'],
+  ['bark', 'quercus-robur', 'castanea-sativa'],
+  ['bark', 'fagus-sylvatica', 'carpinus-betulus'],
+  ['bark', 'betula-pendula', 'populus-alba'],
+])('a picture of %s does not separate %s from %s', (subject, firstId, secondId) => {
+  expect(getContrast(subject, firstId, secondId)).toBeLessThan(MIN_CONTRAST);
+});
+
+it('describes every picture without its name, and has a lesson for it', () => {
+  for (const species of SPECIES) {
+    const headNoun = species.commonName
+      .replace(/ tree$/, '')
+      .split(' ')
+      .at(-1);
+    for (const subject of SUBJECTS) {
+      const description = describePicture(species.id, subject);
+      expect(description.length).toBeGreaterThan(15);
+      expect(description).not.toMatch(new RegExp(`\\b(${headNoun}|${getGenus(species)})\\b`, 'i'));
+      expect(getRoundLesson({ speciesId: species.id, subject, optionIds: [] })).not.toContain('undefined');
+    }
+  }
+});
+
+it('counts only the first answer of a round and never skips a round', () => {
+  const initialGame = createGame('nameLeaf', {}, Alea(1));
+  const [first, second] = initialGame.rounds;
+  const wrongId = first.optionIds.find((id) => id !== first.speciesId);
+  let game = answerRound(answerRound(initialGame, wrongId), first.speciesId);
+  game = answerRound(advanceRound(advanceRound(game)), second.speciesId);
+
+  expect(game.roundIndex).toBe(1);
+  expect(getScore(game)).toBe(1);
+  expect(getMissedSpeciesIds(game)).toEqual([first.speciesId]);
+});

@@ -1,0 +1,56 @@
+import { getStates, hasBlade } from './leafForms.ts';
+import { defineQuestion, findBins } from './question.ts';
+
+/** The petiole of a broad leaf, and the twig that bears it. */
+export const TWIG_QUESTIONS = {
+  arrangement: defineQuestion({
+    topic: 'On the twig',
+    prompt: 'How do the leaves sit on the twig?',
+    hint: 'Look at whole leaves on a long shoot.',
+    answers: { alternate: 'Staggered', opposite: 'In facing pairs', rosette: 'In one big tuft' },
+    clarity: 'obvious',
+    getForms: ({ leaf }) =>
+      getStates(leaf, 'arrangement').map((state) => (state === 'whorled' ? 'opposite' : state)),
+  }),
+  petioleLength: defineQuestion({
+    topic: 'Stalk',
+    prompt: 'How long is the leaf stalk?',
+    hint: 'A thumb is about 2 cm wide.',
+    answers: { short: 'Under 1 cm', medium: '1 to 2 cm', long: '2 to 5 cm', veryLong: 'Over 5 cm' },
+    isOrdinal: true,
+    getForms: ({ leaf }) =>
+      hasBlade(leaf)
+        ? findBins(leaf.petiole.lengthMm, { short: 9, medium: 20, long: 50, veryLong: Infinity })
+        : [],
+  }),
+  petioleSection: defineQuestion({
+    topic: 'Stalk shape',
+    prompt: 'Is the leaf stalk round or flat?',
+    hint: 'A flat stalk won’t roll between finger and thumb.',
+    answers: { round: 'Round', flattened: 'Flat, like a ribbon' },
+    getForms: ({ leaf }) => (hasBlade(leaf) ? [leaf.petiole.flattened ? 'flattened' : 'round'] : []),
+  }),
+  glands: defineQuestion({
+    topic: 'Top of stalk',
+    prompt: 'Are there tiny bumps at the top of the stalk?',
+    hint: 'They are the size of a pinhead, and red or green.',
+    answers: { present: 'Tiny bumps', absent: 'No bumps' },
+    clarity: 'subjective',
+    getForms: ({ leaf }) => (hasBlade(leaf) ? [leaf.petiole.glands ? 'present' : 'absent'] : []),
+  }),
+  stipules: defineQuestion({
+    topic: 'Foot of stalk',
+    prompt: 'Are there leafy flaps where the stalk joins the twig?',
+    hint: 'Check a few leaves on a strong shoot.',
+    answers: { present: 'Leafy flaps', absent: 'No flaps' },
+    clarity: 'subjective',
+    getForms: ({ leaf }) => (hasBlade(leaf) ? [leaf.petiole.stipules ? 'present' : 'absent'] : []),
+  }),
+  thorns: defineQuestion({
+    topic: 'Twigs',
+    prompt: 'Are there thorns on the twigs?',
+    answers: { present: 'Thorny', absent: 'No thorns' },
+    clarity: 'obvious',
+    getForms: ({ leaf }) => getStates(leaf, 'thorns').map((hasThorns) => (hasThorns ? 'present' : 'absent')),
+  }),
+};

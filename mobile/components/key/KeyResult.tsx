@@ -1,0 +1,87 @@
+import { getGuideEntry } from '@leafmark/domain/guide';
+import { describeAnswer, getForms, type KeyMatch, type KeyState } from '@leafmark/domain/key';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../styles/tokens';
+import { Notice } from '../base/Notice';
+import { Text } from '../base/Text';
+import { MatchCard } from './MatchCard';
+
+function describeConflicts({ species, conflicts }: KeyMatch): string {
+  const usualForms = conflicts.flatMap((questionId) =>
+    getForms(species.id, questionId)
+      .slice(0, 1)
+      .map((answerId) => describeAnswer(questionId, answerId)),
+  );
+  if (conflicts.length === 0) return 'Fits all your answers too.';
+  return (
+    [`Fits all but ${conflicts.length === 1 ? 'one' : conflicts.length} of your answers`, ...usualForms].join(
+      '. ',
+    ) + '.'
+  );
+}
+
+interface KeyResultProps {
+  state: KeyState;
+  findId?: string;
+  onOpenSpecies: (speciesId: string) => void;
+}
+
+export function KeyResult({
+  state: { shortlist, alternatives, isExact },
+  findId,
+  onOpenSpecies,
+}: KeyResultProps) {
+  const navigation = useNavigation();
+  const heading = shortlist.length === 1 ? 'Best match' : `${shortlist.length} best matches`;
+  const rankedIds = [...shortlist, ...alternatives].map(({ species }) => species.id);
+  useAnnouncement(heading);
+
+  function renderMatch({ species }: KeyMatch, note: string | undefined) {
+    const secondSpeciesId = rankedIds.find((id) => id !== species.id)!;
+    return (
+      <MatchCard
+        key={species.id}
+        species={species}
+        note={note}
+        isBestMatch={species.id === rankedIds[0]}
+        findId={findId}
+        onOpen={() => onOpenSpecies(species.id)}
+        onCompare={() =>
+          navigation.navigate('Compare', {
+            firstSpeciesId: species.id,
+            secondSpeciesId,
+            ...(findId && { findId }),
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {!isExact && (
+        <Notice
+          tone="warning"
+          title="No tree fits every answer"
+          message="These come closest. Check your answers on another leaf. The tree may also be one that isn’t in the guide."
+        />
+      )}
+      <View testID="key-shortlist" style={styles.group}>
+        <Text role="heading" aria-level={2} variant="subtitle">
+          {heading}
+        </Text>
+        {shortlist.map((match) => renderMatch(match, getGuideEntry(match.species.id).fieldMarks[0]))}
+      </View>
+      <View testID="key-alternatives" style={styles.group}>
+        <Text role="heading" aria-level={2} variant="subtitle">
+          Also possible
+        </Text>
+        {alternatives.map((match) => renderMatch(match, describeConflicts(match)))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });

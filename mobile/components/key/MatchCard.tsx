@@ -1,0 +1,67 @@
+import type { Species } from '@leafmark/domain/catalogue';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, surfaces } from '../../styles/tokens';
+import { Button } from '../base/Button';
+import { Icon } from '../base/Icon';
+import { Row } from '../base/Row';
+import { Text } from '../base/Text';
+import { SpeciesImage } from '../guide/SpeciesImage';
+import { ChooseSpeciesButton } from './ChooseSpeciesButton';
+
+interface MatchCardProps {
+  species: Species;
+  note?: string;
+  isBestMatch: boolean;
+  findId?: string;
+  onOpen: () => void;
+  onCompare: () => void;
+}
+
+export function MatchCard({ species, note, isBestMatch, findId, onOpen, onCompare }: MatchCardProps) {
+  return (
+    <View testID="key-match" style={[styles.card, isBestMatch && styles.bestMatch]}>
+      <Pressable
+        role="button"
+        accessibilityHint="Opens this tree in the guide"
+        onPress={onOpen}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
+        <SpeciesImage speciesId={species.id} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <Text variant="rowTitle">{species.commonName}</Text>
+          <Text variant="scientific">{species.scientificName}</Text>
+          <Text variant="caption">{note}</Text>
+        </View>
+        <Icon name="chevron-right" color={colors.eyebrow} />
+      </Pressable>
+      <Row>
+        <Button
+          label="Compare"
+          accessibilityLabel={`Compare ${species.commonName}`}
+          variant="secondary"
+          compact
+          onPress={onCompare}
+          style={styles.action}
+        />
+        {findId !== undefined && (
+          <ChooseSpeciesButton
+            findId={findId}
+            speciesId={species.id}
+            variant={isBestMatch ? 'primary' : 'secondary'}
+            style={styles.action}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.outlined, gap: spacing.sm, padding: spacing.ms, borderRadius: radii.card },
+  bestMatch: { borderColor: colors.primary },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  pressed: { opacity: 0.6 },
+  thumbnail: { width: 104, height: 104 },
+  text: { flex: 1, gap: 2 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../test/renderApp';
+
+it('reaches a result through the diagrams and opens Compare', async () => {
+  await renderApp();
+  await pressControl('Leaf key');
+  await pressControl('Needles');
+  await pressControl('Bundles of five');
+  expect(screen.getByText('2 trees left')).toBeOnTheScreen();
+  while (screen.queryByLabelText('Not sure')) await pressControl('Not sure');
+
+  await pressControl('Compare Bhutan pine');
+  expect(await screen.findByLabelText('Weymouth pine, change this tree')).toBeOnTheScreen();
+});
