@@ -22,7 +22,7 @@ const API_ERROR_MESSAGES: Record<string, string> = {
   invalid_code: 'That code is not right. Check the email and try again.',
   code_expired: 'That code can no longer be used. Send a new one.',
   email_rejected: 'Email cannot be sent to that address. Check it and try again.',
-  rate_limited: 'There have been too many attempts. Wait a few minutes and try again.',
+  rate_limited: 'There have been too many attempts. Try again in an hour.',
   mail_unavailable: 'The email could not be sent just now. Try again in a few minutes.',
 };
 

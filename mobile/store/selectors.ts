@@ -1,6 +1,7 @@
 import {
   canRetryAutomatically,
   countFindsBySpecies,
+  hasPosition,
   isAwaitingRecognition,
   type Find,
 } from '@leafmark/domain/finds';
@@ -75,6 +76,21 @@ export const selectOutstandingDeletions = createSelector(
       }))
       .filter(({ account, findCount }) => account.isDeletionPending || findCount > 0),
 );
+
+/** Counts the Finds whose exact position the server still holds although the setting is now `km1`. */
+export const selectUnroundedFindCount = createSelector(
+  [selectFinds, (state: RootState) => state.profile.locationPrecision],
+  (finds, precision) =>
+    precision === 'km1'
+      ? finds.filter((find) => find.remotePrecision === 'exact' && hasPosition(find)).length
+      : 0,
+);
+
+/** The address of an account that needs to sign in again, if there is one. */
+export function selectSuggestedEmail(state: RootState): string | undefined {
+  const { isSessionExpired, accounts } = state.profile;
+  return (isSessionExpired ? accounts.at(-1) : selectOutstandingDeletions(state)[0]?.account)?.displayLabel;
+}
 
 export const selectBestScore = (state: RootState, gameId: string) => state.games.bestScores[gameId]?.best;
 export const selectMissCounts = (state: RootState) => state.games.missCounts;

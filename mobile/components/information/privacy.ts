@@ -1,0 +1,82 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@leafmark/domain/api';
+import type { ArticleSection } from './Article';
+
+export function getPrivacySections(serverUrl: string | undefined): ArticleSection[] {
+  return [
+    {
+      title: 'On this device',
+      icon: 'cellphone-lock',
+      entries: [
+        {
+          title: 'Your collection',
+          text: 'Finds, photos, exact positions, scores and settings are stored here. Your phone’s own backup may include them, if you use one.',
+        },
+        {
+          title: 'Camera, photos and location',
+          text: 'All three are optional. Leafmark opens only the photos you choose. It uses your location to pin a find or show you on the map, and never in the background.',
+        },
+      ],
+    },
+    {
+      title: 'What is sent',
+      icon: 'cloud-upload-outline',
+      entries: [
+        {
+          title: 'When you identify a leaf',
+          text: 'The photo goes to Leafmark’s server, without your position, your account or the details that cameras hide in photos. The server looks at it and keeps nothing.',
+        },
+        {
+          title: 'When you sign in',
+          text: `The server keeps your email address, and uses it only to sign you in. Its email provider delivers the code, which works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
+        },
+        {
+          title: 'When you share a find',
+          text: 'Its species, match score, photo, date and time, position, label and notes are kept in your account. The position is rounded to about 1 km before it leaves this device, unless you choose exact positions in Settings.',
+        },
+        {
+          title: 'What researchers get',
+          text: 'The species, score, photo, day and position of shared finds. Anyone may reuse these under the CC BY 4.0 licence, with credit to an anonymous contributor. Researchers never get your email address, labels or notes.',
+        },
+      ],
+    },
+    {
+      title: 'Who Leafmark contacts',
+      icon: 'web',
+      entries: [
+        {
+          title: 'Leafmark’s server',
+          badge: serverUrl,
+          text: 'For identifying, signing in and sharing, and to deliver the web app. It counts requests from your internet address to stop misuse, and doesn’t write that address in its logs.',
+        },
+        {
+          title: 'Encyclopedia of Life',
+          badge: 'eol.org and content.eol.org',
+          text: 'For photographs, when you open a tree in the guide. It sees your internet address and which tree you opened.',
+        },
+        {
+          title: 'Google Maps',
+          badge: 'iPhone and Android apps only',
+          text: 'For the map behind your pins. Google sees your internet address, details of your device and the area on screen, under its own privacy policy. The web app has a built-in map and doesn’t contact Google.',
+        },
+      ],
+    },
+    {
+      title: 'Your choices',
+      icon: 'tune-variant',
+      entries: [
+        {
+          title: 'Stop sharing',
+          text: 'Turn sharing off for a find, or delete it, and its record and photo are removed from the server. Copies that others have already downloaded can’t be recalled.',
+        },
+        {
+          title: 'Take a copy',
+          text: 'Settings can export your finds, or back them up with their photos. You don’t need an account.',
+        },
+        {
+          title: 'Delete everything',
+          text: '“Delete all my data” in Settings clears this device and, if you’re signed in, deletes your account and all you’ve shared. Backups of the server can hold a copy until they expire.',
+        },
+      ],
+    },
+  ];
+}
