@@ -202,9 +202,9 @@ function addFloweringSpray(specimen: Specimen): void {
 }
 
 function addTerminalCluster(specimen: Specimen): void {
-  const twig = createAxis([0, 0, 0], [0.5, 1, 0], 1.1 * specimen.traits.pollenCone.lengthMm, [0, 0, 0]);
+  const twig = createAxis([0, 0, 0], [1, -0.1, 0], 1.3 * specimen.traits.pollenCone.lengthMm, [0, -0.7, 0]);
   addShoot(specimen, twig);
-  for (const x of [-0.6, 0.4, 1.9]) addPollenCone(specimen, { at: twig.curve(1), toward: [x, 1, 0.3] });
+  for (const x of [-0.55, 0.3, 1.6]) addPollenCone(specimen, { at: twig.curve(1), toward: [x, -1, 0.3] });
 }
 
 /** Shows the pollen cones on their shoot, with a young seed cone as the inset. */

@@ -2,7 +2,7 @@ import type { ConiferTraits } from '@leafmark/domain/traits';
 import type { PlateArtwork, PlateRequest } from '../plate.ts';
 import { addFigure, getDirection, renderPlate, renderScene, renderWithInset, scale } from '../scene/index.ts';
 import { createAxis, growSpray, isFeathery } from './branching.ts';
-import { addNeedle } from './needle.ts';
+import { addNeedle, pickLeafColor } from './needle.ts';
 import { addBundle, addRosette } from './needleGroups.ts';
 import { addAttachedNeedle, addShoot } from './shoot.ts';
 import { createSpecimen, getMidpoint, type Specimen } from './specimen.ts';
@@ -21,7 +21,7 @@ function getSprayLengthMm({ foliage }: ConiferTraits): number {
 function addSpray(specimen: Specimen, lengthRatio: number): void {
   const { attachment, posture } = specimen.traits.foliage;
   const isPine = attachment === 'sheath';
-  const tiltDeg = posture === 'drooping' ? (isPine ? -72 : -115) : -32;
+  const tiltDeg = posture === 'drooping' ? (isPine ? -72 : -115) : posture === 'flatSprays' ? -10 : -32;
   specimen.scene.addGroup({ rotate: [0, 0, tiltDeg] }, () => {
     for (const axis of growSpray(specimen, getSprayLengthMm(specimen.traits) * lengthRatio)) {
       addShoot(specimen, axis, isPine ? 0.22 : undefined);
@@ -48,6 +48,21 @@ function addNeedleDetail(specimen: Specimen): void {
   }
 }
 
+/** Shows whether needles are opposite or alternate, which separates dawn redwood from swamp cypress. */
+function addArrangementDetail(specimen: Specimen): void {
+  const { foliage, shoot } = specimen.traits;
+  const [lengthMm] = foliage.lengthMm;
+  const axis = createAxis([0, 0, 0], [0, 1, 0], 7.5 * foliage.widthMm, [0, 0, 0]);
+  addStem(specimen, { ...axis, diameterMm: shoot.diameterMm * 0.4, color: pickLeafColor(specimen, 1) });
+  for (let index = 0; index < 6; index++) {
+    const at = axis.curve(0.15 + 0.135 * (foliage.opposite ? index & ~1 : index));
+    const toward = getDirection(foliage.divergenceDeg, index % 2 ? 90 : -90);
+    specimen.scene.addGroup({ at, toward }, () =>
+      addNeedle(specimen, { lengthMm, youth: 0.2, sweep: specimen.random.jitter(0.04) }),
+    );
+  }
+}
+
 function addFoliageDetail(specimen: Specimen): void {
   const { scene } = specimen;
   const { form, attachment, widthMm, lengthMm } = specimen.traits.foliage;
@@ -67,6 +82,8 @@ function addFoliageDetail(specimen: Specimen): void {
       diameterMm: specimen.traits.shoot.diameterMm,
     });
     addRosette(specimen, 0.85);
+  } else if (isFeathery(specimen.traits.foliage)) {
+    addArrangementDetail(specimen);
   } else {
     addNeedleDetail(specimen);
   }
