@@ -28,7 +28,7 @@ export interface FloretSite {
 }
 
 /** Florets that join the rachis at one point. */
-export interface FloretGroup {
+interface FloretGroup {
   origin: Vec3;
   sites: FloretSite[];
 }
