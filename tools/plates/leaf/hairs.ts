@@ -53,8 +53,10 @@ function paintVeinHairs(
   { veins, pxPerUnit }: BladeRaster,
   { traits, random }: LeafAppearance,
 ): void {
+  const isMidribBand = traits.rustyHair && traits.undersideHair === 'veins';
+  const [primaryDensity, secondaryDensity] = isMidribBand ? [40, 0] : [7, 2];
   const hairs = veins.flatMap(({ points, order }) =>
-    Array.from({ length: points.length * (order === 'primary' ? 7 : 2) }, () => {
+    Array.from({ length: points.length * (order === 'primary' ? primaryDensity : secondaryDensity) }, () => {
       const { point, heading } = getPoseAt(points, random.next() ** 1.4);
       return [
         point,

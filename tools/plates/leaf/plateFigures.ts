@@ -4,6 +4,7 @@ import type { LeafFace } from './bladeRaster.ts';
 import { createLeaf } from './createLeaf.ts';
 import { getSilhouette, type LeafModel } from './leafModel.ts';
 import { getBounds, ORIGIN, type Point } from './polyline.ts';
+import { createScaleDetail } from './scaleShoot.ts';
 import { SECOND_FORMS } from './secondForms.ts';
 import { createShoot } from './shoot.ts';
 
@@ -40,15 +41,19 @@ function getHeightMm(model: LeafModel): number {
   return getBounds(getSilhouette(model)).height;
 }
 
-/** Leaflets are small beside the whole leaf, so one is repeated at a scale that shows its teeth. */
-function selectPinnateContent(specimen: Specimen, main: PlateFigure, secondForm: Specimen): PlateContent {
-  const isBipinnate = secondForm.traits.division === 'bipinnate';
-  const model = isBipinnate
-    ? createLeaf(secondForm)
-    : { blades: [{ ...main.model.blades[2]!, origin: ORIGIN, heading: 0 }], stalks: [], glands: [] };
-  const relativeHeight = isBipinnate ? 0.72 : 0.68 - specimen.traits.widthRatio * 0.48;
+function createDetail(leaf: LeafModel, secondForm: Specimen): LeafModel {
+  if (secondForm.traits.division === 'bipinnate') return createLeaf(secondForm);
+  if (secondForm.traits.outline === 'scale') return createScaleDetail(secondForm);
+  return { blades: [{ ...leaf.blades[2]!, origin: ORIGIN, heading: 0 }], stalks: [], glands: [] };
+}
+
+/** Leaflets and scale leaves are small beside the whole figure, so a detail shows their shape and teeth. */
+function selectDetailContent(main: PlateFigure, secondForm: Specimen): PlateContent {
+  const model = createDetail(main.model, secondForm);
+  const relativeHeight =
+    secondForm.traits.division === 'bipinnate' ? 0.72 : 0.68 - main.traits.widthRatio * 0.48;
   const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
-  const face = specimen.traits.underside === 'green' ? 'upper' : 'underside';
+  const face = main.traits.underside === 'green' ? 'upper' : 'underside';
   return {
     figures: [
       { ...main, heading: 0.46 },
@@ -93,10 +98,10 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
     alignment: { x: 0, y: 1 },
   };
   const secondForm = { ...specimen, traits: { ...traits, ...SECOND_FORMS[speciesId] } };
-  if (traits.division === 'pinnate' && main.model.blades.length > 7)
-    return selectPinnateContent(specimen, main, secondForm);
+  if (traits.division === 'pinnate' || traits.outline === 'scale')
+    return selectDetailContent(main, secondForm);
   const needsShoot = traits.widthRatio <= 0.3 || traits.lengthMm[1] < 30;
-  if (traits.outline === 'scale' || !(needsShoot || hasDiagnosticUnderside(traits))) {
+  if (!needsShoot && !hasDiagnosticUnderside(traits)) {
     return {
       figures: [{ ...main, heading: traits.widthRatio < 0.5 && !traits.leaflets ? 0.66 : 0.42 }],
       maxOverlap: 0,

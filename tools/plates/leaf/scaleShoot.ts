@@ -1,6 +1,6 @@
 import { mixColors, parseHexColor, scaleColor } from '../color.ts';
 import { lerp } from '../interpolation.ts';
-import { getTypicalValue, type Specimen } from './blade.ts';
+import { createBlade, getTypicalValue, type Specimen } from './blade.ts';
 import type { LeafModel, Stalk } from './leafModel.ts';
 import { getPoseAt, movePoint, ORIGIN, sampleArc, type Point } from './polyline.ts';
 
@@ -63,4 +63,28 @@ export function createScaleShoot(specimen: Specimen): LeafModel {
     color: parseHexColor(traits.petiole.color),
   });
   return { blades: [], stalks, glands: [] };
+}
+
+/** The tip of one branchlet, with a blade for each scale leaf. */
+export function createScaleDetail(specimen: Specimen): LeafModel {
+  const scaleLengthMm = getTypicalValue(specimen.traits.lengthMm);
+  const axis = sampleArc(ORIGIN, 0, scaleLengthMm * 4, 0.2);
+  const scaleCount = 16;
+  const blades = Array.from({ length: scaleCount }, (_, index) => {
+    const fraction = 1 - index / scaleCount;
+    const { point, heading } = getPoseAt(axis, fraction);
+    const side = (index % 3) - 1;
+    return {
+      blade: createBlade(specimen),
+      origin: movePoint(point, heading + Math.PI / 2, side * 0.08),
+      heading: heading + side * lerp(0.42, 0.18, fraction),
+      scale: scaleLengthMm * lerp(1, 0.7, fraction ** 3),
+    };
+  });
+  const color = parseHexColor(specimen.traits.colors.upper);
+  return {
+    blades,
+    stalks: [{ points: axis.reverse(), startWidthMm: 0.3, endWidthMm: 0.5, flare: 0, color }],
+    glands: [],
+  };
 }
