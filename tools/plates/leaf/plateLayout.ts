@@ -5,7 +5,7 @@ import type { PlateContent, PlateFigure } from './plateFigures.ts';
 import { getBounds, ORIGIN, transformPoints, type Placement } from './polyline.ts';
 
 /** A figure placed in the unit square, y up; its `scale` is plate widths per millimetre. */
-export type PlacedFigure = PlateFigure & Placement;
+type PlacedFigure = PlateFigure & Placement;
 
 const MARGIN = 0.04;
 const SCALE_BAR_MARGIN = 0.105;

@@ -7,7 +7,7 @@ const ORIENTATION_COUNT = 6;
 const MAJOR_ORDER = 1;
 const ANY_ORDER = 255;
 
-export interface ReticulumRequest extends FieldSize {
+interface ReticulumRequest extends FieldSize {
   /** The outline and the major veins, in pixels. */
   boundaries: Point[][];
   isInside: (point: Point) => boolean;

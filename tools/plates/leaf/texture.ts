@@ -9,14 +9,14 @@ import { getSilhouette, type LeafModel } from './leafModel.ts';
 import { getBounds, type Point } from './polyline.ts';
 
 /** One lit leaf on a transparent background, apex up. */
-export interface LeafSprite {
+interface LeafSprite {
   canvas: Canvas;
   pxPerMm: number;
   /** The pixel where the petiole meets the blade or the lowest leaflets. */
   base: Point;
 }
 
-export interface LeafTextureRequest {
+interface LeafTextureRequest {
   speciesId: string;
   seed: number;
   /** Length of the texture's longer side. */
