@@ -26,7 +26,7 @@ test('a cluster zooms in until it splits, and Finds at one coordinate open as a 
   await seedBrowserFinds(page, [
     KEW_OAK,
     { ...KEW_OAK, label: 'Same spot' },
-    { ...KEW_OAK, label: 'Neighbour', lng: -0.2953 },
+    { ...KEW_OAK, label: 'Neighbour', lng: -0.295 },
     FORTINGALL_YEW,
   ]);
   await page.goto('/map');

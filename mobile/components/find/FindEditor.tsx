@@ -32,8 +32,9 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   const notesRef = useRef<TextInput>(null);
 
   async function saveEdits(): Promise<void> {
-    if (errors.label) return labelRef.current?.focus();
-    if (errors.notes) return notesRef.current?.focus();
+    if (errors.label) labelRef.current?.focus();
+    else if (errors.notes) notesRef.current?.focus();
+    // Rejects an invalid draft, which also reports an error that the keyboard may be covering.
     await saveDraft();
     Keyboard.dismiss();
     showToast('success', 'Changes saved');

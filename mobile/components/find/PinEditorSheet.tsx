@@ -89,7 +89,7 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
         <TextField
           label="Grid reference or coordinates"
           placeholder="TQ 306 783 or 51.4894, -0.1199"
-          hint="Type a position, or tap the map to move the pin."
+          hint="Or tap the map to move the pin."
           value={entry.text}
           error={entry.error}
           onChangeText={(text) => {

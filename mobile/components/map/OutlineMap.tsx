@@ -1,5 +1,5 @@
 import type { Coordinates } from '@leafmark/domain/location';
-import type { WebMercatorViewport } from '@math.gl/web-mercator';
+import type { Bounds } from '@leafmark/domain/map';
 import { Image } from 'expo-image';
 import { useImperativeHandle, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -17,6 +17,7 @@ import {
   getViewportBounds,
   getZoomLevel,
   projectPoint,
+  resizeViewport,
   transformViewport,
   unprojectPoint,
   type Size,
@@ -26,10 +27,12 @@ import type { FindMapProps } from './types';
 const NO_TRANSFORM = { x: 0, y: 0, scale: 1 };
 
 /** During a gesture the drawing is only transformed. It is drawn again when the gesture ends. */
-function useCamera(fittedViewport: WebMercatorViewport) {
-  const [camera, setCamera] = useState({ fittedViewport, viewport: fittedViewport, ...NO_TRANSFORM });
-  if (camera.fittedViewport !== fittedViewport)
-    setCamera({ fittedViewport, viewport: fittedViewport, ...NO_TRANSFORM });
+function useCamera(size: Size, bounds: Bounds) {
+  const fitCamera = () => ({ size, bounds, viewport: fitViewport(size, bounds), ...NO_TRANSFORM });
+  const [camera, setCamera] = useState(fitCamera);
+  if (camera.bounds !== bounds) setCamera(fitCamera());
+  else if (camera.size !== size)
+    setCamera({ ...camera, size, viewport: resizeViewport(camera.viewport, size) });
 
   return {
     camera,
@@ -59,9 +62,7 @@ function SizedOutlineMap({
   userPosition,
   ref,
 }: FindMapProps & { size: Size }) {
-  const { camera, addTransform, commitTransform } = useCamera(
-    useMemo(() => fitViewport(size, bounds), [size, bounds]),
-  );
+  const { camera, addTransform, commitTransform } = useCamera(size, bounds);
   const { viewport } = camera;
   const queryClusters = useMemo(() => createClusterQuery(finds), [finds]);
   const clusters = useMemo(

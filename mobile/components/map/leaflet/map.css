@@ -19,8 +19,9 @@
 }
 
 .find-map.leaflet-container .leaflet-control-attribution {
-  padding: 0;
-  background: none;
+  padding: 0 4px;
+  border-radius: 4px;
+  background: var(--map-glass);
   color: inherit;
   font-size: 10px;
 }

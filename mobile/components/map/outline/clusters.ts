@@ -24,7 +24,7 @@ export function createClusterQuery(finds: readonly LocatedFind[] = []): ClusterQ
   const indexByLevel = new Map<number, Supercluster<LocatedFind>>();
 
   return ({ west, south, east, north }, zoom) => {
-    const level = Math.floor(zoom);
+    const level = Math.round(zoom);
     const index =
       indexByLevel.get(level) ??
       new Supercluster<LocatedFind>({ ...CLUSTER_OPTIONS, minZoom: level, maxZoom: level }).load(points);

@@ -2,11 +2,11 @@ import type { getGridSquares, GridSquare } from '@leafmark/domain/grid';
 import type { Coordinates } from '@leafmark/domain/location';
 import type { Bounds } from '@leafmark/domain/map';
 
-/** Each size starts at the zoom level where its squares are at least 100 px wide. */
+/** Each size starts at the zoom level where its squares are about 170 px wide. */
 const GRID_LEVELS = [
-  { minZoom: 16.5, sizeM: 100 },
-  { minZoom: 13.25, sizeM: 1000 },
-  { minZoom: 10, sizeM: 10_000 },
+  { minZoom: 17.25, sizeM: 100 },
+  { minZoom: 14, sizeM: 1000 },
+  { minZoom: 10.75, sizeM: 10_000 },
 ] as const;
 const SUBDIVISION_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 
@@ -28,6 +28,6 @@ export function getVisibleGrid(bounds: Bounds, zoom: number, getSquares: typeof 
   return {
     labels: squares.map(({ text, southWest }) => ({ ...southWest, text })),
     majorLines: squares.map(({ northWest, southWest, southEast }) => [northWest, southWest, southEast]),
-    minorLines: level && zoom >= level.minZoom + 1.5 ? squares.flatMap(subdivideSquare) : [],
+    minorLines: level && zoom >= level.minZoom + 0.5 ? squares.flatMap(subdivideSquare) : [],
   };
 }

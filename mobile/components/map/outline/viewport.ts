@@ -3,7 +3,7 @@ import type { Bounds } from '@leafmark/domain/map';
 import { fitBounds, MAX_LATITUDE, WebMercatorViewport } from '@math.gl/web-mercator';
 import { MAX_ZOOM, MIN_ZOOM } from './layers';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -66,6 +66,10 @@ export function fitViewport(size: Size, { south, west, north, east }: Bounds): W
     ],
   });
   return createViewport(size, { lat: latitude, lng: longitude }, zoom + ZOOM_OFFSET);
+}
+
+export function resizeViewport(viewport: WebMercatorViewport, size: Size): WebMercatorViewport {
+  return createViewport(size, { lat: viewport.latitude, lng: viewport.longitude }, getZoomLevel(viewport));
 }
 
 /** Returns the view after its drawing is scaled about its center and then moved by `translation`. */
