@@ -87,6 +87,8 @@ export const leafTraitsSchema = z.strictObject({
       countPerSide: z.int().positive(),
       depthMm: z.number().positive(),
       bristleTipped: z.literal(true).optional(),
+      /** Fraction of the margin, from the base, that has no teeth, where that is a field mark. */
+      entireFraction: z.number().min(0).max(1).optional(),
     })
     .optional(),
   lobes: z

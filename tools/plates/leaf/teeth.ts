@@ -85,14 +85,18 @@ export function addTeeth(
   const major = getToothProfile(subdivideAnchors(anchors, spacing * 4, random), shape, directions, random);
   const majorWeight = traits.margin === 'biserrate' ? 0.95 : 0;
   const minorWeight = traits.margin === 'biserrate' ? 0.62 : 0.88;
-  const entireFraction =
+  const typicalOnset =
     traits.base === 'cuneate' || traits.base === 'attenuate' || traits.leaflets ? 0.3 : 0.19;
+
+  const { entireFraction } = traits.teeth;
+  const [onsetStart, onsetEnd] = entireFraction
+    ? [entireFraction, entireFraction + 0.16]
+    : [typicalOnset * 0.3, typicalOnset];
 
   return margin.map((point, index) => {
     const cornerDistance = Math.min(lastIndex - index, ...corners.map((corner) => Math.abs(corner - index)));
     const envelope =
-      smoothstep(entireFraction * 0.3, entireFraction, index / Math.min(lastIndex, 1000)) *
-      smoothstep(0, 18, cornerDistance);
+      smoothstep(onsetStart, onsetEnd, index / Math.min(lastIndex, 1000)) * smoothstep(0, 18, cornerDistance);
     const localDepth = Math.min(depth * envelope, point.x * 0.36);
     const offset = localDepth * (minorWeight * (minor[index]! + 0.5) + majorWeight * (major[index]! + 0.5));
     const heading = getHeadingAt(margin, index, 6);
