@@ -1,11 +1,11 @@
-import { CACHE_PLATES_MESSAGE, SERVICE_WORKER_FILE_NAME } from '../serviceWorker/protocol';
+import { CACHE_PLATES_MESSAGE } from '../serviceWorker/protocol';
 
 /** Lets the first screen and the deferred chunk use the network first. */
 const REGISTRATION_DELAY_MS = 1500;
 
 /** Both steps are idempotent, so a repeated call resumes an interrupted install. */
 async function installServiceWorker(): Promise<void> {
-  await navigator.serviceWorker.register(`/${SERVICE_WORKER_FILE_NAME}`);
+  await navigator.serviceWorker.register('/service-worker.js');
   (await navigator.serviceWorker.ready).active?.postMessage(CACHE_PLATES_MESSAGE);
 }
 

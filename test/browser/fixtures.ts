@@ -1,4 +1,4 @@
-import { expect, test as base } from '@playwright/test';
+import { expect, test as base, type Page } from '@playwright/test';
 import type { Recognizer } from '../../server/src/recognition/recognizer.ts';
 import { createFakeRecognizer, type FakeRecognizer } from '../fakes/fakeRecognizer.ts';
 import { getLaunchOptions } from '../support/browser.ts';
@@ -11,6 +11,8 @@ interface Fixtures {
   /** What the server runs: the fake, unless a test file overrides it. */
   recognizer: Recognizer;
   server: TestServer;
+  /** A page with its own storage, on the same server. */
+  otherDevice: Page;
 }
 
 /** Each test gets the production web build on a real server with its own database and mail inbox. */
@@ -24,6 +26,11 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
   baseURL: ({ server }, use) => use(server.url),
+  otherDevice: async ({ browser }, use) => {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
   // Every test also proves that nothing throws and that no other host is contacted.
   context: async ({ context }, use) => {
     const faults: string[] = [];

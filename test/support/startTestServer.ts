@@ -88,8 +88,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
     return verifyReplySchema.parse(await response.json());
   }
 
+  let shutdown: Promise<unknown> | undefined;
+  /** Makes the port refuse connections, and keeps the database. */
+  const stopListening = () => (shutdown ??= Promise.all([server.close(0), inbox.close()]));
+
   async function close(): Promise<void> {
-    await Promise.all([server.close(0), inbox.close()]);
+    await stopListening();
     if (!options.database) await database.drop();
   }
 
@@ -102,6 +106,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     sendRequest,
     waitForCode,
     signIn,
+    stopListening,
     close,
   };
 }

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
-import { SERVICE_WORKER_FILE_NAME } from '../../mobile/serviceWorker/protocol.ts';
 
+const SERVICE_WORKER_FILE_NAME = 'service-worker.js';
 export const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
 
 /** Bundles the service worker, with Workbox and the list of files in `webDirectory`, into that directory. */
