@@ -8,7 +8,7 @@ import { expect, test as base } from './fixtures.ts';
 const test = base.extend<object, { onnxRecognizer: Recognizer }>({
   onnxRecognizer: [
     async ({}, use) => {
-      const recognizer = await createOnnxRecognizer({ logger: createLogger('silent'), builtInOnly: true });
+      const recognizer = await createOnnxRecognizer({ logger: createLogger('error'), builtInOnly: true });
       await use(recognizer);
       await recognizer.close();
     },
