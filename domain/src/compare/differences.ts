@@ -79,7 +79,7 @@ function compareKeyCharacters(questionIds: QuestionId[], speciesIds: Pair<string
     .filter((id) => isRuledOutBy(id, firstId, secondId) && isRuledOutBy(id, secondId, firstId))
     .map((id) => ({
       topic: QUESTIONS[id].topic,
-      values: mapPair(speciesIds, (speciesId) => getAnswerLabel(id, getForms(speciesId, id)[0]!)),
+      values: mapPair(speciesIds, (speciesId) => getAnswerLabel(id, getForms(speciesId, id)[0])),
     }));
 }
 

@@ -1,4 +1,4 @@
-import { SPECIES } from '../catalogue/index.ts';
+import { getSpecies, SPECIES } from '../catalogue/index.ts';
 import { getPartTraits, type BarkTraits } from '../traits/index.ts';
 import { getContrast, MAX_CONTRAST, MIN_CONTRAST } from './contrast.ts';
 import { OPTION_COUNT, ROUND_COUNT, type Game, type GameId, type Subject } from './game.ts';
@@ -14,6 +14,8 @@ const WEIGHT_PER_MISS = 4;
 const MAX_COUNTED_MISSES = 3;
 /** In units of contrast. Varies the options that accompany a species. */
 const CONTRAST_JITTER = 3;
+/** In units of contrast. One broadleaf among three conifers would be no test. */
+const OTHER_GROUP_PENALTY = 3;
 const BARK_ROUND_INDEXES = [2, 5, 8];
 /** Most trees pass through these as they age, so they are never the question. */
 const ORDINARY_BARK_PATTERNS: BarkTraits['pattern'][] = [
@@ -76,6 +78,7 @@ function selectOptions(
     (id) =>
       Math.abs(getMinContrast(speciesId, id) - plan.targetContrast) +
       (IDS_BY_COMMONNESS.indexOf(id) < plan.poolSize * OPTION_POOL_RATIO ? 0 : MAX_CONTRAST) +
+      (getSpecies(id).group === getSpecies(speciesId).group ? 0 : OTHER_GROUP_PENALTY) +
       random() * CONTRAST_JITTER,
   );
 

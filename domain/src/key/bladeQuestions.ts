@@ -97,8 +97,8 @@ export const BLADE_QUESTIONS = {
         cordate: ['cordate'],
         auriculate: ['auriculate'],
       });
-      if (leaf?.baseAsymmetry === 'strong') return ['oblique', ...forms];
-      return leaf?.baseAsymmetry === 'slight' ? [...forms, 'oblique'] : forms;
+      if (leaf?.baseAsymmetry === 'strong') return ['oblique' as const, ...forms];
+      return leaf?.baseAsymmetry === 'slight' ? [...forms, 'oblique' as const] : forms;
     },
   }),
   apex: defineQuestion({

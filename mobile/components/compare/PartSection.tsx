@@ -29,7 +29,12 @@ export function PartSection({ speciesIds, comparison: { parts, differences } }: 
         <Text role="heading" aria-level={2} variant="rowTitle">
           {parts[0] === parts[1] ? PART_LABELS[parts[0]] : `${PART_LABELS[parts[0]]} and ${parts[1]}`}
         </Text>
-        {differences.length > 0 && <StatusChip tone="warning" label={`${differences.length} to check`} />}
+        {differences.length > 0 && (
+          <StatusChip
+            tone="warning"
+            label={differences.length === 1 ? '1 difference' : `${differences.length} differences`}
+          />
+        )}
       </Row>
       <Columns
         renderColumn={(index) => (

@@ -17,9 +17,9 @@ import { SubjectImage } from './SubjectImage';
 
 const STATUS_HEIGHT = 110;
 const NAME_OPTIONS_HEIGHT = 140;
-const FEEDBACK_HEIGHT = 190;
+const FEEDBACK_HEIGHT = 205;
 /** The feedback scrolls into view where leaving room for it would give the question less than this. */
-const COMFORTABLE_HEIGHT = 440;
+const COMFORTABLE_HEIGHTS = { names: 400, pictures: 520 };
 
 /** Sizes the pictures so that the question and all four options fit the window. */
 function usePictureHeights(hasPictureOptions: boolean) {
@@ -29,7 +29,8 @@ function usePictureHeights(hasPictureOptions: boolean) {
     300,
     height - contentPadding.paddingTop - contentPadding.paddingBottom - STATUS_HEIGHT,
   );
-  const questionHeight = Math.max(Math.min(freeHeight, COMFORTABLE_HEIGHT), freeHeight - FEEDBACK_HEIGHT);
+  const comfortableHeight = COMFORTABLE_HEIGHTS[hasPictureOptions ? 'pictures' : 'names'];
+  const questionHeight = Math.max(Math.min(freeHeight, comfortableHeight), freeHeight - FEEDBACK_HEIGHT);
   return hasPictureOptions
     ? {
         subjectHeight: Math.min(contentWidth, questionHeight * 0.4),

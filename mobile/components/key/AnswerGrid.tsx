@@ -8,6 +8,7 @@ import { SpringPressable } from '../base/SpringPressable';
 import { Text } from '../base/Text';
 import { drawDiagram } from './diagrams/drawDiagram';
 
+const MAX_COLUMN_COUNT = 5;
 const MIN_TILE_WIDTH = 96;
 const MAX_TILE_WIDTH = 200;
 const MAX_DIAGRAM_SIZE = 124;
@@ -21,10 +22,8 @@ export function AnswerGrid({ questionId, onAnswer }: AnswerGridProps) {
   const { contentWidth } = useScreenLayout();
   const { fontScale } = useWindowDimensions();
   const answers = Object.entries(QUESTIONS[questionId].answers);
-  const maxColumnCount = Math.max(
-    1,
-    Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale * 0.85))),
-  );
+  const fittingColumnCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale * 0.85)));
+  const maxColumnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   const columnCount = Math.ceil(answers.length / Math.ceil(answers.length / maxColumnCount));
   const tileWidth = Math.min(
     MAX_TILE_WIDTH,

@@ -15,11 +15,7 @@ function describeConflicts({ species, conflicts }: KeyMatch): string {
       .map((answerId) => describeAnswer(questionId, answerId)),
   );
   if (conflicts.length === 0) return 'Fits all your answers too.';
-  return (
-    [`Fits all but ${conflicts.length === 1 ? 'one' : conflicts.length} of your answers`, ...usualForms].join(
-      '. ',
-    ) + '.'
-  );
+  return `${['Differs from your answers', ...usualForms].join('. ')}.`;
 }
 
 interface KeyResultProps {
@@ -72,7 +68,12 @@ export function KeyResult({
         <Text role="heading" aria-level={2} variant="subtitle">
           {heading}
         </Text>
-        {shortlist.map((match) => renderMatch(match, getGuideEntry(match.species.id).fieldMarks[0]))}
+        {shortlist.map((match) =>
+          renderMatch(
+            match,
+            isExact ? getGuideEntry(match.species.id).fieldMarks[0] : describeConflicts(match),
+          ),
+        )}
       </View>
       <View testID="key-alternatives" style={styles.group}>
         <Text role="heading" aria-level={2} variant="subtitle">
