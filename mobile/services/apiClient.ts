@@ -9,6 +9,7 @@ import {
 import { SPECIES } from '@leafmark/domain/catalogue';
 import type * as z from 'zod/mini';
 import { ApiError } from './apiError';
+import { runWithTimeout, TimeoutError } from './runWithTimeout';
 import type { ApiClient } from './storeServices';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -80,27 +81,25 @@ export function createApiClient(apiUrl: string): ApiClient {
 
   async function sendRequest<T>(request: ApiRequest<T>): Promise<T> {
     const { method, path, token, json, form, timeoutMs = REQUEST_TIMEOUT_MS, readReply } = request;
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      const response = await fetch(baseUrl + path, {
-        method,
-        headers: {
-          ...(token !== undefined && { Authorization: `Bearer ${token}` }),
-          ...(json !== undefined && { 'Content-Type': 'application/json' }),
-        },
-        body: json === undefined ? form : JSON.stringify(json),
-        signal: controller.signal,
+      return await runWithTimeout(timeoutMs, async (signal) => {
+        const response = await fetch(baseUrl + path, {
+          method,
+          headers: {
+            ...(token !== undefined && { Authorization: `Bearer ${token}` }),
+            ...(json !== undefined && { 'Content-Type': 'application/json' }),
+          },
+          body: json === undefined ? form : JSON.stringify(json),
+          signal,
+        });
+        if (!response.ok) throw await readError(response);
+        return readReply(response);
       });
-      if (!response.ok) throw await readError(response);
-      return await readReply(response);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;
-      throw controller.signal.aborted
+      throw cause instanceof TimeoutError
         ? new ApiError('timeout', `${method} ${path} timed out after ${timeoutMs} ms`)
         : new ApiError('network', `${method} ${path} failed before a complete reply`, { cause });
-    } finally {
-      clearTimeout(timer);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { Species } from '@leafmark/domain/catalogue';
 import { splitSearchWords } from '@leafmark/domain/search';
+import { runWithTimeout } from '../runWithTimeout';
 import { pageReplySchema, parsePhoto, searchReplySchema } from './eolReplies';
 import type { Encyclopedia, SpeciesPhoto } from './types';
 
@@ -21,10 +22,12 @@ function isNameOf(species: Species, nameWords: string[]): boolean {
 
 /** A client of the Encyclopedia of Life's classic API. */
 export function createEolClient(baseUrl: string): Encyclopedia {
-  async function fetchJson(path: string): Promise<unknown> {
-    const response = await fetch(baseUrl + path, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
-    if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
-    return response.json();
+  function fetchJson(path: string): Promise<unknown> {
+    return runWithTimeout<unknown>(REQUEST_TIMEOUT_MS, async (signal) => {
+      const response = await fetch(baseUrl + path, { signal });
+      if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
+      return response.json();
+    });
   }
 
   async function fetchPagePhotos(species: Species, pageId: number): Promise<SpeciesPhoto[]> {
