@@ -19,9 +19,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/brand/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // By default the phone's backup holds the photos but not the Finds that refer to them.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APPLICATION_ID,
+    // Expo's template adds these. The system's photo and document pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/brand/icon-foreground.png',
       backgroundColor: BRAND_BACKGROUND,
@@ -58,9 +69,13 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Leafmark notes where you found each tree, to show it on your map.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but App Store validation requires a text because the module links Core Motion.
+        motionUsagePermission: 'Leafmark doesn’t use your motion activity.',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // This plugin's Android backup rules would leave the Finds and photos behind on a move to a new phone.
+    // Without them the token is backed up encrypted, and discarded on restore because its key is not.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/brand/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_BACKGROUND },

@@ -29,6 +29,9 @@ export interface Services {
 
 /** An empty `apiUrl` means the origin that served the web app. */
 export function createServices({ apiUrl }: { apiUrl: string }): Services {
+  // Otherwise the build would start, and report every request as a lost connection.
+  if (apiUrl === '' && Platform.OS !== 'web')
+    throw new Error('EXPO_PUBLIC_API_URL must be set when a phone build is bundled');
   return {
     appInfo: getAppInfo(apiUrl),
     store: createStoreServices({ apiUrl }),
