@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import type { Capture } from '../../hooks/useCapture';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../base/Button';
@@ -47,9 +48,11 @@ export function CameraAccessCard({ reason, capture, onStartCamera }: CameraAcces
           To turn it on, allow the camera in your browser’s settings for this site.
         </Text>
       )}
-      {reason === 'denied' && openSystemSettings ? (
+      {reason === 'denied' && openSystemSettings && (
         <Button label="Open settings" icon="cog-outline" onPress={() => void openSystemSettings()} />
-      ) : (
+      )}
+      {/* Android reports an expired "Only this time" grant as denied, and can prompt again. */}
+      {(reason !== 'denied' || Platform.OS !== 'ios') && (
         <Button
           label={isFirstUse ? 'Use the camera' : 'Try the camera again'}
           icon="camera-outline"

@@ -1,8 +1,9 @@
 import type { Size } from '@leafmark/domain/photo';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Text } from '../base/Text';
 
+const SCRIM_WIDTH = 1600;
 const CORNER_STYLES = [
   { top: -2, left: -2 },
   { top: -2, right: -2, transform: [{ rotate: '90deg' }] },
@@ -41,9 +42,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.glassDarkBorder,
-    outlineStyle: 'solid',
-    outlineWidth: 1600,
-    outlineColor: colors.scrim,
+    // iOS draws a rounded outline into a bitmap, which at this width takes hundreds of megabytes.
+    ...(Platform.OS === 'ios'
+      ? { boxShadow: `0 0 0 ${SCRIM_WIDTH}px ${colors.scrim}` }
+      : { outlineStyle: 'solid', outlineWidth: SCRIM_WIDTH, outlineColor: colors.scrim }),
   },
   corner: {
     position: 'absolute',

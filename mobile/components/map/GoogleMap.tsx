@@ -145,6 +145,8 @@ export function GoogleMap({
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press') onActivePinMove?.(toCoordinates(nativeEvent.coordinate));
         }}
+        // A tap on a label, such as a park's name, does not reach `onPress`.
+        onPoiClick={({ nativeEvent }) => onActivePinMove?.(toCoordinates(nativeEvent.coordinate))}
         radius={CLUSTER_RADIUS}
         renderCluster={renderCluster}
         preserveClusterPressBehavior
