@@ -8,6 +8,7 @@ import { createLocks } from './locks';
 import { createPhotoStorage } from './photoStorage';
 import { sessionStorage } from './sessionStorage';
 import type { StoreServices } from './storeServices';
+import { deleteAllTemporaryFiles } from './temporaryFiles';
 
 /** `apiUrl` may be empty on web, for the page's own origin. */
 export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServices {
@@ -21,6 +22,7 @@ export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServic
     locks: createLocks(),
     clock,
     createId,
+    deleteAllTemporaryFiles,
     logError: (error) => console.error(error),
   };
 }

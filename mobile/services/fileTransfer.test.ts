@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { fileTransfer } from './fileTransfer';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -34,4 +35,9 @@ it('reads a range of the picked file, and nothing when the picker is cancelled',
   const source = (await fileTransfer.pickZip())!;
   expect([source.size, [...(await source.read(1, 2))]]).toEqual([4, [2, 3]]);
   expect(await fileTransfer.pickZip()).toBeUndefined();
+
+  source.release?.();
+  expect(new File(Paths.cache, 'transfers/import/backup.zip').exists).toBe(false);
+  // On Android the picked file is the user's own.
+  expect(new File(Paths.cache, 'picked.zip').exists).toBe(Platform.OS === 'android');
 });

@@ -24,10 +24,10 @@ afterEach(async () => {
   for (const name of await storage.listNames()) await storage.remove(name);
 });
 
-it('keeps its own copy of a photo when the cache is cleared', async () => {
+it('takes a photo out of the cache, so that removing it leaves no copy', async () => {
   const sources = [writeCacheFile('source.jpg', 'full'), writeCacheFile('small.jpg', 'small')];
   await storage.copy('a.jpg', { uri: sources[0].uri, thumbnailUri: sources[1].uri });
-  sources.forEach((file) => file.delete());
+  expect(sources.map((file) => file.exists)).toEqual([false, false]);
   expect(await readTexts('a.jpg')).toEqual(['full', 'small']);
   expect(await storage.listNames()).toEqual(['a.jpg']);
 

@@ -31,8 +31,9 @@ function writeTemporaryFile(name: string, bytes: Uint8Array): File {
 export function createPhotoStorage(): PhotoStorage {
   return {
     async copy(name, { uri, thumbnailUri }) {
-      await new File(uri).copy(prepareDestination(name, 'full'), { overwrite: true });
-      await new File(thumbnailUri).copy(prepareDestination(name, 'thumbnail'), { overwrite: true });
+      // A source left in the cache would outlive the deletion of its Find.
+      await new File(uri).move(prepareDestination(name, 'full'), { overwrite: true });
+      await new File(thumbnailUri).move(prepareDestination(name, 'thumbnail'), { overwrite: true });
     },
     async write(name, bytes) {
       const full = writeTemporaryFile(name, bytes.full);

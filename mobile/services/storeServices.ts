@@ -75,6 +75,11 @@ export interface Connectivity {
   onForeground(listener: () => void): Unsubscribe;
 }
 
+interface PickedFile extends ByteSource {
+  /** Deletes the temporary copy, if there is one. */
+  release?(): void;
+}
+
 export interface FileTransfer {
   /** Builds a file from the chunks that `produce` writes, then opens the share sheet or downloads it. */
   save(
@@ -82,7 +87,7 @@ export interface FileTransfer {
     produce: (write: (chunk: Uint8Array<ArrayBuffer>) => void) => Promise<void> | void,
   ): Promise<void>;
   /** Gives `undefined` if the user cancels. */
-  pickZip(): Promise<ByteSource | undefined>;
+  pickZip(): Promise<PickedFile | undefined>;
 }
 
 export interface Locks {
@@ -107,6 +112,7 @@ export interface StoreServices {
   locks: Locks;
   clock: Clock;
   createId: () => string;
+  deleteAllTemporaryFiles: () => void;
   /** Receives the errors of background work, which has no caller to reject to. */
   logError: (error: unknown) => void;
 }

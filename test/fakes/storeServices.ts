@@ -47,6 +47,7 @@ export function createFakeStoreServices(server: FakeSharingServer = createFakeSh
     locks: createProcessLocks(),
     clock: createFakeClock(),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
+    deleteAllTemporaryFiles: () => {},
     logError: (error) => void loggedErrors.push(error),
   } satisfies StoreServices;
 

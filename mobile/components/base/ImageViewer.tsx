@@ -37,6 +37,7 @@ export function ImageViewer({ source, title, onClose, children }: ImageViewerPro
           <Image
             testID="zoomed-image"
             source={source}
+            cachePolicy="memory"
             accessibilityLabel={title}
             contentFit="contain"
             allowDownscaling={false}

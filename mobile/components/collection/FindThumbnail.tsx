@@ -15,6 +15,8 @@ export function FindThumbnail({ find, size = 80 }: { find: Find; size?: number }
         <Image
           testID="find-thumbnail"
           source={uri}
+          // A copy in the disk cache would outlive the deletion of the Find.
+          cachePolicy="memory"
           accessibilityLabel=""
           draggable={false}
           style={StyleSheet.absoluteFill}

@@ -21,9 +21,16 @@ export function PhotoHero({ find, height }: { find: Find; height: number }) {
         onPress={() => setIsViewerOpen(true)}
         style={({ pressed }) => [styles.hero, { height }, pressed && styles.pressed]}
       >
-        <Image source={thumbnailUri} accessibilityLabel="" blurRadius={30} style={styles.backdrop} />
+        <Image
+          source={thumbnailUri}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          blurRadius={30}
+          style={styles.backdrop}
+        />
         <Image
           source={uri}
+          cachePolicy="memory"
           accessibilityLabel="Your photo"
           contentFit="contain"
           style={StyleSheet.absoluteFill}

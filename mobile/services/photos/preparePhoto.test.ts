@@ -1,6 +1,8 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { deleteTemporaryFile } from '../temporaryFiles';
 import { preparePhoto, UnreadableImageError } from './preparePhoto';
 
+jest.mock('../temporaryFiles');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -45,6 +47,7 @@ it('shrinks a 48-megapixel photo, lowers the quality until it fits and releases 
     thumbnailUri: '320,240,0.85',
   });
   expect(images.map((image) => image.release.mock.calls.length)).toEqual([1, 1, 1]);
+  expect(deleteTemporaryFile).toHaveBeenCalledWith('file:///leaf.heic');
 });
 
 it('reports a file that does not decode', async () => {
@@ -53,4 +56,5 @@ it('reports a file that does not decode', async () => {
     release() {},
   });
   await expect(preparePhoto('file:///notes.txt')).rejects.toBeInstanceOf(UnreadableImageError);
+  expect(deleteTemporaryFile).toHaveBeenCalledWith('file:///notes.txt');
 });

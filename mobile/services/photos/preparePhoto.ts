@@ -7,6 +7,7 @@ import {
   type Viewfinder,
 } from '@leafmark/domain/photo';
 import type { TemporaryPhoto } from '../storeServices';
+import { deleteTemporaryFile } from '../temporaryFiles';
 import type { Bitmap } from './bitmap';
 import { decodeBitmap } from './decodeBitmap';
 
@@ -55,12 +56,15 @@ export function createThumbnail(uri: string): Promise<string> {
   return consumeBitmap(loadBitmap(uri), encodeThumbnail);
 }
 
-/** Makes an upright JPEG within the upload limits, cropped to the frame if there is a `viewfinder`. */
+/**
+ * Makes an upright JPEG within the upload limits, cropped to the frame if there is a `viewfinder`.
+ * Deletes the temporary file at `uri`, whose EXIF data can hold a position.
+ */
 export function preparePhoto(uri: string, viewfinder?: Viewfinder): Promise<TemporaryPhoto> {
   const resized = consumeBitmap(loadBitmap(uri), (original) => {
     const crop = viewfinder ? mapFrameToPhoto(viewfinder, original) : getFullRect(original);
     return original.transform(crop, limitLongEdge(crop, MAX_PHOTO_EDGE_PX));
-  });
+  }).finally(() => deleteTemporaryFile(uri));
   return consumeBitmap(resized, async (bitmap) => ({
     uri: await encodeWithinLimit(bitmap),
     thumbnailUri: await encodeThumbnail(bitmap),

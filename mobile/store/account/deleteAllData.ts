@@ -31,7 +31,7 @@ function removeOtherValues(): AppThunk<string[]> {
  * Finds that were shared under a signed-out account are deleted remotely when it next signs in.
  */
 export function deleteAllData(): AppThunk {
-  return async (dispatch, getState, { undoWindows }) => {
+  return async (dispatch, getState, { deleteAllTemporaryFiles, undoWindows }) => {
     const { activeUserId } = getState().profile;
     if (activeUserId !== undefined)
       await dispatch(updateAccount(activeUserId, () => ({ isDeletionPending: true })));
@@ -55,5 +55,6 @@ export function deleteAllData(): AppThunk {
     );
     await dispatch(hydrateStore()).catch(throwStorageError);
     await dispatch(removeOrphanPhotos()).catch(throwStorageError);
+    deleteAllTemporaryFiles();
   };
 }

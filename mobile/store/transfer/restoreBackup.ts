@@ -61,6 +61,7 @@ export function restoreBackup(onProgress?: (fraction: number) => void): AppThunk
     const backup = await openBackup(source, (fraction) =>
       onProgress?.(fraction * VERIFICATION_FRACTION),
     ).catch((error: unknown) => {
+      source.release?.();
       throw error instanceof BackupError ? new StoreError(PROBLEM_CODES[error.problem], error) : error;
     });
 
@@ -79,6 +80,8 @@ export function restoreBackup(onProgress?: (fraction: number) => void): AppThunk
         await dispatch(updateAccount(activeUserId, () => ({ download: { id: createId() } })));
     } catch (error) {
       throw new StoreError('restoreIncomplete', error);
+    } finally {
+      source.release?.();
     }
     return summary;
   };
