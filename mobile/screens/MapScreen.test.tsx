@@ -30,7 +30,7 @@ describe('with a Maps key', () => {
     await emitMapReady();
     expect(screen.UNSAFE_getByType(MapView).props.provider).toBe('google');
     const markers = screen.UNSAFE_getAllByType(Marker);
-    expect(markers.map(({ props }) => [Boolean(props.image), props.children])).toEqual([
+    expect(markers.map(({ props }) => [Boolean(props.icon ?? props.image), props.children])).toEqual([
       [true, undefined],
       [true, undefined],
     ]);

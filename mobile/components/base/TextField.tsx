@@ -15,6 +15,8 @@ export function InputBox({ invalid, style, onFocus, onBlur, ...inputProps }: Inp
       aria-invalid={invalid}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textPlaceholder}
+      // iOS keeps a multiline field above the keyboard only if it grows instead of scrolling.
+      scrollEnabled={inputProps.multiline ? false : undefined}
       {...inputProps}
       onFocus={(event) => {
         setIsFocused(true);

@@ -2,7 +2,7 @@ import type { LocatedFind } from '@leafmark/domain/finds';
 import type { Coordinates } from '@leafmark/domain/location';
 import type { Bounds } from '@leafmark/domain/map';
 import { createContext, use, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
 import { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
@@ -13,8 +13,13 @@ import type { FindMapProps } from './types';
 
 const REGION_MARGIN_SCALE = 1.3;
 const CLUSTER_RADIUS = 32;
-// Markers are images, because Android's New Architecture clips those drawn from views.
-const MARKER_PROPS = { anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
+
+/** Markers are images, because Android's New Architecture clips those drawn from views. */
+function getMarkerProps(image: number) {
+  // iOS loads `image` into a view that it does not redraw without `tracksViewChanges`. Android ignores `icon`.
+  const imageProps = Platform.OS === 'ios' ? { icon: image } : { image };
+  return { ...imageProps, anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
+}
 
 const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
 const toCoordinates = ({ latitude, longitude }: LatLng): Coordinates => ({ lat: latitude, lng: longitude });
@@ -36,10 +41,9 @@ function ActiveMarker() {
   if (!activePin) return null;
   return (
     <Marker
-      {...MARKER_PROPS}
+      {...getMarkerProps(PIN_IMAGES.activePin)}
       testID="active-pin"
       coordinate={toLatLng(activePin)}
-      image={PIN_IMAGES.activePin}
       zIndex={1}
       draggable={onActivePinMove !== undefined}
       onDragEnd={({ nativeEvent }) => onActivePinMove?.(toCoordinates(nativeEvent.coordinate))}
@@ -57,10 +61,9 @@ interface FindMarkerProps {
 function FindMarker({ find, coordinate, onPress }: FindMarkerProps) {
   return (
     <Marker
-      {...MARKER_PROPS}
+      {...getMarkerProps(PIN_IMAGES.pin)}
       accessibilityLabel={getMarkerLabel(find)}
       coordinate={coordinate}
-      image={PIN_IMAGES.pin}
       onPress={() => onPress?.([find])}
     />
   );
@@ -78,10 +81,9 @@ function renderCluster({ id, geometry, properties: { point_count: findCount }, o
   return (
     <Marker
       key={id}
-      {...MARKER_PROPS}
+      {...getMarkerProps(getMarkerImage(findCount))}
       accessibilityLabel={getMarkerLabel(undefined, findCount)}
       coordinate={{ latitude, longitude }}
-      image={getMarkerImage(findCount)}
       onPress={onPress}
     />
   );
