@@ -10,6 +10,7 @@ export const API_ERROR_STATUSES = {
   quota_exceeded: 403,
   not_found: 404,
   find_deleted: 409,
+  find_modified: 409,
   request_too_large: 413,
   photo_too_large: 413,
   photo_not_jpeg: 415,

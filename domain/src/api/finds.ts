@@ -77,7 +77,7 @@ export const findParamsSchema = z.object({ id: z.guid() });
 
 export const listFindsQuerySchema = z.object({ cursor: z.optional(z.guid()) });
 
-/** `updatedAt` is the newest version that the client has sent; a late PUT up to it is refused. */
+/** `updatedAt` is the deletion's own version: a late PUT up to it is refused, and a newer record is kept. */
 export const deleteFindQuerySchema = z.object({ updatedAt: z.optional(timestampSchema) });
 
 /**

@@ -10,6 +10,8 @@ import {
   type TestApp,
 } from '../../../test/support/storeHarness';
 import {
+  addManualFind,
+  attachPosition,
   confirmSpecies,
   deleteFind,
   editFind,
@@ -61,6 +63,19 @@ describe('uploads', () => {
     await app.advance(0);
     expect(app.server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49 }, { lat: 51.49 }]);
     expect(app.server.countRequests('uploadPhoto')).toBe(2);
+  });
+
+  it('shares a manual Find by default with no photo, and rounds a fix that arrives mid-upload', async () => {
+    const app = await launchSignedInApp();
+    await app.dispatch(updateSettings({ defaultShare: true }));
+    const resume = app.server.pauseNext('putFind');
+    const findId = await app.dispatch(addManualFind({ speciesId: 'fagus-sylvatica' }));
+    await app.advance(0);
+    await app.dispatch(attachPosition(findId, EXACT_POSITION));
+    resume();
+    await app.advance(0);
+    expect([getStatus(app, findId), app.server.countRequests('uploadPhoto')]).toEqual(['synced', 0]);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ id: findId, lat: 51.49, lng: -0.12 }]);
   });
 
   it('uploads an edit made during an upload', async () => {
@@ -183,4 +198,25 @@ it('uploads the record and photo again when a deletion is undone', async () => {
   await app.dispatch(undoDeletion(findId));
   await app.advance(0);
   expect(app.server.getFinds(EMAIL)).toMatchObject([{ photoRemoteKey: `photo-${findId}` }]);
+});
+
+it("gives a DELETE a version that covers another device's edits but not a later share", async () => {
+  const app = await launchSignedInApp();
+  const findId = await app.shareFind();
+  await app.advance(HOUR_MS);
+  const deletionTimeMs = app.device.clock.getTimeMs();
+  app.server.failNext('deleteFind', 'find_modified');
+  app.server.failNext('deleteFind', 'timeout');
+  await app.dispatch(deleteFind(findId));
+  await app.advance(3000);
+  expect(selectOutstandingDeletions(app.getState())).toMatchObject([{ findCount: 1 }]);
+  await app.dispatch(undoDeletion(findId));
+  await app.advance(0);
+
+  const deletions = app.server.requests.filter(({ method }) => method === 'deleteFind');
+  const versions = [
+    ...deletions.map(({ args }) => args[2] as string),
+    app.server.getFinds(EMAIL)[0].updatedAt,
+  ];
+  expect(versions.map((version) => Date.parse(version) - deletionTimeMs)).toEqual([0, 2000, 3000]);
 });

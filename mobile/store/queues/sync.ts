@@ -1,3 +1,4 @@
+import { toTimestamp } from '@leafmark/domain/finds';
 import { hasErrorCode, isUnauthorized } from '../../services/apiError';
 import type { Session } from '../../services/storeServices';
 import { getActiveAccount, type Profile } from '../account/profile';
@@ -32,10 +33,13 @@ function createSyncJob(userId: string, key: string, createTask: SyncTask): Job {
 }
 
 function deleteRemoteFind({ userId, token }: Session, findId: string): AppThunk {
-  return async (dispatch, _getState, { api }) => {
+  return async (dispatch, _getState, { api, clock }) => {
+    const nowMs = clock.getTimeMs();
     const deletion = findRemoteDeletion(await dispatch(reloadRecord(findId)), userId);
     if (!deletion) return;
-    await api.deleteFind(token, findId, deletion.updatedAt);
+    // Covers another device's edits so far, but not a version that is shared after this request was sent.
+    const version = toTimestamp(Math.max(nowMs, Date.parse(deletion.updatedAt)));
+    await api.deleteFind(token, findId, version);
     await dispatch(updateRecords([findId], (record) => removeRemoteDeletion(record, userId)));
   };
 }

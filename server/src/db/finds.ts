@@ -101,8 +101,11 @@ export function createFindRepository(db: QueryBuilder, pool: Pool) {
       return rows.map(({ find }) => find);
     },
 
-    /** Leaves a tombstone that refuses versions up to the newer of `updatedAt` and the stored one. */
-    deleteFind(ownerId: string, findId: string, updatedAt: string | undefined): Promise<void> {
+    /**
+     * Leaves a tombstone that refuses versions up to `updatedAt`, which defaults to the stored version.
+     * Returns false, and changes nothing, if the stored version is newer than `updatedAt`.
+     */
+    deleteFind(ownerId: string, findId: string, updatedAt: string | undefined): Promise<boolean> {
       return db.transaction().execute(async (transaction) => {
         const owner = await transaction
           .selectFrom('users')
@@ -110,16 +113,23 @@ export function createFindRepository(db: QueryBuilder, pool: Pool) {
           .where('id', '=', ownerId)
           .forNoKeyUpdate()
           .executeTakeFirst();
-        if (!owner) return;
-        const deletedRow = await transaction
+        if (!owner) return true;
+        const stored = await transaction
+          .selectFrom('finds')
+          .select('updatedAt')
+          .where('ownerId', '=', ownerId)
+          .where('id', '=', findId)
+          .executeTakeFirst();
+        const version = updatedAt ? new Date(updatedAt) : stored?.updatedAt;
+        if (!version) return true;
+        if (stored && stored.updatedAt > version) return false;
+
+        await transaction
           .deleteFrom('finds')
           .where('ownerId', '=', ownerId)
           .where('id', '=', findId)
-          .returning('updatedAt')
-          .executeTakeFirst();
-        if (!deletedRow && !updatedAt) return;
+          .execute();
         const expiresAt = addMinutesToNow(TOMBSTONE_LIFETIME_MINUTES);
-        const version = sql<Date>`greatest(${updatedAt}::timestamptz, ${deletedRow?.updatedAt})`;
         await transaction
           .insertInto('findTombstones')
           .values({ ownerId, findId, updatedAt: version, expiresAt })
@@ -130,6 +140,7 @@ export function createFindRepository(db: QueryBuilder, pool: Pool) {
             }),
           )
           .execute();
+        return true;
       });
     },
   };

@@ -97,6 +97,7 @@ export const OPERATIONS: Record<string, Operation> = {
     security: 'session',
     params: api.findParamsSchema,
     query: api.deleteFindQuerySchema,
+    errors: ['find_modified'],
   },
   saveFindPhoto: {
     method: 'post',

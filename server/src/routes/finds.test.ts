@@ -140,6 +140,19 @@ describe('DELETE /finds/:id', () => {
     expect((await client.putFind(id, { updatedAt: VERSION_3 })).status).toBe(200);
   });
 
+  it('keeps a Find that was shared again before a late DELETE arrived', async () => {
+    const find = await client.saveFindWithPhoto({ updatedAt: VERSION_2 });
+    const sendDelete = (version: string) =>
+      client.sendRequest('DELETE', `/finds/${find.id}?updatedAt=${version}`);
+    expect(await readError(await sendDelete(VERSION_1))).toMatchObject({
+      status: 409,
+      code: 'find_modified',
+    });
+    expect((await client.listFinds()).finds).toEqual([find]);
+    expect((await sendDelete(VERSION_2)).status).toBe(204);
+    expect((await client.listFinds()).finds).toEqual([]);
+  });
+
   it('leaves nothing when PUT and DELETE race', async () => {
     const responses = await Promise.all(
       Array.from({ length: 40 }, () => randomUUID()).flatMap((id) => [

@@ -56,7 +56,8 @@ export function createFindsRouter({ database }: Dependencies): Router {
   router.delete('/finds/:id', async (request, response) => {
     const { ownerId, findId } = await resolveFindKey(request);
     const { updatedAt } = parseInput(deleteFindQuerySchema, request.query, 'query');
-    await database.finds.deleteFind(ownerId, findId, updatedAt);
+    if (!(await database.finds.deleteFind(ownerId, findId, updatedAt)))
+      throw new ApiError('find_modified', `Find ${findId} has a version newer than query.updatedAt`);
     response.status(204).end();
   });
 
