@@ -32,6 +32,9 @@ const COLUMNS: Record<string, (record: ExportRecord) => string | number | undefi
   Status: ({ find }) => find.status,
   'Confidence (%)': ({ find }) => find.confidence && Math.round(find.confidence * 100),
   'External record ID': ({ find }) => find.id,
+  // iRecord asks for both. The app holds neither, so the user fills them in.
+  'Site name': () => undefined,
+  Recorder: () => undefined,
 };
 
 export function formatCsv(finds: readonly Find[]): string {

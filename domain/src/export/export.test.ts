@@ -25,6 +25,8 @@ describe('formatCsv', () => {
       Longitude: '-0.119926',
       Label: 'Tŷ Mawr, "old" oak',
       'Occurrence comment': 'Line 1\nLine 2',
+      'Site name': '',
+      Recorder: '',
     });
   });
 

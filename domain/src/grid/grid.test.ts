@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parsePosition, toGridReference } from './index.ts';
+import { findEnclosingSquare, parsePosition, toGridReference } from './index.ts';
 
 describe('toGridReference', () => {
   // Ordnance Survey's OSTN15 test points.
@@ -54,6 +54,20 @@ describe('toGridReference', () => {
     );
     expect(texts).toEqual(['TG 5140 1317', 'TG 5140 1317', 'TG 514 131', 'TG 51 13', 'TG 5 1']);
   });
+
+  it('never narrows a typed 2 km square to one of its 1 km squares', () => {
+    expect(toGridReference(parsePosition('TQ37E').position!)?.text).toBe('TQ 3 7');
+  });
+});
+
+// The center is TG 51409 13177.
+it.each([
+  [5, 'TG 514 131'],
+  [12, 'TG 51 13'],
+  [758, 'TG 5 1'],
+  [1500, undefined],
+])('finds the square that encloses a radius of %i m', (radiusM, expectedSquare) => {
+  expect(findEnclosingSquare({ lat: 52.65798, lng: 1.71605 }, radiusM)).toBe(expectedSquare);
 });
 
 describe('parsePosition', () => {
@@ -80,6 +94,7 @@ describe('parsePosition', () => {
     '51 30 36 -0 7 12',
     'geo:51.51,-0.12',
     'https://www.google.com/maps/place/Oak/@51.6,-0.2,15z/data=!3d51.51!4d-0.12',
+    'https://www.google.com/maps/place/Oak/@51.6,-0.2,15z/data=!8m2!3d51.4!4d-0.3!3m4!8m2!3d51.51!4d-0.12',
   ])('reads %j', (text) => {
     const { position } = parsePosition(text);
     expect(position?.lat).toBeCloseTo(51.51, 8);
@@ -120,6 +135,7 @@ describe('parsePosition', () => {
     ['TQ 3062 78', /two equal groups/],
     ['ZZ306783', /ZZ is not a grid square/],
     ['530624, 178388', /its letters/],
+    ['30 78', /its letters/],
     ['91.5, 0.1', /latitude must/],
     ['51.5, 181', /longitude must/],
     ['-0.12, 51.51', /wrong way round/],

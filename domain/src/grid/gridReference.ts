@@ -1,4 +1,4 @@
-import type { Position } from '../location/index.ts';
+import type { Coordinates, Position } from '../location/index.ts';
 import { findGrid, GRIDS, type Grid } from './grids.ts';
 
 const SQUARE_SIZE_M = 100_000;
@@ -14,7 +14,7 @@ export interface GridReference extends Pick<Grid, 'system' | 'name'> {
 
 /** A reference states its own precision, so a poor fix gets fewer digits. A phone's GPS supports 10 m at best. */
 function getAxisDigitCount(accuracyM = 0): number {
-  if (accuracyM > 3000) return 1;
+  if (accuracyM > 1000) return 1;
   if (accuracyM > 300) return 2;
   return accuracyM > 30 ? 3 : 4;
 }
@@ -46,6 +46,20 @@ export function toGridReference(
   const { x: easting, y: northing } = grid.projection.forward({ x: position.lng, y: position.lat });
   const text = formatGridReference(grid, easting, northing, axisDigitCount);
   return text === undefined ? undefined : { system: grid.system, name: grid.name, text };
+}
+
+/** Returns the smallest square, from 10 m to 10 km, that contains every point within `radiusM` of `center`. */
+export function findEnclosingSquare(center: Coordinates, radiusM: number): string | undefined {
+  const grid = findGrid(center);
+  if (!grid) return undefined;
+  const { x: easting, y: northing } = grid.projection.forward({ x: center.lng, y: center.lat });
+  const axisDigitCount = [4, 3, 2, 1].find((digitCount) => {
+    const sizeM = SQUARE_SIZE_M / 10 ** digitCount;
+    return [easting, northing].every(
+      (meters) => Math.abs((meters % sizeM) - sizeM / 2) + radiusM <= sizeM / 2,
+    );
+  });
+  return axisDigitCount ? formatGridReference(grid, easting, northing, axisDigitCount) : undefined;
 }
 
 /** Returns the center of a square, or `undefined` if `letters` names none. The digit strings have equal length. */

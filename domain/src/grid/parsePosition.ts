@@ -12,9 +12,9 @@ const FORMAT_ERROR =
 
 /** Some recorders prefix an Irish square with "I". */
 const GRID_REFERENCE = /^I?([A-Z]{1,2})[ ,./-]*(\d+)(?:[ ,./-]+(\d+))? ?([A-NP-Z])?$/;
-/** A Google Maps link has its pin after "!3d" and only its viewport after "@". */
+/** A Google Maps link has its pin after the last "!3d". An earlier one is a previous search; "@" is the viewport. */
 const LINK_PATTERNS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /!3d(?!.*!3d)(-?[\d.]+)!4d(-?[\d.]+)/,
   /(?:@|geo:|[?&](?:q|ll|query|coordinate)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)/i,
 ];
 
@@ -58,7 +58,7 @@ export function parsePosition(input: string): ParsedPosition {
   if (text.length > MAX_TEXT_LENGTH) return { error: FORMAT_ERROR };
   const gridReference = GRID_REFERENCE.exec(text);
   if (gridReference) return parseGridReference(gridReference);
-  if (/^\d{3,7}[ ,]*\d{3,7}$/.test(text)) {
+  if (/^(\d\d \d\d|\d{3,7}[ ,]*\d{3,7})$/.test(text)) {
     return { error: 'Start the grid reference with its letters, like TQ 306 783.' };
   }
 
