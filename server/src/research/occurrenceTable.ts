@@ -1,9 +1,14 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
+import { findEnclosingSquare } from '@leafmark/domain/grid';
+import { iso1A2Code } from '@rapideditor/country-coder';
 import type { OccurrenceRow } from '../db/occurrences.ts';
 import { computeCoordinateUncertainty } from './coordinateUncertainty.ts';
 import { DATASET } from './dataset.ts';
 import { formatEventDate, formatUtcDate, isDeviceClockAhead } from './eventDate.ts';
-import { DCTERMS, DWC, type Table } from './table.ts';
+import { DCTERMS, DWC, NBN, type Table } from './table.ts';
+
+/** Darwin Core's suggested radius for a GPS fix with no recorded accuracy. */
+const DEFAULT_UNCERTAINTY_M = 30;
 
 function formatGbifTaxonUrl({ speciesId }: OccurrenceRow): string | undefined {
   const { gbifTaxonKey } = getSpecies(speciesId);
@@ -13,6 +18,18 @@ function formatGbifTaxonUrl({ speciesId }: OccurrenceRow): string | undefined {
 /** Fixed notation: next to the prime meridian, JavaScript would print an exponent. */
 function formatDegrees(degrees: number | null, { locationPrecision }: OccurrenceRow): string | undefined {
   return degrees?.toFixed(locationPrecision === 'km1' ? 2 : 6);
+}
+
+/** At the default level the Isle of Man and the Channel Islands would be coded as GB. */
+function getCountryCode({ lat, lng }: OccurrenceRow): string | null {
+  return lat === null || lng === null ? null : iso1A2Code([lng, lat], { level: 'territory' });
+}
+
+function getGridReference(row: OccurrenceRow): string | undefined {
+  const { lat, lng } = row;
+  if (lat === null || lng === null) return undefined;
+  const radiusM = computeCoordinateUncertainty(row) ?? DEFAULT_UNCERTAINTY_M;
+  return findEnclosingSquare({ lat, lng }, radiusM)?.replaceAll(' ', '');
 }
 
 function describeIdentification({ confidence }: OccurrenceRow): string {
@@ -44,6 +61,8 @@ export const OCCURRENCE_TABLE: Table<OccurrenceRow> = {
         ? 'The device clock was in the future; eventDate is the upload date'
         : undefined,
 
+    [`${DWC}countryCode`]: getCountryCode,
+    [`${NBN}gridReference`]: getGridReference,
     [`${DWC}decimalLatitude`]: (row) => formatDegrees(row.lat, row),
     [`${DWC}decimalLongitude`]: (row) => formatDegrees(row.lng, row),
     [`${DWC}geodeticDatum`]: (row) => (row.lat === null ? undefined : 'EPSG:4326'),

@@ -10,3 +10,4 @@ export interface Table<Row> {
 
 export const DWC = 'http://rs.tdwg.org/dwc/terms/';
 export const DCTERMS = 'http://purl.org/dc/terms/';
+export const NBN = 'http://data.nbn.org/nbn/terms/';

@@ -96,6 +96,21 @@ describe('GET /research/occurrences.zip', () => {
     );
   });
 
+  it.each([
+    ['an exact fix', { lat: 51.489366, lng: -0.119926, accuracyM: 8 }, 'GB', 'TQ306783'],
+    ['a rounded fix', { lat: 52.65798, lng: 1.71605, locationPrecision: 'km1' }, 'GB', 'TG51'],
+    ['Belfast', { lat: 54.597, lng: -5.93 }, 'GB', 'J338740'],
+    ['County Meath', { lat: 53.485267, lng: -6.920535 }, 'IE', 'N7148'],
+    ['Jersey', { lat: 49.2, lng: -2.13 }, 'JE', ''],
+    ['no position', {}, '', ''],
+  ])(
+    'gives the country and grid reference for %s',
+    async (_description, fields, countryCode, gridReference) => {
+      await client.saveFind(fields);
+      expect((await downloadArchive()).occurrences).toMatchObject([{ countryCode, gridReference }]);
+    },
+  );
+
   it('exports a Find with no photo and no position', async () => {
     await client.saveFind({ locationPrecision: 'km1' });
     const { occurrences, media } = await downloadArchive();
