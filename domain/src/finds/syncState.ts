@@ -47,21 +47,22 @@ export function clearSharing(find: Find): Find {
 export interface SharingContext {
   /** The signed-in account, if any. */
   userId: string | undefined;
-  locationPrecision: LocationPrecision;
+  /** The user has chosen `km1`. A new device's default must not round what the account shared as exact. */
+  isRoundingRequested: boolean;
 }
 
 /**
  * Applies the sharing rules: only a shared, identified Find with an owner is uploaded, the owner is fixed
- * until sharing is turned off, and at `km1` the server keeps no exact position.
+ * until sharing is turned off, and the server keeps no exact position once rounding is requested.
  * Idempotent, and returns `find` itself if it complies.
  */
-export function reconcileSharing(find: Find, { userId, locationPrecision }: SharingContext): Find {
+export function reconcileSharing(find: Find, { userId, isRoundingRequested }: SharingContext): Find {
   const ownerId = find.shared ? (find.ownerId ?? userId) : undefined;
   const owned = ownerId === find.ownerId ? find : { ...find, ownerId };
   if (ownerId === undefined || owned.status !== 'identified') {
     return transitionSync(owned, { type: 'withdrawn' });
   }
-  if (owned.syncState === 'synced' && owned.remotePrecision === 'exact' && locationPrecision === 'km1') {
+  if (owned.syncState === 'synced' && owned.remotePrecision === 'exact' && isRoundingRequested) {
     return transitionSync(owned, { type: 'edited' });
   }
   return transitionSync(owned, { type: 'enqueued' });

@@ -19,6 +19,7 @@ import {
   selectAccount,
   selectBestScore,
   selectOutstandingDeletions,
+  selectUnroundedFindCount,
   signOut,
   undoDeletion,
   updateSettings,
@@ -92,6 +93,21 @@ describe('a new phone', () => {
     expect(app.server.getFinds(EMAIL)).toMatchObject([{ label: 'Gate', locationPrecision: 'km1' }]);
     await app.signIn();
     expect(app.getFind(findId)).toMatchObject({ label: 'Gate', syncState: 'synced', ...EXACT_POSITION });
+  });
+
+  it("leaves the account's exact records exact until the user chooses 1 km", async () => {
+    const app = await launchSignedInApp();
+    await app.dispatch(updateSettings({ locationPrecision: 'exact' }));
+    await app.shareFind();
+    const phone = await restartApp(await launchSecondPhone(app));
+    await phone.dispatch(updateSettings({ defaultShare: true }));
+    await phone.advance(HOUR_MS);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ locationPrecision: 'exact', ...EXACT_POSITION }]);
+    expect(selectUnroundedFindCount(phone.getState())).toBe(1);
+
+    await phone.dispatch(updateSettings({ locationPrecision: 'km1' }));
+    await phone.advance(0);
+    expect(app.server.getFinds(EMAIL)).toMatchObject([{ locationPrecision: 'km1', lat: 51.49 }]);
   });
 
   it('does not bring back a Find whose remote deletion is outstanding', async () => {

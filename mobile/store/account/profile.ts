@@ -17,6 +17,8 @@ export type Account = z.infer<typeof accountSchema>;
 const profileSchema = z.object({
   defaultShare: z.boolean(),
   locationPrecision: z.enum(LOCATION_PRECISIONS),
+  /** False while `locationPrecision` is only the default. */
+  hasChosenPrecision: z.boolean(),
   hasAcceptedSharingNotice: z.boolean(),
   /** Signed-out accounts are kept, because queued work belongs to the account that queued it. */
   accounts: z.array(accountSchema),
@@ -25,11 +27,15 @@ const profileSchema = z.object({
   isSessionExpired: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
-export type Settings = Pick<Profile, 'defaultShare' | 'locationPrecision' | 'hasAcceptedSharingNotice'>;
+export type Settings = Pick<
+  Profile,
+  'defaultShare' | 'locationPrecision' | 'hasChosenPrecision' | 'hasAcceptedSharingNotice'
+>;
 
 export const profileDocument = defineDocument<Profile>('profile', profileSchema, {
   defaultShare: false,
   locationPrecision: 'km1',
+  hasChosenPrecision: false,
   hasAcceptedSharingNotice: false,
   accounts: [],
   isSessionExpired: false,
@@ -39,6 +45,10 @@ export function getActiveAccount({ accounts, activeUserId }: Profile): Account |
   return accounts.find(({ userId }) => userId === activeUserId);
 }
 
-export function getSharingContext({ activeUserId, locationPrecision }: Profile): SharingContext {
-  return { userId: activeUserId, locationPrecision };
+export function getSharingContext({
+  activeUserId,
+  locationPrecision,
+  hasChosenPrecision,
+}: Profile): SharingContext {
+  return { userId: activeUserId, isRoundingRequested: hasChosenPrecision && locationPrecision === 'km1' };
 }
