@@ -7,6 +7,9 @@ const EMAIL = 'walker@example.org';
 
 const runQueues = (services) => act(() => services.store.clock.advance(0));
 
+// Toast and button animations would otherwise update outside act().
+jest.useFakeTimers();
+
 async function requestCode() {
   await pressControl('Sign in');
   fireEvent.changeText(await screen.findByLabelText('Email address'), EMAIL);

@@ -36,10 +36,10 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
 }
 
 /** Replaces `outputDirectory` with the production web build. */
-export async function buildWebApp(outputDirectory: string): Promise<void> {
+export async function buildWebApp(outputDirectory: string, exportFlags: string[] = []): Promise<void> {
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve(outputDirectory)],
+    ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve(outputDirectory), ...exportFlags],
     {
       cwd: MOBILE_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

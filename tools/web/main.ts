@@ -7,5 +7,6 @@ const { values } = parseArgs({
 });
 
 console.log('Building the web app…');
-await buildWebApp(values.output);
+// Metro's cache would keep the previous values of the inlined EXPO_PUBLIC_ variables.
+await buildWebApp(values.output, ['--clear']);
 console.log(`Wrote ${values.output}`);
