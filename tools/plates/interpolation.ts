@@ -11,3 +11,7 @@ export function smoothstep(start: number, end: number, value: number): number {
   const fraction = clamp((value - start) / (end - start));
   return fraction * fraction * (3 - 2 * fraction);
 }
+
+export function getMidpoint([min, max]: readonly [number, number]): number {
+  return lerp(min, max, 0.5);
+}

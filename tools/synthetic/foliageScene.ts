@@ -1,5 +1,6 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
-import { getTypicalValue, type Specimen } from '../plates/leaf/blade.ts';
+import { getMidpoint } from '../plates/interpolation.ts';
+import { type Specimen } from '../plates/leaf/blade.ts';
 import { applyPlacement } from '../plates/leaf/canvasPaths.ts';
 import { drawStalk } from '../plates/leaf/stalk.ts';
 import { getBounds, movePoint } from '../plates/leaf/polyline.ts';
@@ -22,7 +23,7 @@ export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas
     specimen,
     traits.leaflets ? 3 : random.integer(5, 8) + Math.round(0.8 / traits.widthRatio),
   );
-  const reachMm = 1.25 * (getTypicalValue(traits.lengthMm) + getTypicalValue(traits.petiole.lengthMm));
+  const reachMm = 1.25 * (getMidpoint(traits.lengthMm) + getMidpoint(traits.petiole.lengthMm));
   const bounds = getBounds([
     ...stem.points,
     ...placements.map(({ origin, heading }) => movePoint(origin, heading, reachMm)),

@@ -1,3 +1,4 @@
+import { applyExponentialFilter } from '../exponentialFilter.ts';
 import { clamp, smoothstep } from '../interpolation.ts';
 import { VISIBLE_FRACTION, type BarkSurface } from './surface.ts';
 
@@ -7,20 +8,15 @@ const HALFWAY = { x: -0.28, y: -0.08, z: 0.957 };
 const SUN_COLOR = [1.26, 1.22, 1.13];
 const SKY_COLOR = [0.42, 0.43, 0.47];
 
-/** Blurs a square field with a two-way exponential filter on each axis. */
+/** Returns a blurred copy of a square field. */
 export function blurField(field: Float32Array, sizePx: number, radiusPx: number): Float32Array {
   const blurred = field.slice();
-  const decay = Math.exp(-1 / radiusPx);
+  const weight = 1 - Math.exp(-1 / radiusPx);
+  // Rows are filtered separately, because bark reaches the edges and must not wrap round.
   for (let start = 0; start < blurred.length; start += sizePx) {
-    for (let index = start + 1; index < start + sizePx; index++)
-      blurred[index]! += (blurred[index - 1]! - blurred[index]!) * decay;
-    for (let index = start + sizePx - 2; index >= start; index--)
-      blurred[index]! += (blurred[index + 1]! - blurred[index]!) * decay;
+    applyExponentialFilter(blurred.subarray(start, start + sizePx), 1, weight);
   }
-  for (let index = sizePx; index < blurred.length; index++)
-    blurred[index]! += (blurred[index - sizePx]! - blurred[index]!) * decay;
-  for (let index = blurred.length - sizePx - 1; index >= 0; index--)
-    blurred[index]! += (blurred[index + sizePx]! - blurred[index]!) * decay;
+  applyExponentialFilter(blurred, sizePx, weight);
   return blurred;
 }
 

@@ -1,6 +1,7 @@
 import type { ConiferTraits } from '@leafmark/domain/traits';
+import { getMidpoint } from '../interpolation.ts';
 import { add, createArc, getTangent, rotateAround, scale, type Curve, type Vec3 } from '../scene/index.ts';
-import { getMidpoint, type Specimen } from './specimen.ts';
+import { type Specimen } from './specimen.ts';
 
 export interface ShootAxis {
   curve: Curve;

@@ -1,4 +1,5 @@
 import { mixColors, parseHexColor, scaleColor } from '../color.ts';
+import { getMidpoint } from '../interpolation.ts';
 import type { PlateArtwork, PlateRequest } from '../plate.ts';
 import {
   add,
@@ -16,7 +17,7 @@ import { createAxis, growSpray, isFeathery } from './branching.ts';
 import { addCone } from './cone.ts';
 import type { ConeSpec, ConeTraits } from './coneBody.ts';
 import { addShoot } from './shoot.ts';
-import { createSpecimen, getMidpoint, type Specimen } from './specimen.ts';
+import { createSpecimen, type Specimen } from './specimen.ts';
 import { addStem } from './wood.ts';
 
 /** Cones shorter than this are shown in a group on their spray. */

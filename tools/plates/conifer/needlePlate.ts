@@ -1,11 +1,12 @@
 import type { ConiferTraits } from '@leafmark/domain/traits';
+import { getMidpoint } from '../interpolation.ts';
 import type { PlateArtwork, PlateRequest } from '../plate.ts';
 import { addFigure, getDirection, renderPlate, renderScene, renderWithInset, scale } from '../scene/index.ts';
 import { createAxis, growSpray, isFeathery } from './branching.ts';
 import { addNeedle, pickLeafColor } from './needle.ts';
 import { addBundle, addRosette } from './needleGroups.ts';
 import { addAttachedNeedle, addShoot } from './shoot.ts';
-import { createSpecimen, getMidpoint, type Specimen } from './specimen.ts';
+import { createSpecimen, type Specimen } from './specimen.ts';
 import { addStem } from './wood.ts';
 
 function getSprayLengthMm({ foliage }: ConiferTraits): number {

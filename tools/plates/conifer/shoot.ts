@@ -1,5 +1,5 @@
 import { mixColors, parseHexColor, type Rgb } from '../color.ts';
-import { lerp, smoothstep } from '../interpolation.ts';
+import { getMidpoint, lerp, smoothstep } from '../interpolation.ts';
 import {
   addEllipsoid,
   addScaled,
@@ -14,7 +14,7 @@ import { isFeathery, type ShootAxis } from './branching.ts';
 import { addNeedle } from './needle.ts';
 import { addBundle, addRosette } from './needleGroups.ts';
 import { addScaleLeaves } from './scaleLeaves.ts';
-import { getMidpoint, type Specimen } from './specimen.ts';
+import { type Specimen } from './specimen.ts';
 import { addBud, addStem } from './wood.ts';
 
 const GREEN_SHOOT_COLOR: Rgb = [0.56, 0.66, 0.3];

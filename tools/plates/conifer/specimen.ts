@@ -28,7 +28,3 @@ export function createSpecimen(
     meshDetail,
   };
 }
-
-export function getMidpoint([min, max]: readonly [number, number]): number {
-  return (min + max) / 2;
-}

@@ -1,5 +1,5 @@
 import type { LeafTraits } from '@leafmark/domain/traits';
-import { clamp, lerp } from '../interpolation.ts';
+import { clamp, getMidpoint } from '../interpolation.ts';
 import { createNoise, type Noise } from '../noise.ts';
 import type { Random } from '../random.ts';
 import { createLobedOutline, hasLobedOutline } from './lobedOutline.ts';
@@ -28,10 +28,6 @@ export interface Blade {
   getHeight: (x: number, y: number) => number;
 }
 
-export function getTypicalValue([minimum, maximum]: readonly [number, number]): number {
-  return lerp(minimum, maximum, 0.5);
-}
-
 function createHalfBlade(
   { speciesId, traits, variation, random }: Specimen,
   side: number,
@@ -45,7 +41,7 @@ function createHalfBlade(
   if (traits.venation === 'fan') return { margin: outline.margin, veins: createFanVeins(outline) };
   if (traits.venation === 'parallel') return { margin: outline.margin, veins: createParallelVeins(outline) };
   const { veins, veinEnds } = createVenation(outline, traits, midribWidth, random);
-  const lengthMm = getTypicalValue((traits.leaflets ?? traits).lengthMm);
+  const lengthMm = getMidpoint((traits.leaflets ?? traits).lengthMm);
   // Both halves have the midrib as their first vein.
   return {
     margin: addTeeth(outline, veinEnds, traits, lengthMm, random),

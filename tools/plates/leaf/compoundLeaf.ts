@@ -1,7 +1,7 @@
 import type { LeafTraits } from '@leafmark/domain/traits';
 import { parseHexColor } from '../color.ts';
-import { lerp } from '../interpolation.ts';
-import { createBlade, getTypicalValue, type Specimen } from './blade.ts';
+import { getMidpoint, lerp } from '../interpolation.ts';
+import { createBlade, type Specimen } from './blade.ts';
 import { attachModels, createPetiole, sampleRange, type LeafModel } from './leafModel.ts';
 import {
   getPoseAt,
@@ -46,11 +46,11 @@ function arrangePinnately(
   const { traits, random, variation } = specimen;
   const pairCount = Math.max(1, Math.round((sampleRange(leaflets.count, specimen) - 0.8) / 2));
   const isTerminalLarger = leaflets.terminal === 'larger';
-  const typicalRachisMm = getTypicalValue(traits.lengthMm) - getTypicalValue(leaflets.lengthMm);
+  const typicalRachisMm = getMidpoint(traits.lengthMm) - getMidpoint(leaflets.lengthMm);
   const leafletWidthMm =
     (lengthMm * traits.widthRatio) / Math.sin(leaflets.angleDegrees * RADIANS_PER_DEGREE);
   const intervalMm = Math.max(
-    typicalRachisMm / (getTypicalValue(leaflets.count) / 2),
+    typicalRachisMm / (getMidpoint(leaflets.count) / 2),
     leafletWidthMm * (isTerminalLarger ? 0.85 : 0.98),
   );
   const intervalCount = pairCount - 1 + (leaflets.terminal === 'absent' ? 0 : 0.45);
@@ -92,7 +92,7 @@ export function createCompoundLeaf(specimen: Specimen, leaflets: Leaflets, hasPe
     variation: Math.min(2, specimen.variation),
   });
   const color = parseHexColor(traits.petiole.color);
-  const widthMm = 0.5 + lengthMm * 0.014 + getTypicalValue(traits.lengthMm) * 0.003;
+  const widthMm = 0.5 + lengthMm * 0.014 + getMidpoint(traits.lengthMm) * 0.003;
   const { placements, rachis } =
     traits.division === 'palmate' || traits.division === 'trifoliate'
       ? { placements: arrangeRadially(specimen, leaflets, lengthMm), rachis: undefined }
@@ -126,7 +126,7 @@ export function createCompoundLeaf(specimen: Specimen, leaflets: Leaflets, hasPe
 
 export function createBipinnateLeaf(specimen: Specimen, leaflets: Leaflets): LeafModel {
   const { traits, random } = specimen;
-  const rachis = sampleArc(ORIGIN, 0, getTypicalValue(traits.lengthMm) * 2, random.jitter(0.2));
+  const rachis = sampleArc(ORIGIN, 0, getMidpoint(traits.lengthMm) * 2, random.jitter(0.2));
   const placements = Array.from({ length: PINNA_PAIR_COUNT * 2 }, (_, index) => {
     const fraction = Math.floor(index / 2) / (PINNA_PAIR_COUNT - 1);
     const { point, heading } = getPoseAt(rachis, lerp(0.22, 1, fraction));

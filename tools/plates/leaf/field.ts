@@ -1,3 +1,4 @@
+import { applyExponentialFilter } from '../exponentialFilter.ts';
 import { getDistance, type Point } from './polyline.ts';
 
 /** Dimensions of a row-major scalar field with one value per pixel. */
@@ -54,14 +55,7 @@ export function createDistanceField(
 /** In-place, near-Gaussian blur: two passes of a recursive exponential filter in each direction. */
 export function blurField(field: Float32Array, { width }: FieldSize, radius: number): Float32Array {
   const weight = 1 / (1 + radius / 2);
-  for (const stride of [1, width, 1, width]) {
-    for (let index = stride; index < field.length; index++) {
-      field[index] = field[index - stride]! + (field[index]! - field[index - stride]!) * weight;
-    }
-    for (let index = field.length - stride - 1; index >= 0; index--) {
-      field[index] = field[index + stride]! + (field[index]! - field[index + stride]!) * weight;
-    }
-  }
+  for (const stride of [1, width, 1, width]) applyExponentialFilter(field, stride, weight);
   return field;
 }
 

@@ -2,9 +2,9 @@ import { getPartTraits, type LeafTraits } from '@leafmark/domain/traits';
 import { createCanvas } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { parseHexColor } from '../color.ts';
+import { getMidpoint } from '../interpolation.ts';
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
-import { getTypicalValue } from './blade.ts';
 import { applyPlacement } from './canvasPaths.ts';
 import { drawLeaf } from './drawLeaf.ts';
 import { selectPlateContent } from './plateFigures.ts';
@@ -18,7 +18,7 @@ const INSET_BAR_POSITION = { x: 0.8, y: 0.955 };
 function shortenPetiole(traits: LeafTraits): LeafTraits {
   const { lengthMm } = traits.petiole;
   if (lengthMm[1] < traits.lengthMm[1] * 0.4) return traits;
-  return { ...traits, petiole: { ...traits.petiole, lengthMm: [lengthMm[0], getTypicalValue(lengthMm)] } };
+  return { ...traits, petiole: { ...traits.petiole, lengthMm: [lengthMm[0], getMidpoint(lengthMm)] } };
 }
 
 export const renderLeafPlate: PlateRenderer = async ({ species, seed, sizePx }) => {

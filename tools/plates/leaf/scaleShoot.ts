@@ -1,6 +1,6 @@
 import { mixColors, parseHexColor, scaleColor } from '../color.ts';
-import { lerp } from '../interpolation.ts';
-import { createBlade, getTypicalValue, type Specimen } from './blade.ts';
+import { getMidpoint, lerp } from '../interpolation.ts';
+import { createBlade, type Specimen } from './blade.ts';
 import type { LeafModel, Stalk } from './leafModel.ts';
 import { getPoseAt, movePoint, ORIGIN, sampleArc, type Point } from './polyline.ts';
 
@@ -8,7 +8,7 @@ const SHOOT_LENGTH_MM = 80;
 
 /** A green branchlet sheathed in overlapping scale leaves. */
 function createBranchlet({ traits, random }: Specimen, axis: Point[], lengthMm: number): Stalk[] {
-  const scaleLengthMm = getTypicalValue(traits.lengthMm);
+  const scaleLengthMm = getMidpoint(traits.lengthMm);
   const scaleCount = Math.ceil(lengthMm / (scaleLengthMm * 0.36));
   const color = scaleColor(parseHexColor(traits.colors.upper), random.range(0.85, 1.12));
   return Array.from({ length: scaleCount }, (_, index) => {
@@ -67,7 +67,7 @@ export function createScaleShoot(specimen: Specimen): LeafModel {
 
 /** The tip of one branchlet, with a blade for each scale leaf. */
 export function createScaleDetail(specimen: Specimen): LeafModel {
-  const scaleLengthMm = getTypicalValue(specimen.traits.lengthMm);
+  const scaleLengthMm = getMidpoint(specimen.traits.lengthMm);
   const axis = sampleArc(ORIGIN, 0, scaleLengthMm * 4, 0.2);
   const scaleCount = 16;
   const blades = Array.from({ length: scaleCount }, (_, index) => {

@@ -1,6 +1,6 @@
 import { mixColors, parseHexColor, type Rgb } from '../color.ts';
-import { lerp } from '../interpolation.ts';
-import { getTypicalValue, type Specimen } from './blade.ts';
+import { getMidpoint, lerp } from '../interpolation.ts';
+import { type Specimen } from './blade.ts';
 import { createLeaf } from './createLeaf.ts';
 import { attachModels, type LeafModel, type Stalk } from './leafModel.ts';
 import { getPoseAt, ORIGIN, sampleArc, type Placement } from './polyline.ts';
@@ -16,7 +16,7 @@ interface ShootArrangement {
 }
 
 function arrangeRosette({ traits, random }: Specimen): ShootArrangement {
-  const lengthMm = getTypicalValue(traits.lengthMm);
+  const lengthMm = getMidpoint(traits.lengthMm);
   const points = sampleArc(ORIGIN, Math.PI, lengthMm * 0.8, 0.08);
   return {
     stem: {
@@ -40,7 +40,7 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
   if (traits.arrangement === 'rosette') return arrangeRosette(specimen);
   const leavesPerNode = traits.arrangement === 'alternate' ? 1 : 2;
   const nodeCount = Math.ceil(leafCount / leavesPerNode);
-  const leafLengthMm = getTypicalValue(traits.lengthMm);
+  const leafLengthMm = getMidpoint(traits.lengthMm);
   const stemLengthMm =
     leafLengthMm * leafCount * (traits.leaflets ? 0.12 : 0.13 + 0.3 * Math.min(1, traits.widthRatio));
   const axis = sampleArc(ORIGIN, 0, stemLengthMm, random.jitter(0.3));

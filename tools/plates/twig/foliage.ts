@@ -1,5 +1,6 @@
 import { getPartTraits } from '@leafmark/domain/traits';
 import { parseHexColor } from '../color.ts';
+import { getMidpoint } from '../interpolation.ts';
 import { renderLeafTexture, type LeafTexture } from '../leaf/texture.ts';
 import { addTexturedBlade, type BladeCurvature, type Material, type Scene } from '../scene/index.ts';
 
@@ -28,7 +29,7 @@ export function createFoliage(speciesId: string, seed: number, sizePx: number, t
   return {
     texture,
     bladeMm: texture.base.y / texture.pxPerMm,
-    petioleMm: (petiole.lengthMm[0] + petiole.lengthMm[1]) / 2,
+    petioleMm: getMidpoint(petiole.lengthMm),
     petioleHex: petiole.color,
   };
 }
