@@ -18,6 +18,7 @@ const REFERENCE_COLORS = Object.entries({
   'Red-brown': ['#8c5a40'],
   Red: ['#cc1c18', '#901420'],
   Pink: ['#dc6488', '#d89078'],
+  'Pale pink': ['#f4c6d4'],
   Orange: ['#f0841c'],
   Yellow: ['#e4c440'],
   'Yellow-green': ['#bcc468'],

@@ -161,7 +161,7 @@ export function compareSeeds(speciesIds: Pair<string>): Difference[] {
     ),
     ...compareColors(
       'Colour',
-      mapPair(seeds, (seed) => seed?.color),
+      readTraits(speciesIds, ({ seed, conifer }) => seed?.arilColor ?? (seed ?? conifer?.seed)?.color),
     ),
   ];
 }

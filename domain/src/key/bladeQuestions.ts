@@ -1,4 +1,4 @@
-import { getStates, hasBlade, mapStates } from './leafForms.ts';
+import { getBaseStates, getStates, hasBlade, mapStates } from './leafForms.ts';
 import { defineQuestion, findBins } from './question.ts';
 
 const LEAFLET_HINT = 'If the leaf has leaflets, look at just one.';
@@ -86,8 +86,8 @@ export const BLADE_QUESTIONS = {
       oblique: 'Lopsided',
     },
     isOrdinal: true,
-    getForms({ leaf }) {
-      const forms = mapStates(getStates(leaf, 'base'), {
+    getForms: ({ leaf }) =>
+      mapStates(getBaseStates(leaf), {
         attenuate: ['cuneate'],
         cuneate: ['cuneate'],
         obtuse: ['cuneate', 'rounded'],
@@ -96,10 +96,8 @@ export const BLADE_QUESTIONS = {
         subcordate: ['cordate'],
         cordate: ['cordate'],
         auriculate: ['auriculate'],
-      });
-      if (leaf?.baseAsymmetry === 'strong') return ['oblique' as const, ...forms];
-      return leaf?.baseAsymmetry === 'slight' ? [...forms, 'oblique' as const] : forms;
-    },
+        oblique: ['oblique'],
+      }),
   }),
   apex: defineQuestion({
     topic: 'Tip',

@@ -16,6 +16,12 @@ export function getStates<Name extends Character>(
   return [leaf[character], ...((leaf.otherForms[character] ?? []) as LeafTraits[Name][])];
 }
 
+export function getBaseStates(leaf: LeafTraits | undefined): (LeafTraits['base'] | 'oblique')[] {
+  const states = getStates(leaf, 'base');
+  if (leaf?.baseAsymmetry === 'strong') return ['oblique', ...states];
+  return leaf?.baseAsymmetry === 'slight' ? [...states, 'oblique'] : states;
+}
+
 /** A state that lies between two answers maps to both. */
 export function mapStates<State extends string, const AnswerId extends string>(
   states: readonly State[],

@@ -1,5 +1,12 @@
+import type { SpeciesTraits } from '../traits/index.ts';
 import { getStates, hasBlade } from './leafForms.ts';
 import { defineQuestion, findBins } from './question.ts';
+
+/** The leaf traits record what is typical, and the twig traits what occurs at all. */
+function getPresenceForms({ leaf, twig }: SpeciesTraits, organ: 'glands' | 'stipules') {
+  if (!hasBlade(leaf)) return [];
+  return [leaf.petiole[organ], twig?.petiole[organ]].map((state) => (state ? 'present' : 'absent'));
+}
 
 /** The petiole of a broad leaf, and the twig that bears it. */
 export const TWIG_QUESTIONS = {
@@ -36,7 +43,7 @@ export const TWIG_QUESTIONS = {
     hint: 'They are the size of a pinhead, and red or green.',
     answers: { present: 'Tiny bumps', absent: 'No bumps' },
     clarity: 'subjective',
-    getForms: ({ leaf }) => (hasBlade(leaf) ? [leaf.petiole.glands ? 'present' : 'absent'] : []),
+    getForms: (traits) => getPresenceForms(traits, 'glands'),
   }),
   stipules: defineQuestion({
     topic: 'Foot of stalk',
@@ -44,7 +51,7 @@ export const TWIG_QUESTIONS = {
     hint: 'Check a few leaves on a strong shoot.',
     answers: { present: 'Leafy flaps', absent: 'No flaps' },
     clarity: 'subjective',
-    getForms: ({ leaf }) => (hasBlade(leaf) ? [leaf.petiole.stipules ? 'present' : 'absent'] : []),
+    getForms: (traits) => getPresenceForms(traits, 'stipules'),
   }),
   thorns: defineQuestion({
     topic: 'Twigs',
