@@ -77,6 +77,9 @@ export const selectOutstandingDeletions = createSelector(
       .filter(({ account, findCount }) => account.isDeletionPending || findCount > 0),
 );
 
+export const selectHasRemoteDeletion = (state: RootState, findId: string) =>
+  state.finds.remoteDeletions.some((deletion) => deletion.findId === findId);
+
 /** Counts the Finds whose exact position the server still holds although the setting is now `km1`. */
 export const selectUnroundedFindCount = createSelector(
   [selectFinds, (state: RootState) => state.profile.locationPrecision],

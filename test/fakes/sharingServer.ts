@@ -102,11 +102,8 @@ export function createFakeSharingServer() {
     },
     deleteFind(token, findId, updatedAt) {
       const { finds, photos, deletedVersions } = authenticate(token);
-      const versions = [updatedAt, finds.get(findId)?.updatedAt ?? '', deletedVersions.get(findId) ?? ''];
-      deletedVersions.set(
-        findId,
-        versions.reduce((first, second) => (first > second ? first : second)),
-      );
+      if ((finds.get(findId)?.updatedAt ?? '') > updatedAt) throw createError('find_modified');
+      if (updatedAt > (deletedVersions.get(findId) ?? '')) deletedVersions.set(findId, updatedAt);
       finds.delete(findId);
       photos.delete(findId);
     },

@@ -4,7 +4,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { editFind, retryUpload, selectSettings, selectShareStatus, type ShareStatus } from '../../store';
+import {
+  editFind,
+  retryUpload,
+  selectHasRemoteDeletion,
+  selectSettings,
+  selectShareStatus,
+  type ShareStatus,
+} from '../../store';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
@@ -25,7 +32,9 @@ const EXPLANATIONS: Record<Exclude<ShareStatus, 'synced' | 'failed'> | SyncFailu
   refused: 'The server didn’t accept this find. It’s safe on this device.',
 };
 
-function explainShareStatus(status: ShareStatus, find: Find): string {
+function explainShareStatus(status: ShareStatus, find: Find, hasRemoteDeletion: boolean): string {
+  if (status === 'private' && hasRemoteDeletion)
+    return 'The shared copy will be removed once you’re online and signed in to the account that shared it.';
   if (status === 'failed') return EXPLANATIONS[find.syncFailure ?? 'unreachable'];
   if (status !== 'synced') return EXPLANATIONS[status];
   if (!hasPosition(find)) return 'Thank you. A pin would make this record more useful to researchers.';
@@ -45,6 +54,7 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const status = useAppSelector((state) => selectShareStatus(state, find));
+  const hasRemoteDeletion = useAppSelector((state) => selectHasRemoteDeletion(state, find.id));
   const { hasAcceptedSharingNotice } = useAppSelector(selectSettings);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   const { runAction } = useExclusiveAction();
@@ -65,7 +75,7 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
       />
       <View testID="share-status" aria-live="polite" style={styles.status}>
         <ShareChip find={find} />
-        <Text variant="note">{explainShareStatus(status, find)}</Text>
+        <Text variant="note">{explainShareStatus(status, find, hasRemoteDeletion)}</Text>
       </View>
       {status === 'needsSignIn' && (
         <Button label="Sign in" compact onPress={() => navigation.navigate('SignIn')} />

@@ -5,6 +5,7 @@ import { showSaveError } from '../../hooks/showToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSettings, selectUnroundedFindCount, updateSettings, type Settings } from '../../store';
 import { colors, radii, spacing } from '../../styles/tokens';
+import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
 import { Notice } from '../base/Notice';
 import { SegmentedTabs } from '../base/SegmentedTabs';
@@ -19,13 +20,26 @@ const PRECISION_OPTIONS = [
 ] as const;
 
 const PRECISION_EXPLANATIONS: Record<LocationPrecision, string> = {
-  km1: 'Researchers see only the rough area, also for finds you’ve already shared. Your own map keeps the exact spot.',
-  exact: 'Finds you share or edit from now on show exactly where the tree stands. Take care near your home.',
+  km1: 'Researchers see only the rough area. Choosing this also rounds finds you’ve already shared. Your own map keeps the exact spot.',
+  exact:
+    'Finds you share or edit from now on, and any waiting to be sent, show exactly where the tree stands. Take care near your home.',
 };
 
-function UnroundedFindsNotice() {
+function UnroundedFindsNotice({ onRound }: { onRound: () => void }) {
   const findCount = useAppSelector(selectUnroundedFindCount);
+  const { hasChosenPrecision } = useAppSelector(selectSettings);
   if (findCount === 0) return null;
+  if (!hasChosenPrecision) {
+    return (
+      <Notice
+        tone="neutral"
+        title={`${formatFindCount(findCount)} shared with an exact position`}
+        message="You chose that on another device. Finds you share or edit here are rounded."
+      >
+        <Button label="Round all to 1 km" variant="secondary" compact onPress={onRound} />
+      </Notice>
+    );
+  }
   return (
     <Notice
       tone="warning"
@@ -71,7 +85,7 @@ export function SharingSettings() {
           {PRECISION_EXPLANATIONS[locationPrecision]}
         </Text>
       </View>
-      <UnroundedFindsNotice />
+      <UnroundedFindsNotice onRound={() => saveSettings({ locationPrecision: 'km1' })} />
       {isNoticeOpen && (
         <SharingNoticeSheet
           onAccept={() => saveSettings({ defaultShare: true })}
