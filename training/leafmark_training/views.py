@@ -1,0 +1,128 @@
+"""The images that the encoder sees: each photo as taken, and its augmentations."""
+
+import io
+from dataclasses import dataclass
+from enum import StrEnum
+
+import numpy as np
+from PIL import Image, ImageEnhance, ImageFilter, ImageOps
+from scipy import ndimage
+from skimage.filters import threshold_otsu
+
+from .arrays import Array
+from .backgrounds import CANVAS_SIZE_PX, SURFACES, render_surface, render_texture
+from .dataset import Domain, Photo, hash_text
+
+CANVAS_SIZE = (CANVAS_SIZE_PX, CANVAS_SIZE_PX)
+SILHOUETTE_COLOR = (58, 88, 42)
+# Leafsnap's ruler and colour chart reach into this fraction of the right and bottom edges.
+RULER_MARGIN = 0.12
+MIN_LEAF_SIZE_PX = 20
+
+
+class Transform(StrEnum):
+    NONE = "none"
+    CROP = "crop"
+    MOVE = "move"
+    EMPTY_SURFACE = "empty-surface"
+
+
+@dataclass(frozen=True)
+class View:
+    photo: Photo
+    transform: Transform = Transform.NONE
+    index: int = 0
+    # For `Transform.MOVE`; None selects a procedural surface.
+    background: Photo | None = None
+
+
+def _measure_contrast(image: Image.Image) -> Array:
+    """Each pixel's distance from the colour along the top and left edges."""
+    pixels = np.asarray(image, np.float32)
+    background_color = np.median(np.concatenate([pixels[2], pixels[:, 2]]), axis=0)
+    contrast: Array = np.abs(pixels - background_color).max(axis=2)
+    return contrast
+
+
+def _crop_rulers(image: Image.Image) -> Image.Image:
+    labels, _ = ndimage.label(ndimage.maximum_filter(_measure_contrast(image) > 35, 7))
+    max_right, max_bottom = (size * (1 - RULER_MARGIN) for size in image.size)
+    boxes = [
+        (columns.start, rows.start, columns.stop, rows.stop)
+        for rows, columns in ndimage.find_objects(labels)
+        if columns.stop < max_right and rows.stop < max_bottom and columns.start < image.width * 0.6
+    ]
+    leaf = max(map(image.crop, boxes), key=lambda crop: crop.width * crop.height, default=None)
+    if leaf is not None and max(leaf.size) >= MIN_LEAF_SIZE_PX:
+        return leaf
+    # The leaf touches a ruler.
+    return image.crop((0, 0, image.width * 0.78, image.height * 0.78))
+
+
+def _cut_out_leaf(image: Image.Image) -> Image.Image:
+    contrast = _measure_contrast(image)
+    labels, _ = ndimage.label(contrast > threshold_otsu(contrast), np.ones((3, 3)))
+    sizes = np.bincount(labels.ravel())
+    sizes[0] = 0
+    leaf = image.convert("RGBA")
+    leaf.putalpha(Image.fromarray((sizes > sizes.max() * 0.03)[labels]))
+    return leaf
+
+
+def _paint_silhouette(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    leaf = render_texture(random, SILHOUETTE_COLOR, (24, 24), 0.08).resize(image.size)
+    leaf.putalpha(image.convert("L"))
+    return leaf
+
+
+def _paste_leaf(leaf: Image.Image, canvas: Image.Image, random: np.random.Generator) -> Image.Image:
+    leaf = leaf.crop(leaf.getbbox()).rotate(random.uniform(0, 360), Image.Resampling.BILINEAR, expand=True)
+    side = int(CANVAS_SIZE_PX * random.uniform(0.7, 0.95))
+    leaf = ImageOps.contain(leaf.crop(leaf.getbbox()), (side, side))
+    left, top = (int((CANVAS_SIZE_PX - size) * random.uniform(0.3, 0.7)) for size in leaf.size)
+    shadow = Image.new("L", CANVAS_SIZE)
+    shadow.paste(
+        int(random.uniform(30, 130)), (left + int(random.normal(0, 4)), top + int(random.normal(0, 4))), leaf
+    )
+    canvas.paste("black", mask=shadow.filter(ImageFilter.GaussianBlur(random.uniform(2, 6))))
+    canvas.paste(ImageEnhance.Brightness(leaf).enhance(random.uniform(0.9, 1.7)), (left, top), leaf)
+    return canvas
+
+
+def _crop_randomly(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    side = int(min(image.size) * random.uniform(0.55, 0.95))
+    left, top = (int((size - side) * random.beta(2, 2)) for size in image.size)
+    crop = image.crop((left, top, left + side, top + side))
+    return crop.transpose(Image.Transpose(int(random.integers(len(Image.Transpose)))))
+
+
+def _render_background(photo: Photo | None, random: np.random.Generator) -> Image.Image:
+    if photo is None:
+        return render_surface(random)
+    blur_radius = random.uniform(0, 2) if photo.domain == Domain.BARK else random.uniform(4, 9)
+    crop = _crop_randomly(Image.open(photo.path).convert("RGB"), random).resize(CANVAS_SIZE)
+    return crop.filter(ImageFilter.GaussianBlur(blur_radius))
+
+
+def _render_image(view: View) -> Image.Image:
+    random = np.random.default_rng(hash_text(f"{view.photo.file}/{view.transform}/{view.index}"))
+    if view.transform == Transform.EMPTY_SURFACE:
+        return render_surface(random)
+    image = Image.open(view.photo.path).convert("RGBA")
+    image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+    if view.photo.domain == Domain.SILHOUETTE:
+        return _paste_leaf(
+            _paint_silhouette(image, random), render_texture(random, *SURFACES["paper"]), random
+        )
+    if view.photo.source == "leafsnap-lab":
+        image = _crop_rulers(image)
+    if view.transform == Transform.MOVE:
+        return _paste_leaf(_cut_out_leaf(image), _render_background(view.background, random), random)
+    return _crop_randomly(image, random) if view.transform == Transform.CROP else image
+
+
+def render_view(view: View) -> bytes:
+    """Returns a JPEG, as the app would upload."""
+    output = io.BytesIO()
+    _render_image(view).save(output, "JPEG", quality=88)
+    return output.getvalue()
