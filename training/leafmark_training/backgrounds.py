@@ -1,4 +1,4 @@
-"""Procedural surfaces: backgrounds for moved leaves and, when empty, non-leaf examples."""
+"""Procedural surfaces: non-leaf examples, and the paper under painted silhouettes."""
 
 import numpy as np
 from PIL import Image

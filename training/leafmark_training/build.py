@@ -20,6 +20,7 @@ from .report import FoldReport, print_rejection
 from .samples import Samples, create_samples
 from .splits import select_benchmark_photos
 from .view_plan import plan_views
+from .views import Transform
 
 SYNTHETIC_COMMAND = ["npm", "run", "synthetic", "--", "--count", "24", "--seed", "1", "--output"]
 
@@ -37,7 +38,8 @@ def _train_head(model_name: str, samples: Samples) -> None:
     source_report.print_sources()
     FoldReport(species_folds, calibration).print_accuracy("Real photos withheld")
     source_report.print_calibration()
-    non_leaf = samples.select_rows(samples.is_benchmark & (samples.domains == Domain.NON_LEAF))
+    is_non_leaf_photo = (samples.domains == Domain.NON_LEAF) & (samples.transforms == Transform.NONE)
+    non_leaf = samples.select_rows(samples.is_benchmark & is_non_leaf_photo)
     print_rejection("Non-leaf photos", run_head(head, non_leaf.embeddings))
     source_report.print_species()
 

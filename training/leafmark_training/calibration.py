@@ -52,7 +52,7 @@ def _fit_setting(similarities: Array, labels: Array, weights: Array) -> Array:
         known_loss = np.logaddexp(0, unknown_loss - logits[is_correct])
         return float(weights @ (known_loss + UNKNOWN_SPECIES_WEIGHT * unknown_loss))
 
-    parameters: Array = minimize(compute_loss, [20, 0.3], method="Nelder-Mead").x
+    parameters: Array = minimize(compute_loss, [10, 0.5], method="Nelder-Mead").x
     return parameters
 
 

@@ -10,6 +10,5 @@ _SPECIES = sorted(json.loads(CATALOGUE_PATH.read_text(encoding="utf-8")), key=la
 
 SPECIES_IDS: list[str] = [species["id"] for species in _SPECIES]
 SPECIES_COUNT = len(SPECIES_IDS)
-GENERA = np.array([species["scientificName"].split()[0] for species in _SPECIES])
 HECTAD_COUNTS = np.array([species.get("gbHectads", 0) for species in _SPECIES])
 CONIFER_IDS = {species["id"] for species in _SPECIES if species["group"] == "conifer"}

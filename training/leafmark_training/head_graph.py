@@ -7,6 +7,7 @@ from onnx import TensorProto, helper
 from .arrays import Array
 from .calibration import LOG_PRIOR, Calibration
 from .catalogue import SPECIES_COUNT
+from .exemplars import SHARPNESS, Exemplars
 from .gate import Gate
 from .graph_builder import GraphBuilder
 from .prototypes import SETTINGS, Prototypes
@@ -18,18 +19,31 @@ def _add_int8_matrix(graph: GraphBuilder, matrix: Array) -> str:
     return graph.add_node("Mul", graph.add_node("Cast", codes, to=TensorProto.FLOAT), steps)
 
 
+def _add_exemplar_similarities(graph: GraphBuilder, directions: str, exemplars: Exemplars) -> str:
+    add_node = graph.add_node
+    logits = add_node("MatMul", directions, _add_int8_matrix(graph, exemplars.centers * SHARPNESS))
+    logits = add_node("Reshape", logits, [0, 0, *exemplars.log_weights.shape])
+    logits = add_node("ReduceLogSumExp", add_node("Add", logits, exemplars.log_weights), [3], keepdims=0)
+    return add_node("Div", logits, np.array(SHARPNESS, np.float32))
+
+
 def build_head(prototypes: Prototypes, gate: Gate, calibration: Calibration) -> bytes:
     graph = GraphBuilder()
     add_node = graph.add_node
-    scales = calibration.scales[:, None, None]
-    biases = scales * (prototypes.offsets - calibration.unknown_similarities[:, None, None]) + LOG_PRIOR
-
     centered = add_node("Sub", "embedding", prototypes.centers.astype(np.float32))
     projected = add_node("MatMul", centered, _add_int8_matrix(graph, prototypes.projection))
-    directions = _add_int8_matrix(graph, prototypes.directions * scales)
-    logits = add_node("MatMul", add_node("LpNormalization", projected), directions)
+    directions = add_node("LpNormalization", projected)
+    similarities = add_node(
+        "Add",
+        add_node("MatMul", directions, _add_int8_matrix(graph, prototypes.directions)),
+        _add_exemplar_similarities(graph, directions, prototypes.exemplars),
+    )
+
+    scales = calibration.scales[:, None, None].astype(np.float32)
+    biases = scales * (prototypes.offsets - calibration.unknown_similarities[:, None, None]) + LOG_PRIOR
+    logits = add_node("Add", add_node("Mul", similarities, scales), biases.astype(np.float32))
     # The appended zero is the logit of "none of the species".
-    logits = add_node("Pad", add_node("Add", logits, biases.astype(np.float32)), [0, 0, 0, 0, 0, 1])
+    logits = add_node("Pad", logits, [0, 0, 0, 0, 0, 1])
     probabilities = add_node(
         "Flatten", add_node("Slice", add_node("Softmax", logits), [0], [SPECIES_COUNT], [2])
     )

@@ -9,8 +9,9 @@ from dataclasses import dataclass
 import numpy as np
 
 from .arrays import Array, count_equal_rows, normalize_rows
-from .catalogue import GENERA, SPECIES_COUNT
+from .catalogue import SPECIES_COUNT
 from .dataset import Domain
+from .exemplars import Exemplars, fit_exemplars
 from .samples import Samples
 
 SETTINGS = (Domain.PLAIN, Domain.FOLIAGE)
@@ -24,12 +25,14 @@ DOMAIN_WEIGHTS = {
     Domain.SYNTHETIC_PLAIN: (0.6, 0.3),
     Domain.SYNTHETIC_FOLIAGE: (0.1, 0.3),
 }
-COVARIANCE_SHRINKAGE = 0.5
-GENUS_WEIGHT = 0.2
+COVARIANCE_SHRINKAGE = 0.2
 DISTILLATION_RIDGE = 0.3
 TEACHER_WEIGHT = 0.5
 # Offsets the advantage of species that have real photos in the setting.
-EVIDENCE_PENALTY = 0.02
+EVIDENCE_PENALTY = 0.03
+CLUSTER_COUNT = 24
+# The built-in model must stay under 15 MB.
+DISTILLED_CLUSTER_COUNT = 3
 EPSILON = 1e-9
 
 
@@ -41,11 +44,13 @@ class Prototypes:
     centers: Array
     directions: Array
     offsets: Array
+    exemplars: Exemplars
 
     def compute_similarities(self, embeddings: Array) -> Array:
         """Returns settings x embeddings x species."""
         projected = normalize_rows((embeddings - self.centers) @ self.projection)
         similarities: Array = projected @ self.directions + self.offsets
+        similarities += self.exemplars.compute_similarities(projected)
         return similarities
 
 
@@ -72,6 +77,7 @@ class _SpeciesMeans:
             effects = (self.evidence * (means - self.centers)).sum(axis=0) / (self.evidence.sum(axis=0) + 0.3)
         self.means = means - self.centers
         self.centered = embeddings - self.centers[domains, 0]
+        self.weights = weights[:, 0]
         self._residuals = (self.centered - effects[samples.labels]) * np.sqrt(weights)
 
     def compute_whitening(self) -> Array:
@@ -88,10 +94,7 @@ def _average(values: Array, weights: Array, axis: int) -> Array:
 
 def _pool_domains(means: Array, evidence: Array, setting_index: int) -> Array:
     weights = evidence * np.array(list(DOMAIN_WEIGHTS.values()))[:, setting_index, None, None]
-    directions = normalize_rows(_average(means, weights, axis=0))
-    congeners = np.equal.outer(GENERA, GENERA) - np.eye(SPECIES_COUNT)
-    genus_directions = congeners @ directions / (congeners.sum(axis=1, keepdims=True) + 1)
-    return normalize_rows(directions + GENUS_WEIGHT * genus_directions)
+    return normalize_rows(_average(means, weights, axis=0))
 
 
 def _distill(student: _SpeciesMeans, teacher: _SpeciesMeans) -> tuple[Array, Array]:
@@ -112,8 +115,11 @@ def fit_prototypes(samples: Samples) -> Prototypes:
     if samples.teacher_embeddings is None:
         projection = species.compute_whitening()
         means = species.means @ projection
+        cluster_count = CLUSTER_COUNT
     else:
         projection, means = _distill(species, _SpeciesMeans(samples.teacher_embeddings, samples))
+        cluster_count = DISTILLED_CLUSTER_COUNT
+    sample_directions = normalize_rows(species.centered @ projection)
     return Prototypes(
         projection=projection,
         centers=species.centers[: len(SETTINGS)],
@@ -121,4 +127,5 @@ def fit_prototypes(samples: Samples) -> Prototypes:
             [_pool_domains(means, species.evidence, index).T for index in range(len(SETTINGS))]
         ),
         offsets=-EVIDENCE_PENALTY * species.evidence[: len(SETTINGS)].transpose(0, 2, 1),
+        exemplars=fit_exemplars(sample_directions, samples.labels, species.weights, cluster_count),
     )

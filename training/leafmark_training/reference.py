@@ -1,7 +1,6 @@
 """The backbone in PyTorch fp32: the source of activation statistics and the baseline for speed."""
 
 from collections.abc import Iterable
-from functools import partial
 
 import torch
 from transformers import AutoModel
@@ -39,12 +38,13 @@ def collect_activation_statistics(
         if isinstance(module, torch.nn.Linear):
             module.register_forward_pre_hook(record_input)
 
-    create_statistics = partial(ActivationStatistics, with_covariance=with_covariance)
     statistics: list[ActivationStatistics] = []
     for pixels in images:
         inputs.clear()
         compute_tokens(model, pixels)
-        statistics = statistics or [create_statistics(tensor.shape[-1]) for tensor in inputs]
+        statistics = statistics or [
+            ActivationStatistics(tensor.shape[-1], with_covariance=with_covariance) for tensor in inputs
+        ]
         for entry, tensor in zip(statistics, inputs, strict=True):
             entry.add_tokens(tensor[0].numpy())
     return statistics

@@ -3,16 +3,13 @@
 from collections import Counter
 from math import ceil
 
-from .dataset import OTHER_SPECIES, Domain, Photo, group_photos, hash_text
+from .dataset import OTHER_SPECIES, Domain, Photo
 from .views import Transform, View
 
 EMPTY_SURFACE_COUNT = 90
 BARK_PHOTO_COUNT = 60
-MOVED_LEAVES_PER_SPECIES_AND_SOURCE = 8
 FOLIAGE_CROPS_PER_SPECIES = 10
 MAX_CROPS_PER_PHOTO = 5
-# Its uneven lighting defeats the threshold that cuts leaves out.
-UNSEGMENTABLE_SOURCE = "leafsnap-field"
 
 
 def plan_views(photos: list[Photo]) -> list[View]:
@@ -32,13 +29,4 @@ def plan_views(photos: list[Photo]) -> list[View]:
             MAX_CROPS_PER_PHOTO, ceil(FOLIAGE_CROPS_PER_SPECIES / photo_counts[photo.species_id])
         )
         views += [View(photo, Transform.CROP, index) for index in range(crop_count)]
-
-    scenery = select_photos(Domain.BARK, Domain.OTHER_PART)
-    backgrounds = [*scenery, *[None] * (len(scenery) + 1)]
-    movable = [photo for photo in select_photos(Domain.PLAIN) if photo.source != UNSEGMENTABLE_SOURCE]
-    for cell in group_photos(movable, lambda photo: (photo.species_id, photo.source)):
-        views += [
-            View(photo, Transform.MOVE, background=backgrounds[hash_text(photo.file) % len(backgrounds)])
-            for photo in cell[:MOVED_LEAVES_PER_SPECIES_AND_SOURCE]
-        ]
     return views

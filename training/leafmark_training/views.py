@@ -7,7 +7,6 @@ from enum import StrEnum
 import numpy as np
 from PIL import Image, ImageEnhance, ImageFilter, ImageOps
 from scipy import ndimage
-from skimage.filters import threshold_otsu
 
 from .arrays import Array
 from .backgrounds import CANVAS_SIZE_PX, SURFACES, render_surface, render_texture
@@ -23,7 +22,6 @@ MIN_LEAF_SIZE_PX = 20
 class Transform(StrEnum):
     NONE = "none"
     CROP = "crop"
-    MOVE = "move"
     EMPTY_SURFACE = "empty-surface"
 
 
@@ -32,8 +30,6 @@ class View:
     photo: Photo
     transform: Transform = Transform.NONE
     index: int = 0
-    # For `Transform.MOVE`; None selects a procedural surface.
-    background: Photo | None = None
 
 
 def _measure_contrast(image: Image.Image) -> Array:
@@ -57,16 +53,6 @@ def _crop_rulers(image: Image.Image) -> Image.Image:
         return leaf
     # The leaf touches a ruler.
     return image.crop((0, 0, image.width * 0.78, image.height * 0.78))
-
-
-def _cut_out_leaf(image: Image.Image) -> Image.Image:
-    contrast = _measure_contrast(image)
-    labels, _ = ndimage.label(contrast > threshold_otsu(contrast), np.ones((3, 3)))
-    sizes = np.bincount(labels.ravel())
-    sizes[0] = 0
-    leaf = image.convert("RGBA")
-    leaf.putalpha(Image.fromarray((sizes > sizes.max() * 0.03)[labels]))
-    return leaf
 
 
 def _paint_silhouette(image: Image.Image, random: np.random.Generator) -> Image.Image:
@@ -96,14 +82,6 @@ def _crop_randomly(image: Image.Image, random: np.random.Generator) -> Image.Ima
     return crop.transpose(Image.Transpose(int(random.integers(len(Image.Transpose)))))
 
 
-def _render_background(photo: Photo | None, random: np.random.Generator) -> Image.Image:
-    if photo is None:
-        return render_surface(random)
-    blur_radius = random.uniform(0, 2) if photo.domain == Domain.BARK else random.uniform(4, 9)
-    crop = _crop_randomly(Image.open(photo.path).convert("RGB"), random).resize(CANVAS_SIZE)
-    return crop.filter(ImageFilter.GaussianBlur(blur_radius))
-
-
 def _render_image(view: View) -> Image.Image:
     random = np.random.default_rng(hash_text(f"{view.photo.file}/{view.transform}/{view.index}"))
     if view.transform == Transform.EMPTY_SURFACE:
@@ -116,8 +94,6 @@ def _render_image(view: View) -> Image.Image:
         )
     if view.photo.source == "leafsnap-lab":
         image = _crop_rulers(image)
-    if view.transform == Transform.MOVE:
-        return _paste_leaf(_cut_out_leaf(image), _render_background(view.background, random), random)
     return _crop_randomly(image, random) if view.transform == Transform.CROP else image
 
 
