@@ -1,10 +1,15 @@
-// Metro resolves an image import to an asset reference.
+// Metro resolves an image or font import to an asset reference.
 declare module '*.png' {
   const asset: number;
   export default asset;
 }
 
 declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.ttf' {
   const asset: number;
   export default asset;
 }

@@ -1,12 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from '../styles/tokens';
-import { deferScreen, loadDeferredScreens } from './deferScreen';
+import { deferScreen, useScreenPreload } from './deferScreen';
 import { linking } from './linking';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-
-const PRELOAD_DELAY_MS = 300;
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -32,18 +30,10 @@ const otherScreens = (
   ] as const
 ).map((name) => <Stack.Screen key={name} name={name} component={deferScreen(`${name}Screen`)} />);
 
-function preloadScreens(): void {
-  setTimeout(() => void loadDeferredScreens(), PRELOAD_DELAY_MS);
-}
-
 export function RootNavigator() {
+  useScreenPreload();
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={preloadScreens}
-    >
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* The id keeps one editor for each Find in the stack. */}

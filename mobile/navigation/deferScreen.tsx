@@ -1,34 +1,51 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RecoveryScreen } from '../components/app/RecoveryScreen';
 import { colors } from '../styles/tokens';
-import type * as deferredScreens from './deferredScreens';
+import type { SCREEN_LOADERS } from './deferredScreens';
 
-type DeferredScreens = typeof deferredScreens;
+type ScreenLoaders = typeof SCREEN_LOADERS;
 
-let loadedScreens: DeferredScreens | undefined;
+/** Leaves time between modules for frames and taps. */
+const PRELOAD_INTERVAL_MS = 50;
+
+let downloadedLoaders: ScreenLoaders | undefined;
 
 /** Resolves to undefined if the download fails. */
-export async function loadDeferredScreens(): Promise<DeferredScreens | undefined> {
-  loadedScreens ??= await import('./deferredScreens').catch((error: unknown) => {
-    console.error(error);
-    return undefined;
-  });
-  return loadedScreens;
+async function downloadScreens(): Promise<ScreenLoaders | undefined> {
+  downloadedLoaders ??= (await import('./deferredScreens').catch(console.error))?.SCREEN_LOADERS;
+  return downloadedLoaders;
 }
 
-/** Unlike `React.lazy`, renders a loaded screen at once: Suspense holds its fallback for 300 ms. */
-export function deferScreen(name: keyof DeferredScreens): ComponentType {
+/** Evaluates the deferred screens one at a time, so that opening one later only has to render it. */
+export function useScreenPreload(): void {
+  useEffect(() => {
+    let isMounted = true;
+    void downloadScreens().then(async (loaders) => {
+      for (const loadScreen of Object.values<() => unknown>(loaders ?? {})) {
+        await new Promise<void>((resolve) => setTimeout(resolve, PRELOAD_INTERVAL_MS));
+        if (!isMounted) return;
+        loadScreen();
+      }
+    });
+    return () => {
+      isMounted = false;
+    };
+  }, []);
+}
+
+/** Unlike `React.lazy`, renders a downloaded screen at once: Suspense holds its fallback for 300 ms. */
+export function deferScreen(name: keyof ScreenLoaders): ComponentType {
   return function DeferredScreen(props) {
-    const [screens, setScreens] = useState<DeferredScreens | 'loading' | 'failed'>(
-      loadedScreens ?? 'loading',
+    const [loaders, setLoaders] = useState<ScreenLoaders | 'loading' | 'failed'>(
+      downloadedLoaders ?? 'loading',
     );
 
     useEffect(() => {
-      if (screens === 'loading') void loadDeferredScreens().then((loaded) => setScreens(loaded ?? 'failed'));
-    }, [screens]);
+      if (loaders === 'loading') void downloadScreens().then((result) => setLoaders(result ?? 'failed'));
+    }, [loaders]);
 
-    if (screens === 'loading')
+    if (loaders === 'loading')
       return (
         <ActivityIndicator
           aria-label="Loading"
@@ -37,16 +54,15 @@ export function deferScreen(name: keyof DeferredScreens): ComponentType {
           style={StyleSheet.absoluteFill}
         />
       );
-    if (screens === 'failed') {
+    if (loaders === 'failed') {
       return (
         <RecoveryScreen
           title="This screen hasn’t downloaded yet"
           message="Check your connection, then try again."
-          onRetry={() => setScreens('loading')}
+          onRetry={() => setLoaders('loading')}
         />
       );
     }
-    const LoadedScreen = screens[name] as ComponentType;
-    return <LoadedScreen {...props} />;
+    return createElement(loaders[name]() as ComponentType, props);
   };
 }

@@ -1,17 +1,38 @@
-// One chunk on web. Metro would load any code shared between separate chunks before the first screen.
-export { AboutScreen } from '../screens/AboutScreen';
-export { CollectionScreen } from '../screens/CollectionScreen';
-export { CompareScreen } from '../screens/CompareScreen';
-export { CreditsScreen } from '../screens/CreditsScreen';
-export { FindDetailScreen } from '../screens/FindDetailScreen';
-export { GameScreen } from '../screens/GameScreen';
-export { GamesScreen } from '../screens/GamesScreen';
-export { GuideScreen } from '../screens/GuideScreen';
-export { HelpScreen } from '../screens/HelpScreen';
-export { LeafKeyScreen } from '../screens/LeafKeyScreen';
-export { MapScreen } from '../screens/MapScreen';
-export { PrivacyScreen } from '../screens/PrivacyScreen';
-export { ResultsScreen } from '../screens/ResultsScreen';
-export { SettingsScreen } from '../screens/SettingsScreen';
-export { SignInScreen } from '../screens/SignInScreen';
-export { SpeciesDetailScreen } from '../screens/SpeciesDetailScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- `require` evaluates a screen only when called. */
+
+/**
+ * In the order in which users are likely to need them. They are one chunk on web, because Metro loads any
+ * code shared between separate chunks before the first screen.
+ */
+export const SCREEN_LOADERS = {
+  ResultsScreen: () =>
+    (require('../screens/ResultsScreen') as typeof import('../screens/ResultsScreen')).ResultsScreen,
+  GuideScreen: () =>
+    (require('../screens/GuideScreen') as typeof import('../screens/GuideScreen')).GuideScreen,
+  FindDetailScreen: () =>
+    (require('../screens/FindDetailScreen') as typeof import('../screens/FindDetailScreen')).FindDetailScreen,
+  CollectionScreen: () =>
+    (require('../screens/CollectionScreen') as typeof import('../screens/CollectionScreen')).CollectionScreen,
+  SpeciesDetailScreen: () =>
+    (require('../screens/SpeciesDetailScreen') as typeof import('../screens/SpeciesDetailScreen'))
+      .SpeciesDetailScreen,
+  MapScreen: () => (require('../screens/MapScreen') as typeof import('../screens/MapScreen')).MapScreen,
+  GamesScreen: () =>
+    (require('../screens/GamesScreen') as typeof import('../screens/GamesScreen')).GamesScreen,
+  GameScreen: () => (require('../screens/GameScreen') as typeof import('../screens/GameScreen')).GameScreen,
+  LeafKeyScreen: () =>
+    (require('../screens/LeafKeyScreen') as typeof import('../screens/LeafKeyScreen')).LeafKeyScreen,
+  CompareScreen: () =>
+    (require('../screens/CompareScreen') as typeof import('../screens/CompareScreen')).CompareScreen,
+  SettingsScreen: () =>
+    (require('../screens/SettingsScreen') as typeof import('../screens/SettingsScreen')).SettingsScreen,
+  SignInScreen: () =>
+    (require('../screens/SignInScreen') as typeof import('../screens/SignInScreen')).SignInScreen,
+  HelpScreen: () => (require('../screens/HelpScreen') as typeof import('../screens/HelpScreen')).HelpScreen,
+  AboutScreen: () =>
+    (require('../screens/AboutScreen') as typeof import('../screens/AboutScreen')).AboutScreen,
+  PrivacyScreen: () =>
+    (require('../screens/PrivacyScreen') as typeof import('../screens/PrivacyScreen')).PrivacyScreen,
+  CreditsScreen: () =>
+    (require('../screens/CreditsScreen') as typeof import('../screens/CreditsScreen')).CreditsScreen,
+};

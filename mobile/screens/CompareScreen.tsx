@@ -8,7 +8,7 @@ import { ComparisonSummary, HabitatComparison } from '../components/compare/Comp
 import { PartSection } from '../components/compare/PartSection';
 import { SpeciesSelectors } from '../components/compare/SpeciesSelectors';
 import { PhotoHero } from '../components/identify/PhotoHero';
-import { ChooseSpeciesButton } from '../components/key/ChooseSpeciesButton';
+import { ChooseSpeciesButton } from '../components/identify/ChooseSpeciesButton';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';

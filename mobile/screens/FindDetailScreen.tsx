@@ -1,6 +1,6 @@
 import type { Find } from '@leafmark/domain/finds';
 import { useState } from 'react';
-import { NotFoundScreen } from '../components/base/NotFoundScreen';
+import { MissingFindScreen } from '../components/find/MissingFindScreen';
 import { FindEditor } from '../components/find/FindEditor';
 import { getFindName } from '../components/find/labels';
 import { useDeleteFind } from '../hooks/useDeleteFind';
@@ -18,13 +18,7 @@ export function FindDetailScreen({ route }: StackScreenProps<'FindDetail'>) {
   const [deletedFind, setDeletedFind] = useState<Find>();
   const find = useAppSelector((state) => selectFindById(state, route.params.findId)) ?? deletedFind;
 
-  if (!find)
-    return (
-      <NotFoundScreen
-        title="This find isn’t here"
-        message="It may have been deleted, or saved on another device."
-      />
-    );
+  if (!find) return <MissingFindScreen />;
 
   const deleteAndLeave = async () => {
     setDeletedFind(find);

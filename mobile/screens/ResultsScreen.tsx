@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/base/Button';
-import { NotFoundScreen } from '../components/base/NotFoundScreen';
+import { MissingFindScreen } from '../components/find/MissingFindScreen';
 import { Row } from '../components/base/Row';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { CandidateList } from '../components/identify/CandidateList';
@@ -21,15 +21,9 @@ export function ResultsScreen({ route }: StackScreenProps<'Results'>) {
   const goBack = useGoBack();
   const find = useAppSelector((state) => selectFindById(state, findId));
   const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
-  const { chooseSpecies, chooseNoMatch } = useResolveFind(findId);
+  const { chooseNoMatch } = useResolveFind(findId);
 
-  if (!find || !status)
-    return (
-      <NotFoundScreen
-        title="This find isn’t here"
-        message="It may have been deleted, or saved on another device."
-      />
-    );
+  if (!find || !status) return <MissingFindScreen />;
 
   function retakePhoto(): void {
     goBack();
@@ -75,7 +69,7 @@ export function ResultsScreen({ route }: StackScreenProps<'Results'>) {
     <ScrollScreen title="Results" footer={footer}>
       <PhotoHero find={find} height={PHOTO_HEIGHT} />
       {status === 'ready' ? (
-        <CandidateList findId={findId} candidates={find.candidates} onConfirm={chooseSpecies} />
+        <CandidateList findId={findId} candidates={find.candidates} />
       ) : (
         <RecognitionProgress findId={findId} status={status} />
       )}

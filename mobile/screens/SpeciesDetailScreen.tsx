@@ -1,6 +1,6 @@
 import { getSpecies, isSpeciesId } from '@leafmark/domain/catalogue';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/base/Button';
+import { BelowFold } from '../components/base/BelowFold';
 import { NotFoundScreen } from '../components/base/NotFoundScreen';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { Text } from '../components/base/Text';
@@ -10,14 +10,9 @@ import { LookAlikes } from '../components/guide/LookAlikes';
 import { PlateCarousel } from '../components/guide/PlateCarousel';
 import { SpeciesFacts } from '../components/guide/SpeciesFacts';
 import { SpeciesPhotos } from '../components/guide/SpeciesPhotos';
-import { useResolveFind } from '../hooks/useResolveFind';
+import { ChooseSpeciesButton } from '../components/identify/ChooseSpeciesButton';
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
-
-function ConfirmButton({ speciesId, findId }: { speciesId: string; findId: string }) {
-  const { chooseSpecies } = useResolveFind(findId);
-  return <Button label="This is it" icon="check" compact onPress={() => chooseSpecies(speciesId)} />;
-}
 
 export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>) {
   const { speciesId, findId } = route.params;
@@ -34,7 +29,7 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
     findId === undefined ? (
       <AddFindButton speciesId={speciesId} />
     ) : (
-      <ConfirmButton speciesId={speciesId} findId={findId} />
+      <ChooseSpeciesButton speciesId={speciesId} findId={findId} />
     );
   return (
     <ScrollScreen key={speciesId} title="Field guide" footer={footer}>
@@ -46,10 +41,12 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
         </Text>
       </View>
       <PlateCarousel species={species} />
-      <SpeciesFacts species={species} />
-      <LookAlikes speciesId={speciesId} findId={findId} />
-      <SpeciesPhotos species={species} />
-      <SpeciesFinds speciesId={speciesId} />
+      <BelowFold>
+        <SpeciesFacts species={species} />
+        <LookAlikes speciesId={speciesId} findId={findId} />
+        <SpeciesPhotos species={species} />
+        <SpeciesFinds speciesId={speciesId} />
+      </BelowFold>
     </ScrollScreen>
   );
 }

@@ -45,5 +45,3 @@ export function createStore(services: StoreServices) {
 
   return store;
 }
-
-export type AppStore = ReturnType<typeof createStore>;

@@ -2,7 +2,7 @@ export { deleteAllData } from './account/deleteAllData';
 export type { Account, Settings } from './account/profile';
 export { requestSignInCode, signOut, verifySignInCode } from './account/session';
 export { updateSettings } from './account/settings';
-export { createStore, type AppStore } from './createStore';
+export { createStore } from './createStore';
 export { describeError, StoreError } from './errors';
 export { addManualFind, captureFind, type Capture } from './finds/creation';
 export { deleteFind, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';

@@ -1,12 +1,14 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import regular from '../assets/fonts/Inter_400Regular.ttf';
+import italic from '../assets/fonts/Inter_400Regular_Italic.ttf';
+import semibold from '../assets/fonts/Inter_600SemiBold.ttf';
+import icons from '../assets/fonts/materialdesignicons-webfont.ttf';
+import display from '../assets/fonts/Poppins_600SemiBold.ttf';
 import { fonts } from './tokens';
 
 export const FONT_ASSETS = {
-  [fonts.display]: Poppins_600SemiBold,
-  [fonts.regular]: Inter_400Regular,
-  [fonts.italic]: Inter_400Regular_Italic,
-  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.display]: display,
+  [fonts.regular]: regular,
+  [fonts.italic]: italic,
+  [fonts.semibold]: semibold,
+  [fonts.icons]: icons,
 };

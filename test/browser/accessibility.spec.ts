@@ -1,5 +1,5 @@
+import { createRequire } from 'node:module';
 import { AxeBuilder } from '@axe-core/playwright';
-import { linking } from '../../mobile/navigation/linking.ts';
 import { createSampleFind } from '../support/sampleFinds.ts';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { expect, test } from './fixtures.ts';
@@ -12,7 +12,8 @@ const PARAMETER_VALUES = {
   secondSpeciesId: 'quercus-petraea',
 };
 
-// Read from the link table, so that a new screen is checked too.
+// Read from the link table, so that a new screen is checked too. Node loads mobile/ as CommonJS.
+const { linking } = createRequire(import.meta.url)('../../mobile/navigation/linking.ts');
 const { Tabs, ...stackScreens } = linking.config.screens;
 
 for (const [name, route] of Object.entries({ ...Tabs.screens, ...stackScreens })) {

@@ -16,7 +16,7 @@ test('close candidates of one genus are explained, and can be confirmed from the
   await expect(page.getByText('Probably a willow')).toBeVisible();
 
   await pressButton(page, /fragilis, 40% match/);
-  await pressButton(page, 'This is it');
+  await pressButton(page, 'This is it: Crack willow');
   await expect(page.getByRole('alert')).toContainText('Recorded as Crack willow');
   await expect(page).toHaveURL(/\/find\//);
 

@@ -1,6 +1,8 @@
 import { execFile } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
@@ -15,6 +17,7 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
     globIgnores: [
       SERVICE_WORKER_FILE_NAME,
       'metadata.json',
+      '**/*.br',
       '**/@react-navigation/**',
       '**/species/*/!(*-small.*)',
     ],
@@ -35,11 +38,24 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
   });
 }
 
+/** Writes a Brotli copy of each script and font, which the server sends without compressing it again. */
+async function compressFiles(webDirectory: string): Promise<void> {
+  const files = (await readdir(webDirectory, { recursive: true })).filter((file) =>
+    /[.-][0-9a-f]{32}\.(js|ttf)$/.test(file),
+  );
+  await Promise.all(
+    files.map(async (file) => {
+      const filePath = path.join(webDirectory, file);
+      await writeFile(`${filePath}.br`, await promisify(brotliCompress)(await readFile(filePath)));
+    }),
+  );
+}
+
 /** Replaces `outputDirectory` with the production web build. */
-export async function buildWebApp(outputDirectory: string, exportFlags: string[] = []): Promise<void> {
+export async function buildWebApp(outputDirectory: string): Promise<void> {
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve(outputDirectory), ...exportFlags],
+    ['expo', 'export', '--platform', 'web', '--output-dir', path.resolve(outputDirectory)],
     {
       cwd: MOBILE_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -47,4 +63,5 @@ export async function buildWebApp(outputDirectory: string, exportFlags: string[]
     },
   );
   await buildServiceWorker(outputDirectory);
+  await compressFiles(outputDirectory);
 }

@@ -7,6 +7,5 @@ const { values } = parseArgs({
 });
 
 console.log('Building the web app…');
-// Metro's cache would keep the previous values of the inlined EXPO_PUBLIC_ variables.
-await buildWebApp(values.output, ['--clear']);
+await buildWebApp(values.output);
 console.log(`Wrote ${values.output}`);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import logo from '../../assets/brand/logo.png';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -15,7 +15,7 @@ interface HeaderProps {
 }
 
 /** On a tab it holds the logo and Settings; on any other screen, Back. */
-export function Header({ title, actions }: HeaderProps) {
+export const Header = memo(function Header({ title, actions }: HeaderProps) {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { isTab, headerTop, gutter } = useScreenLayout();
@@ -44,7 +44,7 @@ export function Header({ title, actions }: HeaderProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', zIndex: 2, alignItems: 'center', pointerEvents: 'box-none' },

@@ -4,7 +4,7 @@ import { radii, spacing, tones, type Tone } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export const TONE_ICONS: Record<Tone, IconName> = {
+const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
   success: 'check-circle-outline',
   warning: 'alert-outline',

@@ -1,23 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState } from 'react';
+import { Animated, Pressable } from 'react-native';
+import { PRESSED_SCALE, type SpringPressableProps } from './springPressableProps';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.96;
-
-interface SpringPressableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-}
 
 export function SpringPressable({ style, ...pressableProps }: SpringPressableProps) {
   const [scale] = useState(() => new Animated.Value(1));
@@ -26,7 +11,7 @@ export function SpringPressable({ style, ...pressableProps }: SpringPressablePro
       toValue,
       speed: 40,
       bounciness: 6,
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     }).start();
 
   return (

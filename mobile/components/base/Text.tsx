@@ -12,9 +12,13 @@ export function Text({ variant = 'body', color, centered, style, ...textProps }:
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles[variant], color && { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles[variant], color && colorStyles[color], centered && styles.centered, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+// On web a registered style is a cached class, whereas an inline one is compiled on every render.
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

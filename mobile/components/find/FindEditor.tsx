@@ -7,6 +7,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFindDraft } from '../../hooks/useFindDraft';
 import { useGoBack } from '../../hooks/useGoBack';
+import { BelowFold } from '../base/BelowFold';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
 import { ScrollScreen } from '../base/ScrollScreen';
@@ -61,26 +62,28 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
         onChangeText={(text) => updateDraft({ label: text })}
         enterKeyHint="done"
       />
-      <TextField
-        ref={notesRef}
-        label="Notes"
-        placeholder="Size, health, wildlife, how to find it again…"
-        multiline
-        value={notes}
-        counter={`${getSavedTextLength(notes)}/${MAX_NOTES_LENGTH}`}
-        error={errors.notes}
-        onChangeText={(text) => updateDraft({ notes: text })}
-      />
-      <PinSection find={preview} onEdit={updateDraft} />
-      <SharingSection find={find} onShare={() => saveDraft({ shared: true })} />
-      <Button
-        label="Delete find"
-        icon="trash-can-outline"
-        variant="destructive"
-        compact
-        disabled={isDeleting}
-        onPress={onDelete}
-      />
+      <BelowFold>
+        <TextField
+          ref={notesRef}
+          label="Notes"
+          placeholder="Size, health, wildlife, how to find it again…"
+          multiline
+          value={notes}
+          counter={`${getSavedTextLength(notes)}/${MAX_NOTES_LENGTH}`}
+          error={errors.notes}
+          onChangeText={(text) => updateDraft({ notes: text })}
+        />
+        <PinSection find={preview} onEdit={updateDraft} />
+        <SharingSection find={find} onShare={() => saveDraft({ shared: true })} />
+        <Button
+          label="Delete find"
+          icon="trash-can-outline"
+          variant="destructive"
+          compact
+          disabled={isDeleting}
+          onPress={onDelete}
+        />
+      </BelowFold>
       {discardPrompt.isOpen && (
         <ConfirmSheet
           title="Discard your changes?"

@@ -6,6 +6,7 @@ import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
 import { RecognitionProgress } from '../identify/RecognitionProgress';
+import { UseLeafKeyButton } from '../identify/UseLeafKeyButton';
 
 /** The next steps for a Find that has no species. */
 export function IdentificationNotice({ find }: { find: Find }) {
@@ -30,12 +31,7 @@ export function IdentificationNotice({ find }: { find: Find }) {
         {find.candidates.length > 0 && (
           <Button label="Review matches" compact onPress={() => navigation.navigate('Results', { findId })} />
         )}
-        <Button
-          label="Use the leaf key"
-          variant="secondary"
-          compact
-          onPress={() => navigation.navigate('LeafKey', { findId })}
-        />
+        <UseLeafKeyButton findId={findId} />
       </Row>
     </Notice>
   );

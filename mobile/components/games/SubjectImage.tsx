@@ -1,10 +1,7 @@
 import type { Subject } from '@leafmark/domain/games';
-import { Image } from 'expo-image';
 import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
 import { LEAFLESS_FRUIT_ASSETS } from '../../assets/games';
-import { colors, radii } from '../../styles/tokens';
-import { SpeciesImage } from '../guide/SpeciesImage';
+import { PlateImage, SpeciesImage } from '../guide/SpeciesImage';
 
 type SubjectImageProps = Omit<ComponentProps<typeof SpeciesImage>, 'part'> & { subject: Subject };
 
@@ -13,17 +10,11 @@ export function SubjectImage({ subject, ...imageProps }: SubjectImageProps) {
     return <SpeciesImage {...imageProps} part={subject === 'bark' ? 'bark' : undefined} />;
 
   // The guide's fruit plates include leaves, which would reveal the answer.
-  const { speciesId, label = '', style } = imageProps;
   return (
-    <Image
-      source={LEAFLESS_FRUIT_ASSETS[speciesId]}
-      contentFit="contain"
-      accessible={label !== ''}
-      accessibilityLabel={label}
-      draggable={false}
-      style={[styles.plate, style]}
+    <PlateImage
+      source={LEAFLESS_FRUIT_ASSETS[imageProps.speciesId]}
+      label={imageProps.label}
+      style={imageProps.style}
     />
   );
 }
-
-const styles = StyleSheet.create({ plate: { borderRadius: radii.row, backgroundColor: colors.paper } });

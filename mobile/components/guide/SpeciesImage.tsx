@@ -10,35 +10,46 @@ export function getPlateSource(speciesId: string, part: SpeciesPart, size: Plate
   return SPECIES_ASSETS[speciesId]?.[part]?.[size];
 }
 
-interface SpeciesImageProps {
-  speciesId: string;
-  /** Defaults to the leaf or needle. */
-  part?: SpeciesPart;
-  size?: PlateSize;
+interface PlateImageProps extends Pick<ImageProps, 'source' | 'placeholder'> {
   /** Omit it where adjacent text already names the picture. */
   label?: string;
   /** Must give the dimensions. Plates are square. */
   style: ImageProps['style'];
 }
 
-export function SpeciesImage({
-  speciesId,
-  part = getFoliagePart(getSpecies(speciesId)),
-  size = 'small',
-  label = '',
-  style,
-}: SpeciesImageProps) {
+export function PlateImage({ label = '', style, ...sources }: PlateImageProps) {
   return (
     <Image
-      source={getPlateSource(speciesId, part, size)}
-      // On web the small plate is available offline before the full one has downloaded.
-      placeholder={size === 'full' ? getPlateSource(speciesId, part, 'small') : undefined}
+      {...sources}
       placeholderContentFit="contain"
       contentFit="contain"
       accessible={label !== ''}
       accessibilityLabel={label}
       draggable={false}
       style={[styles.plate, style]}
+    />
+  );
+}
+
+interface SpeciesImageProps extends Pick<PlateImageProps, 'label' | 'style'> {
+  speciesId: string;
+  /** Defaults to the leaf or needle. */
+  part?: SpeciesPart;
+  size?: PlateSize;
+}
+
+export function SpeciesImage({
+  speciesId,
+  part = getFoliagePart(getSpecies(speciesId)),
+  size = 'small',
+  ...imageProps
+}: SpeciesImageProps) {
+  return (
+    <PlateImage
+      {...imageProps}
+      source={getPlateSource(speciesId, part, size)}
+      // On web the small plate is available offline before the full one has downloaded.
+      placeholder={size === 'full' ? getPlateSource(speciesId, part, 'small') : undefined}
     />
   );
 }

@@ -7,9 +7,13 @@ import {
   type ProbableGenus,
 } from '@leafmark/domain/recognition';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../base/Button';
+import { Fragment } from 'react';
+import { BelowFold } from '../base/BelowFold';
 import { Notice } from '../base/Notice';
 import { CandidateCard } from './CandidateCard';
+import { UseLeafKeyButton } from './UseLeafKeyButton';
+
+const IMMEDIATE_CARD_COUNT = 2;
 
 function describeFeatureToCheck({ speciesIds }: ProbableGenus): string {
   return (
@@ -23,10 +27,9 @@ function describeFeatureToCheck({ speciesIds }: ProbableGenus): string {
 interface CandidateListProps {
   findId: string;
   candidates: readonly Candidate[];
-  onConfirm: (speciesId: string) => void;
 }
 
-export function CandidateList({ findId, candidates, onConfirm }: CandidateListProps) {
+export function CandidateList({ findId, candidates }: CandidateListProps) {
   const navigation = useNavigation();
   const isUncertain = isLowConfidence(candidates);
   const probableGenus = findProbableGenus(candidates);
@@ -39,13 +42,7 @@ export function CandidateList({ findId, candidates, onConfirm }: CandidateListPr
           title="Low confidence, try another leaf"
           message="Pick a whole, typical leaf, lay it flat on a plain background and fill the frame."
         >
-          <Button
-            label="Use the leaf key"
-            icon="key-outline"
-            variant="secondary"
-            compact
-            onPress={() => navigation.navigate('LeafKey', { findId })}
-          />
+          <UseLeafKeyButton findId={findId} />
         </Notice>
       )}
       {probableGenus && (
@@ -59,23 +56,25 @@ export function CandidateList({ findId, candidates, onConfirm }: CandidateListPr
       {candidates.map((candidate, index) => {
         const { speciesId } = candidate;
         const bestAlternative = candidates[index === 0 ? 1 : 0];
+        const Wrapper = index < IMMEDIATE_CARD_COUNT ? Fragment : BelowFold;
         return (
-          <CandidateCard
-            key={speciesId}
-            candidate={candidate}
-            isBestMatch={index === 0 && !isUncertain}
-            onOpen={() => navigation.navigate('SpeciesDetail', { speciesId, findId })}
-            onCompare={
-              bestAlternative &&
-              (() =>
-                navigation.navigate('Compare', {
-                  firstSpeciesId: speciesId,
-                  secondSpeciesId: bestAlternative.speciesId,
-                  findId,
-                }))
-            }
-            onConfirm={() => onConfirm(speciesId)}
-          />
+          <Wrapper key={speciesId}>
+            <CandidateCard
+              candidate={candidate}
+              isBestMatch={index === 0 && !isUncertain}
+              onOpen={() => navigation.navigate('SpeciesDetail', { speciesId, findId })}
+              onCompare={
+                bestAlternative &&
+                (() =>
+                  navigation.navigate('Compare', {
+                    firstSpeciesId: speciesId,
+                    secondSpeciesId: bestAlternative.speciesId,
+                    findId,
+                  }))
+              }
+              findId={findId}
+            />
+          </Wrapper>
         );
       })}
     </>

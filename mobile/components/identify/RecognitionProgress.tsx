@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { showSaveError } from '../../hooks/showToast';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -8,6 +7,7 @@ import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
 import { Text } from '../base/Text';
+import { UseLeafKeyButton } from './UseLeafKeyButton';
 
 const NOTICES = {
   offline: {
@@ -34,7 +34,6 @@ interface RecognitionProgressProps {
 
 export function RecognitionProgress({ findId, status }: RecognitionProgressProps) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
 
   if (status === 'recognizing') {
     return (
@@ -53,12 +52,7 @@ export function RecognitionProgress({ findId, status }: RecognitionProgressProps
           compact
           onPress={() => void dispatch(retryRecognition(findId)).catch(showSaveError)}
         />
-        <Button
-          label="Use the leaf key"
-          variant="secondary"
-          compact
-          onPress={() => navigation.navigate('LeafKey', { findId })}
-        />
+        <UseLeafKeyButton findId={findId} />
       </Row>
     </Notice>
   );

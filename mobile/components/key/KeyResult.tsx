@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/tokens';
 import { Notice } from '../base/Notice';
 import { Text } from '../base/Text';
-import { MatchCard } from './MatchCard';
+import { MatchCard } from '../identify/MatchCard';
 
 function describeConflicts({ species, conflicts }: KeyMatch): string {
   const usualForms = conflicts.flatMap((questionId) =>
@@ -38,6 +38,7 @@ export function KeyResult({
     const secondSpeciesId = rankedIds.find((id) => id !== species.id)!;
     return (
       <MatchCard
+        testID="key-match"
         key={species.id}
         species={species}
         note={note}

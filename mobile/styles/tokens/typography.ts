@@ -6,6 +6,7 @@ export const fonts = {
   regular: 'Inter_400Regular',
   italic: 'Inter_400Regular_Italic',
   semibold: 'Inter_600SemiBold',
+  icons: 'MaterialDesignIcons',
 } as const;
 
 export const typography = {

@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readError } from '../../../test/support/apiRequests.ts';
 import { startTestServer, type TestServer } from '../../../test/support/startTestServer.ts';
@@ -24,6 +25,7 @@ beforeAll(async () => {
     await mkdir(dirname(webDirectory + path), { recursive: true });
     await writeFile(webDirectory + path, content);
   }
+  await writeFile(`${webDirectory}${BUNDLE_PATH}.br`, brotliCompressSync(FILES[BUNDLE_PATH]));
   server = await startTestServer({ webDirectory });
 });
 afterAll(async () => {

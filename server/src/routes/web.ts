@@ -1,8 +1,9 @@
 import { extname, resolve } from 'node:path';
-import express, { Router } from 'express';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 
 /** Expo puts an MD5 in the names of bundles and assets: index-<hash>.js, logo.<hash>@2x.png. */
-const HASHED_FILE_NAME = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
+const HASHED_FILE_NAME = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+(\.br)?$/;
 const ASSET_DIRECTORY = /^\/(_expo|assets)\//;
 
 function getCacheControl(filePath: string): string {
@@ -13,12 +14,17 @@ export function createWebRouter(webDirectory: string): Router {
   const root = resolve(webDirectory);
   return Router()
     .use(
-      express.static(root, {
-        redirect: false,
-        setHeaders: (response, filePath) => response.setHeader('Cache-Control', getCacheControl(filePath)),
+      serveCompressed(root, {
+        enableBrotli: true,
+        index: false,
+        orderPreference: ['br'],
+        serveStatic: {
+          redirect: false,
+          setHeaders: (response, filePath) => response.setHeader('Cache-Control', getCacheControl(filePath)),
+        },
       }),
     )
-    .get('/*page', (request, response, next) => {
+    .get('/{*page}', (request, response, next) => {
       // A missing asset must be a 404: HTML in its place would be cached as a script or image.
       if (extname(request.path) || ASSET_DIRECTORY.test(request.path) || !request.accepts('html'))
         return next();

@@ -1,4 +1,5 @@
 import type { Species } from '@leafmark/domain/catalogue';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
@@ -8,20 +9,35 @@ import { Text } from '../base/Text';
 import { SpeciesImage } from '../guide/SpeciesImage';
 import { ChooseSpeciesButton } from './ChooseSpeciesButton';
 
-interface MatchCardProps {
+export interface MatchCardProps {
   species: Species;
   note?: string;
   isBestMatch: boolean;
   findId?: string;
   onOpen: () => void;
-  onCompare: () => void;
+  onCompare?: () => void;
+  accessibilityLabel?: string;
+  testID: string;
+  /** Shown under the names. */
+  children?: ReactNode;
 }
 
-export function MatchCard({ species, note, isBestMatch, findId, onOpen, onCompare }: MatchCardProps) {
+export function MatchCard({
+  species,
+  note,
+  isBestMatch,
+  findId,
+  onOpen,
+  onCompare,
+  accessibilityLabel,
+  testID,
+  children,
+}: MatchCardProps) {
   return (
-    <View testID="key-match" style={[styles.card, isBestMatch && styles.bestMatch]}>
+    <View testID={testID} style={[styles.card, isBestMatch && styles.bestMatch]}>
       <Pressable
         role="button"
+        aria-label={accessibilityLabel}
         accessibilityHint="Opens this tree in the guide"
         onPress={onOpen}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
@@ -30,19 +46,22 @@ export function MatchCard({ species, note, isBestMatch, findId, onOpen, onCompar
         <View style={styles.text}>
           <Text variant="rowTitle">{species.commonName}</Text>
           <Text variant="scientific">{species.scientificName}</Text>
-          <Text variant="caption">{note}</Text>
+          {children}
         </View>
         <Icon name="chevron-right" color={colors.eyebrow} />
       </Pressable>
+      <Text variant="caption">{note}</Text>
       <Row>
-        <Button
-          label="Compare"
-          accessibilityLabel={`Compare ${species.commonName}`}
-          variant="secondary"
-          compact
-          onPress={onCompare}
-          style={styles.action}
-        />
+        {onCompare && (
+          <Button
+            label="Compare"
+            accessibilityLabel={`Compare ${species.commonName}`}
+            variant="secondary"
+            compact
+            onPress={onCompare}
+            style={styles.action}
+          />
+        )}
         {findId !== undefined && (
           <ChooseSpeciesButton
             findId={findId}
@@ -59,9 +78,9 @@ export function MatchCard({ species, note, isBestMatch, findId, onOpen, onCompar
 const styles = StyleSheet.create({
   card: { ...surfaces.outlined, gap: spacing.sm, padding: spacing.ms, borderRadius: radii.card },
   bestMatch: { borderColor: colors.primary },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   pressed: { opacity: 0.6 },
-  thumbnail: { width: 104, height: 104 },
+  thumbnail: { width: 88, height: 88 },
   text: { flex: 1, gap: 2 },
   action: { flexGrow: 1 },
 });

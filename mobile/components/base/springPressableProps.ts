@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+export const PRESSED_SCALE = 0.96;
+
+export interface SpringPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
