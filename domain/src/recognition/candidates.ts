@@ -6,7 +6,7 @@ export interface Candidate {
 }
 
 export const MAX_CANDIDATES = 5;
-export const LOW_CONFIDENCE_THRESHOLD = 0.3;
+const LOW_CONFIDENCE_THRESHOLD = 0.3;
 
 /** Drops unknown and repeated ids, clamps scores to [0, 1] and keeps the best five in descending order. */
 export function normalizeCandidates(candidates: readonly Candidate[]): Candidate[] {

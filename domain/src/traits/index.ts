@@ -1,10 +1,10 @@
-import bark from '../../data/traits/bark.json';
-import conifer from '../../data/traits/conifer.json';
-import flower from '../../data/traits/flower.json';
-import fruit from '../../data/traits/fruit.json';
-import leaf from '../../data/traits/leaf.json';
-import seed from '../../data/traits/seed.json';
-import twig from '../../data/traits/twig.json';
+import bark from '../../data/traits/bark.json' with { type: 'json' };
+import conifer from '../../data/traits/conifer.json' with { type: 'json' };
+import flower from '../../data/traits/flower.json' with { type: 'json' };
+import fruit from '../../data/traits/fruit.json' with { type: 'json' };
+import leaf from '../../data/traits/leaf.json' with { type: 'json' };
+import seed from '../../data/traits/seed.json' with { type: 'json' };
+import twig from '../../data/traits/twig.json' with { type: 'json' };
 import type { BarkTraits } from './bark.ts';
 import type { ConiferTraits } from './conifer.ts';
 import type { FlowerTraits } from './flower.ts';

@@ -8,7 +8,7 @@ const CUT_WOOD_COLOR: Rgb = [0.85, 0.76, 0.56];
 const WEATHERED_COLOR: Rgb = [0.42, 0.36, 0.3];
 
 /** Relief, in [0, 1], of spirally set scales that rise towards their tips. Units are scales. */
-export function getScaleRelief(around: number, along: number): number {
+function getScaleRelief(around: number, along: number): number {
   const left = along + around - Math.floor(along + around);
   const right = along - around - Math.floor(along - around);
   return (
