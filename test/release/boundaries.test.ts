@@ -8,6 +8,8 @@ import { expect, it, onTestFinished } from 'vitest';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
+// The Hermes compiler has no Linux build for Arm.
+const BYTECODE_FLAGS = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
 function findDevelopmentFiles(sources: string[]) {
   return sources.filter(
@@ -42,7 +44,7 @@ it(
     onTestFinished(() => rm(outputDirectory, { recursive: true }));
     await promisify(execFile)(
       'npx',
-      ['expo', 'export', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory],
+      ['expo', 'export', '--source-maps', ...BYTECODE_FLAGS, '--output-dir', outputDirectory],
       {
         cwd: path.join(ROOT_DIRECTORY, 'mobile'),
         env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -51,7 +53,7 @@ it(
     );
 
     const mapFiles = (await readdir(outputDirectory, { recursive: true })).filter((file) =>
-      file.endsWith('.js.map'),
+      /\.(js|hbc)\.map$/.test(file),
     );
     const sourceMaps = await Promise.all(
       mapFiles.map((file) => readFile(path.join(outputDirectory, file), 'utf8')),
