@@ -2,6 +2,7 @@ import type { Species } from '@leafmark/domain/catalogue';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../base/ListRow';
+import { Row } from '../base/Row';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
 import { getOriginLabel, LEAF_TYPE_LABELS } from './labels';
@@ -19,13 +20,18 @@ export const SpeciesRow = memo(function SpeciesRow({ species, badge, onSelect }:
       testID="species-row"
       title={species.commonName}
       leading={<SpeciesImage speciesId={species.id} style={styles.thumbnail} />}
-      trailing={badge !== undefined && <StatusChip label={badge} tone="success" />}
       onPress={() => onSelect(species.id)}
     >
       <Text variant="scientific">{species.scientificName}</Text>
-      <Text variant="caption">{`${getOriginLabel(species.native)} · ${LEAF_TYPE_LABELS[species.leafType]}`}</Text>
+      <Row style={styles.lastLine}>
+        <Text variant="caption">{`${getOriginLabel(species.native)} · ${LEAF_TYPE_LABELS[species.leafType]}`}</Text>
+        {badge !== undefined && <StatusChip label={badge} tone="success" />}
+      </Row>
     </ListRow>
   );
 });
 
-const styles = StyleSheet.create({ thumbnail: { width: 80, height: 80 } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 80, height: 80 },
+  lastLine: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 },
+});
