@@ -41,9 +41,9 @@ function computeCropRegion({ left, top, right, bottom }: Bounds, { width, height
   };
 }
 
-function getQuantile(levels: Iterable<number> & { length: number }, fraction: number): number {
+function getQuantile(levels: Uint8Array, fraction: number): number {
   const histogram = new Uint32Array(256);
-  for (const level of levels) histogram[level] = (histogram[level] ?? 0) + 1;
+  for (let index = 0; index < levels.length; index++) histogram[levels[index]!]!++;
   let remaining = levels.length * fraction;
   return histogram.findIndex((count) => (remaining -= count) <= 0);
 }
@@ -53,7 +53,7 @@ function getBorderColor({ data, width, height }: RgbImage): Uint8Array {
   for (let x = 0; x < width; x++) indexes.push(x, (height - 1) * width + x);
   for (let y = 0; y < height; y++) indexes.push(y * width, (y + 1) * width - 1);
   return Uint8Array.from([0, 1, 2], (channel) => {
-    const levels = indexes.map((index) => data[index * 3 + channel] ?? 0);
+    const levels = Uint8Array.from(indexes, (index) => data[index * 3 + channel] ?? 0);
     return getQuantile(levels, 0.5);
   });
 }
@@ -72,7 +72,10 @@ function padToSquare(image: RgbImage): Uint8Array {
 /** Cameras expose white paper as grey, which leaves the leaf on it nearly black. */
 function correctExposure(pixels: Uint8Array): Uint8Array {
   const gain = Math.min(MAX_EXPOSURE_GAIN, TARGET_HIGHLIGHT_LEVEL / getQuantile(pixels, 0.99));
-  return gain > 1 ? pixels.map((level) => Math.min(255, level * gain)) : pixels;
+  if (gain <= 1) return pixels;
+  const corrected = new Uint8Array(pixels.length);
+  for (let index = 0; index < pixels.length; index++) corrected[index] = Math.min(255, pixels[index]! * gain);
+  return corrected;
 }
 
 /**
