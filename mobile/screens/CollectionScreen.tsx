@@ -1,7 +1,7 @@
 import { countFindsBySpecies, filterFindsBySpecies, type Find } from '@leafmark/domain/finds';
 import { searchFinds } from '@leafmark/domain/search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EmptyState } from '../components/base/EmptyState';
@@ -15,10 +15,8 @@ import { SpeciesFilter } from '../components/collection/SpeciesFilter';
 import { useFindsWhileFocused } from '../hooks/useFindsWhileFocused';
 import { useOpenFind } from '../hooks/useOpenFind';
 import { useScreenLayout } from '../hooks/useScreenLayout';
+import { useStagedMatches } from '../hooks/useStagedMatches';
 import { spacing } from '../styles/tokens';
-
-/** A keystroke renders only the rows that fit on a phone. The rest follow in the background. */
-const IMMEDIATE_MATCH_COUNT = 5;
 
 export function CollectionScreen() {
   const navigation = useNavigation();
@@ -28,11 +26,11 @@ export function CollectionScreen() {
   const speciesCount = useMemo(() => countFindsBySpecies(finds).size, [finds]);
   const [query, setQuery] = useState('');
   const [speciesId, setSpeciesId] = useState<string>();
-  const isQuerySettled = useDeferredValue(query) === query;
   const matches = useMemo(
     () => searchFinds(filterFindsBySpecies(finds, speciesId), query),
     [finds, speciesId, query],
   );
+  const stagedMatches = useStagedMatches(matches, query);
   const listRef = useRef<FlatList<Find>>(null);
   useScrollToTop(listRef);
 
@@ -84,7 +82,7 @@ export function CollectionScreen() {
       <GestureHandlerRootView>
         <FindList
           ref={listRef}
-          finds={isQuerySettled ? matches : matches.slice(0, IMMEDIATE_MATCH_COUNT)}
+          finds={stagedMatches}
           isSwipeable
           onOpen={openFind}
           contentContainerStyle={contentPadding}

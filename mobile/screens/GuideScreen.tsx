@@ -11,6 +11,7 @@ import { GuideFilters } from '../components/guide/GuideFilters';
 import { SpeciesList } from '../components/guide/SpeciesList';
 import { LeafKeyButton } from '../components/identify/LeafKeyButton';
 import { useScreenLayout } from '../hooks/useScreenLayout';
+import { useStagedMatches } from '../hooks/useStagedMatches';
 import { useAppSelector } from '../hooks/useStore';
 import { selectFindCountsBySpecies } from '../store';
 import { spacing } from '../styles/tokens';
@@ -28,6 +29,7 @@ export function GuideScreen() {
     (speciesId: string) => navigation.navigate('SpeciesDetail', { speciesId }),
     [navigation],
   );
+  const stagedMatches = useStagedMatches(matches, matches);
   const listRef = useRef<FlatList<Species>>(null);
   useScrollToTop(listRef);
 
@@ -40,7 +42,7 @@ export function GuideScreen() {
     <Screen title="Guide" headerActions={headerActions}>
       <SpeciesList
         ref={listRef}
-        species={matches}
+        species={stagedMatches}
         getBadge={(speciesId) => (findCounts.has(speciesId) ? 'Found' : undefined)}
         onSelect={openSpecies}
         contentContainerStyle={contentPadding}

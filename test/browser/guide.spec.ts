@@ -7,7 +7,11 @@ async function readAllRows(page, expectedCount) {
   const rows = page.getByTestId('species-row');
   const rowTexts = new Set<string>();
   await expect(async () => {
-    for (const text of await rows.allInnerTexts()) rowTexts.add(text);
+    // One evaluation, because a row that unmounts between query and read loses its line breaks.
+    const texts = await page.evaluate(() =>
+      [...document.querySelectorAll<HTMLElement>('[data-testid=species-row]')].map((row) => row.innerText),
+    );
+    for (const text of texts) rowTexts.add(text);
     await rows.last().scrollIntoViewIfNeeded({ timeout: 1000 });
     expect(rowTexts.size).toBe(expectedCount);
   }).toPass({ intervals: [60] });
