@@ -64,13 +64,6 @@ export function PlateCarousel({ species }: { species: Species }) {
             />
           </View>
         </GestureDetector>
-        <IconButton
-          icon="magnify-plus-outline"
-          label="Open full screen"
-          variant="glass"
-          onPress={openViewer}
-          style={styles.zoomButton}
-        />
       </GestureHandlerRootView>
       <SegmentedTabs
         label="Part of the tree"
@@ -78,11 +71,14 @@ export function PlateCarousel({ species }: { species: Species }) {
         value={part}
         onChange={selectPart}
       />
-      <View aria-live="polite" style={styles.caption}>
-        <Text variant="note">{getGuideEntry(species.id).partNotes[part]}</Text>
-        <Text variant="caption" color="eyebrow">
-          {PLATE_CREDIT}
-        </Text>
+      <View style={styles.captionRow}>
+        <View aria-live="polite" style={styles.caption}>
+          <Text variant="note">{getGuideEntry(species.id).partNotes[part]}</Text>
+          <Text variant="caption" color="eyebrow">
+            {PLATE_CREDIT}
+          </Text>
+        </View>
+        <IconButton icon="magnify-plus-outline" label="Open full screen" onPress={openViewer} />
       </View>
       {isViewerOpen && (
         <ImageViewer
@@ -105,6 +101,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
-  zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  caption: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  captionRow: { flexDirection: 'row', gap: spacing.sm },
+  caption: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });
