@@ -1,4 +1,9 @@
-import { filterFindsBySpecies, hasPosition, type LocatedFind } from '@leafmark/domain/finds';
+import {
+  compareNewestFirst,
+  filterFindsBySpecies,
+  hasPosition,
+  type LocatedFind,
+} from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
 import { areCoincident, getViewBounds } from '@leafmark/domain/map';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -40,8 +45,7 @@ export function MapScreen() {
   );
   const handleFindsPress = useCallback(
     (pressedFinds: LocatedFind[]) => {
-      if (areCoincident(pressedFinds))
-        setSelectedFinds(pressedFinds.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1)));
+      if (areCoincident(pressedFinds)) setSelectedFinds(pressedFinds.sort(compareNewestFirst));
       else setBounds(getViewBounds(pressedFinds));
     },
     [setBounds],

@@ -60,6 +60,11 @@ export function getPhotoName(findId: string): string {
   return `${findId}.jpg`;
 }
 
+export function compareNewestFirst(first: Find, second: Find): number {
+  if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
+  return first.createdAt < second.createdAt ? 1 : -1;
+}
+
 export function hasPosition<T extends Partial<Position>>(record: T): record is T & Position {
   return record.lat !== undefined && record.lng !== undefined;
 }

@@ -1,4 +1,4 @@
-import type { Find } from '@leafmark/domain/finds';
+import { compareNewestFirst, type Find } from '@leafmark/domain/finds';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { FindRecord } from '../persistence/findRecord';
 
@@ -22,11 +22,6 @@ export const recordsChanged = createAction<KeyedFindRecord[]>('finds/recordsChan
 
 export function getFind({ items, indexById }: FindIndex, findId: string): Find | undefined {
   return items[indexById[findId] ?? -1];
-}
-
-function compareNewestFirst(first: Find, second: Find): number {
-  if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
-  return first.createdAt < second.createdAt ? 1 : -1;
 }
 
 function isEqualFind(first: Find | undefined, second: Find | undefined): boolean {
