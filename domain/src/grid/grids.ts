@@ -1,4 +1,4 @@
-import proj4 from 'proj4';
+import proj4, { type Converter } from 'proj4';
 import type { Coordinates } from '../location/index.ts';
 
 type LngLat = readonly [lng: number, lat: number];
@@ -7,7 +7,7 @@ export interface Grid {
   /** iRecord's name for the spatial reference system. */
   system: 'OSGB' | 'OSIE';
   name: string;
-  projection: proj4.Converter;
+  projection: Converter;
   /** The letters of the 100 km squares: rows from the south, columns from the west. */
   squares: string[][];
   /** A convex, counterclockwise polygon whose edges lie at sea. */
