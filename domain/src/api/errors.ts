@@ -11,6 +11,7 @@ export const API_ERROR_STATUSES = {
   not_found: 404,
   find_deleted: 409,
   find_modified: 409,
+  revision_conflict: 409,
   request_too_large: 413,
   photo_too_large: 413,
   photo_not_jpeg: 415,

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 import { isSpeciesId } from '../catalogue/index.ts';
-import { countCodePoints, MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '../limits/index.ts';
+import { countCodePoints, MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits/index.ts';
 import {
   applyPrecision,
   LOCATION_PRECISIONS,
   type LocationPrecision,
   type Position,
 } from '../location/index.ts';
+import { observationFields } from '../observation/index.ts';
 
 export const MAX_SHARED_FINDS = 10_000;
 /** At `km1`, `accuracyM` is omitted up to this value and rounded up to a multiple of it beyond. */
@@ -19,7 +20,9 @@ const timestampSchema = z.iso
   .datetime({ offset: true })
   .check(z.refine((timestamp) => /^[12]/.test(timestamp), 'year must be between 1000 and 2999'));
 
-function createTextSchema(maxLength: number) {
+export const revisionSchema = z.int().check(z.gte(0));
+
+export function createTextSchema(maxLength: number) {
   return z.string().check(
     // PostgreSQL's text type cannot hold NUL, and the user cannot see one to remove it.
     z.overwrite((text) => text.replaceAll('\0', '')),
@@ -28,15 +31,15 @@ function createTextSchema(maxLength: number) {
 }
 
 const sharedFindFields = {
+  ...observationFields,
   speciesId: z.string(),
   createdAt: timestampSchema,
-  /** Orders the versions of one Find. It is never compared with the server's clock. */
+  /** Orders the writes that have no `baseRevision`. It is never compared with the server's clock. */
   updatedAt: timestampSchema,
   locationPrecision: z.enum(LOCATION_PRECISIONS),
-  lat: z.optional(z.number().check(z.gte(-90), z.lte(90))),
-  lng: z.optional(z.number().check(z.gte(-180), z.lte(180))),
   accuracyM: z.optional(z.number().check(z.gte(0), z.lte(MAX_ACCURACY_M))),
-  confidence: z.optional(z.number().check(z.gte(0), z.lte(1))),
+  modelVersion: z.optional(createTextSchema(MAX_NAME_LENGTH)),
+  site: z.optional(createTextSchema(MAX_NAME_LENGTH)),
   label: z.optional(createTextSchema(MAX_LABEL_LENGTH)),
   notes: z.optional(createTextSchema(MAX_NOTES_LENGTH)),
   /** Minutes east of UTC at `createdAt`: 60 in British Summer Time. */
@@ -48,6 +51,8 @@ export const sharedFindSchema = z
   .object({
     ...sharedFindFields,
     speciesId: z.string().check(z.refine(isSpeciesId, 'must be an id in the catalogue')),
+    /** The revision of the record or tombstone that this write replaces, or 0 if there is neither. */
+    baseRevision: z.optional(revisionSchema),
   })
   .check(
     z.refine(
@@ -62,6 +67,9 @@ export const remoteFindSchema = z.object({
   id: z.guid(),
   ...sharedFindFields,
   photoRemoteKey: z.optional(z.string()),
+  revision: revisionSchema,
+  /** The last revision that removed the position, which a comparison of values cannot always detect. */
+  pinRemovalRevision: z.optional(revisionSchema),
 });
 export type RemoteFind = z.infer<typeof remoteFindSchema>;
 
@@ -71,7 +79,8 @@ export const findPageSchema = z.object({
 });
 export type FindPage = z.infer<typeof findPageSchema>;
 
-export const photoReplySchema = z.object({ photoRemoteKey: z.string() });
+export const photoReplySchema = z.object({ photoRemoteKey: z.string(), revision: revisionSchema });
+export type PhotoReply = z.infer<typeof photoReplySchema>;
 
 export const findParamsSchema = z.object({ id: z.guid() });
 

@@ -2,3 +2,4 @@ export * from './auth.ts';
 export * from './errors.ts';
 export * from './finds.ts';
 export * from './identify.ts';
+export * from './sync.ts';

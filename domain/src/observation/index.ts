@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+import { MAX_GIRTH_CM, MAX_HEIGHT_M } from '../limits/index.ts';
+
+const CONDITIONS = ['healthy', 'declining', 'dead'] as const;
+const STAGES = ['bud', 'leaf', 'flower', 'fruit', 'autumnColor', 'bare'] as const;
+const ORIGINS = ['planted', 'wild'] as const;
+const CERTAINTIES = ['certain', 'likely', 'uncertain'] as const;
+const IDENTIFICATION_METHODS = ['recognition', 'key', 'manual'] as const;
+
+export const scoreSchema = z.number().check(z.gte(0), z.lte(1));
+
+export const coordinatesSchema = z.object({
+  lat: z.number().check(z.gte(-90), z.lte(90)),
+  lng: z.number().check(z.gte(-180), z.lte(180)),
+});
+
+/** What the user may record about the tree, apart from text. */
+export const treeDetailsSchema = z.object({
+  /** Equal for all visits to one tree. */
+  treeId: z.optional(z.guid()),
+  girthCm: z.optional(z.number().check(z.gt(0), z.lte(MAX_GIRTH_CM))),
+  heightM: z.optional(z.number().check(z.gt(0), z.lte(MAX_HEIGHT_M))),
+  condition: z.optional(z.enum(CONDITIONS)),
+  stage: z.optional(z.enum(STAGES)),
+  origin: z.optional(z.enum(ORIGINS)),
+  certainty: z.optional(z.enum(CERTAINTIES)),
+});
+export type TreeDetails = z.infer<typeof treeDetailsSchema>;
+
+/** The fields that have the same rules on the device and in the API. */
+export const observationFields = {
+  ...treeDetailsSchema.shape,
+  lat: z.optional(coordinatesSchema.shape.lat),
+  lng: z.optional(coordinatesSchema.shape.lng),
+  /** The score that the model of `modelVersion` gave the chosen species. */
+  confidence: z.optional(scoreSchema),
+  identificationMethod: z.optional(z.enum(IDENTIFICATION_METHODS)),
+  /** Changes whenever the photo is added or replaced. Absent for the photo that created the Find. */
+  photoId: z.optional(z.guid()),
+};
