@@ -78,3 +78,20 @@ test('rejects a truncated JPEG', async () => {
   const photo = await createNoiseImage(200, 200).jpeg().toBuffer();
   await expect(preprocessPhoto(photo.subarray(0, photo.length / 2))).rejects.toThrow(PhotoDecodeError);
 });
+
+test('accepts a JPEG that only causes a decoder warning', async () => {
+  const photo = await drawScene(drawLeaf(400, 300, 200)).toBuffer();
+  const scanOffset = photo.indexOf(Buffer.from([0xff, 0xda]));
+  const padded = Buffer.concat([
+    photo.subarray(0, scanOffset),
+    Buffer.from([1, 2, 3]),
+    photo.subarray(scanOffset),
+  ]);
+  await expect(sharp(padded).raw().toBuffer()).rejects.toThrow('extraneous bytes');
+  expect(Buffer.compare(await preprocessPhoto(padded), await preprocessPhoto(photo))).toBe(0);
+});
+
+test('returns the requested input size', async () => {
+  const photo = await drawScene(drawLeaf(400, 300, 200)).toBuffer();
+  expect((await preprocessPhoto(photo, 256)).length).toBe(256 * 256 * 3);
+});

@@ -1,0 +1,2 @@
+export type { RgbImage } from './leafRegion.ts';
+export { preprocessImage, type ResizeOptions } from './preprocessImage.ts';
