@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { getGenus, getSpecies, isSpeciesId, LEAF_TYPES, SPECIES } from './index.ts';
+import { getGenus, getSpecies, isSpeciesId, LEAF_TYPES, SPECIES, TOXICITY_GRADES } from './index.ts';
 
 const CONIFER_FAMILIES = ['Araucariaceae', 'Cupressaceae', 'Pinaceae', 'Taxaceae'];
 
@@ -12,6 +12,7 @@ const speciesSchema = z.strictObject({
   group: z.enum(['broadleaf', 'conifer']),
   leafType: z.enum(LEAF_TYPES),
   native: z.boolean(),
+  toxicity: z.enum(TOXICITY_GRADES).optional(),
   alternativeNames: z.array(z.string().min(1)),
   eolPageId: z.int().positive().optional(),
   gbifTaxonKey: z.int().positive().optional(),

@@ -3,6 +3,13 @@ export type LeafType = (typeof LEAF_TYPES)[number];
 
 export type SpeciesPart = 'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark';
 
+/**
+ * In descending severity. `deadly` and `poisonous` make people ill as they are found. `harmful` needs a large
+ * quantity or a chewed kernel, or causes only an upset stomach. `animals` affects pets or livestock.
+ */
+export const TOXICITY_GRADES = ['deadly', 'poisonous', 'harmful', 'animals'] as const;
+export type Toxicity = (typeof TOXICITY_GRADES)[number];
+
 export interface Species {
   id: string;
   commonName: string;
@@ -12,6 +19,8 @@ export interface Species {
   group: 'broadleaf' | 'conifer';
   leafType: LeafType;
   native: boolean;
+  /** Grades the guide entry's `warning`. A warning without a grade is about thorns, irritants or pips. */
+  toxicity?: Toxicity;
   /** Other English names and scientific synonyms, for search. */
   alternativeNames: string[];
   eolPageId?: number;
@@ -38,4 +47,8 @@ export function getFoliagePart(species: Species): 'leaf' | 'needle' {
 
 export function getGenus(species: Species): string {
   return species.scientificName.slice(0, species.scientificName.indexOf(' '));
+}
+
+export function isPoisonous({ toxicity }: Species): boolean {
+  return toxicity === 'deadly' || toxicity === 'poisonous';
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import guide from '../../data/guide.json';
-import { getGenus, getSpecies, getSpeciesParts, SPECIES } from '../catalogue/index.ts';
+import { getGenus, getSpecies, getSpeciesParts, isPoisonous, SPECIES } from '../catalogue/index.ts';
 import { guideEntrySchema } from './guideEntrySchema.ts';
 import { getGuideEntry } from './index.ts';
 
@@ -72,6 +72,30 @@ describe('guide data', () => {
       ({ id }) => id,
     );
     expect([...toxicIds, ...TOXIC_SPECIES_IDS].filter((id) => !getGuideEntry(id).warning)).toEqual([]);
+  });
+
+  it('explains each toxicity grade with a warning', () => {
+    expect(SPECIES.filter(({ id, toxicity }) => toxicity && !getGuideEntry(id).warning)).toEqual([]);
+  });
+
+  it('grades each warning that mentions poisoning people', () => {
+    const ungradedWarnings = SPECIES.filter(({ toxicity }) => !toxicity || toxicity === 'animals').map(
+      ({ id }) => getGuideEntry(id).warning ?? '',
+    );
+    expect(ungradedWarnings.filter((warning) => /(poison(ous to)?|deadly to) people/.test(warning))).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['taxus-baccata', true],
+    ['aesculus-hippocastanum', true],
+    ['prunus-laurocerasus', true],
+    ['castanea-sativa', false],
+    ['platanus-hispanica', false],
+    ['malus-domestica', false],
+  ])('marks %s as poisonous: %s', (speciesId, expected) => {
+    expect(isPoisonous(getSpecies(speciesId))).toBe(expected);
   });
 
   it('uses no food vocabulary', () => {

@@ -4,21 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { InfoSection } from '../base/InfoSection';
-import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
 import { StatTile } from '../base/StatTile';
 import { Text } from '../base/Text';
 import { getOriginLabel } from './labels';
 import { SeasonStrip } from './SeasonStrip';
+import { SpeciesWarning } from './SpeciesWarning';
 
 export function SpeciesFacts({ species }: { species: Species }) {
   const entry = getGuideEntry(species.id);
   const isConifer = species.group === 'conifer';
   return (
     <>
-      {entry.warning !== undefined && (
-        <Notice tone="error" icon="alert-outline" title="Take care" message={entry.warning} />
-      )}
+      <SpeciesWarning species={species} />
       <InfoSection title="How to be sure" icon="eye-check-outline">
         {entry.fieldMarks.map((fieldMark) => (
           <View key={fieldMark} style={styles.fieldMark}>

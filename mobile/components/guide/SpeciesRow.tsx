@@ -6,6 +6,7 @@ import { Row } from '../base/Row';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
 import { getOriginLabel, LEAF_TYPE_LABELS } from './labels';
+import { PoisonMark } from './PoisonMark';
 import { SpeciesImage } from './SpeciesImage';
 
 interface SpeciesRowProps {
@@ -25,6 +26,7 @@ export const SpeciesRow = memo(function SpeciesRow({ species, badge, onSelect }:
       <Text variant="scientific">{species.scientificName}</Text>
       <Row style={styles.lastLine}>
         <Text variant="caption">{`${getOriginLabel(species.native)} · ${LEAF_TYPE_LABELS[species.leafType]}`}</Text>
+        <PoisonMark speciesId={species.id} />
         {badge !== undefined && <StatusChip label={badge} tone="success" />}
       </Row>
     </ListRow>
