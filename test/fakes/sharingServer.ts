@@ -1,12 +1,27 @@
 import {
+  accountSettingsChangeSchema,
   API_ERROR_STATUSES,
+  isTombstone,
   sharedFindSchema,
+  type AccountSettings,
   type ApiErrorCode,
+  type FindChange,
   type RemoteFind,
+  type Tombstone,
 } from '@leafmark/domain/api';
 import type { Candidate } from '@leafmark/domain/recognition';
-import { ApiError } from '../../mobile/services/apiError.ts';
+import { ApiError, ConflictError } from '../../mobile/services/apiError.ts';
 import type { ApiClient } from '../../mobile/services/storeServices.ts';
+import {
+  createAccount,
+  type FakeAccount,
+  getRecord,
+  listChanges,
+  savePhoto,
+  saveRecord,
+  saveTombstone,
+  updateSettings,
+} from './sharingAccount.ts';
 
 export const FAKE_SIGN_IN_CODE = '123456';
 
@@ -14,34 +29,47 @@ type Method = keyof ApiClient;
 /** `lostReply` applies the request and then fails as `network`. */
 export type FakeFailure = ApiErrorCode | 'network' | 'timeout' | 'lostReply';
 
-interface FakeAccount {
-  userId: string;
-  email: string;
-  finds: Map<string, RemoteFind>;
-  photos: Map<string, Uint8Array<ArrayBuffer>>;
-  deletedVersions: Map<string, string>;
-}
-
 function createError(failure: FakeFailure): ApiError {
   if (failure === 'lostReply') return createError('network');
   const status = failure === 'network' || failure === 'timeout' ? undefined : API_ERROR_STATUSES[failure];
   return new ApiError(failure, `Fake failure: ${failure}`, { status });
 }
 
+/** Copies `value` and drops its undefined properties, as a request or reply does. */
+function cloneAsJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}
+
 /** An in-memory API that follows the server's rules and fails on demand. */
 export function createFakeSharingServer() {
-  const accountsByEmail = new Map<string, FakeAccount>();
-  const sessions = new Map<string, { account: FakeAccount; isExpired: boolean }>();
+  let database = {
+    accountsByEmail: new Map<string, FakeAccount>(),
+    sessions: new Map<string, { account: FakeAccount; isExpired: boolean }>(),
+    deletionReceipts: new Set<string>(),
+  };
   const failures: { method: Method | 'any'; failure: FakeFailure }[] = [];
   const pauses = new Map<Method, Promise<void>>();
   let sequenceNumber = 0;
 
   function authenticate(token: string): FakeAccount {
-    const session = sessions.get(token);
-    if (!session || accountsByEmail.get(session.account.email) !== session.account)
-      throw createError('unauthorized');
+    const session = database.sessions.get(token);
+    if (!session) throw createError('unauthorized');
     if (session.isExpired) throw createError('session_expired');
     return session.account;
+  }
+
+  /** The app always sends `baseRevision`, so the rules for requests without one are not simulated. */
+  function authorizeWrite(token: string, findId: string, baseRevision: number | undefined): FakeAccount {
+    const account = authenticate(token);
+    if (baseRevision === undefined) throw new TypeError(`write to Find ${findId} has no baseRevision`);
+    const current = account.changes.get(findId) ?? null;
+    if (baseRevision !== (current?.revision ?? 0)) throw new ConflictError(cloneAsJson(current));
+    return account;
+  }
+
+  function listChangesById(email: string): FindChange[] {
+    const changes = [...(database.accountsByEmail.get(email)?.changes.values() ?? [])];
+    return cloneAsJson(changes.sort((first, second) => (first.id < second.id ? -1 : 1)));
   }
 
   const handlers: {
@@ -53,62 +81,54 @@ export function createFakeSharingServer() {
     requestCode() {},
     verifyCode(email, code) {
       if (code !== FAKE_SIGN_IN_CODE) throw createError('invalid_code');
-      const account: FakeAccount = accountsByEmail.get(email) ?? {
-        userId: `user-${++sequenceNumber}`,
-        email,
-        finds: new Map(),
-        photos: new Map(),
-        deletedVersions: new Map(),
-      };
-      accountsByEmail.set(email, account);
+      const account = database.accountsByEmail.get(email) ?? createAccount(`user-${++sequenceNumber}`, email);
+      database.accountsByEmail.set(email, account);
       const token = `token-${++sequenceNumber}`;
-      sessions.set(token, { account, isExpired: false });
+      database.sessions.set(token, { account, isExpired: false });
       return { token, userId: account.userId, displayLabel: email };
     },
     logOut(token) {
-      sessions.set(token, { account: authenticate(token), isExpired: true });
+      const session = database.sessions.get(token);
+      if (session) session.isExpired = true;
     },
     putFind(token, findId, body) {
-      const { finds, deletedVersions } = authenticate(token);
-      const { data: find } = sharedFindSchema.safeParse(JSON.parse(JSON.stringify(body)));
-      if (!find) throw createError('invalid_request');
-      if (find.updatedAt <= (deletedVersions.get(findId) ?? '')) throw createError('find_deleted');
-      const stored = finds.get(findId);
-      if (stored && stored.updatedAt > find.updatedAt) return stored;
-      if (stored?.updatedAt === find.updatedAt && stored.locationPrecision === 'km1') return stored;
-      const remote = { ...find, id: findId, photoRemoteKey: stored?.photoRemoteKey };
-      finds.set(findId, remote);
-      return remote;
+      authenticate(token);
+      const { data } = sharedFindSchema.safeParse(cloneAsJson(body));
+      if (!data) throw createError('invalid_request');
+      const { baseRevision, ...find } = data;
+      return cloneAsJson(saveRecord(authorizeWrite(token, findId, baseRevision), findId, find));
     },
-    async uploadPhoto(token, findId, photo) {
+    async uploadPhoto(token, findId, photo, baseRevision) {
       const bytes = new Uint8Array(await photo.arrayBuffer());
-      const { finds, photos } = authenticate(token);
-      const stored = finds.get(findId);
-      if (!stored) throw createError('not_found');
-      const photoRemoteKey = `photo-${findId}`;
-      photos.set(findId, bytes);
-      finds.set(findId, { ...stored, photoRemoteKey });
-      return photoRemoteKey;
+      const account = authorizeWrite(token, findId, baseRevision);
+      const record = getRecord(account, findId);
+      if (!record) throw createError('not_found');
+      return savePhoto(account, record, bytes, record.photoRemoteKey ?? `photo-${++sequenceNumber}`);
     },
-    listFinds(token, cursor = '') {
-      const remaining = server.getFinds(authenticate(token).email).filter(({ id }) => id > cursor);
-      const finds = remaining.slice(0, server.pageSize);
-      return { finds, nextCursor: remaining.length > finds.length ? (finds.at(-1)?.id ?? null) : null };
-    },
+    listChanges: (token, since) => cloneAsJson(listChanges(authenticate(token), since, server.pageSize)),
     downloadPhoto(token, findId) {
       const photo = authenticate(token).photos.get(findId);
       if (!photo) throw createError('not_found');
-      return photo;
+      return photo.slice();
     },
-    deleteFind(token, findId, updatedAt) {
-      const { finds, photos, deletedVersions } = authenticate(token);
-      if ((finds.get(findId)?.updatedAt ?? '') > updatedAt) throw createError('find_modified');
-      if (updatedAt > (deletedVersions.get(findId) ?? '')) deletedVersions.set(findId, updatedAt);
-      finds.delete(findId);
-      photos.delete(findId);
+    withdrawFind: (token, findId, reason, baseRevision) =>
+      cloneAsJson(saveTombstone(authorizeWrite(token, findId, baseRevision), findId, reason)),
+    updateSettings(token, body) {
+      const account = authenticate(token);
+      const { data: change } = accountSettingsChangeSchema.safeParse(cloneAsJson(body));
+      if (!change) throw createError('invalid_request');
+      return cloneAsJson(updateSettings(account, change));
     },
     deleteAccount(token) {
-      accountsByEmail.delete(authenticate(token).email);
+      if (database.deletionReceipts.has(token)) return;
+      if (!database.sessions.has(token)) throw createError('session_expired');
+      const account = authenticate(token);
+      database.accountsByEmail.delete(account.email);
+      for (const [sessionToken, session] of database.sessions) {
+        if (session.account !== account) continue;
+        database.sessions.delete(sessionToken);
+        database.deletionReceipts.add(sessionToken);
+      }
     },
   };
 
@@ -122,9 +142,11 @@ export function createFakeSharingServer() {
     const index = failures.findIndex((planned) => planned.method === method || planned.method === 'any');
     const failure = index === -1 ? undefined : failures.splice(index, 1)[0]?.failure;
     if (failure && failure !== 'lostReply') throw createError(failure);
-    const reply = await (handlers[method] as (...args: unknown[]) => unknown)(...args);
-    if (failure) throw createError(failure);
-    return reply;
+    const applyRequest = async () => await (handlers[method] as (...args: unknown[]) => unknown)(...args);
+    if (!failure) return applyRequest();
+    // An error reply is lost like any other.
+    await Promise.allSettled([applyRequest()]);
+    throw createError(failure);
   }
 
   const server = {
@@ -156,13 +178,20 @@ export function createFakeSharingServer() {
       pauses.set(method, new Promise((resolve) => (resume = resolve)));
       return resume;
     },
-    expireSessions: (): void => sessions.forEach((session) => (session.isExpired = true)),
-    hasAccount: (email: string): boolean => accountsByEmail.has(email),
+    expireSessions: (): void => database.sessions.forEach((session) => (session.isExpired = true)),
+    /** Returns a function that restores the present accounts, sessions and receipts, like a database dump. */
+    createSnapshot(): () => void {
+      const snapshot = structuredClone(database);
+      return () => void (database = structuredClone(snapshot));
+    },
+    hasAccount: (email: string): boolean => database.accountsByEmail.has(email),
     /** Sorted by id. */
     getFinds: (email: string): RemoteFind[] =>
-      [...(accountsByEmail.get(email)?.finds.values() ?? [])].sort((first, second) =>
-        first.id < second.id ? -1 : 1,
-      ),
+      listChangesById(email).filter((change): change is RemoteFind => !isTombstone(change)),
+    /** Sorted by id. */
+    getTombstones: (email: string): Tombstone[] => listChangesById(email).filter(isTombstone),
+    getSettings: (email: string): AccountSettings =>
+      cloneAsJson(database.accountsByEmail.get(email)?.settings ?? { precisionRevision: 0 }),
   };
   return server;
 }

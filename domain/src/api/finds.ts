@@ -16,9 +16,15 @@ export const KM1_ACCURACY_STEP_M = 100;
 const MAX_ACCURACY_M = 20_000_000;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
-const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .check(z.refine((timestamp) => /^[12]/.test(timestamp), 'year must be between 1000 and 2999'));
+/** Checked in UTC, in which the server returns it. */
+function hasSupportedYear(timestamp: string): boolean {
+  const year = new Date(timestamp).getUTCFullYear();
+  return year >= 1000 && year <= 2999;
+}
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .check(z.refine(hasSupportedYear, 'year must be between 1000 and 2999'));
 
 export const revisionSchema = z.int().check(z.gte(0));
 
@@ -82,13 +88,6 @@ export type FindPage = z.infer<typeof findPageSchema>;
 export const photoReplySchema = z.object({ photoRemoteKey: z.string(), revision: revisionSchema });
 export type PhotoReply = z.infer<typeof photoReplySchema>;
 
-export const findParamsSchema = z.object({ id: z.guid() });
-
-export const listFindsQuerySchema = z.object({ cursor: z.optional(z.guid()) });
-
-/** `updatedAt` is the deletion's own version: a late PUT up to it is refused, and a newer record is kept. */
-export const deleteFindQuerySchema = z.object({ updatedAt: z.optional(timestampSchema) });
-
 /**
  * Returns the position to share at `precision`. Idempotent: the device and the server both apply it.
  * A GPS-grade `accuracyM` would misdescribe a rounded point, but a poor one still adds to its uncertainty.
@@ -100,4 +99,16 @@ export function toSharedPosition(position: Position, precision: LocationPrecisio
   if (precision === 'exact') return { ...coordinates, accuracyM };
   if (accuracyM <= KM1_ACCURACY_STEP_M) return coordinates;
   return { ...coordinates, accuracyM: Math.ceil(accuracyM / KM1_ACCURACY_STEP_M) * KM1_ACCURACY_STEP_M };
+}
+
+/** Returns `find` marked with `locationPrecision`, with its position as shared at that precision. */
+export function enforcePrecision<Find extends Partial<Position>>(
+  { lat, lng, accuracyM, ...fields }: Find,
+  locationPrecision: LocationPrecision,
+) {
+  const position: Partial<Position> =
+    lat === undefined || lng === undefined
+      ? {}
+      : toSharedPosition({ lat, lng, accuracyM }, locationPrecision);
+  return { ...fields, ...position, locationPrecision };
 }

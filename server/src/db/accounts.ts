@@ -60,17 +60,38 @@ export function createAccountRepository(db: QueryBuilder, pool: Pool) {
         .execute();
     },
 
-    /** Cascades to sessions, Finds, photos and tombstones. Returns the deleted account's address. */
+    /**
+     * Cascades to sessions, Finds, photos and tombstones, and keeps the hashes of the session tokens as a
+     * receipt. Returns the deleted account's address.
+     */
     deleteAccount(userId: string): Promise<string | undefined> {
       return db.transaction().execute(async (transaction) => {
+        // The lock blocks a concurrent sign-in, whose token would get no receipt.
         const user = await transaction
-          .deleteFrom('users')
+          .selectFrom('users')
+          .select('email')
           .where('id', '=', userId)
-          .returning('email')
+          .forUpdate()
           .executeTakeFirst();
-        if (user) await transaction.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-        return user?.email;
+        if (!user) return undefined;
+        await transaction
+          .insertInto('deletionReceipts')
+          .columns(['tokenHash'])
+          .expression(transaction.selectFrom('sessions').select('tokenHash').where('userId', '=', userId))
+          .execute();
+        await transaction.deleteFrom('users').where('id', '=', userId).execute();
+        await transaction.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+        return user.email;
       });
+    },
+
+    async hasDeletionReceipt(tokenHash: Buffer): Promise<boolean> {
+      const receipt = await db
+        .selectFrom('deletionReceipts')
+        .select('tokenHash')
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst();
+      return receipt !== undefined;
     },
   };
 }

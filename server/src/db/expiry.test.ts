@@ -4,7 +4,7 @@ import { startTestServer } from '../../../test/support/startTestServer.ts';
 import { createLogger } from '../logger.ts';
 import { createDatabase } from './index.ts';
 
-it('deletes codes, tombstones and rate limits only once they expire', async () => {
+it('deletes codes and rate limits once they expire, and keeps tombstones', async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
   const database = createDatabase(server.database.url, createLogger('fatal'));
@@ -14,7 +14,8 @@ it('deletes codes, tombstones and rate limits only once they expire', async () =
   await client.sendRequest('POST', '/auth/email', { email: client.email });
   const listPopulatedTables = () =>
     server.database.queryRows(
-      'select 1 from sign_in_codes union select 2 from find_tombstones union select 3 from rate_limits',
+      `select 'codes' as name from sign_in_codes
+       union select 'tombstones' from find_tombstones union select 'limits' from rate_limits`,
     );
 
   await database.deleteExpiredRows();
@@ -22,8 +23,7 @@ it('deletes codes, tombstones and rate limits only once they expire', async () =
 
   await server.database.queryRows(`
     update sign_in_codes set expires_at = now();
-    update find_tombstones set expires_at = now();
     update rate_limits set expire = 0`);
   await database.deleteExpiredRows();
-  expect(await listPopulatedTables()).toEqual([]);
+  expect(await listPopulatedTables()).toEqual([{ name: 'tombstones' }]);
 });

@@ -11,6 +11,5 @@ export function addMinutesToNow(minutes: number) {
 /** Expired sessions are kept: their rows distinguish an expired token from a deleted account. */
 export async function deleteExpiredRows(db: QueryBuilder): Promise<void> {
   await db.deleteFrom('signInCodes').where('expiresAt', '<', NOW).execute();
-  await db.deleteFrom('findTombstones').where('expiresAt', '<', NOW).execute();
   await db.deleteFrom('rateLimits').where('expire', '<', Date.now()).execute();
 }

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { type IRateLimiterOptions, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAccountRepository } from './accounts.ts';
+import { createChangeRepository } from './changes.ts';
 import { detachRowsPlugin } from './detachRowsPlugin.ts';
 import { deleteExpiredRows } from './expiry.ts';
 import { createFindRepository } from './finds.ts';
@@ -11,7 +12,9 @@ import { migrateToLatest } from './migrations/index.ts';
 import { createOccurrenceRepository } from './occurrences.ts';
 import { createPhotoRepository } from './photos.ts';
 import type { Tables } from './schema.ts';
+import { createSettingsRepository } from './settings.ts';
 import { createSignInCodeRepository } from './signInCodes.ts';
+import { createTombstoneRepository } from './tombstones.ts';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -25,7 +28,11 @@ export function applyDefaultUser(databaseUrl: string): string {
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger) {
+  const types = new pg.TypeOverrides();
+  // Revisions and timestamps in milliseconds stay below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
+    types,
     connectionString: applyDefaultUser(databaseUrl),
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -45,6 +52,9 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
     accounts: createAccountRepository(db, pool),
     signInCodes: createSignInCodeRepository(db),
     finds: createFindRepository(db, pool),
+    tombstones: createTombstoneRepository(db),
+    changes: createChangeRepository(pool),
+    settings: createSettingsRepository(db),
     photos: createPhotoRepository(db),
     occurrences: createOccurrenceRepository(db),
     createRateLimiter: (options: IRateLimiterOptions) =>

@@ -1,14 +1,30 @@
-import { getViolatedConstraint } from './constraints.ts';
+import type { PhotoReply } from '@leafmark/domain/api';
+import { NOW } from './expiry.ts';
+import { lockFind, takeRevision, type WriteRefusal } from './revisions.ts';
 import type { QueryBuilder } from './schema.ts';
 
 export function createPhotoRepository(db: QueryBuilder) {
   const photos = db.selectFrom('findPhotos').select('jpeg');
 
   return {
-    /** Returns the photo's key, which a repeated upload keeps, or undefined if the Find is absent. */
-    async savePhoto(ownerId: string, findId: string, jpeg: Buffer): Promise<string | undefined> {
-      try {
-        const { photoKey } = await db
+    /** Gives the record a new revision. A repeated upload keeps the photo's key. */
+    savePhoto(
+      ownerId: string,
+      findId: string,
+      jpeg: Buffer,
+      baseRevision: number | undefined,
+    ): Promise<PhotoReply | WriteRefusal> {
+      return db.transaction().execute(async (transaction) => {
+        const state = await lockFind(transaction, ownerId, findId, baseRevision);
+        if (typeof state === 'string') return state;
+        if (!state.record) return 'recordMissing';
+        const revision = await takeRevision(transaction, ownerId);
+        await transaction
+          .updateTable('finds')
+          .set({ revision, modifiedAt: NOW })
+          .where((eb) => eb.and({ ownerId, id: findId }))
+          .execute();
+        const { photoKey } = await transaction
           .insertInto('findPhotos')
           .values({ ownerId, findId, jpeg })
           .onConflict((conflict) =>
@@ -16,11 +32,8 @@ export function createPhotoRepository(db: QueryBuilder) {
           )
           .returning('photoKey')
           .executeTakeFirstOrThrow();
-        return photoKey;
-      } catch (error) {
-        if (getViolatedConstraint(error) === 'find_photos_owner_id_find_id_fkey') return undefined;
-        throw error;
-      }
+        return { photoRemoteKey: photoKey, revision };
+      });
     },
 
     async getPhoto(ownerId: string, findId: string): Promise<Buffer | undefined> {

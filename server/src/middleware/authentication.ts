@@ -3,9 +3,12 @@ import { ApiError } from '../apiError.ts';
 import type { Database } from '../db/index.ts';
 import { computeSha256 } from '../secrets.ts';
 
-export function getBearerTokenHash(request: Request): Buffer {
+export function getBearerTokenHash(
+  request: Request,
+  errorCode: 'unauthorized' | 'session_expired' = 'unauthorized',
+): Buffer {
   const token = /^Bearer +(\S.*)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new ApiError('unauthorized', 'Authorization header must hold a bearer token');
+  if (!token) throw new ApiError(errorCode, 'Authorization header must hold a bearer token');
   return computeSha256(token);
 }
 

@@ -16,11 +16,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     // Express closes the connection, so a partial body cannot pass for a complete one.
     if (response.headersSent) return next(error);
-    const { code, message, retryAfterSeconds, cause } = toApiError(error);
+    const { code, message, retryAfterSeconds, replyFields, cause } = toApiError(error);
     const status = API_ERROR_STATUSES[code];
     if (status >= 500 && cause) logger.error({ err: cause }, message);
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ error: { code, message } });
+    response.status(status).json({ error: { code, message }, ...replyFields });
   };
 }

@@ -1,12 +1,18 @@
 import * as api from '@leafmark/domain/api';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@leafmark/domain/limits';
 import * as z from 'zod';
+import {
+  findParamsSchema,
+  listFindsQuerySchema,
+  savePhotoQuerySchema,
+  withdrawFindQuerySchema,
+} from '../routes/findQueries.ts';
 
 /** A media type and its schema. Binary content has none. */
 export type Content = [mediaType: string, schema?: z.core.$ZodType];
 
 export interface Operation {
-  method: 'get' | 'post' | 'put' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   summary: string;
   security?: 'session' | 'research';
@@ -66,6 +72,14 @@ export const OPERATIONS: Record<string, Operation> = {
     summary: 'Revoke the session token',
     security: 'session',
   },
+  updateSettings: {
+    method: 'patch',
+    path: '/me',
+    summary: "Change the account's location precision or recorder name",
+    security: 'session',
+    body: [JSON_TYPE, api.accountSettingsChangeSchema],
+    reply: [JSON_TYPE, api.accountSettingsSchema],
+  },
   deleteAccount: {
     method: 'delete',
     path: '/me',
@@ -75,46 +89,48 @@ export const OPERATIONS: Record<string, Operation> = {
   listFinds: {
     method: 'get',
     path: '/finds',
-    summary: "List the account's Finds",
+    summary: 'List the changes after revision `since`, or without it the records',
     security: 'session',
-    query: api.listFindsQuerySchema,
-    reply: [JSON_TYPE, api.findPageSchema],
+    query: listFindsQuerySchema,
+    reply: [JSON_TYPE, z.union([api.changePageSchema, api.findPageSchema])],
   },
   saveFind: {
     method: 'put',
     path: '/finds/{id}',
-    summary: 'Create or replace a Find, unless a newer version is stored',
+    summary: 'Create a Find, or replace its record or tombstone',
     security: 'session',
-    params: api.findParamsSchema,
+    params: findParamsSchema,
     body: [JSON_TYPE, api.sharedFindSchema],
     reply: [JSON_TYPE, api.remoteFindSchema],
-    errors: ['quota_exceeded', 'find_deleted'],
+    errors: ['quota_exceeded', 'revision_conflict', 'find_deleted'],
   },
   deleteFind: {
     method: 'delete',
     path: '/finds/{id}',
-    summary: 'Delete a Find and its photo, if they exist',
+    summary: 'Replace a Find and its photo with a tombstone',
     security: 'session',
-    params: api.findParamsSchema,
-    query: api.deleteFindQuerySchema,
-    errors: ['find_modified'],
+    params: findParamsSchema,
+    query: withdrawFindQuerySchema,
+    reply: [JSON_TYPE, api.tombstoneSchema],
+    errors: ['revision_conflict', 'find_modified'],
   },
   saveFindPhoto: {
     method: 'post',
     path: '/finds/{id}/photo',
     summary: "Store a Find's photo without its metadata",
     security: 'session',
-    params: api.findParamsSchema,
+    params: findParamsSchema,
+    query: savePhotoQuerySchema,
     body: [MULTIPART_TYPE, z.object({ photo })],
     reply: [JSON_TYPE, api.photoReplySchema],
-    errors: [...PHOTO_ERRORS, 'not_found'],
+    errors: [...PHOTO_ERRORS, 'not_found', 'revision_conflict'],
   },
   getFindPhoto: {
     method: 'get',
     path: '/finds/{id}/photo',
     summary: "Download a Find's photo",
     security: 'session',
-    params: api.findParamsSchema,
+    params: findParamsSchema,
     reply: ['image/jpeg'],
     errors: ['not_found'],
   },

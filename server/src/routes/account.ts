@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import {
+  accountSettingsChangeSchema,
   emailRequestSchema,
   SIGN_IN_CODE_LIFETIME_MINUTES,
   type VerifyReply,
@@ -19,6 +20,7 @@ import {
   generateSignInCode,
   hashSignInCode,
 } from '../secrets.ts';
+import { createRefusalError } from './refusals.ts';
 
 const MAX_GUESSES_PER_CODE = 5;
 const SECONDS_PER_HOUR = 3600;
@@ -75,9 +77,24 @@ export function createAccountRouter({ database, mailer }: Dependencies): Router 
     response.status(204).end();
   });
 
+  router.patch('/me', parseJsonBody, async (request, response) => {
+    const userId = await authenticateUser(request, database);
+    const change = parseInput(accountSettingsChangeSchema, request.body, 'body');
+    const settings = await database.settings.updateSettings(userId, change);
+    if (typeof settings === 'string') throw createRefusalError(settings);
+    response.json(settings);
+  });
+
+  // Never answers `unauthorized`, which a 1.0.0 client reads as a completed deletion.
   router.delete('/me', async (request, response) => {
-    const email = await database.accounts.deleteAccount(await authenticateUser(request, database));
-    if (email) await addressCodeLimiter.delete(toRateLimitKey(email));
+    const tokenHash = getBearerTokenHash(request, 'session_expired');
+    const session = await database.accounts.touchSession(tokenHash);
+    if (session?.isActive) {
+      const email = await database.accounts.deleteAccount(session.userId);
+      if (email) await addressCodeLimiter.delete(toRateLimitKey(email));
+    } else if (!(await database.accounts.hasDeletionReceipt(tokenHash))) {
+      throw new ApiError('session_expired', 'bearer token has no active session; nothing was deleted');
+    }
     response.status(204).end();
   });
 

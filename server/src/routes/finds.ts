@@ -1,34 +1,22 @@
-import {
-  type ApiErrorCode,
-  deleteFindQuerySchema,
-  type FindPage,
-  findParamsSchema,
-  listFindsQuerySchema,
-  type SharedFind,
-  sharedFindSchema,
-  toSharedPosition,
-} from '@leafmark/domain/api';
+import { type FindPage, sharedFindSchema } from '@leafmark/domain/api';
 import { type Request, Router } from 'express';
 import { ApiError } from '../apiError.ts';
-import type { SaveRefusal } from '../db/finds.ts';
+import type { WriteRefusal } from '../db/revisions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { authenticateUser } from '../middleware/authentication.ts';
 import { parseInput, parseJsonBody } from '../middleware/validation.ts';
 import { stripJpegMetadata } from '../photos/jpeg.ts';
 import { receivePhoto } from '../photos/upload.ts';
+import {
+  findParamsSchema,
+  listFindsQuerySchema,
+  savePhotoQuerySchema,
+  withdrawFindQuerySchema,
+} from './findQueries.ts';
+import { createRefusalError } from './refusals.ts';
 
-const PAGE_SIZE = 200;
-
-const ERRORS_BY_REFUSAL: Record<SaveRefusal, [ApiErrorCode, string]> = {
-  deleted: ['find_deleted', 'Find was deleted at or after body.updatedAt; a newer version shares it again'],
-  quotaExceeded: ['quota_exceeded', 'account has reached its quota of shared Finds'],
-  ownerMissing: ['unauthorized', 'account was deleted'],
-};
-
-function enforcePrecision({ lat, lng, accuracyM, ...find }: SharedFind): SharedFind {
-  if (lat === undefined || lng === undefined) return find;
-  return { ...find, ...toSharedPosition({ lat, lng, accuracyM }, find.locationPrecision) };
-}
+const FIND_PAGE_SIZE = 200;
+const CHANGE_PAGE_SIZE = 500;
 
 export function createFindsRouter({ database }: Dependencies): Router {
   /** Every query is keyed by the session's user, so another user's id addresses nothing. */
@@ -36,38 +24,51 @@ export function createFindsRouter({ database }: Dependencies): Router {
     const ownerId = await authenticateUser(request, database);
     return { ownerId, findId: parseInput(findParamsSchema, request.params, 'path').id };
   }
+
+  async function createWriteError(refusal: WriteRefusal, ownerId: string, findId: string) {
+    if (refusal !== 'revisionConflict') return createRefusalError(refusal);
+    return createRefusalError(refusal, { current: await database.changes.getCurrentChange(ownerId, findId) });
+  }
+
   const router = Router();
 
   router.get('/finds', async (request, response) => {
     const ownerId = await authenticateUser(request, database);
-    const { cursor } = parseInput(listFindsQuerySchema, request.query, 'query');
-    const finds = await database.finds.listFinds(ownerId, cursor, PAGE_SIZE);
-    response.json({ finds, nextCursor: finds[PAGE_SIZE - 1]?.id ?? null } satisfies FindPage);
+    const { since, cursor } = parseInput(listFindsQuerySchema, request.query, 'query');
+    if (since === undefined) {
+      const finds = await database.finds.listFinds(ownerId, cursor, FIND_PAGE_SIZE);
+      response.json({ finds, nextCursor: finds[FIND_PAGE_SIZE - 1]?.id ?? null } satisfies FindPage);
+      return;
+    }
+    const page = await database.changes.listChanges(ownerId, since, CHANGE_PAGE_SIZE);
+    if (typeof page === 'string') throw createRefusalError(page);
+    response.json(page);
   });
 
   router.put('/finds/:id', parseJsonBody, async (request, response) => {
     const { ownerId, findId } = await resolveFindKey(request);
-    const find = enforcePrecision(parseInput(sharedFindSchema, request.body, 'body'));
+    const find = parseInput(sharedFindSchema, request.body, 'body');
     const result = await database.finds.saveFind(ownerId, findId, find);
-    if (typeof result === 'string') throw new ApiError(...ERRORS_BY_REFUSAL[result]);
+    if (typeof result === 'string') throw await createWriteError(result, ownerId, findId);
     response.json(result);
   });
 
   router.delete('/finds/:id', async (request, response) => {
     const { ownerId, findId } = await resolveFindKey(request);
-    const { updatedAt } = parseInput(deleteFindQuerySchema, request.query, 'query');
-    if (!(await database.finds.deleteFind(ownerId, findId, updatedAt)))
-      throw new ApiError('find_modified', `Find ${findId} has a version newer than query.updatedAt`);
-    response.status(204).end();
+    const withdrawal = parseInput(withdrawFindQuerySchema, request.query, 'query');
+    const result = await database.tombstones.withdrawFind(ownerId, findId, withdrawal);
+    if (typeof result === 'string') throw await createWriteError(result, ownerId, findId);
+    if (withdrawal.baseRevision === undefined) response.status(204).end();
+    else response.json(result);
   });
 
   router.post('/finds/:id/photo', async (request, response) => {
     const { ownerId, findId } = await resolveFindKey(request);
+    const { baseRevision } = parseInput(savePhotoQuerySchema, request.query, 'query');
     const jpeg = await stripJpegMetadata(await receivePhoto(request, response));
-    const photoRemoteKey = await database.photos.savePhoto(ownerId, findId, jpeg);
-    if (!photoRemoteKey)
-      throw new ApiError('not_found', `Find ${findId} does not exist; PUT the record first`);
-    response.json({ photoRemoteKey });
+    const result = await database.photos.savePhoto(ownerId, findId, jpeg, baseRevision);
+    if (typeof result === 'string') throw await createWriteError(result, ownerId, findId);
+    response.json(result);
   });
 
   router.get('/finds/:id/photo', async (request, response) => {

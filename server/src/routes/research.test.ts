@@ -121,7 +121,7 @@ describe('GET /research/occurrences.zip', () => {
   });
 
   it('drops an unshared Find and its photo link, and keeps the id when it is shared again', async () => {
-    const { id } = await client.saveFindWithPhoto();
+    const { id, revision } = await client.saveFindWithPhoto();
     const { occurrences, media } = await downloadArchive();
     const { occurrenceID, identifier } = media[0];
     expect(occurrences).toMatchObject([{ occurrenceID }]);
@@ -131,7 +131,7 @@ describe('GET /research/occurrences.zip', () => {
     expect(await downloadArchive()).toMatchObject({ occurrences: [], media: [] });
     expect((await fetch(identifier)).status).toBe(404);
 
-    await client.saveFind({ updatedAt: '2025-07-01T00:00:00Z' }, id);
+    await client.saveFind({ baseRevision: revision + 1 }, id);
     expect((await downloadArchive()).occurrences).toMatchObject([{ occurrenceID }]);
   });
 

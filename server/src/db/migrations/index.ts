@@ -1,9 +1,10 @@
 import { type Migration, Migrator } from 'kysely';
 import type { QueryBuilder } from '../schema.ts';
 import * as initial from './0001Initial.ts';
+import * as revisions from './0002Revisions.ts';
 
 /** Append only: a released migration is never edited or renamed. */
-const MIGRATIONS: Record<string, Migration> = { '0001_initial': initial };
+const MIGRATIONS: Record<string, Migration> = { '0001_initial': initial, '0002_revisions': revisions };
 
 /** Kysely holds an advisory lock, so several instances may start at once. */
 export async function migrateToLatest(db: QueryBuilder): Promise<void> {

@@ -22,9 +22,9 @@ async function startInstance(database: TestDatabase) {
   return server;
 }
 
-async function startOnFixture() {
+async function startOnFixture(extraStatements = '') {
   const database = await createEmptyDatabase();
-  await database.queryRows(`${await readFile(FIXTURE_URL, 'utf8')} reset search_path;`);
+  await database.queryRows(`${await readFile(FIXTURE_URL, 'utf8')} reset search_path; ${extraStatements}`);
   return startInstance(database);
 }
 
@@ -67,6 +67,24 @@ describe('migrations', () => {
     expect((await server.sendRequest('PUT', `/finds/${DELETED_ID}`, session)).status).toBe(409);
     expect((await server.sendRequest('PUT', `/finds/${crypto.randomUUID()}`, session)).status).toBe(200);
     expect(await server.database.queryRows('select find_count from users')).toEqual([{ find_count: 3 }]);
+  });
+
+  it('gives revisions to version 1 rows, and drops the tombstone of a Find that was shared again', async () => {
+    const server = await startOnFixture(
+      `insert into find_tombstones select id, '${EXACT_ID}', '2025-01-01', '2025-01-01' from users`,
+    );
+    const token = 'fixture-token';
+    expect(await (await server.sendRequest('GET', '/finds?since=0', { token })).json()).toMatchObject({
+      changes: [
+        { id: EXACT_ID, revision: 1, lat: 51.478912, photoRemoteKey: expect.any(String) },
+        { id: ROUNDED_ID, revision: 2, locationPrecision: 'km1' },
+        { id: DELETED_ID, revision: 3, reason: 'unshared' },
+      ],
+      revision: 3,
+    });
+    const body = buildSharedFind({ baseRevision: 3 });
+    const response = await server.sendRequest('PUT', `/finds/${DELETED_ID}`, { token, body });
+    expect(await response.json()).toMatchObject({ id: DELETED_ID, revision: 4 });
   });
 
   it('gives a version 1 database the schema of a new one', async () => {
