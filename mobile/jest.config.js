@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'geodesy',
   'p-',
   'yocto-queue',
+  'stemmer',
 ];
 
 module.exports = {

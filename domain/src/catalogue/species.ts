@@ -52,3 +52,8 @@ export function getGenus(species: Species): string {
 export function isPoisonous({ toxicity }: Species): boolean {
   return toxicity === 'deadly' || toxicity === 'poisonous';
 }
+
+/** Sorts the most widely recorded species first. */
+export function compareByRange(first: Species, second: Species): number {
+  return (second.gbHectads ?? 0) - (first.gbHectads ?? 0);
+}

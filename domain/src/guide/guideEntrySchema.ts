@@ -26,6 +26,12 @@ export const guideEntrySchema = z.strictObject({
   floweringMonths: monthsSchema,
   /** Ascending, 1 = January. The months when ripe fruit or cones are most evident. */
   fruitingMonths: monthsSchema,
+  /** Ascending. The other months in which old, empty or unripe fruit is still conspicuous on the tree. */
+  persistentFruitMonths: monthsSchema.optional(),
+  /** What makes the tree easy to spot in particular months, and the plate that shows it. */
+  seasonalFeatures: z.array(z.strictObject({ months: monthsSchema, part: partSchema, feature: proseSchema })).optional(),
+  /** How often a walker in the UK meets it, wild or planted. */
+  abundance: z.enum(['common', 'frequent', 'occasional', 'rare']),
   /** Where the species grows in the UK. */
   habitat: proseSchema,
   origin: proseSchema,

@@ -1,39 +1,8 @@
-import guide from '../../data/guide.json' with { type: 'json' };
-import { getGenus, getSpecies } from '../catalogue/index.ts';
-import type { GuideEntry } from './guideEntrySchema.ts';
-
-export type { GuideEntry };
-
-// A test validates the file, which keeps schema parsing out of start-up.
-const storedEntries = new Map<string, GuideEntry>(Object.entries(guide));
-const resolvedEntries = new Map<string, GuideEntry>();
-
-/** The file stores each pair once, under either species. Same-genus pairs sort first. */
-function collectLookAlikes(speciesId: string, storedEntry: GuideEntry): GuideEntry['lookAlikes'] {
-  const reverseLookAlikes = [...storedEntries].flatMap(([otherId, { lookAlikes }]) =>
-    lookAlikes
-      .filter((lookAlike) => lookAlike.speciesId === speciesId)
-      .map(({ difference }) => ({ speciesId: otherId, difference })),
-  );
-  const lookAlikes = [...storedEntry.lookAlikes, ...reverseLookAlikes];
-  const genus = getGenus(getSpecies(speciesId));
-  const sameGenus = lookAlikes.filter((lookAlike) => getGenus(getSpecies(lookAlike.speciesId)) === genus);
-  return [...sameGenus, ...lookAlikes.filter((lookAlike) => !sameGenus.includes(lookAlike))];
-}
-
-/** Returns the same object for each call with `speciesId`. Look-alikes are symmetric. */
-export function getGuideEntry(speciesId: string): GuideEntry {
-  const cachedEntry = resolvedEntries.get(speciesId);
-  if (cachedEntry) return cachedEntry;
-
-  const storedEntry = storedEntries.get(speciesId);
-  if (!storedEntry) throw new RangeError(`speciesId "${speciesId}" has no guide entry`);
-  const entry = { ...storedEntry, lookAlikes: collectLookAlikes(speciesId, storedEntry) };
-  resolvedEntries.set(speciesId, entry);
-  return entry;
-}
-
-/** Returns the sentence that separates two species, if the guide lists them as look-alikes. */
-export function findDifference(speciesId: string, otherSpeciesId: string): string | undefined {
-  return getGuideEntry(speciesId).lookAlikes.find((other) => other.speciesId === otherSpeciesId)?.difference;
-}
+export { getDiseases, REPORTING_URLS } from './diseases.ts';
+export { findDifference, getGuideEntry, getStoredEntry, isCommon } from './guideEntries.ts';
+export type { GuideEntry } from './guideEntrySchema.ts';
+export * from './leafRetention.ts';
+export * from './monthlyTrees.ts';
+export * from './organTerms.ts';
+export * from './splitParagraphs.ts';
+export * from './vocabulary.ts';

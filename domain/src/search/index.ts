@@ -1,3 +1,3 @@
+export { findQueryPart, indexFeatureBatch } from './matchFeatures.ts';
 export * from './searchFinds.ts';
 export * from './searchSpecies.ts';
-export * from './splitSearchWords.ts';

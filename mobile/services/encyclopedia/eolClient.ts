@@ -1,5 +1,5 @@
 import type { Species } from '@leafmark/domain/catalogue';
-import { splitSearchWords } from '@leafmark/domain/search';
+import { splitSearchWords } from '@leafmark/domain/text';
 import { runWithTimeout } from '../runWithTimeout';
 import { pageReplySchema, parsePhoto, searchReplySchema } from './eolReplies';
 import type { Encyclopedia, SpeciesPhoto } from './types';

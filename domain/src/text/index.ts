@@ -4,6 +4,6 @@ export function splitSearchWords(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['‘’ʼ`\u00ad\u200b]/g, '')
-    .split(/[\s×.,()"“”‐-―-]+/)
+    .split(/[\s×.,;:!?/&#()[\]"“”‐-―-]+/)
     .filter((word) => word !== '' && word !== 'x');
 }
