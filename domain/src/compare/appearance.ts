@@ -56,6 +56,9 @@ const FRUIT_FORMS: Record<FruitTraits['kind'] | ConiferTraits['cone']['form'], F
   spiny: ['A huge, spiny cone', 'ball'],
 };
 
+/** Sumach's drupes are dry. */
+const BRISTLY_DRUPE_FORM: FormEntry = ['A furry spike', 'spike'];
+
 const BARK_FORMS: Record<BarkTraits['pattern'], FormEntry> = {
   smooth: ['Smooth', 'smooth'],
   fluted: ['Smooth and fluted', 'smooth'],
@@ -77,11 +80,13 @@ const BARK_FORMS: Record<BarkTraits['pattern'], FormEntry> = {
 
 /** A conifer's fruit is its cone. */
 export function getFruitAppearance(speciesId: string): Appearance & { lengthMm: number } {
-  const cone = getSpeciesTraits(speciesId).conifer?.cone;
+  const { conifer, fruit } = getSpeciesTraits(speciesId);
+  const cone = conifer?.cone;
   const { kind, color, lengthMm } = cone
     ? { kind: cone.form, color: cone.color, lengthMm: (cone.lengthMm[0] + cone.lengthMm[1]) / 2 }
     : getPartTraits(speciesId, 'fruit');
-  const [form, ...groups] = FRUIT_FORMS[kind];
+  const [form, ...groups] =
+    fruit?.kind === 'drupe' && fruit.skin === 'bristly' ? BRISTLY_DRUPE_FORM : FRUIT_FORMS[kind];
   return { form, groups, color, lengthMm };
 }
 

@@ -37,3 +37,8 @@ export function getColorName(hexColor: string): string {
 export function areColorsDistinct(firstColor: string, secondColor: string): boolean {
   return colord(firstColor).delta(secondColor) >= MIN_DISTINCT_DELTA;
 }
+
+/** CIELAB L*, from 0 to 100. */
+export function getLightness(hexColor: string): number {
+  return colord(hexColor).toLab().l;
+}

@@ -6,11 +6,15 @@ import { compareSpecies, replaceSpecies } from './index.ts';
 const getDifferences = (speciesIds, part) =>
   compareSpecies(speciesIds).find(({ parts }) => parts[0] === part).differences;
 
+const findRow = (speciesIds, part, topic) =>
+  getDifferences(speciesIds, part).find((row) => row.topic === topic);
+
 it('finds the classic differences between the two native oaks', () => {
   const oakIds = ['quercus-robur', 'quercus-petraea'];
   expect(getDifferences(oakIds, 'leaf')).toContainEqual({
     topic: 'Base',
     values: ['Two little ears', 'Tapering'],
+    otherValues: expect.anything(),
   });
   expect(getDifferences(oakIds, 'petiole')).toContainEqual({
     topic: 'Leaf stalk',
@@ -24,6 +28,40 @@ it('omits a character when one species also has the other’s form', () => {
   expect(
     getDifferences(['ilex-aquifolium', 'laurus-nobilis'], 'leaf').map(({ topic }) => topic),
   ).not.toContain('Edge');
+});
+
+it('gives the whole range of leaflets, and only where two ranges do not overlap', () => {
+  expect(findRow(['sorbus-aucuparia', 'sambucus-nigra'], 'leaf', 'Leaflet count').values).toEqual([
+    '11 to 17',
+    '5 to 7',
+  ]);
+  expect(findRow(['sorbus-aucuparia', 'fraxinus-excelsior'], 'leaf', 'Leaflet count')).toBeUndefined();
+});
+
+it('lists the other forms of a variable character', () => {
+  expect(findRow(['salix-cinerea', 'salix-viminalis'], 'leaf', 'Tip').otherValues[0]).toContainEqual(
+    expect.stringMatching(/blunt/i),
+  );
+});
+
+it.each([
+  ['sorbus-aucuparia', 'sambucus-nigra', ['Red', 'Black']],
+  // Wayfaring tree's berries are red before they are black, and plums come in every colour.
+  ['viburnum-lantana', 'viburnum-opulus', undefined],
+  ['prunus-domestica', 'cydonia-oblonga', undefined],
+])('gives the fruit colours of %s and %s as %j', (firstId, secondId, expectedValues) => {
+  expect(findRow([firstId, secondId], 'fruit', 'Colour')?.values).toEqual(expectedValues);
+});
+
+it.each([
+  ['syringa-vulgaris', 'fruit', 'Green'],
+  ['rhus-typhina', 'fruit', 'Fleshy'],
+  ['hippophae-rhamnoides', 'flower', 'Flowers with petals'],
+])('never describes %s’s %s as %j', (speciesId, part, wrongValue) => {
+  const values = SPECIES.flatMap(({ id }) =>
+    getDifferences([speciesId, id], part).map(({ values }) => values[0]),
+  );
+  expect(values).not.toContain(wrongValue);
 });
 
 it('pairs the equivalent parts of a broadleaf and a conifer', () => {

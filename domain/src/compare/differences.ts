@@ -1,11 +1,12 @@
 import {
-  getAnswerLabel,
-  getForms,
-  isRuledOutBy,
-  QUESTION_IDS,
-  QUESTIONS,
-  type QuestionId,
-} from '../key/index.ts';
+  getFeatureTerm,
+  getGuideEntry,
+  getLeafRetention,
+  getOrganTerms,
+  type Organ,
+} from '../guide/index.ts';
+import { getAnswerLabel, getForms, isRuledOutBy, QUESTIONS, type QuestionId } from '../key/index.ts';
+import { splitSearchWords } from '../text/index.ts';
 import { getSpeciesTraits, type SpeciesTraits } from '../traits/index.ts';
 import {
   areFormsDistinct,
@@ -14,20 +15,51 @@ import {
   getSizeRatio,
   type Appearance,
 } from './appearance.ts';
-import { areColorsDistinct, getColorName } from './colors.ts';
+import { areColorsDistinct, getColorName, getLightness } from './colors.ts';
 
 export type Pair<Value> = readonly [Value, Value];
 
 export interface Difference {
   topic: string;
   values: Pair<string>;
+  /** The less usual forms of each species, which the text beside the table may describe. */
+  otherValues?: Pair<string[]>;
 }
 
 const MIN_SIZE_RATIO = 1.6;
-/** The key's bins would exaggerate a small difference across a boundary, so these are compared by ratio. */
-const BINNED_LENGTH_IDS: QuestionId[] = ['length', 'needleLength', 'petioleLength'];
+/** The text calls fruit on a shorter stalk than this short-stalked or stalkless. */
+const MIN_FRUIT_STALK_MM = 20;
+/** In CIELAB units. */
+const MIN_LIGHTNESS_DIFFERENCE = 25;
 const TWIG_IDS: QuestionId[] = ['petioleSection', 'glands', 'stipules', 'thorns'];
-const FOLIAGE_IDS = QUESTION_IDS.filter((id) => !TWIG_IDS.includes(id) && !BINNED_LENGTH_IDS.includes(id));
+/** Omits lengths and counts, because the key's bins misstate a range that crosses a boundary. */
+const FOLIAGE_IDS: QuestionId[] = [
+  'kind',
+  'lobePattern',
+  'lobeTips',
+  'lobeDepth',
+  'leafletPattern',
+  'shape',
+  'margin',
+  'base',
+  'apex',
+  'veins',
+  'underside',
+  'hair',
+  'texture',
+  'gloss',
+  'arrangement',
+  'needleGrouping',
+  'needlePosture',
+  'needleTip',
+  'needleUnderside',
+  'needleBase',
+  'needleTexture',
+  'foliageColor',
+  'spray',
+  'sprayUnderside',
+];
+const WINTER_LABELS = { evergreen: 'Evergreen', semiEvergreen: undefined, deciduous: 'Leaves die off' };
 
 export function mapPair<Input, Output>(pair: Pair<Input>, transform: (value: Input) => Output): Pair<Output> {
   return [transform(pair[0]), transform(pair[1])];
@@ -52,24 +84,49 @@ function compareLengths(
   return [{ topic, values: first > second ? ['Longer', 'Shorter'] : ['Shorter', 'Longer'] }];
 }
 
-function compareColors(topic: string, [first, second]: Pair<string | undefined>): Difference[] {
-  if (!first || !second || !areColorsDistinct(first, second)) return [];
-  return compareLabels(topic, [getColorName(first), getColorName(second)]);
+function compareCounts(topic: string, [first, second]: Pair<Pair<number> | undefined>): Difference[] {
+  if (!first || !second || Math.max(first[0], second[0]) <= Math.min(first[1], second[1])) return [];
+  return [
+    {
+      topic,
+      values: mapPair([first, second], ([min, max]) => (min === max ? `${min}` : `${min} to ${max}`)),
+    },
+  ];
 }
 
-function compareAppearances(topic: string, appearances: Pair<Appearance>): Difference[] {
-  return [
-    ...(areFormsDistinct(...appearances)
-      ? compareLabels(
-          topic,
-          mapPair(appearances, ({ form }) => form),
-        )
-      : []),
-    ...compareColors(
-      'Colour',
-      mapPair(appearances, ({ color }) => color),
-    ),
-  ];
+/**
+ * A trait holds the one colour that the plate is drawn in, whereas fruit ripens and garden forms vary. So each
+ * colour must be in its own species' text, and not in the other's.
+ */
+function compareColors(
+  topic: string,
+  speciesIds: Pair<string>,
+  organ: Organ,
+  [first, second]: Pair<string | undefined>,
+): Difference[] {
+  if (!first || !second || !areColorsDistinct(first, second)) return [];
+  const names = mapPair([first, second], getColorName);
+  const isInText = (speciesId: string, colorName: string) =>
+    splitSearchWords(colorName.replace(/^(Pale|Dark) /, '')).every((word) =>
+      getOrganTerms(speciesId, organ).has(getFeatureTerm(word)),
+    );
+  const isConfirmed = speciesIds.every((speciesId, speciesIndex) =>
+    names.every((name, nameIndex) => isInText(speciesId, name) === (nameIndex === speciesIndex)),
+  );
+  return isConfirmed ? [{ topic, values: names }] : [];
+}
+
+/** For bark and seeds, whose greys and browns have no agreed names. */
+function compareLightness([first, second]: Pair<string | undefined>): Difference[] {
+  const difference = first && second ? getLightness(first) - getLightness(second) : 0;
+  if (Math.abs(difference) < MIN_LIGHTNESS_DIFFERENCE) return [];
+  return [{ topic: 'Colour', values: difference > 0 ? ['Paler', 'Darker'] : ['Darker', 'Paler'] }];
+}
+
+function compareForms(topic: string, appearances: Pair<Appearance>): Difference[] {
+  return areFormsDistinct(...appearances)
+    ? [{ topic, values: mapPair(appearances, ({ form }) => form) }]
+    : [];
 }
 
 /** A character differs if neither species shows the typical form of the other. */
@@ -77,34 +134,43 @@ function compareKeyCharacters(questionIds: QuestionId[], speciesIds: Pair<string
   const [firstId, secondId] = speciesIds;
   return questionIds
     .filter((id) => isRuledOutBy(id, firstId, secondId) && isRuledOutBy(id, secondId, firstId))
-    .map((id) => ({
-      topic: QUESTIONS[id].topic,
-      values: mapPair(speciesIds, (speciesId) => getAnswerLabel(id, getForms(speciesId, id)[0])),
-    }));
+    .map((id) => {
+      const labels = mapPair(speciesIds, (speciesId) =>
+        getForms(speciesId, id).map((form) => getAnswerLabel(id, form)),
+      );
+      return {
+        topic: QUESTIONS[id].topic,
+        values: mapPair(labels, ([typicalLabel = '']) => typicalLabel),
+        otherValues: mapPair(labels, ([, ...otherLabels]) => otherLabels),
+      };
+    });
 }
 
 export function compareFoliage(speciesIds: Pair<string>): Difference[] {
   return [
     ...compareKeyCharacters(FOLIAGE_IDS, speciesIds),
+    ...compareCounts(
+      'Leaflet count',
+      readTraits(speciesIds, ({ leaf }) => leaf?.leaflets?.count),
+    ),
     ...compareLengths(
       'Length',
       readTraits(speciesIds, ({ leaf, conifer }) => (leaf ?? conifer?.foliage)?.lengthMm),
     ),
     ...compareLabels(
       'In winter',
-      readTraits(speciesIds, ({ leaf, conifer }) => {
-        if (leaf?.otherForms.evergreen) return undefined;
-        return (leaf?.evergreen ?? !conifer?.foliage.deciduous) ? 'Evergreen' : 'Leaves die off';
-      }),
+      mapPair(speciesIds, (speciesId) => WINTER_LABELS[getLeafRetention(speciesId)]),
     ),
   ];
 }
 
 export function compareFlowers(speciesIds: Pair<string>): Difference[] {
-  const flowers = readTraits(speciesIds, ({ flower }) => {
-    const inflorescence = flower?.inflorescences[0];
+  const flowers = mapPair(speciesIds, (speciesId) => {
+    const inflorescence = getSpeciesTraits(speciesId).flower?.inflorescences[0];
     if (inflorescence?.type === 'catkin') return { form: 'Catkins', color: undefined };
-    const color = inflorescence?.floret.petals?.color;
+    // The trait also holds sepals that are drawn as petals.
+    const hasSepalsOnly = getGuideEntry(speciesId).partNotes.flower?.includes('without petals');
+    const color = hasSepalsOnly ? undefined : inflorescence?.floret.petals?.color;
     return { form: color && 'Flowers with petals', color };
   });
   return [
@@ -114,23 +180,38 @@ export function compareFlowers(speciesIds: Pair<string>): Difference[] {
     ),
     ...compareColors(
       'Petals',
+      speciesIds,
+      'flower',
       mapPair(flowers, ({ color }) => color),
     ),
+  ];
+}
+
+function compareFruitSizes(speciesIds: Pair<string>): Difference[] {
+  const stalkLengths = readTraits(speciesIds, ({ fruit }) =>
+    fruit ? fruit.cluster.peduncleMm + fruit.cluster.pedicelMm : 0,
+  );
+  return [
+    ...compareLengths(
+      'Length',
+      mapPair(speciesIds, (speciesId) => getFruitAppearance(speciesId).lengthMm),
+    ),
+    ...(Math.max(...stalkLengths) < MIN_FRUIT_STALK_MM ? [] : compareLengths('Stalk', stalkLengths)),
   ];
 }
 
 export function compareFruit(speciesIds: Pair<string>): Difference[] {
   const appearances = mapPair(speciesIds, getFruitAppearance);
   return [
-    ...compareAppearances('Form', appearances),
-    ...compareLengths(
-      'Length',
-      mapPair(appearances, ({ lengthMm }) => lengthMm),
+    ...compareForms('Form', appearances),
+    ...compareColors(
+      'Colour',
+      speciesIds,
+      'fruit',
+      mapPair(appearances, ({ color }) => color),
     ),
-    ...compareLengths(
-      'Stalk',
-      readTraits(speciesIds, ({ fruit }) => fruit && fruit.cluster.peduncleMm + fruit.cluster.pedicelMm),
-    ),
+    // Across forms the sizes measure different things, such as one capsule of a catkin and a whole cone.
+    ...(appearances[0].form === appearances[1].form ? compareFruitSizes(speciesIds) : []),
   ];
 }
 
@@ -147,6 +228,8 @@ export function compareTwigs(speciesIds: Pair<string>): Difference[] {
     ),
     ...compareColors(
       'Bud colour',
+      speciesIds,
+      'bud',
       readTraits(speciesIds, ({ twig }) => twig?.bud.color),
     ),
   ];
@@ -159,13 +242,18 @@ export function compareSeeds(speciesIds: Pair<string>): Difference[] {
       'Length',
       mapPair(seeds, (seed) => seed?.lengthMm),
     ),
-    ...compareColors(
-      'Colour',
-      readTraits(speciesIds, ({ seed, conifer }) => seed?.arilColor ?? (seed ?? conifer?.seed)?.color),
+    ...compareLightness(
+      readTraits(speciesIds, ({ seed, conifer }) =>
+        seed?.arilColor ? undefined : (seed ?? conifer?.seed)?.color,
+      ),
     ),
   ];
 }
 
 export function compareBark(speciesIds: Pair<string>): Difference[] {
-  return compareAppearances('Pattern', mapPair(speciesIds, getBarkAppearance));
+  const appearances = mapPair(speciesIds, getBarkAppearance);
+  return [
+    ...compareForms('When mature', appearances),
+    ...compareLightness(mapPair(appearances, ({ color }) => color)),
+  ];
 }

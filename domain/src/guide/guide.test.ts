@@ -50,7 +50,9 @@ describe('guide data', () => {
     expect(findDuplicates([...entry.fruitingMonths, ...(entry.persistentFruitMonths ?? [])])).toEqual([]);
     const seasonalFeatures = entry.seasonalFeatures ?? [];
     expect(findDuplicates(seasonalFeatures.flatMap(({ months }) => months))).toEqual([]);
-    expect(getSpeciesParts(species)).toEqual(expect.arrayContaining(seasonalFeatures.map(({ part }) => part)));
+    expect(getSpeciesParts(species)).toEqual(
+      expect.arrayContaining(seasonalFeatures.map(({ part }) => part)),
+    );
   });
 
   it('repeats no sentence between descriptions', () => {
@@ -104,9 +106,12 @@ describe('guide data', () => {
   });
 
   it('shows fruit in January for ash, alder, larch and every tree whose text says that it lasts the winter', () => {
-    const persistencePattern = /\b(cones?|keys|pods?|berries|fruit spikes|seed heads)\b[^.;]*\b((through(out)?|all) (the )?winter|all year|for (several )?years)/i;
+    const persistencePattern =
+      /\b(cones?|keys|pods?|berries|fruit spikes|seed heads)\b[^.;]*\b((through(out)?|all) (the )?winter|all year|for (several )?years)/i;
     const speciesIds = Object.entries(guide)
-      .filter(([, { description, fieldMarks, partNotes }]) => persistencePattern.test([description, ...fieldMarks, ...Object.values(partNotes)].join(' ')))
+      .filter(([, { description, fieldMarks, partNotes }]) =>
+        persistencePattern.test([description, ...fieldMarks, ...Object.values(partNotes)].join(' ')),
+      )
       .map(([id]) => id);
     expect(speciesIds).toEqual(expect.arrayContaining(['alnus-glutinosa', 'larix-decidua']));
     const blankIds = [...speciesIds, 'fraxinus-excelsior'].filter((id) => {
@@ -157,7 +162,9 @@ describe('getDiseases', () => {
     ['castanea-sativa', 'Phytophthora ramorum'],
     ['ulmus-glabra', 'Dutch elm disease'],
   ])('lists for %s: %s', (speciesId, name) => {
-    expect(getDiseases(getSpecies(speciesId)).filter((disease) => disease.name.includes(name))).toHaveLength(1);
+    expect(getDiseases(getSpecies(speciesId)).filter((disease) => disease.name.includes(name))).toHaveLength(
+      1,
+    );
   });
 
   it('has only hosts that are in the catalogue', () => {
@@ -167,12 +174,16 @@ describe('getDiseases', () => {
 });
 
 describe('getMonthlyTrees', () => {
-  const getIds = (month, foundIds = []) => getMonthlyTrees(month, new Set(foundIds)).map(({ species }) => species.id);
+  const getIds = (month, foundIds = []) =>
+    getMonthlyTrees(month, new Set(foundIds)).map(({ species }) => species.id);
 
-  it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])('has four common trees in month %i, and four more once they are found', (month) => {
-    const speciesIds = [...getIds(month), ...getIds(month, getIds(month))];
-    expect(new Set(speciesIds.filter(isCommon)).size).toBe(8);
-  });
+  it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])(
+    'has four common trees in month %i, and four more once they are found',
+    (month) => {
+      const speciesIds = [...getIds(month), ...getIds(month, getIds(month))];
+      expect(new Set(speciesIds.filter(isCommon)).size).toBe(8);
+    },
+  );
 
   it('names the feature of the month', () => {
     const findElder = (month) => getMonthlyTrees(month, { has: (id) => id !== 'sambucus-nigra' })[0]?.part;

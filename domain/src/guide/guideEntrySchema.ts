@@ -29,7 +29,9 @@ export const guideEntrySchema = z.strictObject({
   /** Ascending. The other months in which old, empty or unripe fruit is still conspicuous on the tree. */
   persistentFruitMonths: monthsSchema.optional(),
   /** What makes the tree easy to spot in particular months, and the plate that shows it. */
-  seasonalFeatures: z.array(z.strictObject({ months: monthsSchema, part: partSchema, feature: proseSchema })).optional(),
+  seasonalFeatures: z
+    .array(z.strictObject({ months: monthsSchema, part: partSchema, feature: proseSchema }))
+    .optional(),
   /** How often a walker in the UK meets it, wild or planted. */
   abundance: z.enum(['common', 'frequent', 'occasional', 'rare']),
   /** Where the species grows in the UK. */

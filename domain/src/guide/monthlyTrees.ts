@@ -10,7 +10,10 @@ export interface MonthlyTree {
 }
 
 /** Returns unfound trees that stand out in `month` (1 = January): common ones first, then the shortest seasons. */
-export function getMonthlyTrees(month: number, foundSpeciesIds: Pick<ReadonlySet<string>, 'has'>): MonthlyTree[] {
+export function getMonthlyTrees(
+  month: number,
+  foundSpeciesIds: Pick<ReadonlySet<string>, 'has'>,
+): MonthlyTree[] {
   return SPECIES.filter(({ id }) => !foundSpeciesIds.has(id))
     .flatMap((species) =>
       (getStoredEntry(species.id).seasonalFeatures ?? [])

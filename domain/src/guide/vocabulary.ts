@@ -86,7 +86,9 @@ export function getFeatureTerm(word: string): string {
 export const ORGANS = Object.keys(ORGAN_NOUNS) as Organ[];
 
 const organsByTerm = new Map(
-  ORGANS.flatMap((organ) => ORGAN_NOUNS[organ].split(' ').map((noun) => [getFeatureTerm(noun), organ] as const)),
+  ORGANS.flatMap((organ) =>
+    ORGAN_NOUNS[organ].split(' ').map((noun) => [getFeatureTerm(noun), organ] as const),
+  ),
 );
 
 /** Assigns each word to the next organ named, or else the last: "black buds on grey twigs", "bark is white". */

@@ -19,7 +19,15 @@ function getHueName(color: string | undefined): string | undefined {
 function describeFoliage({ leaf, conifer }: SpeciesTraits): Phrases {
   if (conifer) {
     const { arrangement, form, texture, tip, scent, colorName } = conifer.foliage;
-    return [arrangement !== 'scales' && 'needle', arrangement, form, texture, tip, scent, colorName.replace('G', ' g')];
+    return [
+      arrangement !== 'scales' && 'needle',
+      arrangement,
+      form,
+      texture,
+      tip,
+      scent,
+      colorName.replace('G', ' g'),
+    ];
   }
   if (!leaf) return [];
   return [
@@ -70,7 +78,11 @@ export function describeOrgans(speciesId: string): Record<Organ, string> {
       twig?.bud.surface,
       twig && (twig.arrangement === 'opposite' || twig.arrangement === 'whorled' ? 'opposite' : 'alternate'),
     ]),
-    twig: joinPhrases([getHueName(twig?.shoot.sunColor ?? twig?.shoot.color), twig?.shoot.surface, leaf?.thorns && 'thorny spiny']),
+    twig: joinPhrases([
+      getHueName(twig?.shoot.sunColor ?? twig?.shoot.color),
+      twig?.shoot.surface,
+      leaf?.thorns && 'thorny spiny',
+    ]),
     flower: joinPhrases(describeFlowers(traits)),
     fruit: joinPhrases(fruitPhrases),
     // Walkers call a dry fruit a seed: "winged seeds", "helicopter seeds".

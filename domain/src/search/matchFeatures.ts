@@ -27,7 +27,10 @@ const joinTerms = (text: string) => splitSearchWords(text).map(getFeatureTerm).j
 
 function createDocument(species: Species): Record<string, string> {
   const descriptions = describeOrgans(species.id);
-  const document: Record<string, string> = { id: species.id, wholeTree: joinTerms(describeWholeTree(species)) };
+  const document: Record<string, string> = {
+    id: species.id,
+    wholeTree: joinTerms(describeWholeTree(species)),
+  };
   for (const organ of ORGANS) {
     document[`${organ}:traits`] = joinTerms(`${organ} ${descriptions[organ]}`);
     document[`${organ}:text`] = [getFeatureTerm(organ), ...getOrganTerms(species.id, organ)].join(' ');
@@ -53,7 +56,10 @@ function parseFeatures(queryText: string) {
 }
 
 /** Ranks by a match with the typical traits, then by being common, then by a match with the text. */
-export function matchFeatures(queryText: string, options: { prefix?: boolean; fuzzy?: number } = {}): Species[] {
+export function matchFeatures(
+  queryText: string,
+  options: { prefix?: boolean; fuzzy?: number } = {},
+): Species[] {
   indexFeatureBatch(Infinity);
   const features = parseFeatures(queryText);
   const searchSources = (sources: readonly Source[]) =>
@@ -70,7 +76,10 @@ export function matchFeatures(queryText: string, options: { prefix?: boolean; fu
 
   const traitMatches = new Set(searchSources(['traits']));
   const textMatches = new Set(searchSources(['text']));
-  const getScore = (species: Species) => 4 * Number(traitMatches.has(species)) + 2 * Number(isCommon(species.id)) + Number(textMatches.has(species));
+  const getScore = (species: Species) =>
+    4 * Number(traitMatches.has(species)) +
+    2 * Number(isCommon(species.id)) +
+    Number(textMatches.has(species));
   return searchSources(SOURCES).sort(
     (first, second) => getScore(second) - getScore(first) || compareByRange(first, second),
   );

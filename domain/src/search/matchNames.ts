@@ -56,5 +56,8 @@ export function matchNameInfix(words: string[]): Species[] {
 
 /** Returns the species with a name that matches every word. */
 export function matchNameWords(words: string[], createQuery: (word: string) => Query): Species[] {
-  return searchNames({ fields: ['words'], combineWith: 'AND', queries: words.map(createQuery) }, words.length);
+  return searchNames(
+    { fields: ['words'], combineWith: 'AND', queries: words.map(createQuery) },
+    words.length,
+  );
 }

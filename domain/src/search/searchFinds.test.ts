@@ -6,7 +6,11 @@ const finds = [
   { label: 'Gran’s café' },
   { label: 'Church gate (north)', speciesId: 'taxus-baccata' },
   { status: 'unidentified', speciesId: undefined },
-  { label: 'Tag 0472', notes: 'Two owls by the washing line/farmyard. 大きな木', speciesId: 'betula-pendula' },
+  {
+    label: 'Tag 0472',
+    notes: 'Two owls by the washing line/farmyard. 大きな木',
+    speciesId: 'betula-pendula',
+  },
 ].map(createSampleFind);
 
 it.each([

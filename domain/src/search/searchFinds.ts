@@ -48,22 +48,30 @@ const getSpeciesIds = (species: Species[]) => new Set<string | undefined>(specie
 
 /** A tree's name is never a misspelling: "elder" must not find alders. */
 function createMisspellingQuery(word: string): Query {
-  return matchNameWords([word], createExactQuery).length > 0 ? createPrefixQuery(word) : createFuzzyQuery(word);
+  return matchNameWords([word], createExactQuery).length > 0
+    ? createPrefixQuery(word)
+    : createFuzzyQuery(word);
 }
 
-function createWordPredicate(queryWord: string, createQuery: (word: string) => Query): (find: Find) => boolean {
+function createWordPredicate(
+  queryWord: string,
+  createQuery: (word: string) => Query,
+): (find: Find) => boolean {
   // Numbers and other scripts have no English stem or spelling, and some scripts have no word breaks.
-  if (!LATIN_WORD_PATTERN.test(queryWord))
-    return (find) => indexFind(find).includes(queryWord);
+  if (!LATIN_WORD_PATTERN.test(queryWord)) return (find) => indexFind(find).includes(queryWord);
 
-  const speciesIds = getSpeciesIds([...matchNameWords([queryWord], createQuery), ...matchNameInfix([queryWord])]);
+  const speciesIds = getSpeciesIds([
+    ...matchNameWords([queryWord], createQuery),
+    ...matchNameInfix([queryWord]),
+  ]);
   const typedText = queryWord.length < MIN_INFIX_LENGTH ? ` ${queryWord}` : queryWord;
   const otherForms = vocabularyIndex
     .search(createQuery(queryWord))
     .map(({ id }) => ` ${id as string} `)
     .filter((form) => !form.includes(typedText));
   const substrings = [typedText, ...otherForms];
-  return (find) => speciesIds.has(find.speciesId) || substrings.some((substring) => indexFind(find).includes(substring));
+  return (find) =>
+    speciesIds.has(find.speciesId) || substrings.some((substring) => indexFind(find).includes(substring));
 }
 
 /**
@@ -82,10 +90,18 @@ export function searchFinds(finds: readonly Find[], queryText: string): readonly
 
   function filterBySpecies(): Find[] {
     // Where every word occurs in some Find, as in "english oak gate", none of them is an author to ignore.
-    if (!findQueryPart(queryText) && words.every((word) => finds.some(createWordPredicate(word, createPrefixQuery)))) return [];
+    if (
+      !findQueryPart(queryText) &&
+      words.every((word) => finds.some(createWordPredicate(word, createPrefixQuery)))
+    )
+      return [];
     const speciesIds = getSpeciesIds(searchSpecies(queryText));
     return finds.filter(({ speciesId }) => speciesIds.has(speciesId));
   }
 
-  return getFirstMatches([() => filterByWords(createPrefixQuery), filterBySpecies, () => filterByWords(createMisspellingQuery)]);
+  return getFirstMatches([
+    () => filterByWords(createPrefixQuery),
+    filterBySpecies,
+    () => filterByWords(createMisspellingQuery),
+  ]);
 }

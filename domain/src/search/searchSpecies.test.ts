@@ -64,7 +64,9 @@ it.each([
 });
 
 it('finds exactly the conifers, and exactly the species marked as poisonous', () => {
-  expect(new Set(searchSpecies('conifer'))).toEqual(new Set(SPECIES.filter(({ group }) => group === 'conifer')));
+  expect(new Set(searchSpecies('conifer'))).toEqual(
+    new Set(SPECIES.filter(({ group }) => group === 'conifer')),
+  );
   expect(new Set(searchSpecies('poisonous'))).toEqual(new Set(SPECIES.filter(isPoisonous)));
 });
 
@@ -95,12 +97,16 @@ describe('field case 31', () => {
     ['Salix spp', 'Salix'],
     ["Malus 'John Downie'", 'Malus'],
   ])('finds for %j the genus %s', (query, genus) => {
-    expect(new Set(searchSpecies(query))).toEqual(new Set(SPECIES.filter((species) => getGenus(species) === genus)));
+    expect(new Set(searchSpecies(query))).toEqual(
+      new Set(SPECIES.filter((species) => getGenus(species) === genus)),
+    );
   });
 
   it('finds every common name in the plural', () => {
     const pluralize = (name) => name.replace(/(?<![aeiou])y$/, 'ie').replace(/(s|x|ch|sh)$/, '$1e') + 's';
-    expect(SPECIES.filter((species) => searchSpecies(pluralize(species.commonName))[0] !== species)).toEqual([]);
+    expect(SPECIES.filter((species) => searchSpecies(pluralize(species.commonName))[0] !== species)).toEqual(
+      [],
+    );
   });
 
   it('finds every common name with two letters swapped', () => {
@@ -108,7 +114,9 @@ describe('field case 31', () => {
       const letters = [...species.commonName];
       const pairs = [...species.commonName.matchAll(/(?=[a-z]{2})/g)];
       const { index } = pairs[speciesIndex % pairs.length];
-      return !searchSpecies(letters.toSpliced(index, 2, letters[index + 1], letters[index]).join('')).includes(species);
+      return !searchSpecies(
+        letters.toSpliced(index, 2, letters[index + 1], letters[index]).join(''),
+      ).includes(species);
     });
     expect(missedSpecies).toEqual([]);
   });
@@ -149,5 +157,6 @@ it('combines a family name with the filters', () => {
 
 it('returns everything for a blank query and nothing for an unknown name', () => {
   expect(searchSpecies('  ')).toEqual(SPECIES);
-  for (const query of ['[zzzz*', 'rhododendron', 'constructor', 'zq '.repeat(5000)]) expect(searchSpecies(query)).toEqual([]);
+  for (const query of ['[zzzz*', 'rhododendron', 'constructor', 'zq '.repeat(5000)])
+    expect(searchSpecies(query)).toEqual([]);
 });

@@ -31,7 +31,10 @@ const genera = new Set(SPECIES.map((species) => getGenus(species).toLowerCase())
 
 /** As in a book's index, English oak is under both E and O. */
 function getInitials({ commonName }: Species): string[] {
-  const lastWord = commonName.replace(/ tree$| of .*/, '').split(' ').at(-1)!;
+  const lastWord = commonName
+    .replace(/ tree$| of .*/, '')
+    .split(' ')
+    .at(-1)!;
   return [commonName.charAt(0), lastWord.charAt(0).toUpperCase()];
 }
 

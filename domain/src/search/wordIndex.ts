@@ -8,7 +8,9 @@ const LETTERS_PER_EDIT = 4;
 const MAX_EDIT_DISTANCE = 2;
 
 export const STOP_WORDS = new Set(
-  'a an and are has have in is it its like of on shape shaped sp species spp that the tree trees very with'.split(' '),
+  'a an and are has have in is it its like of on shape shaped sp species spp that the tree trees very with'.split(
+    ' ',
+  ),
 );
 
 export function splitQuery(queryText: string): string[] {

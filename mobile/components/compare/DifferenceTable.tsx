@@ -5,28 +5,53 @@ import { radii, spacing, tones } from '../../styles/tokens';
 import { Text } from '../base/Text';
 import { Columns } from './Columns';
 
+function describeOtherValues({ otherValues }: Difference, index: number): string | undefined {
+  const labels = otherValues?.[index] ?? [];
+  return labels.length === 0 ? undefined : `Sometimes ${labels.join(', or ').toLowerCase()}`;
+}
+
 interface DifferenceTableProps {
   speciesIds: Pair<string>;
   differences: Difference[];
 }
 
 export function DifferenceTable({ speciesIds, differences }: DifferenceTableProps) {
-  const describeValues = (values: Pair<string>) =>
-    speciesIds.map((speciesId, index) => `${getSpecies(speciesId).commonName}: ${values[index]}.`).join(' ');
+  const describeValues = (difference: Difference) =>
+    speciesIds
+      .map((speciesId, index) => {
+        const forms = [difference.values[index], describeOtherValues(difference, index)].filter(Boolean);
+        return `${getSpecies(speciesId).commonName}: ${forms.join('. ')}.`;
+      })
+      .join(' ');
 
   return (
     <View style={styles.table}>
-      {differences.map(({ topic, values }) => (
-        <View key={topic} accessible role="group" aria-label={`${topic}. ${describeValues(values)}`}>
+      {differences.map((difference) => (
+        <View
+          key={difference.topic}
+          accessible
+          role="group"
+          aria-label={`${difference.topic}. ${describeValues(difference)}`}
+        >
           <Text variant="eyebrow" centered style={styles.topic}>
-            {topic}
+            {difference.topic}
           </Text>
           <Columns
-            renderColumn={(index) => (
-              <Text variant="label" centered>
-                {values[index]}
-              </Text>
-            )}
+            renderColumn={(index) => {
+              const otherValues = describeOtherValues(difference, index);
+              return (
+                <View>
+                  <Text variant="label" centered>
+                    {difference.values[index]}
+                  </Text>
+                  {otherValues !== undefined && (
+                    <Text variant="caption" centered>
+                      {otherValues}
+                    </Text>
+                  )}
+                </View>
+              );
+            }}
           />
         </View>
       ))}
