@@ -1,14 +1,17 @@
 import {
+  accountSettingsSchema,
+  changePageSchema,
+  conflictReplySchema,
   errorReplySchema,
-  findPageSchema,
   identifyReplySchema,
   photoReplySchema,
   remoteFindSchema,
+  tombstoneSchema,
   verifyReplySchema,
 } from '@leafmark/domain/api';
 import { SPECIES } from '@leafmark/domain/catalogue';
-import type * as z from 'zod/mini';
-import { ApiError } from './apiError';
+import * as z from 'zod/mini';
+import { ApiError, ConflictError } from './apiError';
 import { runWithTimeout, TimeoutError } from './runWithTimeout';
 import type { ApiClient } from './storeServices';
 
@@ -17,7 +20,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const PHOTO_TIMEOUT_MS = 60_000;
 
 interface ApiRequest<T> {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   token?: string;
   json?: unknown;
@@ -59,7 +62,8 @@ async function readJpeg(response: Response): Promise<Uint8Array<ArrayBuffer>> {
 
 async function readError(response: Response): Promise<ApiError> {
   const { status } = response;
-  const reply = await parseReply(response, errorReplySchema);
+  const reply = await parseReply(response, z.union([conflictReplySchema, errorReplySchema]));
+  if (reply && 'current' in reply) return new ConflictError(reply.current);
   const retryAfterMs = Number(response.headers.get('retry-after')) * 1000 || undefined;
   return new ApiError(reply?.error.code ?? 'invalid_reply', reply?.error.message ?? `HTTP status ${status}`, {
     status,
@@ -137,23 +141,21 @@ export function createApiClient(apiUrl: string): ApiClient {
         json: find,
         readReply: createJsonReader(remoteFindSchema),
       }),
-    async uploadPhoto(token, findId, photo) {
-      const { photoRemoteKey } = await sendRequest({
+    uploadPhoto: (token, findId, photo, baseRevision) =>
+      sendRequest({
         method: 'POST',
-        path: `/finds/${findId}/photo`,
+        path: `/finds/${findId}/photo?baseRevision=${baseRevision}`,
         token,
         form: createPhotoForm(photo),
         timeoutMs: PHOTO_TIMEOUT_MS,
         readReply: createJsonReader(photoReplySchema),
-      });
-      return photoRemoteKey;
-    },
-    listFinds: (token, cursor) =>
+      }),
+    listChanges: (token, since) =>
       sendRequest({
         method: 'GET',
-        path: cursor ? `/finds?cursor=${encodeURIComponent(cursor)}` : '/finds',
+        path: `/finds?since=${since}`,
         token,
-        readReply: createJsonReader(findPageSchema),
+        readReply: createJsonReader(changePageSchema),
       }),
     downloadPhoto: (token, findId) =>
       sendRequest({
@@ -163,12 +165,20 @@ export function createApiClient(apiUrl: string): ApiClient {
         timeoutMs: PHOTO_TIMEOUT_MS,
         readReply: readJpeg,
       }),
-    deleteFind: (token, findId, updatedAt) =>
+    withdrawFind: (token, findId, reason, baseRevision) =>
       sendRequest({
         method: 'DELETE',
-        path: `/finds/${findId}?updatedAt=${encodeURIComponent(updatedAt)}`,
+        path: `/finds/${findId}?reason=${reason}&baseRevision=${baseRevision}`,
         token,
-        readReply: expectNoContent,
+        readReply: createJsonReader(tombstoneSchema),
+      }),
+    updateSettings: (token, change) =>
+      sendRequest({
+        method: 'PATCH',
+        path: '/me',
+        token,
+        json: change,
+        readReply: createJsonReader(accountSettingsSchema),
       }),
     deleteAccount: (token) =>
       sendRequest({ method: 'DELETE', path: '/me', token, readReply: expectNoContent }),

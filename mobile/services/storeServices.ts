@@ -1,4 +1,4 @@
-import type { FindPage, RemoteFind, SharedFind, VerifyReply } from '@leafmark/domain/api';
+import type { AccountSettings, AccountSettingsChange, ChangePage, PhotoReply, RemoteFind, SharedFind, Tombstone, VerifyReply, WithdrawalReason } from '@leafmark/domain/api';
 import type { ByteSource, PhotoBytes } from '@leafmark/domain/backup';
 import type { Candidate } from '@leafmark/domain/recognition';
 
@@ -41,18 +41,18 @@ export interface PhotoStorage {
   listNames(): Promise<string[]>;
 }
 
-/** Every method rejects with ApiError. */
+/** Every method rejects with ApiError, and a write with a stale `baseRevision` with ConflictError. */
 export interface ApiClient {
   identify(photo: Blob): Promise<Candidate[]>;
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<VerifyReply>;
   logOut(token: string): Promise<void>;
   putFind(token: string, findId: string, find: SharedFind): Promise<RemoteFind>;
-  /** Returns the `photoRemoteKey`. */
-  uploadPhoto(token: string, findId: string, photo: Blob): Promise<string>;
-  listFinds(token: string, cursor?: string): Promise<FindPage>;
+  uploadPhoto(token: string, findId: string, photo: Blob, baseRevision: number): Promise<PhotoReply>;
+  listChanges(token: string, since: number): Promise<ChangePage>;
   downloadPhoto(token: string, findId: string): Promise<Uint8Array<ArrayBuffer>>;
-  deleteFind(token: string, findId: string, updatedAt: string): Promise<void>;
+  withdrawFind(token: string, findId: string, reason: WithdrawalReason, baseRevision: number): Promise<Tombstone>;
+  updateSettings(token: string, change: AccountSettingsChange): Promise<AccountSettings>;
   deleteAccount(token: string): Promise<void>;
 }
 
