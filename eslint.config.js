@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -18,6 +19,30 @@ const FORBIDDEN_IMPORTS = {
   'mobile/services/**': ['server', 'tools', 'screens', 'components', 'hooks', 'navigation', 'store'],
 };
 
+/** A store directory imports only from the rows before its own. */
+const STORE_LAYERS = [
+  ['core'],
+  ['storage'],
+  ['account'],
+  ['finds'],
+  ['games', 'recognition', 'sharing', 'transfer'],
+];
+const STORE_ROOT_MODULES = readdirSync(new URL('mobile/store', import.meta.url))
+  .filter((name) => name.endsWith('.ts'))
+  .map((name) => name.slice(0, -'.ts'.length));
+
+STORE_LAYERS.forEach((directories, index) => {
+  for (const directory of directories) {
+    FORBIDDEN_IMPORTS[`mobile/store/${directory}/**`] = [
+      ...FORBIDDEN_IMPORTS['mobile/store/**'],
+      ...STORE_ROOT_MODULES,
+      ...STORE_LAYERS.slice(index)
+        .flat()
+        .filter((other) => other !== directory),
+    ];
+  }
+});
+
 const importRules = Object.entries(FORBIDDEN_IMPORTS).map(([files, directories]) => ({
   files: [files],
   ignores: TEST_FILES,
@@ -27,7 +52,7 @@ const importRules = Object.entries(FORBIDDEN_IMPORTS).map(([files, directories])
       {
         patterns: [
           {
-            regex: `^((\\.\\.?/)+|@leafmark/)(${[...directories, 'dev', 'test'].join('|')})(/|$)`,
+            regex: `^((\\.\\.?/)+|@leafmark/)(${[...directories, 'dev', 'test'].join('|')})(/|$)|^\\.\\.$`,
             message: 'This import breaks the layering in docs/architecture.md.',
           },
         ],

@@ -1,7 +1,7 @@
 import { applyFindEdit, validateFindEdit, type Find, type FindEdit } from '@leafmark/domain/finds';
 import { useCallback, useMemo, useState } from 'react';
-import { editFind } from '../store';
-import { useAppDispatch } from './useStore';
+import { editFind, selectRecognition } from '../store';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Removes the fields of `draft` that equal those of `saved`. */
 function omitSavedFields(draft: FindEdit, saved: FindEdit): FindEdit {
@@ -25,7 +25,11 @@ export function useFindDraft(find: Find) {
   const { label = '', notes = '' } = find;
   const { speciesId, position } = draft;
   const errors = validateFindEdit(draft);
-  const preview = useMemo(() => applyFindEdit(find, { speciesId, position }, 0), [find, speciesId, position]);
+  const recognition = useAppSelector((state) => selectRecognition(state, find.id));
+  const preview = useMemo(
+    () => applyFindEdit(find, { speciesId, position }, 0, recognition),
+    [find, speciesId, position, recognition],
+  );
   const updateDraft = useCallback(
     (edit: FindEdit) => setDraft((current) => omitSavedFields({ ...current, ...edit }, { label, notes })),
     [label, notes],

@@ -14,6 +14,7 @@ import { FindList } from '../components/collection/FindList';
 import { SpeciesFilter } from '../components/collection/SpeciesFilter';
 import { useFindsWhileFocused } from '../hooks/useFindsWhileFocused';
 import { useOpenFind } from '../hooks/useOpenFind';
+import { useRefreshFinds } from '../hooks/useRefreshFinds';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useStagedMatches } from '../hooks/useStagedMatches';
 import { spacing } from '../styles/tokens';
@@ -22,6 +23,7 @@ export function CollectionScreen() {
   const navigation = useNavigation();
   const { contentPadding } = useScreenLayout();
   const openFind = useOpenFind();
+  const refreshProps = useRefreshFinds();
   const finds = useFindsWhileFocused();
   const speciesCount = useMemo(() => countFindsBySpecies(finds).size, [finds]);
   const [query, setQuery] = useState('');
@@ -84,6 +86,7 @@ export function CollectionScreen() {
           ref={listRef}
           finds={stagedMatches}
           isSwipeable
+          {...refreshProps}
           onOpen={openFind}
           contentContainerStyle={contentPadding}
           ListHeaderComponent={header}

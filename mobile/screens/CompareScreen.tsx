@@ -12,7 +12,7 @@ import { ChooseSpeciesButton } from '../components/identify/ChooseSpeciesButton'
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
-import { selectFindById } from '../store';
+import { selectCandidates, selectFindById } from '../store';
 import { spacing } from '../styles/tokens';
 
 /** Of the window's height. */
@@ -22,6 +22,7 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
   const { firstSpeciesId, secondSpeciesId, findId } = route.params;
   const speciesIds = [firstSpeciesId, secondSpeciesId] as const;
   const find = useAppSelector((state) => (findId === undefined ? undefined : selectFindById(state, findId)));
+  const candidates = useAppSelector((state) => find && selectCandidates(state, find.id));
   const { paddingTop, paddingBottom, paddingHorizontal } = useScreenLayout().contentPadding;
   const { height } = useWindowDimensions();
 
@@ -39,7 +40,7 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
         {find?.photoLocalUri !== undefined && <PhotoHero find={find} height={height * PHOTO_HEIGHT_RATIO} />}
         <SpeciesSelectors
           speciesIds={speciesIds}
-          candidates={find?.candidates}
+          candidates={candidates}
           onChange={([firstId, secondId]) =>
             navigation.setParams({ firstSpeciesId: firstId, secondSpeciesId: secondId })
           }

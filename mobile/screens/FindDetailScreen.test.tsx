@@ -22,16 +22,16 @@ it('keeps the typed text when saving fails, so that it can be saved again', asyn
 });
 
 it('shares only after the notice is accepted, and without a pin that was just removed', async () => {
-  const { readStoredFinds } = await openFind();
+  const { readStoredRecords } = await openFind();
   await pressControl('Remove pin');
   await pressControl('Share for science');
   expect(screen.getByText(/CC BY 4\.0/)).toBeOnTheScreen();
   await pressControl('Not now');
-  expect(readStoredFinds()).toMatchObject([{ shared: false }]);
+  expect(readStoredRecords()).toMatchObject([{ sync: { shared: false } }]);
 
   await pressControl('Share for science');
   await pressControl('Agree and share');
   await screen.findByText('It will be shared once you’re signed in.');
-  expect(readStoredFinds()).toMatchObject([{ shared: true }]);
-  expect(readStoredFinds()[0]).not.toHaveProperty('lat');
+  expect(readStoredRecords()).toMatchObject([{ sync: { shared: true } }]);
+  expect(readStoredRecords()[0]).not.toHaveProperty('lat');
 });

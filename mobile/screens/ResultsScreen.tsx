@@ -11,7 +11,7 @@ import { useGoBack } from '../hooks/useGoBack';
 import { useResolveFind } from '../hooks/useResolveFind';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
-import { discardCapture, selectFindById, selectRecognitionStatus } from '../store';
+import { discardCapture, selectCandidates, selectFindById, selectRecognitionStatus } from '../store';
 
 const PHOTO_HEIGHT = 220;
 
@@ -21,6 +21,7 @@ export function ResultsScreen({ route }: StackScreenProps<'Results'>) {
   const goBack = useGoBack();
   const find = useAppSelector((state) => selectFindById(state, findId));
   const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
+  const candidates = useAppSelector((state) => selectCandidates(state, findId));
   const { chooseNoMatch } = useResolveFind(findId);
 
   if (!find || !status) return <MissingFindScreen />;
@@ -69,7 +70,7 @@ export function ResultsScreen({ route }: StackScreenProps<'Results'>) {
     <ScrollScreen title="Results" footer={footer}>
       <PhotoHero find={find} height={PHOTO_HEIGHT} />
       {status === 'ready' ? (
-        <CandidateList findId={findId} candidates={find.candidates} />
+        <CandidateList findId={findId} candidates={candidates} />
       ) : (
         <RecognitionProgress findId={findId} status={status} />
       )}

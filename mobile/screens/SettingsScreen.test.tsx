@@ -36,7 +36,7 @@ it('offers code autofill, and spends one guess on a code however it is spaced', 
 });
 
 it('counts failed uploads and retries them', async () => {
-  const { services } = await renderWithFinds('Settings', [{ shared: true }]);
+  const { services } = await renderWithFinds('Settings', [{ sync: { shared: true } }]);
   services.store.server.failNext('putFind', 'quota_exceeded');
   await signIn(services);
   await screen.findByText('1 find couldn’t be shared');
@@ -46,17 +46,30 @@ it('counts failed uploads and retries them', async () => {
   expect(screen.getByTestId('sync-counts')).toHaveTextContent('1Shared0Waiting0Failed');
 });
 
-it('names the account that must sign in to finish a deletion, and fills in its address', async () => {
-  const { services } = await renderWithFinds('Settings', [{ shared: true }]);
+it('says what removing Finds at sign-out would lose', async () => {
+  const { services, readStoredFinds } = await renderWithFinds('Settings', [{ sync: { shared: true } }, {}]);
   await signIn(services);
   await pressControl('Sign out');
+  await screen.findByText(/only copy of 1 find .* and of the exact position of 1 find shared at 1 km/);
+  await pressControl('Remove finds and sign out');
+  await screen.findByText('Your finds are off this device.');
+  expect([readStoredFinds(), services.store.server.getFinds(EMAIL).length]).toEqual([[], 1]);
+});
+
+it('says that deleting while signed out leaves the server alone, and shows no address afterwards', async () => {
+  const { services } = await renderWithFinds('Settings', [{ sync: { shared: true } }]);
+  await signIn(services);
+  await pressControl('Sign out');
+  await pressControl('Keep finds and sign out');
   await screen.findByLabelText('Sign in');
   await pressControl('Delete all my data');
+  await screen.findByText(/On the server: nothing is deleted/);
   await pressControl('Delete everything');
-  await screen.findByText(`Sign in as ${EMAIL} to finish.`);
+  await screen.findByText('Deleted from this device');
+  expect(screen.queryByText(EMAIL, { exact: false })).toBeNull();
 
   await pressControl('Sign in');
-  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(EMAIL);
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('');
 });
 
 it('confirms an account’s deletion only once the server has', async () => {

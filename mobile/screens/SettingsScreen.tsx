@@ -1,22 +1,19 @@
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { AccountSection } from '../components/settings/AccountSection';
 import { DeleteAllButton } from '../components/settings/DeleteAllButton';
-import { OutstandingDeletions } from '../components/settings/OutstandingDeletions';
 import { PageRow } from '../components/settings/PageRow';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SharingSettings } from '../components/settings/SharingSettings';
 import { SupportRow } from '../components/settings/SupportRow';
 import { TransferSettings } from '../components/settings/TransferSettings';
+import { OutstandingNotice } from '../components/sharing/OutstandingNotice';
 import { useAppSelector } from '../hooks/useStore';
-import { selectOutstandingDeletions } from '../store';
+import { selectHasOutstandingRemoval } from '../store';
 
 export function SettingsScreen() {
-  const deletions = useAppSelector(selectOutstandingDeletions);
+  const hasOutstandingRemoval = useAppSelector(selectHasOutstandingRemoval);
   return (
-    <ScrollScreen
-      title="Settings"
-      footer={deletions.length > 0 && <OutstandingDeletions deletions={deletions} />}
-    >
+    <ScrollScreen title="Settings" footer={hasOutstandingRemoval && <OutstandingNotice />}>
       <AccountSection />
       <SharingSettings />
       <TransferSettings />

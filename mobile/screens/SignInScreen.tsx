@@ -8,13 +8,13 @@ import { showToast } from '../hooks/showToast';
 import { useGoBack } from '../hooks/useGoBack';
 import { useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
-import { selectAccount, selectSuggestedEmail } from '../store';
+import { selectAccount, selectExpiredEmail } from '../store';
 import { sizes } from '../styles/tokens';
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const goBack = useGoBack();
   const account = useAppSelector(selectAccount);
-  const [email, setEmail] = useState(useAppSelector(selectSuggestedEmail) ?? '');
+  const [email, setEmail] = useState(useAppSelector(selectExpiredEmail) ?? '');
   const [recipient, setRecipient] = useState<string>();
 
   function finishSignIn(): void {

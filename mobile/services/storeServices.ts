@@ -1,4 +1,14 @@
-import type { AccountSettings, AccountSettingsChange, ChangePage, PhotoReply, RemoteFind, SharedFind, Tombstone, VerifyReply, WithdrawalReason } from '@leafmark/domain/api';
+import type {
+  AccountSettings,
+  AccountSettingsChange,
+  ChangePage,
+  PhotoReply,
+  RemoteFind,
+  SharedFind,
+  Tombstone,
+  VerifyReply,
+  WithdrawalReason,
+} from '@leafmark/domain/api';
 import type { ByteSource, PhotoBytes } from '@leafmark/domain/backup';
 import type { Candidate } from '@leafmark/domain/recognition';
 
@@ -51,7 +61,12 @@ export interface ApiClient {
   uploadPhoto(token: string, findId: string, photo: Blob, baseRevision: number): Promise<PhotoReply>;
   listChanges(token: string, since: number): Promise<ChangePage>;
   downloadPhoto(token: string, findId: string): Promise<Uint8Array<ArrayBuffer>>;
-  withdrawFind(token: string, findId: string, reason: WithdrawalReason, baseRevision: number): Promise<Tombstone>;
+  withdrawFind(
+    token: string,
+    findId: string,
+    reason: WithdrawalReason,
+    baseRevision: number,
+  ): Promise<Tombstone>;
   updateSettings(token: string, change: AccountSettingsChange): Promise<AccountSettings>;
   deleteAccount(token: string): Promise<void>;
 }

@@ -1,19 +1,25 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { StoreServices } from '../services/storeServices';
-import { connectivityChanged } from './activitySlice';
-import { reloadKeys } from './persistence/hydration';
-import { createBackoff } from './queues/backoff';
-import { startJobQueue } from './queues/jobQueue';
-import { listRecognitionJobs } from './queues/recognition';
-import { listSyncJobs } from './queues/sync';
-import { retryUnreachableUploads } from './queues/upload';
+import { syncRequested } from './account/profileUpdates';
+import { createBackoff } from './core/backoff';
+import { connectivityChanged } from './core/connectivitySlice';
+import { startJobQueue } from './core/jobQueue';
+import type { FindsContext } from './finds/types';
+import { listRecognitionJobs } from './recognition/recognitionJobs';
 import { rootReducer } from './rootReducer';
-import type { ThunkContext } from './types';
+import { listSyncJobs } from './sharing/syncJobs';
+import { createErasableStorage } from './storage/erasableStorage';
+import { reloadKeys } from './storage/hydration';
 
 /** The store is empty and its queues are idle until `startApp()` is dispatched. */
 export function createStore(services: StoreServices) {
   const { connectivity, keyValueStorage, logError } = services;
-  const context: ThunkContext = { ...services, backoff: createBackoff(services), undoWindows: new Map() };
+  const context: FindsContext = {
+    ...services,
+    storage: createErasableStorage(keyValueStorage),
+    backoff: createBackoff(services),
+    undoWindows: new Map(),
+  };
   const store = configureStore({
     reducer: rootReducer,
     // Both development checks walk the whole collection on every action.
@@ -25,18 +31,16 @@ export function createStore(services: StoreServices) {
       }),
   });
 
-  const pollRecognitionQueue = startJobQueue(store, context, listRecognitionJobs);
-  const pollSyncQueue = startJobQueue(store, context, listSyncJobs);
+  startJobQueue(store, context, listRecognitionJobs);
+  startJobQueue(store, context, listSyncJobs);
   const retryJobs = () => {
     context.backoff.resetAll();
-    pollRecognitionQueue();
-    pollSyncQueue();
-    store.dispatch(retryUnreachableUploads()).catch(logError);
+    store.dispatch(syncRequested());
   };
 
   store.dispatch(connectivityChanged(connectivity.isOnline()));
   connectivity.onChange((isOnline) => {
-    if (isOnline === store.getState().activity.isOnline) return;
+    if (isOnline === store.getState().isOnline) return;
     store.dispatch(connectivityChanged(isOnline));
     if (isOnline) retryJobs();
   });
@@ -45,3 +49,5 @@ export function createStore(services: StoreServices) {
 
   return store;
 }
+
+export type AppDispatch = ReturnType<typeof createStore>['dispatch'];

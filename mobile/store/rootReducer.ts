@@ -1,12 +1,20 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { profileDocument } from './account/profile';
-import { activityReducer } from './activitySlice';
+import { isOnlineReducer } from './core/connectivitySlice';
 import { findsReducer } from './finds/findsSlice';
 import { gamesDocument } from './games/gameProgress';
+import { recognitionReducer } from './recognition/recognitionSlice';
+import { sharingReducer } from './sharing/sharingSlice';
+import { hydrationReducer } from './storage/hydration';
 
 export const rootReducer = combineReducers({
-  activity: activityReducer,
-  finds: findsReducer,
+  hydration: hydrationReducer,
+  isOnline: isOnlineReducer,
   profile: profileDocument.reducer,
+  finds: findsReducer,
+  recognizingFindIds: recognitionReducer,
+  sharing: sharingReducer,
   games: gamesDocument.reducer,
 });
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../../mobile/services/apiClient.ts';
-import { isRefusal } from '../../mobile/services/apiError.ts';
+import { isRefusal, isUnauthorized } from '../../mobile/services/apiError.ts';
 
 const PHOTO = new Blob(['photo']);
 
@@ -34,6 +34,17 @@ it("takes a captive portal's page for neither a confirmation nor a refusal", asy
   await expect(api.downloadPhoto('token', 'id')).rejects.toMatchObject({ code: 'invalid_reply' });
   expect(await api.identify(PHOTO).catch(isRefusal)).toBe(false);
 });
+
+it.each([401, 403, 404])(
+  "takes a proxy's %i page for neither a refusal nor an ended session",
+  async (status) => {
+    const { api } = await startServer((_request, response) => {
+      response.writeHead(status, { 'Content-Type': 'text/html' }).end('<h1>Blocked</h1>');
+    });
+    const error = await api.identify(PHOTO).catch((reason: unknown) => reason);
+    expect([isRefusal(error), isUnauthorized(error)]).toEqual([false, false]);
+  },
+);
 
 it('reads the code and Retry-After of an error reply', async () => {
   const { api } = await startServer((_request, response) => {

@@ -1,3 +1,4 @@
+import { isTombstone } from '@leafmark/domain/api';
 import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../mobile/services/apiClient.ts';
@@ -7,7 +8,7 @@ import {
   editFind,
   requestSignInCode,
   selectAccount,
-  selectOutstandingDeletions,
+  selectAccountDeletionStatus,
   undoDeletion,
   updateSettings,
   verifySignInCode,
@@ -32,24 +33,24 @@ it('recognizes, shares, restores and deletes through the real client and server'
     const phone = await launchApp(device);
     await phone.dispatch(requestSignInCode(EMAIL));
     await phone.dispatch(verifySignInCode(EMAIL, await server.waitForCode(EMAIL)));
-    await pollValue(() => selectAccount(phone.getState())?.download).toBeUndefined();
+    await pollValue(() => selectAccount(phone.getState())?.cursor).toBeDefined();
     return phone;
   }
 
   const app = await launchPhone();
   const { token } = (await app.device.sessionStorage.read())!;
-  const listRemoteFinds = async () => (await api.listFinds(token)).finds;
+  const listRemoteFinds = async () =>
+    (await api.listChanges(token, 0)).changes.filter((change) => !isTombstone(change));
   const findId = await app.capture(EXACT_POSITION);
-  const waitUntilSynced = () => pollValue(() => app.getFind(findId)?.syncState).toBe('synced');
-  await pollValue(() => app.getFind(findId)?.candidates.length).toBeGreaterThan(0);
+  const waitUntilSynced = () => pollValue(() => app.getStatus(findId)).toBe('synced');
+  await pollValue(() => app.getRecord(findId)?.recognition?.candidates.length).toBeGreaterThan(0);
 
   await app.dispatch(updateSettings({ locationPrecision: 'exact' }));
   await app.dispatch(editFind(findId, { speciesId: 'quercus-robur', shared: true, label: 'Tŷ Mawr 🌳' }));
   await waitUntilSynced();
   expect(await listRemoteFinds()).toMatchObject([EXACT_POSITION]);
   await app.dispatch(updateSettings({ locationPrecision: 'km1' }));
-  await waitUntilSynced();
-  expect(await listRemoteFinds()).toMatchObject([{ lat: 51.49, lng: -0.12 }]);
+  await pollValue(listRemoteFinds).toMatchObject([{ lat: 51.49, lng: -0.12 }]);
 
   await app.dispatch(deleteFind(findId));
   await pollValue(listRemoteFinds).toEqual([]);
@@ -57,9 +58,11 @@ it('recognizes, shares, restores and deletes through the real client and server'
   await waitUntilSynced();
 
   const secondPhone = await launchPhone();
-  expect(secondPhone.getFinds()).toMatchObject([{ label: 'Tŷ Mawr 🌳', photoLocalUri: `${findId}.jpg` }]);
+  await pollValue(secondPhone.getFinds).toMatchObject([
+    { label: 'Tŷ Mawr 🌳', photoLocalUri: `${findId}.jpg` },
+  ]);
 
   await secondPhone.dispatch(deleteAllData());
-  await pollValue(() => selectOutstandingDeletions(secondPhone.getState())).toEqual([]);
+  await pollValue(() => selectAccountDeletionStatus(secondPhone.getState())).toBe('confirmed');
   await expect(listRemoteFinds()).rejects.toMatchObject({ code: 'unauthorized' });
 });

@@ -5,7 +5,12 @@ import { expect, test } from './fixtures.ts';
 
 const FINDS = [
   { label: 'By the café', createdAt: '2026-05-01T10:00:00.000Z' },
-  { label: 'Churchyard', speciesId: 'taxus-baccata', createdAt: '2026-06-14T23:30:00.000Z', shared: true },
+  {
+    label: 'Churchyard',
+    speciesId: 'taxus-baccata',
+    createdAt: '2026-06-14T23:30:00.000Z',
+    sync: { shared: true },
+  },
   {
     label: 'Gran’s garden',
     status: 'unidentified',

@@ -6,10 +6,12 @@ test('close candidates of one genus are explained, and can be confirmed from the
   fakeRecognizer,
 }) => {
   fakeRecognizer.setResponse({
-    candidates: [
-      { speciesId: 'salix-alba', score: 0.45 },
-      { speciesId: 'salix-fragilis', score: 0.4 },
-    ],
+    recognition: {
+      candidates: [
+        { speciesId: 'salix-alba', score: 0.45 },
+        { speciesId: 'salix-fragilis', score: 0.4 },
+      ],
+    },
   });
   await page.goto('/');
   await takePhoto(page);

@@ -47,7 +47,7 @@ async function createSharedFind(page: Page, server: TestServer) {
 
 /** Ends on the detail of a Find without a photo that has synced. */
 async function seedSharedFind(page: Page, server: TestServer) {
-  const [find] = await seedBrowserFinds(page, [{ shared: true }]);
+  const [find] = await seedBrowserFinds(page, [{ sync: { shared: true } }]);
   await page.goto(`/find/${find.id}`);
   await expectShareStatus(page, 'Sign in to share');
   await signIn(page, server);
@@ -109,6 +109,7 @@ test('sign-in shows mistakes inline, resends, and accepts a pasted code with a s
   await expect(page.getByText(EMAIL)).toBeVisible();
 
   await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign out now');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect
     .poll(() => server.database.queryRows('select 1 from sessions where expires_at > now()'))
@@ -181,7 +182,7 @@ test('switching from exact to 1 km rounds the server’s copy, and says while th
   context,
   server,
 }) => {
-  const [{ lat, lng }] = await seedBrowserFinds(page, [{ shared: true }]);
+  const [{ lat, lng }] = await seedBrowserFinds(page, [{ sync: { shared: true } }]);
   await page.goto('/settings');
   await page.getByRole('radio', { name: 'Exact position' }).click();
   await signIn(page, server);

@@ -18,6 +18,8 @@ export function createFakeKeyValueStorage() {
     values: new Map<string, string | null>(),
     isReadFailing: false,
     isWriteFailing: false,
+    /** Only a write that consists of removals succeeds. */
+    isFull: false,
     writtenKeys: [] as string[],
     readAll: () =>
       runAsync((): Map<string, string | null> => {
@@ -35,6 +37,7 @@ export function createFakeKeyValueStorage() {
     write: (entries: ReadonlyMap<string, string | undefined>) =>
       runAsync((): void => {
         if (storage.isWriteFailing) throw new Error('Fake write failure');
+        if (storage.isFull && [...entries.values()].some(Boolean)) throw new Error('Fake quota failure');
         for (const [key, value] of entries) {
           if (value === undefined) storage.values.delete(key);
           else storage.values.set(key, value);

@@ -1,27 +1,25 @@
 import type { Find } from '@leafmark/domain/finds';
 import type { Page } from '@playwright/test';
-import { createSampleFind } from './sampleFinds.ts';
+import { encodeRecords, getFindKey } from '../../mobile/store/finds/storedRecords.ts';
+import { createSampleRecord, type SampleOverrides } from './sampleFinds.ts';
 
-/** Stores a version 1 record for each entry of `overrides`. Call it before the app first opens. */
-export async function seedBrowserFinds(page: Page, overrides: Partial<Find>[]): Promise<Find[]> {
-  const finds = overrides.map(createSampleFind);
-  const entries = finds.map((find) => [
-    `find:${find.id}`,
-    JSON.stringify({ version: 1, find, remoteDeletions: [] }),
-  ]);
+/** Stores a sample record for each entry of `overrides`. Call it before the app first opens. */
+export async function seedBrowserFinds(page: Page, overrides: SampleOverrides[]): Promise<Find[]> {
+  const records = overrides.map(createSampleRecord);
+  const entries = records.map((record) => [getFindKey(record.find.id), encodeRecords([record])]);
   await page.goto('/health');
   await page.evaluate(
-    (records) =>
+    (values) =>
       new Promise((resolve, reject) => {
         const request = indexedDB.open('leafmark', 1);
         request.addEventListener('upgradeneeded', () => {
           const store = request.result.createObjectStore('values');
-          for (const [key, value] of records) store.put(value, key);
+          for (const [key, value] of values) store.put(value, key);
         });
         request.addEventListener('success', () => resolve(request.result.close()));
         request.addEventListener('error', () => reject(request.error));
       }),
     entries,
   );
-  return finds;
+  return records.map(({ find }) => find);
 }

@@ -6,6 +6,8 @@ import {
   editFind,
   selectFindById,
   selectFinds,
+  selectRecord,
+  selectShareStatus,
   startApp,
   verifySignInCode,
 } from '../../mobile/store/index.ts';
@@ -113,6 +115,8 @@ export async function launchApp(device = createFakeStoreServices()) {
     getState: () => store.getState(),
     getFinds: () => selectFinds(store.getState()),
     getFind: (findId: string) => selectFindById(store.getState(), findId),
+    getRecord: (findId: string) => selectRecord(store.getState(), findId),
+    getStatus: (findId: string) => selectShareStatus(store.getState(), findId),
     advance: device.clock.advance,
     capture,
     /** Captures, identifies and shares a Find, and lets the queues run. */

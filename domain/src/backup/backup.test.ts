@@ -22,7 +22,7 @@ async function createZip(files: Record<string, string>): Promise<ByteSource> {
 }
 
 function createManifest(overrides: object): string {
-  return JSON.stringify({ format: 'leafmark-backup', version: 1, finds: [], bestScores: {}, ...overrides });
+  return JSON.stringify({ format: 'leafmark-backup', version: 2, records: [], bestScores: {}, ...overrides });
 }
 
 it('writes each photo before reading the next, and omits one that is missing', async () => {
@@ -32,7 +32,7 @@ it('writes each photo before reading the next, and omits one that is missing', a
   const chunks: Uint8Array[] = [];
   const writtenPhotoCounts: number[] = [];
   await writeBackup({
-    finds,
+    records: finds.map((find) => ({ find })),
     bestScores: {},
     write: (chunk) => chunks.push(chunk.slice()),
     readPhoto(name, size) {
@@ -43,7 +43,11 @@ it('writes each photo before reading the next, and omits one that is missing', a
   expect(writtenPhotoCounts).toEqual([0, 1, 2]);
 
   const backup = await openBackup(createSource(Uint8Array.from(Buffer.concat(chunks))));
-  expect(backup.finds).toEqual([finds[0], finds[1], { ...finds[2], photoLocalUri: undefined }]);
+  expect(backup.records.map(({ find }) => find)).toEqual([
+    finds[0],
+    finds[1],
+    { ...finds[2], photoLocalUri: undefined },
+  ]);
   expect(Buffer.compare((await backup.readPhoto(finds[1].photoLocalUri)).full, photo)).toBe(0);
 });
 
@@ -51,20 +55,24 @@ it('opens a backup that was unzipped and compressed again inside a directory', a
   const find = createFindWithPhoto();
   const source = await createZip({
     '__MACOSX/backup/._leafmark.json': 'metadata',
-    'backup/leafmark.json': `\ufeff${createManifest({ finds: [find] })}`,
+    'backup/leafmark.json': `\ufeff${createManifest({ records: [{ find }] })}`,
     [`backup/photos/${find.photoLocalUri}`]: 'photo',
   });
-  expect((await openBackup(source)).finds).toEqual([find]);
+  expect((await openBackup(source)).records).toEqual([{ find }]);
 });
 
 it.each([
   ['another zip', { 'notes.txt': 'Oak' }, 'foreign'],
   ['another format', { 'leafmark.json': '{"version":1}' }, 'foreign'],
-  ['a later version', { 'leafmark.json': createManifest({ version: 2, finds: {} }) }, 'tooNew'],
-  ['a missing photo', { 'leafmark.json': createManifest({ finds: [createFindWithPhoto()] }) }, 'damaged'],
+  ['a later version', { 'leafmark.json': createManifest({ version: 3, records: {} }) }, 'tooNew'],
+  [
+    'a missing photo',
+    { 'leafmark.json': createManifest({ records: [{ find: createFindWithPhoto() }] }) },
+    'damaged',
+  ],
   [
     'a label over the limit',
-    { 'leafmark.json': createManifest({ finds: [createSampleFind({ label: 'a'.repeat(61) })] }) },
+    { 'leafmark.json': createManifest({ records: [{ find: createSampleFind({ label: 'a'.repeat(61) }) }] }) },
     'damaged',
   ],
 ])('refuses %s', async (_description, files, problem) => {

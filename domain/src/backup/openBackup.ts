@@ -6,6 +6,7 @@ import {
   MANIFEST_PATH,
   manifestHeaderSchema,
   manifestSchema,
+  migrateVersion1Manifest,
   type Manifest,
   type PhotoBytes,
 } from './format.ts';
@@ -70,8 +71,12 @@ function parseManifest(bytes: Uint8Array): Manifest {
   const { data: header } = manifestHeaderSchema.safeParse(json);
   if (!header) throw new BackupError('foreign');
   if (header.version > BACKUP_VERSION) throw new BackupError('tooNew');
-  const manifest = manifestSchema.parse(json);
-  if (manifest.finds.some((find) => Object.keys(validateFindEdit(find)).length > 0))
+  const manifest = manifestSchema.parse(header.version === 1 ? migrateVersion1Manifest(json) : json);
+  if (
+    manifest.records.some(
+      ({ find: { label, notes } }) => Object.keys(validateFindEdit({ label, notes })).length > 0,
+    )
+  )
     throw new BackupError('damaged');
   return manifest;
 }
@@ -103,9 +108,14 @@ export async function openBackup(
 ): Promise<Backup> {
   try {
     const backup = await readBackup(source);
-    for (const [index, { photoLocalUri }] of backup.finds.entries()) {
+    for (const [
+      index,
+      {
+        find: { photoLocalUri },
+      },
+    ] of backup.records.entries()) {
       if (photoLocalUri) await backup.readPhoto(photoLocalUri);
-      onProgress?.((index + 1) / backup.finds.length);
+      onProgress?.((index + 1) / backup.records.length);
     }
     return backup;
   } catch (error) {

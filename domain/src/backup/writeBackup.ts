@@ -1,5 +1,5 @@
 import { Uint8ArrayReader, ZipWriter } from './zip.ts';
-import { clearSharing, type Find } from '../finds/index.ts';
+import type { BackupRecord } from '../sync/index.ts';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -10,7 +10,7 @@ import {
 } from './format.ts';
 
 interface BackupOptions {
-  finds: readonly Find[];
+  records: readonly BackupRecord[];
   bestScores: Manifest['bestScores'];
   /** Gives `undefined` for a missing photo. */
   readPhoto: (name: string, size: keyof PhotoBytes) => Promise<Uint8Array | undefined>;
@@ -20,7 +20,7 @@ interface BackupOptions {
 
 /** Streams a zip to `write`, holding one photo in memory at a time. */
 export async function writeBackup({
-  finds,
+  records,
   bestScores,
   readPhoto,
   write,
@@ -34,19 +34,19 @@ export async function writeBackup({
     return bytes !== undefined;
   };
 
-  const records: Find[] = [];
-  for (const find of finds) {
-    const name = find.photoLocalUri;
+  const written: BackupRecord[] = [];
+  for (const record of records) {
+    const name = record.find.photoLocalUri;
     const hasPhoto = name !== undefined && (await addPhoto(name, 'full'));
     if (hasPhoto) await addPhoto(name, 'thumbnail');
-    records.push({ ...clearSharing(find), photoLocalUri: hasPhoto ? name : undefined });
-    onProgress?.(records.length / finds.length);
+    written.push({ ...record, find: { ...record.find, photoLocalUri: hasPhoto ? name : undefined } });
+    onProgress?.(written.length / records.length);
   }
 
   const manifest = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    finds: records,
+    records: written,
     bestScores,
   });
   await zip.add(MANIFEST_PATH, new Uint8ArrayReader(new TextEncoder().encode(manifest)));

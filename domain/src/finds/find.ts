@@ -1,54 +1,52 @@
 import * as z from 'zod/mini';
 import { isSpeciesId } from '../catalogue/index.ts';
-import { LOCATION_PRECISIONS, type Position } from '../location/index.ts';
+import type { Position } from '../location/index.ts';
+import { observationFields } from '../observation/index.ts';
 
-const speciesIdSchema = z.string().check(z.refine(isSpeciesId));
-const scoreSchema = z.number().check(z.gte(0), z.lte(1));
 /** UTC with milliseconds, so that string order is time order. */
 const timestampSchema = z.iso.datetime({ precision: 3 });
+const PHOTO_NAME = /^([\da-f-]{36})(\.[\da-f-]{36})?\.jpg$/i;
 
-export const coordinatesSchema = z.object({
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lng: z.number().check(z.gte(-180), z.lte(180)),
-});
+/** By field, the checksums of values that have been replaced, oldest first. */
+export const fieldHistorySchema = z.record(z.string(), z.array(z.int()));
+export type FieldHistory = z.infer<typeof fieldHistorySchema>;
 
+/** What the user observed and wrote. */
 export const findSchema = z
   .object({
     id: z.guid(),
+    /** The capture time. If `isDateUnknown`, the import time, which only orders the collection. */
     createdAt: timestampSchema,
-    updatedAt: timestampSchema,
+    isDateUnknown: z.optional(z.literal(true)),
     /** Minutes east of UTC at `createdAt`. */
     utcOffsetMinutes: z.int(),
+    updatedAt: timestampSchema,
     /** A file name in the photo directory, whose absolute path changes with iOS updates. */
     photoLocalUri: z.optional(z.string()),
     status: z.enum(['pending', 'identified', 'unidentified']),
-    speciesId: z.optional(speciesIdSchema),
-    confidence: z.optional(scoreSchema),
-    candidates: z.array(z.object({ speciesId: speciesIdSchema, score: scoreSchema })),
-    /** Present until recognition has replied: the count of failed automatic retries. */
-    recognitionRetryCount: z.optional(z.int()),
+    /** May come from another release's catalogue. */
+    speciesId: z.optional(z.string()),
+    /** The typed name of an unidentified tree. */
+    otherName: z.optional(z.string()),
+    modelVersion: z.optional(z.string()),
     label: z.optional(z.string()),
     notes: z.optional(z.string()),
-    lat: z.optional(coordinatesSchema.shape.lat),
-    lng: z.optional(coordinatesSchema.shape.lng),
+    /** Text that did not fit into `notes` in a merge. It stays on the device. */
+    displacedNotes: z.optional(z.string()),
+    site: z.optional(z.string()),
+    ...observationFields,
     accuracyM: z.optional(z.number()),
-    /** `user`: the user set or removed the pin. `rounded`: restored from a 1 km record. Absent: a GPS fix. */
+    /** `user`: the user set or removed the pin. `rounded`: taken from a 1 km record. Absent: a GPS fix. */
     positionSource: z.optional(z.enum(['user', 'rounded'])),
-    shared: z.boolean(),
-    syncState: z.enum(['local', 'queued', 'synced', 'failed']),
-    syncFailure: z.optional(z.enum(['unreachable', 'quotaExceeded', 'refused'])),
-    /** The account that this Find is shared under. */
-    ownerId: z.optional(z.string()),
-    photoRemoteKey: z.optional(z.string()),
-    /** The precision of the server's copy, once the server has confirmed one. */
-    remotePrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
+    /** Tells an older copy in a backup from a newer one without a clock. */
+    history: z.optional(fieldHistorySchema),
   })
   .check(
     z.refine(
       (find) =>
         (find.status === 'identified') === (find.speciesId !== undefined) &&
         (find.lat === undefined) === (find.lng === undefined) &&
-        (find.photoLocalUri === undefined || find.photoLocalUri === getPhotoName(find.id)),
+        (find.photoLocalUri === undefined || parsePhotoName(find.photoLocalUri) === find.id),
       'speciesId must match status, lat must accompany lng, and photoLocalUri must match id',
     ),
   );
@@ -56,8 +54,18 @@ export const findSchema = z
 export type Find = z.infer<typeof findSchema>;
 export type LocatedFind = Find & Position;
 
-export function getPhotoName(findId: string): string {
-  return `${findId}.jpg`;
+export function getPhotoName(findId: string, photoId?: string): string {
+  return photoId === undefined ? `${findId}.jpg` : `${findId}.${photoId}.jpg`;
+}
+
+/** Returns the Find id in `name`, or `undefined` if it is not a photo's name. */
+export function parsePhotoName(name: string): string | undefined {
+  return PHOTO_NAME.exec(name)?.[1];
+}
+
+/** False if there is no photo, or the device still has one that was replaced elsewhere. */
+export function hasCurrentPhoto(find: Find): boolean {
+  return find.photoLocalUri === getPhotoName(find.id, find.photoId);
 }
 
 export function compareNewestFirst(first: Find, second: Find): number {
@@ -80,30 +88,37 @@ export function toTimestamp(time: number | string): string {
   return new Date(time).toISOString();
 }
 
+/** Presents a species that this catalogue lacks as a tree outside the guide. The stored id is kept. */
+export function toDisplayedFind(find: Find): Find {
+  const { speciesId } = find;
+  if (speciesId === undefined || isSpeciesId(speciesId)) return find;
+  const otherName = speciesId.charAt(0).toUpperCase() + speciesId.slice(1).replaceAll('-', ' ');
+  return { ...find, status: 'unidentified', speciesId: undefined, otherName };
+}
+
 interface NewFind {
   id: string;
-  createdAt: string | number;
+  /** Absent if the date is unknown. */
+  createdAt?: string | number;
   utcOffsetMinutes: number;
   position?: Position;
-  shared: boolean;
 }
 
 function createFind({ position, createdAt, ...fields }: NewFind, nowMs: number): Find {
   return {
     ...fields,
     ...getPositionFields(position),
-    createdAt: toTimestamp(createdAt),
+    createdAt: toTimestamp(createdAt ?? nowMs),
+    isDateUnknown: createdAt === undefined || undefined,
     updatedAt: toTimestamp(nowMs),
     status: 'pending',
-    candidates: [],
-    syncState: 'local',
   };
 }
 
 export function createCapturedFind(fields: NewFind, nowMs: number): Find {
-  return { ...createFind(fields, nowMs), photoLocalUri: getPhotoName(fields.id), recognitionRetryCount: 0 };
+  return { ...createFind(fields, nowMs), photoLocalUri: getPhotoName(fields.id) };
 }
 
 export function createManualFind(fields: NewFind, speciesId: string, nowMs: number): Find {
-  return { ...createFind(fields, nowMs), status: 'identified', speciesId };
+  return { ...createFind(fields, nowMs), status: 'identified', speciesId, identificationMethod: 'manual' };
 }

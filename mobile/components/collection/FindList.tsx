@@ -7,7 +7,7 @@ import { SwipeableFindRow } from './SwipeableFindRow';
 
 interface FindListProps extends Pick<
   FlatListProps<Find>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'contentContainerStyle'
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'contentContainerStyle' | 'refreshing' | 'onRefresh'
 > {
   finds: readonly Find[];
   /** Needs a GestureHandlerRootView above the list. */

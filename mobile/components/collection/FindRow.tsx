@@ -1,8 +1,8 @@
-import { formatCaptureTime, isReadyToReview, type Find } from '@leafmark/domain/finds';
+import { formatCaptureTime, type Find } from '@leafmark/domain/finds';
 import { memo } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectRecognitionStatus, type RecognitionStatus } from '../../store';
+import { selectIsReadyToReview, selectRecognitionStatus, type RecognitionStatus } from '../../store';
 import { spacing, type Tone } from '../../styles/tokens';
 import { ListRow } from '../base/ListRow';
 import { Row } from '../base/Row';
@@ -22,7 +22,8 @@ const RECOGNITION_CHIPS: Record<RecognitionStatus, { label: string; tone: Tone }
 
 function RecognitionChip({ find }: { find: Find }) {
   const status = useAppSelector((state) => selectRecognitionStatus(state, find.id));
-  if (isReadyToReview(find)) return <StatusChip label="Ready to review" tone="success" />;
+  const isReadyToReview = useAppSelector((state) => selectIsReadyToReview(state, find.id));
+  if (isReadyToReview) return <StatusChip label="Ready to review" tone="success" />;
   return status && <StatusChip {...RECOGNITION_CHIPS[status]} />;
 }
 

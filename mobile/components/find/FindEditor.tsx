@@ -12,6 +12,7 @@ import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
 import { ScrollScreen } from '../base/ScrollScreen';
 import { TextField } from '../base/TextField';
+import { DisplacedNotes } from './DisplacedNotes';
 import { FindPicture } from './FindPicture';
 import { FindSummary } from './FindSummary';
 import { IdentificationNotice } from './IdentificationNotice';
@@ -73,6 +74,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
           error={errors.notes}
           onChangeText={(text) => updateDraft({ notes: text })}
         />
+        <DisplacedNotes find={find} />
         <PinSection find={preview} onEdit={updateDraft} />
         <SharingSection find={find} onShare={() => saveDraft({ shared: true })} />
         <Button

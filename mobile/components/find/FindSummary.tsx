@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectFindById, selectFindCountsBySpecies } from '../../store';
+import { selectCandidates, selectFindById, selectFindCountsBySpecies } from '../../store';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Row } from '../base/Row';
@@ -39,7 +39,8 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const species = find.speciesId === undefined ? undefined : getSpecies(find.speciesId);
-  const matchLabel = formatMatch(find.confidence);
+  const candidates = useAppSelector((state) => selectCandidates(state, find.id));
+  const matchLabel = formatMatch(find.confidence || undefined);
 
   return (
     <View style={styles.panel}>
@@ -81,7 +82,7 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
       {isPickerOpen && (
         <SpeciesPickerSheet
           title="Choose a species"
-          badges={new Map(find.candidates.map(({ speciesId, score }) => [speciesId, formatMatch(score)]))}
+          badges={new Map(candidates.map(({ speciesId, score }) => [speciesId, formatMatch(score)]))}
           clearLabel={find.status === 'unidentified' ? undefined : 'Mark as unidentified'}
           onSelect={(speciesId) => onEdit({ speciesId: speciesId ?? null })}
           onClose={() => setIsPickerOpen(false)}

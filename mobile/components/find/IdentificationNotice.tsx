@@ -1,7 +1,7 @@
-import { isReadyToReview, type Find } from '@leafmark/domain/finds';
+import type { Find } from '@leafmark/domain/finds';
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectRecognitionStatus } from '../../store';
+import { selectCandidates, selectRecognitionStatus } from '../../store';
 import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
@@ -13,6 +13,7 @@ export function IdentificationNotice({ find }: { find: Find }) {
   const navigation = useNavigation();
   const findId = find.id;
   const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
+  const hasCandidates = useAppSelector((state) => selectCandidates(state, findId).length > 0);
 
   if (find.status === 'identified') return null;
   if (find.status === 'pending' && status && status !== 'ready') {
@@ -22,13 +23,11 @@ export function IdentificationNotice({ find }: { find: Find }) {
     <Notice
       tone="neutral"
       icon="help-circle-outline"
-      title={
-        find.status === 'pending' && !isReadyToReview(find) ? 'No match for this photo' : 'Which tree is it?'
-      }
+      title={find.status === 'pending' && !hasCandidates ? 'No match for this photo' : 'Which tree is it?'}
       message="The leaf key narrows it down in a few questions, and works without a signal."
     >
       <Row>
-        {find.candidates.length > 0 && (
+        {hasCandidates && (
           <Button label="Review matches" compact onPress={() => navigation.navigate('Results', { findId })} />
         )}
         <UseLeafKeyButton findId={findId} />

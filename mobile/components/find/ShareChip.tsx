@@ -6,15 +6,17 @@ import { StatusChip } from '../base/StatusChip';
 
 const SHARE_CHIPS: Record<ShareStatus, { label: string; tone: Tone }> = {
   private: { label: 'Private', tone: 'neutral' },
+  withdrawing: { label: 'Unsharing', tone: 'warning' },
+  unverified: { label: 'Restored', tone: 'neutral' },
   needsSpecies: { label: 'Needs a species', tone: 'warning' },
+  needsDate: { label: 'Needs a date', tone: 'warning' },
   needsSignIn: { label: 'Sign in to share', tone: 'warning' },
-  otherAccount: { label: 'Other account', tone: 'warning' },
   queued: { label: 'Waiting to share', tone: 'warning' },
   synced: { label: 'Shared', tone: 'success' },
   failed: { label: 'Share failed', tone: 'error' },
 };
 
 export function ShareChip({ find }: { find: Find }) {
-  const status = useAppSelector((state) => selectShareStatus(state, find));
+  const status = useAppSelector((state) => selectShareStatus(state, find.id));
   return <StatusChip {...SHARE_CHIPS[status]} />;
 }

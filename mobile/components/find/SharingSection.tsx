@@ -1,4 +1,5 @@
-import { hasPosition, type Find, type SyncFailure } from '@leafmark/domain/finds';
+import { hasPosition, type Find } from '@leafmark/domain/finds';
+import { hasOutdatedPosition, type FindRecord, type SyncRefusal } from '@leafmark/domain/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +7,8 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   editFind,
-  retryUpload,
-  selectHasRemoteDeletion,
+  retrySharing,
+  selectRecord,
   selectSettings,
   selectShareStatus,
   type ShareStatus,
@@ -20,26 +21,33 @@ import { Text } from '../base/Text';
 import { SharingNoticeSheet } from '../sharing/SharingNoticeSheet';
 import { ShareChip } from './ShareChip';
 
-const EXPLANATIONS: Record<Exclude<ShareStatus, 'synced' | 'failed'> | SyncFailure, string> = {
+const EXPLANATIONS: Record<Exclude<ShareStatus, 'synced'> | SyncRefusal, string> = {
   private: 'This find isn’t shared with anyone.',
+  withdrawing:
+    'The shared copy will be removed once you’re online and signed in to the account that shared it.',
+  unverified:
+    'This find came from a backup. If you shared it before, it’s still shared, and that will show once you’re signed in.',
   needsSpecies: 'It will be shared once it has a species.',
+  needsDate: 'It will be shared once it has a date.',
   needsSignIn: 'It will be shared once you’re signed in.',
-  otherAccount:
-    'It’s waiting for the account that shared it. To use this account, turn sharing off and on again.',
   queued: 'It will be sent as soon as there’s a connection.',
-  unreachable: 'Leafmark couldn’t reach its server. The find is safe on this device.',
+  failed: 'Leafmark couldn’t reach its server. The find is safe on this device.',
   quotaExceeded: 'Your account has no room for more shared finds. Stop sharing some others, then retry.',
   refused: 'The server didn’t accept this find. It’s safe on this device.',
 };
 
-function explainShareStatus(status: ShareStatus, find: Find, hasRemoteDeletion: boolean): string {
-  if (status === 'private' && hasRemoteDeletion)
-    return 'The shared copy will be removed once you’re online and signed in to the account that shared it.';
-  if (status === 'failed') return EXPLANATIONS[find.syncFailure ?? 'unreachable'];
-  if (status !== 'synced') return EXPLANATIONS[status];
+function explainShareStatus(status: ShareStatus, find: Find, record: FindRecord | undefined): string {
+  const { confirmed, refusal, unverified } = record?.sync ?? {};
+  if (record && hasOutdatedPosition(record))
+    return 'The old position is still published. Leafmark keeps trying to change that while you’re signed in.';
+  if (status === 'needsSignIn' && confirmed)
+    return 'It’s shared. Your changes will be sent once you’re signed in.';
+  if (status !== 'synced') return EXPLANATIONS[(status === 'failed' && refusal) || status];
+  if (unverified)
+    return 'It was shared when your backup was made. Changes here are sent once you’re signed in.';
   if (!hasPosition(find)) return 'Thank you. A pin would make this record more useful to researchers.';
   const position =
-    find.remotePrecision === 'exact' ? 'its exact position' : 'its position rounded to about 1 km';
+    confirmed?.locationPrecision === 'exact' ? 'its exact position' : 'its position rounded to about 1 km';
   return `Thank you. Researchers can use this record, with ${position}.`;
 }
 
@@ -53,8 +61,8 @@ interface SharingSectionProps {
 export function SharingSection({ find, onShare }: SharingSectionProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const status = useAppSelector((state) => selectShareStatus(state, find));
-  const hasRemoteDeletion = useAppSelector((state) => selectHasRemoteDeletion(state, find.id));
+  const status = useAppSelector((state) => selectShareStatus(state, find.id));
+  const record = useAppSelector((state) => selectRecord(state, find.id));
   const { hasAcceptedSharingNotice } = useAppSelector(selectSettings);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   const { runAction } = useExclusiveAction();
@@ -70,12 +78,12 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
       <SwitchRow
         label="Share for science"
         description="Help researchers learn where trees grow."
-        value={find.shared}
+        value={record?.sync.shared ?? false}
         onChange={setShared}
       />
       <View testID="share-status" aria-live="polite" style={styles.status}>
         <ShareChip find={find} />
-        <Text variant="note">{explainShareStatus(status, find, hasRemoteDeletion)}</Text>
+        <Text variant="note">{explainShareStatus(status, find, record)}</Text>
       </View>
       {status === 'needsSignIn' && (
         <Button label="Sign in" compact onPress={() => navigation.navigate('SignIn')} />
@@ -85,7 +93,7 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
           label="Retry sharing"
           icon="refresh"
           compact
-          onPress={() => runAction(() => dispatch(retryUpload(find.id)))}
+          onPress={() => runAction(() => dispatch(retrySharing()))}
         />
       )}
       {isNoticeOpen && (

@@ -1,7 +1,9 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { isReadyToReview, type Find } from '@leafmark/domain/finds';
+import type { Find } from '@leafmark/domain/finds';
 import { StyleSheet, View } from 'react-native';
 import { useOpenFind } from '../../hooks/useOpenFind';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsReadyToReview } from '../../store';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Sheet } from '../base/Sheet';
@@ -16,6 +18,7 @@ import { ShareChip } from '../find/ShareChip';
 export function PinSheet({ finds, onClose }: { finds: readonly Find[]; onClose: () => void }) {
   const openFind = useOpenFind();
   const [find] = finds;
+  const isReadyToReview = useAppSelector((state) => find && selectIsReadyToReview(state, find.id));
   if (!find) return null;
   if (finds.length > 1)
     return <FindListSheet title={`${formatFindCount(finds.length)} here`} finds={finds} onClose={onClose} />;
@@ -36,7 +39,7 @@ export function PinSheet({ finds, onClose }: { finds: readonly Find[]; onClose: 
       </View>
       <FindFacts find={find} />
       <Button
-        label={isReadyToReview(find) ? 'Review matches' : 'Open find'}
+        label={isReadyToReview ? 'Review matches' : 'Open find'}
         compact
         onPress={() => {
           onClose();

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { showToast } from '../../hooks/showToast';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useRefreshFinds } from '../../hooks/useRefreshFinds';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
-  retryFailedUploads,
+  retrySharing,
   selectAccount,
-  selectIsSessionExpired,
+  selectExpiredEmail,
   selectSyncCounts,
-  signOut,
-  type Account,
+  type AccountSession,
 } from '../../store';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
@@ -18,10 +18,11 @@ import { Row } from '../base/Row';
 import { StatTile } from '../base/StatTile';
 import { Text } from '../base/Text';
 import { formatFindCount } from '../find/labels';
+import { HiddenFindsNotice } from './HiddenFindsNotice';
+import { SignOutSheet } from './SignOutSheet';
 
-function SignInPrompt() {
+function SignInPrompt({ isSessionExpired }: { isSessionExpired: boolean }) {
   const navigation = useNavigation();
-  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   return (
     <>
       {isSessionExpired ? (
@@ -40,15 +41,11 @@ function SignInPrompt() {
   );
 }
 
-function AccountDetails({ account }: { account: Account }) {
+function AccountDetails({ account }: { account: AccountSession }) {
   const dispatch = useAppDispatch();
   const { synced, queued, failed } = useAppSelector(selectSyncCounts);
   const { runAction } = useExclusiveAction();
-
-  async function signOutAndConfirm(): Promise<void> {
-    await dispatch(signOut());
-    showToast('success', 'Signed out', 'Your finds are still on this device.');
-  }
+  const { refreshing, onRefresh } = useRefreshFinds();
 
   return (
     <>
@@ -61,7 +58,7 @@ function AccountDetails({ account }: { account: Account }) {
         <StatTile value={String(queued)} label="Waiting" />
         <StatTile value={String(failed)} label="Failed" />
       </Row>
-      {account.download && !account.isDeletionPending && (
+      {account.cursor === undefined && (
         <Notice
           tone="neutral"
           icon="cloud-download-outline"
@@ -80,26 +77,46 @@ function AccountDetails({ account }: { account: Account }) {
             label="Retry sharing"
             icon="refresh"
             compact
-            onPress={() => runAction(() => dispatch(retryFailedUploads()))}
+            onPress={() => runAction(() => dispatch(retrySharing()))}
           />
         </>
       )}
-      <Button
-        label="Sign out"
-        icon="logout"
-        variant="secondary"
-        compact
-        onPress={() => runAction(signOutAndConfirm)}
-      />
+      {onRefresh && (
+        <Button
+          label="Check for changes"
+          icon="refresh"
+          variant="secondary"
+          compact
+          loading={refreshing}
+          onPress={onRefresh}
+        />
+      )}
     </>
   );
 }
 
 export function AccountSection() {
   const account = useAppSelector(selectAccount);
+  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <InfoSection title="Account" icon="account-circle-outline">
-      {account ? <AccountDetails account={account} /> : <SignInPrompt />}
+      {account ? (
+        <AccountDetails account={account} />
+      ) : (
+        <SignInPrompt isSessionExpired={expiredEmail !== undefined} />
+      )}
+      {(account ?? expiredEmail) !== undefined && (
+        <Button
+          label={account ? 'Sign out' : 'Stay signed out'}
+          icon="logout"
+          variant="secondary"
+          compact
+          onPress={() => setIsSigningOut(true)}
+        />
+      )}
+      <HiddenFindsNotice />
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </InfoSection>
   );
 }

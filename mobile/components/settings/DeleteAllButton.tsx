@@ -2,15 +2,30 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../hooks/showToast';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { deleteAllData, describeError, selectAccount, selectOutstandingDeletions } from '../../store';
+import {
+  deleteAllData,
+  describeError,
+  selectAccount,
+  selectAccountDeletionStatus,
+  selectHiddenFindCount,
+} from '../../store';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
+import { formatFindCount } from '../find/labels';
 
-function describeDeletion(email: string | undefined): string {
-  const local = 'This deletes every find, photo, score and setting on this device';
-  return email === undefined
-    ? `${local}. It can’t be undone.\n\nIf you have an account, sign in first to delete that too.`
-    : `${local}, and your account (${email}) with everything you’ve shared. It can’t be undone.`;
+function describeDeletion(email: string | undefined, hiddenFindCount: number): string {
+  const hiddenFinds = `${formatFindCount(hiddenFindCount)} of another account`;
+  if (email === undefined) {
+    return [
+      `On this device: every find, photo, score and setting is deleted${hiddenFindCount > 0 ? `, including ${hiddenFinds}` : ''}. It can’t be undone.`,
+      'On the server: nothing is deleted, because you’re signed out. If you have an account, sign in first to delete it and what you’ve shared.',
+    ].join('\n\n');
+  }
+  return [
+    `On this device: your finds, photos, scores and settings are deleted, and you’re signed out.${hiddenFindCount > 0 ? ` That leaves ${hiddenFinds}.` : ''}`,
+    `On the server: your account (${email}) is deleted with everything you’ve shared, as soon as there’s a connection. Your other devices keep their own copies.`,
+    'It can’t be undone.',
+  ].join('\n\n');
 }
 
 function showDeletionError(error: unknown): void {
@@ -22,16 +37,14 @@ export function DeleteAllButton() {
   const account = useAppSelector(selectAccount);
   const { runAction, isRunning } = useExclusiveAction(showDeletionError);
   const [isConfirming, setIsConfirming] = useState(false);
+  const hiddenFindCount = useAppSelector(selectHiddenFindCount);
+  const deletionStatus = useAppSelector(selectAccountDeletionStatus);
   const [deletedUserId, setDeletedUserId] = useState<string>();
-  const isAccountDeleted = useAppSelector(
-    (state) =>
-      deletedUserId !== undefined &&
-      selectOutstandingDeletions(state).every((deletion) => deletion.account.userId !== deletedUserId),
-  );
 
   useEffect(() => {
-    if (isAccountDeleted) showToast('success', 'Your account and data are deleted');
-  }, [isAccountDeleted, deletedUserId]);
+    if (deletedUserId !== undefined && deletionStatus === 'confirmed')
+      showToast('success', 'Your account and data are deleted');
+  }, [deletionStatus, deletedUserId]);
 
   async function deleteData(): Promise<void> {
     // The sheet would cover the toast that reports a failure.
@@ -51,7 +64,7 @@ export function DeleteAllButton() {
       {isConfirming && (
         <ConfirmSheet
           title="Delete all your data?"
-          message={describeDeletion(account?.displayLabel)}
+          message={isRunning ? 'Deleting…' : describeDeletion(account?.displayLabel, hiddenFindCount)}
           confirmLabel="Delete everything"
           cancelLabel="Keep my data"
           loading={isRunning}

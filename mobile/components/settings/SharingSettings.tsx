@@ -1,9 +1,10 @@
 import type { LocationPrecision } from '@leafmark/domain/location';
+import type { SettingsEdit } from '@leafmark/domain/sync';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showSaveError } from '../../hooks/showToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectSettings, selectUnroundedFindCount, updateSettings, type Settings } from '../../store';
+import { selectExposure, selectIsRoundingUnsent, selectSettings, updateSettings } from '../../store';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
@@ -20,21 +21,22 @@ const PRECISION_OPTIONS = [
 ] as const;
 
 const PRECISION_EXPLANATIONS: Record<LocationPrecision, string> = {
-  km1: 'Researchers see only the rough area. Choosing this also rounds finds you’ve already shared. Your own map keeps the exact spot.',
+  km1: 'Researchers see only the rough area. Choosing this also rounds every find you’ve already shared, from any device. Your own map keeps the exact spot.',
   exact:
-    'Finds you share or edit from now on, and any waiting to be sent, show exactly where the tree stands. Take care near your home.',
+    'Finds you share or edit from now on, on any device, show exactly where the tree stands. Take care near your home.',
 };
 
 function UnroundedFindsNotice({ onRound }: { onRound: () => void }) {
-  const findCount = useAppSelector(selectUnroundedFindCount);
-  const { hasChosenPrecision } = useAppSelector(selectSettings);
-  if (findCount === 0) return null;
-  if (!hasChosenPrecision) {
+  const findCount = useAppSelector(selectExposure).exactPositionCount;
+  const isRoundingUnsent = useAppSelector(selectIsRoundingUnsent);
+  const { locationPrecision } = useAppSelector(selectSettings);
+  if (findCount === 0 || (locationPrecision === 'exact' && !isRoundingUnsent)) return null;
+  if (!isRoundingUnsent) {
     return (
       <Notice
         tone="neutral"
         title={`${formatFindCount(findCount)} shared with an exact position`}
-        message="You chose that on another device. Finds you share or edit here are rounded."
+        message="That was chosen earlier. Finds you share or edit here are rounded."
       >
         <Button label="Round all to 1 km" variant="secondary" compact onPress={onRound} />
       </Notice>
@@ -54,7 +56,7 @@ export function SharingSettings() {
   const { defaultShare, locationPrecision, hasAcceptedSharingNotice } = useAppSelector(selectSettings);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
 
-  function saveSettings(changes: Partial<Settings>): void {
+  function saveSettings(changes: SettingsEdit): void {
     dispatch(updateSettings(changes)).catch(showSaveError);
   }
 

@@ -1,54 +1,69 @@
-import type { SharingContext } from '@leafmark/domain/finds';
-import { LOCATION_PRECISIONS } from '@leafmark/domain/location';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@leafmark/domain/sync';
 import * as z from 'zod/mini';
-import { defineDocument } from '../persistence/document';
+import { defineDocument } from '../storage/document';
+import { migrateVersion1Profile } from './profileVersion1';
 
+/** What the device remembers of an account after it signs out. It holds no address. */
 const accountSchema = z.object({
   userId: z.string(),
-  displayLabel: z.string(),
-  signedInAt: z.string(),
-  /** Present while the account's shared Finds are being brought back. A new `id` restarts the download. */
-  download: z.optional(z.object({ id: z.string(), cursor: z.optional(z.string()) })),
-  /** "Delete all my data" has been requested and the server has not confirmed it. */
-  isDeletionPending: z.boolean(),
+  addressChecksum: z.int(),
+  settings: settingsSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
 
 const profileSchema = z.object({
-  defaultShare: z.boolean(),
-  locationPrecision: z.enum(LOCATION_PRECISIONS),
-  /** False while `locationPrecision` is only the default. */
-  hasChosenPrecision: z.boolean(),
-  hasAcceptedSharingNotice: z.boolean(),
-  /** Signed-out accounts are kept, because queued work belongs to the account that queued it. */
+  /** Apply while signed out, and pass to the next account that signs in. */
+  guestSettings: settingsSchema,
   accounts: z.array(accountSchema),
-  activeUserId: z.optional(z.string()),
-  /** The server, not the user, ended the last session. */
-  isSessionExpired: z.boolean(),
+  session: z.optional(
+    z.object({
+      /** Differs for each sign-in, so that the reply to an earlier session's request is ignored. */
+      id: z.string(),
+      userId: z.string(),
+      displayLabel: z.string(),
+      signedInAt: z.string(),
+      /** The server, not the user, ended the session. New Finds and settings are still the account's. */
+      isExpired: z.boolean(),
+      /** The `since` of the next pull. Absent until the whole change feed has been read. */
+      cursor: z.optional(z.int()),
+    }),
+  ),
+  /** The signed-out account whose Finds stay on display until someone signs in. */
+  keptUserId: z.optional(z.string()),
+  /** `pending`: the session token is kept to send it. `unconfirmed`: the server refused that token. */
+  accountDeletion: z.optional(z.object({ userId: z.string(), status: z.enum(['pending', 'unconfirmed']) })),
 });
 export type Profile = z.infer<typeof profileSchema>;
-export type Settings = Pick<
-  Profile,
-  'defaultShare' | 'locationPrecision' | 'hasChosenPrecision' | 'hasAcceptedSharingNotice'
->;
+export type AccountSession = NonNullable<Profile['session']>;
 
-export const profileDocument = defineDocument<Profile>('profile', profileSchema, {
-  defaultShare: false,
-  locationPrecision: 'km1',
-  hasChosenPrecision: false,
-  hasAcceptedSharingNotice: false,
-  accounts: [],
-  isSessionExpired: false,
+export const profileDocument = defineDocument<Profile>({
+  key: 'profile',
+  schema: profileSchema,
+  migrations: [migrateVersion1Profile],
+  defaultValue: { guestSettings: DEFAULT_SETTINGS, accounts: [] },
 });
 
-export function getActiveAccount({ accounts, activeUserId }: Profile): Account | undefined {
-  return accounts.find(({ userId }) => userId === activeUserId);
+export function getActiveSession({ session }: Profile): AccountSession | undefined {
+  return session?.isExpired ? undefined : session;
 }
 
-export function getSharingContext({
-  activeUserId,
-  locationPrecision,
-  hasChosenPrecision,
-}: Profile): SharingContext {
-  return { userId: activeUserId, isRoundingRequested: hasChosenPrecision && locationPrecision === 'km1' };
+export function getVisibleOwnerId({ session, keptUserId }: Profile): string | undefined {
+  return session?.userId ?? keptUserId;
+}
+
+export function getAccount({ accounts }: Profile, userId: string | undefined): Account | undefined {
+  return accounts.find((account) => account.userId === userId);
+}
+
+export function getSettings(profile: Profile): Settings {
+  return getAccount(profile, profile.session?.userId)?.settings ?? profile.guestSettings;
+}
+
+export function setSettings(profile: Profile, settings: Settings): Profile {
+  const { session } = profile;
+  if (!session) return { ...profile, guestSettings: settings };
+  const accounts = profile.accounts.map((account) =>
+    account.userId === session.userId ? { ...account, settings } : account,
+  );
+  return { ...profile, accounts };
 }

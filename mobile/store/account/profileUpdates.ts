@@ -1,19 +1,27 @@
-import { updateDocument } from '../persistence/updateDocument';
-import type { AppThunk } from '../types';
-import { profileDocument, type Account, type Profile } from './profile';
+import { applySettingsEdit, type SettingsEdit } from '@leafmark/domain/sync';
+import { createAction } from '@reduxjs/toolkit';
+import { updateDocument } from '../storage/document';
+import type { StorageThunk } from '../storage/storageLock';
+import { getSettings, profileDocument, setSettings, type Profile } from './profile';
 
-export function updateProfile(update: (profile: Profile) => Profile): AppThunk<Profile> {
+/** Asks the sync loop to pull before it pushes again. */
+export const syncRequested = createAction('account/syncRequested');
+
+export function updateProfile(update: (profile: Profile) => Profile): StorageThunk<Profile> {
   return updateDocument(profileDocument, update);
 }
 
-export function updateAccount(
-  userId: string,
-  getChanges: (account: Account) => Partial<Account>,
-): AppThunk<Profile> {
-  return updateProfile((profile) => ({
-    ...profile,
-    accounts: profile.accounts.map((account) =>
-      account.userId === userId ? { ...account, ...getChanges(account) } : account,
-    ),
-  }));
+/** Like `updateProfile`, for a step of a deletion, which must work when storage is full. */
+export function eraseFromProfile(update: (profile: Profile) => Profile): StorageThunk<Profile> {
+  return updateDocument(profileDocument, update, 'writeErasure');
+}
+
+/** Reads from storage, which can be ahead of the state when another tab has just written. */
+export function reloadProfile(): StorageThunk<Profile> {
+  return updateProfile((profile) => profile);
+}
+
+/** Choosing `km1` rounds all of the account's records. Choosing `exact` affects later uploads only. */
+export function updateSettings(edit: SettingsEdit): StorageThunk<unknown> {
+  return updateProfile((profile) => setSettings(profile, applySettingsEdit(getSettings(profile), edit)));
 }

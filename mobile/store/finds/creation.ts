@@ -1,47 +1,14 @@
-import { createCapturedFind, createManualFind, getPhotoName } from '@leafmark/domain/finds';
+import { createManualFind, type Find, type Recognition } from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
-import type { TemporaryPhoto } from '../../services/storeServices';
-import { recognitionEnded, recognitionStarted } from '../activitySlice';
-import { throwStorageError } from '../errors';
-import { runWithPhotoLock } from '../persistence/photos';
-import { replaceFinds } from '../persistence/updateFinds';
-import { recognizeNow } from '../queues/recognition';
-import type { AppThunk } from '../types';
+import { applyLocalChange } from '@leafmark/domain/sync';
+import { getSettings } from '../account/profile';
+import type { FindsThunk } from './types';
+import { changeRecords } from './updateRecords';
 
-export interface Capture {
-  photo: TemporaryPhoto;
-  /** ISO 8601. */
-  capturedAt: string;
-  /** Minutes east of UTC at `capturedAt`. */
-  utcOffsetMinutes: number;
-  position?: Position;
-}
-
-/** Saves a pending Find with its own copy of the photo, starts recognition and returns the Find's id. */
-export function captureFind({ photo, capturedAt, utcOffsetMinutes, position }: Capture): AppThunk<string> {
-  return async (dispatch, getState, { clock, createId, photoStorage }) => {
-    const id = createId();
-    const shared = getState().profile.defaultShare;
-    const find = createCapturedFind(
-      { id, createdAt: capturedAt, utcOffsetMinutes, position, shared },
-      clock.getTimeMs(),
-    );
-    // Marked before the Find exists, so that the queue does not take it as a retry.
-    dispatch(recognitionStarted(id));
-    try {
-      await dispatch(
-        runWithPhotoLock(id, async () => {
-          await photoStorage.copy(getPhotoName(id), photo).catch(throwStorageError);
-          await dispatch(replaceFinds([id], () => find));
-        }),
-      );
-    } catch (error) {
-      dispatch(recognitionEnded(id));
-      throw error;
-    }
-    void dispatch(recognizeNow(id));
-    return id;
-  };
+export function addFind(find: Find, recognition?: Recognition): FindsThunk {
+  return changeRecords([find.id], (record, profile) =>
+    applyLocalChange({ ...record, recognition }, find, getSettings(profile).defaultShare),
+  );
 }
 
 /** Saves an identified Find with no photo and returns its id. */
@@ -51,17 +18,16 @@ export function addManualFind({
 }: {
   speciesId: string;
   position?: Position;
-}): AppThunk<string> {
-  return async (dispatch, getState, { clock, createId }) => {
+}): FindsThunk<string> {
+  return async (dispatch, _getState, { clock, createId }) => {
     const nowMs = clock.getTimeMs();
     const fields = {
       id: createId(),
       createdAt: nowMs,
       utcOffsetMinutes: clock.getUtcOffsetMinutes(),
       position,
-      shared: getState().profile.defaultShare,
     };
-    await dispatch(replaceFinds([fields.id], () => createManualFind(fields, speciesId, nowMs)));
+    await dispatch(addFind(createManualFind(fields, speciesId, nowMs)));
     return fields.id;
   };
 }

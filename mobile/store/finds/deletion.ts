@@ -1,32 +1,24 @@
-import { getRemoteOwnerId, markEdited, type Find } from '@leafmark/domain/finds';
-import { StoreError } from '../errors';
-import { runWithPhotoLock } from '../persistence/photos';
-import { replaceFinds } from '../persistence/updateFinds';
-import type { AppThunk } from '../types';
+import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
+import { StoreError } from '../core/errors';
 import { getFind } from './findsSlice';
+import { runWithPhotoLock } from './photos';
+import type { FindsThunk, UndoWindow } from './types';
+import { changeRecords, updateRecords } from './updateRecords';
 
 export const UNDO_WINDOW_MS = 5000;
 /** Accepts a tap on "Undo" while the toast, which appeared after the window opened, is still leaving. */
 const UNDO_GRACE_PERIOD_MS = 1000;
 
-export interface UndoWindow {
-  /** Resolves to the deleted Find once the deletion is persisted. */
-  deletion: Promise<Find | undefined>;
-  restartTimer(): void;
-  stopTimer(): void;
-  close(): void;
-}
-
-function removeFind(findId: string): AppThunk<Find | undefined> {
+function removeFind(findId: string): FindsThunk<FindRecord | undefined> {
   return async (dispatch) => {
-    let removed: Find | undefined;
-    await dispatch(replaceFinds([findId], (find) => void (removed = find)));
-    return removed;
+    let removed: FindRecord | undefined;
+    await dispatch(updateRecords([findId], (record) => applyDeletion((removed = record))));
+    return removed?.find && removed;
   };
 }
 
 /** Resolves once the deletion is persisted. The photo is kept until the undo window closes. */
-export function deleteFind(findId: string): AppThunk {
+export function deleteFind(findId: string): FindsThunk {
   return async (dispatch, _getState, { clock, undoWindows }) => {
     const openWindow = undoWindows.get(findId);
     if (openWindow) return void (await openWindow.deletion);
@@ -66,8 +58,8 @@ export function deleteFind(findId: string): AppThunk {
 }
 
 /** Rejects if the undo window has closed. After a failed write the window starts again. */
-export function undoDeletion(findId: string): AppThunk {
-  return async (dispatch, getState, { clock, undoWindows }) => {
+export function undoDeletion(findId: string): FindsThunk {
+  return async (dispatch, getState, { undoWindows }) => {
     const undoWindow = undoWindows.get(findId);
     const deleted = await undoWindow?.deletion;
     if (!undoWindow || !deleted) {
@@ -76,10 +68,8 @@ export function undoDeletion(findId: string): AppThunk {
     }
 
     undoWindow.stopTimer();
-    // The server may have deleted its copy already, and accepts only a newer version.
-    const restored = getRemoteOwnerId(deleted) ? markEdited(deleted, clock.getTimeMs()) : deleted;
     try {
-      await dispatch(replaceFinds([findId], (find) => find ?? restored));
+      await dispatch(changeRecords([findId], (record) => applyUndo(record, deleted)));
       undoWindow.close();
     } catch (error) {
       undoWindow.restartTimer();
@@ -89,8 +79,14 @@ export function undoDeletion(findId: string): AppThunk {
 }
 
 /** Deletes a Find and its photo, with no undo. */
-export function discardCapture(findId: string): AppThunk {
+export function discardCapture(findId: string): FindsThunk {
   return async (dispatch) => {
     await dispatch(runWithPhotoLock(findId, () => dispatch(removeFind(findId))));
   };
+}
+
+/** Call it before the Finds on display change hands. */
+export function closeUndoWindows(): FindsThunk {
+  return (_dispatch, _getState, { undoWindows }) =>
+    Promise.resolve(undoWindows.forEach((undoWindow) => undoWindow.close()));
 }

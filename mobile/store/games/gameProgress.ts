@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { defineDocument } from '../persistence/document';
+import { defineDocument } from '../storage/document';
 
 const gameProgressSchema = z.object({
   /** By gameId. */
@@ -8,4 +8,16 @@ const gameProgressSchema = z.object({
   missCounts: z.record(z.string(), z.int()),
 });
 
-export const gamesDocument = defineDocument('games', gameProgressSchema, { bestScores: {}, missCounts: {} });
+export const gamesDocument = defineDocument({
+  key: 'games',
+  schema: gameProgressSchema,
+  migrations: [],
+  defaultValue: { bestScores: {}, missCounts: {} },
+});
+
+export interface GamesState {
+  games: z.infer<typeof gameProgressSchema>;
+}
+
+export const selectBestScore = (state: GamesState, gameId: string) => state.games.bestScores[gameId]?.best;
+export const selectMissCounts = (state: GamesState) => state.games.missCounts;

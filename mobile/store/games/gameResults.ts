@@ -1,10 +1,10 @@
 import { toTimestamp } from '@leafmark/domain/finds';
-import { updateDocument } from '../persistence/updateDocument';
-import type { AppThunk } from '../types';
+import { updateDocument } from '../storage/document';
+import type { StorageThunk } from '../storage/storageLock';
 import { gamesDocument } from './gameProgress';
 
 /** Returns whether `score` beats the previous best. */
-export function recordGameScore(gameId: string, score: number): AppThunk<boolean> {
+export function recordGameScore(gameId: string, score: number): StorageThunk<boolean> {
   return async (dispatch, _getState, { clock }) => {
     let previousBest = 0;
     await dispatch(
@@ -19,7 +19,7 @@ export function recordGameScore(gameId: string, score: number): AppThunk<boolean
 }
 
 /** A wrong answer adds one to the species' miss count, and a right answer subtracts one. */
-export function recordGameAnswer(speciesId: string, isCorrect: boolean): AppThunk {
+export function recordGameAnswer(speciesId: string, isCorrect: boolean): StorageThunk {
   return async (dispatch) => {
     await dispatch(
       updateDocument(gamesDocument, (games) => {

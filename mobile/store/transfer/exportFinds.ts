@@ -1,9 +1,15 @@
 // Not exported from the store's index, which would put the grid projections in the first screen's bundle.
 import { formatCsv, formatGeoJson } from '@leafmark/domain/export';
 import { formatCaptureTime, toTimestamp } from '@leafmark/domain/finds';
+import { toBackupRecord } from '@leafmark/domain/sync';
 import type { Clock, PhotoSize } from '../../services/storeServices';
-import { StoreError } from '../errors';
-import type { AppThunk } from '../types';
+import { StoreError } from '../core/errors';
+import type { Thunk } from '../core/thunk';
+import { getRecord } from '../finds/findsSlice';
+import type { FindsContext, FindsState } from '../finds/types';
+import type { GamesState } from '../games/gameProgress';
+
+type ExportThunk = Thunk<void, FindsState & GamesState, FindsContext>;
 
 const MIME_TYPES = { csv: 'text/csv', geojson: 'application/geo+json', zip: 'application/zip' };
 
@@ -20,7 +26,7 @@ function throwExportError(cause: unknown): never {
 }
 
 /** Opens the share sheet on phones, and downloads the file on web. */
-export function exportFinds(format: 'csv' | 'geojson'): AppThunk {
+export function exportFinds(format: 'csv' | 'geojson'): ExportThunk {
   return async (_dispatch, getState, { clock, fileTransfer }) => {
     const text = (format === 'csv' ? formatCsv : formatGeoJson)(getState().finds.items);
     await fileTransfer
@@ -30,7 +36,7 @@ export function exportFinds(format: 'csv' | 'geojson'): AppThunk {
 }
 
 /** `onProgress` receives a fraction from 0 to 1. */
-export function exportBackup(onProgress?: (fraction: number) => void): AppThunk {
+export function exportBackup(onProgress?: (fraction: number) => void): ExportThunk {
   return async (_dispatch, getState, { clock, fileTransfer, photoStorage }) => {
     const { writeBackup } = await import('@leafmark/domain/backup');
     const { finds, games } = getState();
@@ -40,7 +46,13 @@ export function exportBackup(onProgress?: (fraction: number) => void): AppThunk 
     };
     await fileTransfer
       .save(describeFile(clock, 'leafmark-backup', 'zip'), (write) =>
-        writeBackup({ finds: finds.items, bestScores: games.bestScores, readPhoto, write, onProgress }),
+        writeBackup({
+          records: finds.items.flatMap(({ id }) => toBackupRecord(getRecord(finds, id)!) ?? []),
+          bestScores: games.bestScores,
+          readPhoto,
+          write,
+          onProgress,
+        }),
       )
       .catch(throwExportError);
   };

@@ -1,13 +1,13 @@
 import type { Backup } from '@leafmark/domain/backup';
-import { mergeBackupFind, type Find } from '@leafmark/domain/finds';
-import { updateAccount } from '../account/profileUpdates';
-import { StoreError } from '../errors';
-import { getFind } from '../finds/findsSlice';
+import { createEmptyRecord, mergeBackupRecord, type BackupRecord } from '@leafmark/domain/sync';
+import { syncRequested } from '../account/profileUpdates';
+import { StoreError } from '../core/errors';
+import { getRecord } from '../finds/findsSlice';
+import { runWithPhotoLock } from '../finds/photos';
+import type { FindsThunk } from '../finds/types';
+import { updateRecords } from '../finds/updateRecords';
 import { gamesDocument } from '../games/gameProgress';
-import { runWithPhotoLock } from '../persistence/photos';
-import { updateDocument } from '../persistence/updateDocument';
-import { replaceFinds } from '../persistence/updateFinds';
-import type { AppThunk } from '../types';
+import { updateDocument } from '../storage/document';
 
 export interface RestoreSummary {
   addedCount: number;
@@ -19,25 +19,23 @@ const PROBLEM_CODES = { foreign: 'backupForeign', damaged: 'backupDamaged', tooN
 /** The share of the progress that verifying the file takes. */
 const VERIFICATION_FRACTION = 0.3;
 
-function restoreFind(backup: Backup, find: Find): AppThunk<keyof RestoreSummary> {
+function restoreFind(backup: Backup, restored: BackupRecord): FindsThunk<keyof RestoreSummary> {
   return (dispatch, getState, { photoStorage, undoWindows }) => {
-    undoWindows.get(find.id)?.close();
-    return dispatch(
-      runWithPhotoLock(find.id, async () => {
-        const local = getFind(getState().finds, find.id);
-        const name = find.photoLocalUri;
-        const isPhotoNeeded =
-          name !== undefined && !(local?.photoLocalUri && (await photoStorage.read(name, 'full')));
-        if (isPhotoNeeded) await photoStorage.write(name, await backup.readPhoto(name));
-        else if (mergeBackupFind(local, find) === local) return 'unchangedCount';
-        await dispatch(replaceFinds([find.id], (stored) => mergeBackupFind(stored, find)));
-        return local ? 'updatedCount' : 'addedCount';
-      }),
-    );
+    const { id, photoLocalUri: name } = restored.find;
+    undoWindows.get(id)?.close();
+    const mergeRecord = async (): Promise<keyof RestoreSummary> => {
+      const local = getRecord(getState().finds, id) ?? createEmptyRecord(undefined);
+      const isPhotoNeeded = name !== undefined && !(await photoStorage.read(name, 'full'));
+      if (isPhotoNeeded) await photoStorage.write(name, await backup.readPhoto(name));
+      else if (mergeBackupRecord(local, restored) === local) return 'unchangedCount';
+      await dispatch(updateRecords([id], (stored) => mergeBackupRecord(stored, restored)));
+      return local.find ? 'updatedCount' : 'addedCount';
+    };
+    return dispatch(runWithPhotoLock(id, mergeRecord, name));
   };
 }
 
-function restoreBestScores({ bestScores }: Backup): AppThunk<unknown> {
+function restoreBestScores({ bestScores }: Backup): FindsThunk<unknown> {
   return updateDocument(gamesDocument, (games) => {
     const better = Object.entries(bestScores).filter(
       ([gameId, { best }]) => best > (games.bestScores[gameId]?.best ?? -1),
@@ -50,8 +48,10 @@ function restoreBestScores({ bestScores }: Backup): AppThunk<unknown> {
  * Asks for a backup file, verifies all of it and then merges it into the collection.
  * Gives `undefined` if the user cancels. `onProgress` receives a fraction from 0 to 1.
  */
-export function restoreBackup(onProgress?: (fraction: number) => void): AppThunk<RestoreSummary | undefined> {
-  return async (dispatch, getState, { createId, fileTransfer }) => {
+export function restoreBackup(
+  onProgress?: (fraction: number) => void,
+): FindsThunk<RestoreSummary | undefined> {
+  return async (dispatch, _getState, { fileTransfer }) => {
     // A browser opens its file picker only while the tap is recent, so this precedes the import.
     const source = await fileTransfer.pickZip();
     if (!source) return undefined;
@@ -67,17 +67,14 @@ export function restoreBackup(onProgress?: (fraction: number) => void): AppThunk
 
     const summary: RestoreSummary = { addedCount: 0, updatedCount: 0, unchangedCount: 0 };
     try {
-      for (const [index, find] of backup.finds.entries()) {
+      for (const [index, find] of backup.records.entries()) {
         summary[await dispatch(restoreFind(backup, find))] += 1;
         onProgress?.(
-          VERIFICATION_FRACTION + ((1 - VERIFICATION_FRACTION) * (index + 1)) / backup.finds.length,
+          VERIFICATION_FRACTION + ((1 - VERIFICATION_FRACTION) * (index + 1)) / backup.records.length,
         );
       }
       await dispatch(restoreBestScores(backup));
-      // Restored Finds are unshared until the server says which of them it holds.
-      const { activeUserId } = getState().profile;
-      if (activeUserId !== undefined)
-        await dispatch(updateAccount(activeUserId, () => ({ download: { id: createId() } })));
+      dispatch(syncRequested());
     } catch (error) {
       throw new StoreError('restoreIncomplete', error);
     } finally {

@@ -74,7 +74,8 @@ it.each(['before', 'after'])(
     await restoreBytes(phone, bytes);
     if (order === 'before') await phone.signIn();
     await phone.advance(0);
-    expect(phone.getFinds()).toMatchObject([{ syncState: 'synced', ...EXACT_POSITION }]);
+    expect(phone.getFinds()).toMatchObject([EXACT_POSITION]);
+    expect(phone.getStatus(phone.getFinds()[0].id)).toBe('synced');
     expect(app.server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49 }]);
   },
 );
@@ -86,7 +87,7 @@ it("uploads nothing from someone else's backup", async () => {
   await phone.signIn(OTHER_EMAIL);
   await restoreBytes(phone, await createBackup(app));
   await phone.advance(0);
-  expect(phone.getFinds()).toMatchObject([{ shared: false }]);
+  expect(phone.getFinds().map(({ id }) => phone.getStatus(id))).toEqual(['private']);
   expect(app.server.getFinds(OTHER_EMAIL)).toEqual([]);
 });
 

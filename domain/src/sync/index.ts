@@ -1,0 +1,8 @@
+export * from './backupRecord.ts';
+export * from './localChanges.ts';
+export * from './ownership.ts';
+export * from './record.ts';
+export * from './remoteChanges.ts';
+export { toSharedFind } from './remoteFind.ts';
+export * from './settings.ts';
+export * from './version1.ts';

@@ -1,0 +1,98 @@
+import * as z from 'zod/mini';
+import { withdrawalReasonSchema } from '../api/index.ts';
+import {
+  fieldHistorySchema,
+  findSchema,
+  hasCurrentPhoto,
+  hasPosition,
+  recognitionSchema,
+} from '../finds/index.ts';
+import { LOCATION_PRECISIONS } from '../location/index.ts';
+
+/** What a backup says about a Find that was shared when the backup was made. */
+export const backupSharingSchema = z.object({
+  ownerId: z.optional(z.string()),
+  edits: z.optional(fieldHistorySchema),
+});
+
+const syncSchema = z.object({
+  /** Absent for a Find made while signed out, until the next sign-in. */
+  ownerId: z.optional(z.string()),
+  /** The user's choice. */
+  shared: z.boolean(),
+  /** The setting at the user's last change. Learning later that the account is `exact` does not override `km1`. */
+  chosenPrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
+  /** The revision of the last record or tombstone that the server sent for this Find. */
+  revision: z.optional(z.int()),
+  /** Present while the server has a record. `locationPrecision` is absent if that has no position. */
+  confirmed: z.optional(
+    z.object({
+      locationPrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
+      photoRemoteKey: z.optional(z.string()),
+    }),
+  ),
+  /** The base of a merge: the fields changed since `revision`, each starting with its confirmed value. */
+  edits: z.optional(fieldHistorySchema),
+  /** Present until the server confirms this device's DELETE. */
+  withdrawal: z.optional(withdrawalReasonSchema),
+  refusal: z.optional(z.enum(['quotaExceeded', 'refused'])),
+  /** Present on a restored Find until the server has said whether it has a copy. */
+  unverified: z.optional(backupSharingSchema),
+});
+export type Sync = z.infer<typeof syncSchema>;
+export type SyncRefusal = NonNullable<Sync['refusal']>;
+
+export const findRecordSchema = z.object({
+  /** Absent once deleted. */
+  find: z.optional(findSchema),
+  recognition: z.optional(recognitionSchema),
+  sync: syncSchema,
+});
+export type FindRecord = z.infer<typeof findRecordSchema>;
+
+export function createEmptyRecord(ownerId: string | undefined): FindRecord {
+  return { sync: { ownerId, shared: false } };
+}
+
+export function isEmptyRecord({ find, sync }: FindRecord): boolean {
+  return !find && !sync.shared && !sync.withdrawal && sync.revision === undefined;
+}
+
+export function isShareable({ find, sync }: FindRecord): boolean {
+  return sync.shared && find?.status === 'identified' && !find.isDateUnknown;
+}
+
+export function needsRecordUpload({ sync }: FindRecord): boolean {
+  return !sync.confirmed || sync.edits !== undefined || sync.withdrawal !== undefined;
+}
+
+function needsPhotoUpload({ find, sync }: FindRecord): boolean {
+  return find !== undefined && !sync.confirmed?.photoRemoteKey && !sync.unverified && hasCurrentPhoto(find);
+}
+
+export function needsPhotoDownload({ find, sync }: FindRecord): boolean {
+  if (!find || !sync.confirmed?.photoRemoteKey || sync.withdrawal) return false;
+  return !sync.edits?.photoId && !hasCurrentPhoto(find);
+}
+
+export type SyncState = 'local' | 'queued' | 'synced' | 'failed';
+
+/** In every state except `local` the server may have a copy, because a reply can be lost. */
+export function getSyncState(record: FindRecord): SyncState {
+  const { ownerId, confirmed, refusal } = record.sync;
+  if (!isShareable(record) || (ownerId === undefined && !confirmed)) return 'local';
+  if (!needsRecordUpload(record) && !needsPhotoUpload(record)) return 'synced';
+  return refusal ? 'failed' : 'queued';
+}
+
+/** The user has moved or removed the pin, and the server may still publish the old one. */
+export function hasOutdatedPosition(record: FindRecord): boolean {
+  const { find, sync } = record;
+  if (!find || !sync.edits?.position || !sync.confirmed || !isShareable(record)) return false;
+  return sync.confirmed.locationPrecision !== undefined || !hasPosition(find);
+}
+
+/** The server has everything that the user wrote, though perhaps not the exact position. */
+export function hasServerCopy(record: FindRecord): boolean {
+  return getSyncState(record) === 'synced' && !record.sync.unverified && !record.find?.displacedNotes;
+}

@@ -1,0 +1,117 @@
+import {
+  isTombstone,
+  type FindChange,
+  type PhotoReply,
+  type RemoteFind,
+  type Tombstone,
+} from '../api/index.ts';
+import {
+  extendHistory,
+  getFieldChecksum,
+  hasPosition,
+  UNKNOWN_CHECKSUM,
+  type Field,
+  type Find,
+} from '../finds/index.ts';
+import { mergeFinds, type ChangedSide } from './mergeFinds.ts';
+import { createEmptyRecord, hasServerCopy, isShareable, type FindRecord, type Sync } from './record.ts';
+import { fromRemoteFind } from './remoteFind.ts';
+
+function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
+  const edits = sync.edits?.[field];
+  const backupEdits = sync.unverified?.edits?.[field];
+  if (!edits && !backupEdits) return 'theirs';
+  // Any replaced value counts, not only the confirmed one: its upload may have lost its reply.
+  const checksum = getFieldChecksum(theirs, field);
+  if (edits?.includes(checksum) || backupEdits?.includes(checksum)) return 'ours';
+  // Storage version 1 kept no base, so its queued uploads keep the order that it gave them.
+  if (edits?.includes(UNKNOWN_CHECKSUM) && theirs.updatedAt <= ours.updatedAt) return 'ours';
+  // A backup's unsent edit may have been sent since, and then replaced.
+  return edits || field === 'notes' ? 'both' : 'theirs';
+}
+
+function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
+  const { find, sync } = record;
+  const { revision, photoRemoteKey, pinRemovalRevision = 0 } = remote;
+  const knownRevision = sync.revision ?? 0;
+  // The server's database has been restored from an older dump.
+  const isRolledBack = revision < knownRevision;
+  const withdrawal = sync.withdrawal ?? (isRolledBack && !sync.confirmed ? 'unshared' : undefined);
+  const nextSync: Sync = {
+    ownerId: sync.ownerId,
+    chosenPrecision: sync.chosenPrecision,
+    shared: !withdrawal || (sync.shared && find !== undefined),
+    revision,
+    confirmed: {
+      photoRemoteKey,
+      locationPrecision: hasPosition(remote) ? remote.locationPrecision : undefined,
+    },
+    withdrawal,
+  };
+  const theirs = fromRemoteFind(remote);
+  if (!find) return { find: withdrawal ? undefined : theirs, sync: nextSync };
+
+  const isPinRemoved = !hasPosition(remote) && pinRemovalRevision > knownRevision;
+  const merged = mergeFinds(find, theirs, (field) => {
+    if (field === 'position' && isPinRemoved) return 'theirs';
+    return isRolledBack ? 'ours' : compareWithBase(sync, find, theirs, field);
+  });
+  const next = {
+    ...record,
+    find: merged,
+    sync: { ...nextSync, edits: extendHistory(undefined, theirs, merged) },
+  };
+  if (!isShareable(next)) next.sync.withdrawal ??= 'unshared';
+  return next;
+}
+
+/** This device's own withdrawal is still sent: it must outrank a share that answers the other device's. */
+function makePrivate(record: FindRecord, revision: number | undefined): FindRecord {
+  const { ownerId, edits, withdrawal } = record.sync;
+  if (!record.find && !withdrawal && record.sync.revision === undefined) return createEmptyRecord(ownerId);
+  return { ...record, sync: { ownerId, shared: false, revision, edits, withdrawal } };
+}
+
+/** Merges an entry of the change feed, or the `current` of a conflict. */
+export function applyRemoteChange(record: FindRecord, change: FindChange): FindRecord {
+  if (change.revision === record.sync.revision) return record;
+  if (!isTombstone(change)) return applyRemoteFind(record, change);
+  const isDeleted = change.reason === 'deleted' && hasServerCopy(record);
+  return isDeleted ? createEmptyRecord(record.sync.ownerId) : makePrivate(record, change.revision);
+}
+
+/** The server has neither a record nor a tombstone. That deletes nothing, and publishes nothing again. */
+export function applyAbsence(record: FindRecord): FindRecord {
+  if (record.sync.confirmed) return makePrivate(record, undefined);
+  return { ...record, sync: { ...record.sync, revision: undefined, unverified: undefined } };
+}
+
+/** `remote` is the reply to the upload of `sent`. What the user has changed since then stays unsent. */
+export function confirmUpload(record: FindRecord, sent: Find, remote: RemoteFind): FindRecord {
+  const { find, sync } = record;
+  const edits = find && extendHistory(undefined, sent, find);
+  const next = applyRemoteFind({ ...record, sync: { ...sync, edits, revision: remote.revision } }, remote);
+  return { ...next, sync: { ...next.sync, shared: sync.shared } };
+}
+
+export function confirmPhoto(record: FindRecord, { photoRemoteKey, revision }: PhotoReply): FindRecord {
+  const { sync } = record;
+  return { ...record, sync: { ...sync, revision, confirmed: { ...sync.confirmed, photoRemoteKey } } };
+}
+
+/** `shared` is kept: the user may have shared the Find again, and this device has now seen the tombstone. */
+export function confirmWithdrawal(record: FindRecord, { revision, reason }: Tombstone): FindRecord {
+  const { ownerId, shared, chosenPrecision, edits, withdrawal } = record.sync;
+  const isDeletedSince = withdrawal === 'deleted' && reason !== 'deleted';
+  return {
+    ...record,
+    sync: {
+      ownerId,
+      shared,
+      chosenPrecision,
+      revision,
+      edits,
+      withdrawal: isDeletedSince ? withdrawal : undefined,
+    },
+  };
+}

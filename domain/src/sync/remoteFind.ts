@@ -1,0 +1,32 @@
+import { remoteFindSchema, toSharedPosition, type RemoteFind, type SharedFind } from '../api/index.ts';
+import { getPositionFields, hasPosition, inferHistory, toTimestamp, type Find } from '../finds/index.ts';
+import type { LocationPrecision } from '../location/index.ts';
+
+/** Returns all that leaves the device when `find` is shared, apart from its photo. */
+export function toSharedFind(find: Find, precision: LocationPrecision): SharedFind {
+  const { id, speciesId, createdAt, updatedAt, lat, lng, accuracyM, ...fields } = find;
+  if (speciesId === undefined) throw new TypeError(`Find ${id} has no speciesId and cannot be shared`);
+  const locationPrecision = find.positionSource === 'rounded' ? 'km1' : precision;
+  return {
+    ...Object.fromEntries(Object.entries(fields).filter(([key]) => key in remoteFindSchema.shape)),
+    speciesId,
+    createdAt,
+    updatedAt,
+    locationPrecision,
+    ...(hasPosition(find) && toSharedPosition(find, locationPrecision)),
+  };
+}
+
+export function fromRemoteFind(remote: RemoteFind): Find {
+  const { locationPrecision, photoRemoteKey, revision, pinRemovalRevision, ...fields } = remote;
+  const roundedSource = locationPrecision === 'km1' ? 'rounded' : undefined;
+  return inferHistory({
+    ...fields,
+    ...getPositionFields(hasPosition(remote) ? remote : undefined),
+    positionSource: hasPosition(remote) ? roundedSource : 'user',
+    status: 'identified',
+    createdAt: toTimestamp(remote.createdAt),
+    updatedAt: toTimestamp(remote.updatedAt),
+    utcOffsetMinutes: remote.utcOffsetMinutes ?? 0,
+  });
+}

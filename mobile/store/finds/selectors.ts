@@ -1,0 +1,11 @@
+import { countFindsBySpecies } from '@leafmark/domain/finds';
+import { createSelector } from '@reduxjs/toolkit';
+import { getFind, getRecord } from './findsSlice';
+import type { FindsState } from './types';
+
+/** Newest first. */
+export const selectFinds = (state: FindsState) => state.finds.items;
+export const selectFindById = (state: FindsState, findId: string) => getFind(state.finds, findId);
+export const selectRecord = (state: FindsState, findId: string) => getRecord(state.finds, findId);
+export const selectFindCountsBySpecies = createSelector([selectFinds], countFindsBySpecies);
+export const selectUnreadableFindCount = (state: FindsState) => state.finds.unreadableIds.length;

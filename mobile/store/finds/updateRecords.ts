@@ -1,0 +1,112 @@
+import {
+  claimUnownedRecord,
+  createEmptyRecord,
+  getSyncState,
+  getVisibleRecord,
+  setChosenPrecision,
+  setRecord,
+  type FindRecord,
+} from '@leafmark/domain/sync';
+import { getSettings, getVisibleOwnerId, profileDocument, type Profile } from '../account/profile';
+import { syncRequested } from '../account/profileUpdates';
+import { throwStorageError } from '../core/errors';
+import { getCorruptCopyKey } from '../storage/encoding';
+import { runWithStorage } from '../storage/storageLock';
+import { getRecord, recordsChanged } from './findsSlice';
+import {
+  decodeRecords,
+  encodeRecords,
+  getFindKey,
+  needsMigration,
+  type StoredRecords,
+} from './storedRecords';
+import type { FindsThunk } from './types';
+
+/** The lock is released between batches, so that a bulk update does not delay the user's own saves. */
+const UPDATE_BATCH_SIZE = 200;
+
+type Update<T> = (value: T, profile: Profile, findId: string) => T;
+
+function updateBatch(findIds: readonly string[], update: Update<StoredRecords>): FindsThunk {
+  return (dispatch) =>
+    dispatch(
+      runWithStorage(async (storage) => {
+        const keys = [profileDocument.key, ...findIds.map(getFindKey)];
+        const [profileText, ...texts] = await storage.read(keys).catch(throwStorageError);
+        const profile = profileDocument.decodeText(profileText);
+
+        const entries = new Map<string, string | undefined>();
+        const records = new Map<string, StoredRecords>();
+        let isErasure = true;
+        for (const [index, findId] of findIds.entries()) {
+          const stored = decodeRecords(findId, texts[index]);
+          const current = stored ?? [];
+          const claimed = profile.session ? claimUnownedRecord(current, profile.session.userId) : current;
+          const next = update(claimed, profile, findId);
+          if (!stored && next === current) continue;
+          records.set(findId, next);
+          if (next === current && !needsMigration(texts[index])) continue;
+          if (!stored) entries.set(getCorruptCopyKey(getFindKey(findId)), texts[index]);
+          entries.set(getFindKey(findId), encodeRecords(next));
+          if (!stored || next.some(({ find }) => find)) isErasure = false;
+        }
+        if (entries.size > 0)
+          await storage[isErasure ? 'writeErasure' : 'write'](entries).catch(throwStorageError);
+        dispatch(recordsChanged(records));
+      }),
+    );
+}
+
+/** Applies `update` to all accounts' records of each id, and changes the state only after the write has succeeded. */
+export function updateStoredRecords(findIds: readonly string[], update: Update<StoredRecords>): FindsThunk {
+  return async (dispatch) => {
+    for (let start = 0; start < findIds.length; start += UPDATE_BATCH_SIZE) {
+      await dispatch(updateBatch(findIds.slice(start, start + UPDATE_BATCH_SIZE), update));
+    }
+  };
+}
+
+/** Applies `update` to the visible record of each id. An id that has none gets an empty record. */
+export function updateRecords(findIds: readonly string[], update: Update<FindRecord>): FindsThunk {
+  return updateStoredRecords(findIds, (records, profile, findId) => {
+    const record =
+      getVisibleRecord(records, getVisibleOwnerId(profile)) ?? createEmptyRecord(profile.session?.userId);
+    const next = update(record, profile, findId);
+    return next === record ? records : setRecord(records, next);
+  });
+}
+
+/** Like `updateRecords`, for a change that the user made, which the sync loop pulls before it uploads. */
+export function changeRecords(findIds: readonly string[], update: Update<FindRecord>): FindsThunk {
+  return async (dispatch, getState) => {
+    await dispatch(
+      updateRecords(findIds, (record, profile, findId) => {
+        const next = update(record, profile, findId);
+        return next === record ? record : setChosenPrecision(next, getSettings(profile).locationPrecision);
+      }),
+    );
+    const records = findIds.flatMap((findId) => getRecord(getState().finds, findId) ?? []);
+    if (records.some((record) => getSyncState(record) === 'queued')) dispatch(syncRequested());
+  };
+}
+
+/** Reads from storage, which can be ahead of the state when another tab has just written. */
+export function reloadRecord(findId: string): FindsThunk<FindRecord> {
+  return async (dispatch) => {
+    let stored = createEmptyRecord(undefined);
+    await dispatch(updateRecords([findId], (record) => (stored = record)));
+    return stored;
+  };
+}
+
+/** Writes migrated records back, and gives the signed-in account the Finds that were made while signed out. */
+export function settleRecords(): FindsThunk {
+  return (dispatch, getState) => {
+    const { finds, profile } = getState();
+    const findIds = new Set(finds.outdatedIds);
+    finds.storedRecords.forEach((records, findId) => {
+      if (profile.session && records.some(({ sync }) => sync.ownerId === undefined)) findIds.add(findId);
+    });
+    return dispatch(updateStoredRecords([...findIds], (records) => records));
+  };
+}
