@@ -8,7 +8,7 @@ import { arrangeShoot } from '../plates/leaf/shoot.ts';
 import type { Random } from '../plates/random.ts';
 import { pickSeasonalColor, renderLeafSubject } from './subjects.ts';
 
-const BACKDROP_COLORS = ['#16200f', '#25331a', '#3d5226', '#4a4030', '#6f8a48', '#b7cfe8', '#e4eaee'];
+export const BACKDROP_COLORS = ['#16200f', '#25331a', '#3d5226', '#4a4030', '#6f8a48', '#b7cfe8', '#e4eaee'];
 
 /** A leafy twig whose leaves are turned and lit at random. */
 export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas {
@@ -59,7 +59,7 @@ export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas
 }
 
 /** A copy in sunlight (`exposure` up to 1) or in shade (down to -1). */
-function tintCanvas(source: Canvas, exposure: number): Canvas {
+export function tintCanvas(source: Canvas, exposure: number): Canvas {
   const canvas = createCanvas(source.width, source.height);
   const context = canvas.getContext('2d');
   context.drawImage(source, 0, 0);
@@ -70,7 +70,7 @@ function tintCanvas(source: Canvas, exposure: number): Canvas {
   return canvas;
 }
 
-function drawSpray(
+export function drawSpray(
   context: SKRSContext2D,
   spray: Canvas,
   relativeSize: number,

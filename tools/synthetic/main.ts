@@ -32,7 +32,7 @@ const options = program
   .name('npm run synthetic --')
   .description('Renders photo-like training images of every species, with a dataset manifest.')
   .requiredOption('--output <directory>', 'directory for the images and manifest.csv')
-  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 24)
+  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 12)
   .option('--seed <integer>', 'seed of the variation', createIntegerParser(0, 2 ** 32), 1)
   .option('--species <ids>', 'comma-separated species ids or genera (default: all)', parseSpeciesList)
   .parse()
@@ -46,7 +46,7 @@ await writeFile(manifestPath, stringify([MANIFEST_COLUMNS]));
 async function writePhoto(
   speciesId: string,
   photoIndex: number,
-  { jpeg, background }: SyntheticPhoto,
+  { jpeg, background, part }: SyntheticPhoto,
 ): Promise<void> {
   const name = `${speciesId}/synthetic-${options.seed}-${String(photoIndex).padStart(3, '0')}`;
   const row = {
@@ -55,7 +55,7 @@ async function writePhoto(
     speciesId,
     background,
     specimenGroup: `synthetic:${name}`,
-    part: speciesId === NON_LEAF_ID ? 'unknown' : 'leaf',
+    part,
   };
   await mkdir(path.join(options.output, speciesId), { recursive: true });
   await writeFile(path.join(options.output, row.file), jpeg);

@@ -3,9 +3,11 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { createRandom, type Random } from '../plates/random.ts';
 import { encodePhoto } from './camera.ts';
 import { drawFoliageScene, renderBroadleafSpray } from './foliageScene.ts';
+import { drawPartScene, renderPartSubject, type SyntheticPart } from './partScene.ts';
 import { drawBackground, drawSubject } from './singleScene.ts';
 import {
   createVariedSpecimen,
+  pickFallenColor,
   pickSeasonalColor,
   renderConiferSubject,
   renderLeafSubject,
@@ -14,26 +16,28 @@ import {
 
 const LONG_SIDE_PX = 320;
 const SHORT_SIDE_PX = 240;
+const MIN_FALLEN_DAMAGE = 0.3;
 /** Every species cycles through the same settings, so that the background predicts nothing. */
 const SETTINGS = [
   'paper',
   'foliage',
-  'table',
   'paper',
+  'fruit',
+  'paper',
+  'flower',
+  'foliage',
+  'fallen',
+  'paper',
+  'bud',
   'hand',
-  'foliage',
-  'paper',
-  'pavement',
-  'paper',
-  'foliage',
-  'grass',
-  'paper',
+  'table',
 ] as const;
 
 export interface SyntheticPhoto {
   jpeg: Buffer;
-  /** The dataset's category: `plain` for one leaf on any surface, `natural` for foliage on the tree. */
+  /** The dataset's category: `plain` for one leaf on any surface, `natural` for anything on the tree. */
   background: 'plain' | 'natural';
+  part: SyntheticPart | 'leaf' | 'unknown';
 }
 
 function createFrame(random: Random): SKRSContext2D {
@@ -41,11 +45,12 @@ function createFrame(random: Random): SKRSContext2D {
   return createCanvas(width, height).getContext('2d');
 }
 
-function renderSingleSubject(species: Species, random: Random): Subject {
+function renderSingleSubject(species: Species, isFallen: boolean, random: Random): Subject {
   if (species.group === 'conifer') return renderConiferSubject(species, LONG_SIDE_PX, random);
   const specimen = createVariedSpecimen(species, random);
   const face = random.next() < 0.18 ? 'underside' : 'upper';
-  return renderLeafSubject(specimen, face, pickSeasonalColor(specimen.traits, random), LONG_SIDE_PX * 1.1);
+  const color = (isFallen ? pickFallenColor : pickSeasonalColor)(specimen.traits, random);
+  return renderLeafSubject(specimen, face, color, LONG_SIDE_PX * 1.1, isFallen ? MIN_FALLEN_DAMAGE : 0);
 }
 
 export async function renderSyntheticPhoto(
@@ -56,6 +61,11 @@ export async function renderSyntheticPhoto(
   const random = createRandom(species.id, 'synthetic', seed, photoIndex);
   const setting = SETTINGS[photoIndex % SETTINGS.length]!;
   const context = createFrame(random);
+  if (setting === 'flower' || setting === 'fruit' || setting === 'bud') {
+    const part = species.group === 'conifer' && setting !== 'flower' ? 'cone' : setting;
+    drawPartScene(context, await renderPartSubject(species, part, LONG_SIDE_PX, random), part, random);
+    return { jpeg: await encodePhoto(context, random.range(0, 0.2), random), background: 'natural', part };
+  }
   if (setting === 'foliage') {
     const spray =
       species.group === 'conifer'
@@ -63,14 +73,16 @@ export async function renderSyntheticPhoto(
         : renderBroadleafSpray(createVariedSpecimen(species, random), LONG_SIDE_PX * 1.6);
     drawFoliageScene(context, spray, random);
   } else {
-    const subject = renderSingleSubject(species, random);
-    drawBackground(context, setting, random);
+    const subject = renderSingleSubject(species, setting === 'fallen', random);
+    const surface = setting === 'fallen' ? random.pick(['grass', 'pavement', 'paper'] as const) : setting;
+    drawBackground(context, surface, random);
     drawSubject(context, subject, random);
   }
   const dappling = setting === 'foliage' ? random.range(0.1, 0.5) : 0;
   return {
     jpeg: await encodePhoto(context, dappling, random),
     background: setting === 'foliage' ? 'natural' : 'plain',
+    part: 'leaf',
   };
 }
 
@@ -83,5 +95,5 @@ export async function renderEmptyPhoto(seed: number, photoIndex: number): Promis
     photoIndex % 2 ? 'hand' : random.pick(['paper', 'table', 'pavement', 'grass'] as const),
     random,
   );
-  return { jpeg: await encodePhoto(context, 0, random), background: 'plain' };
+  return { jpeg: await encodePhoto(context, 0, random), background: 'plain', part: 'unknown' };
 }

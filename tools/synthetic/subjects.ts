@@ -10,10 +10,12 @@ import { getAttachmentPoint, getSilhouette } from '../plates/leaf/leafModel.ts';
 import type { Point } from '../plates/leaf/polyline.ts';
 import { SECOND_FORMS } from '../plates/leaf/secondForms.ts';
 import { renderLeafSprite } from '../plates/leaf/texture.ts';
+import type { PlateArtwork } from '../plates/plate.ts';
 import type { Random } from '../plates/random.ts';
 
 const SPRING_COLOR: Rgb = [0.52, 0.66, 0.22];
 const DRY_COLOR: Rgb = [0.42, 0.36, 0.17];
+const LITTER_COLOR: Rgb = [0.48, 0.31, 0.15];
 const MEAN_LEAF_COLOR: Rgb = [0.26, 0.39, 0.17];
 
 /** A leaf or a conifer spray on a transparent background. Points are in its canvas's pixels. */
@@ -58,17 +60,23 @@ export function pickSeasonalColor({ colors }: LeafTraits, random: Random): Rgb {
   return scaleColor(summer, random.range(0.6, 1.1));
 }
 
+/** From the species' autumn colour, if it has one, to the brown of leaf litter. */
+export function pickFallenColor({ colors }: LeafTraits, random: Random): Rgb {
+  return mixColors(parseHexColor(colors.autumn ?? colors.upper), LITTER_COLOR, random.next() ** 2);
+}
+
 export function renderLeafSubject(
   specimen: Specimen,
   face: LeafFace,
   upperColor: Rgb,
   sizePx: number,
+  minDamage = 0,
 ): Subject {
   const { traits, random } = specimen;
   const model = createLeaf(specimen);
   const color =
     face === 'upper' ? upperColor : mixColors(parseHexColor(traits.colors.underside), upperColor, 0.3);
-  const damage = random.next() < 0.5 ? random.next() ** 2 : 0;
+  const damage = Math.max(minDamage, random.next() < 0.5 ? random.next() ** 2 : 0);
   const { canvas, pxPerMm, base } = renderLeafSprite(model, sizePx, {
     traits,
     face,
@@ -86,10 +94,16 @@ export function renderLeafSubject(
   };
 }
 
-export function renderConiferSubject(species: Species, sizePx: number, random: Random): Subject {
-  const { pixels, pxPerMm } = renderConiferFoliage({ species, sizePx, seed: random.integer(0, 2 ** 30) });
+export function createArtworkCanvas({ pixels }: PlateArtwork, sizePx: number): Canvas {
   const canvas = createCanvas(sizePx, sizePx);
   canvas.getContext('2d').putImageData(new ImageData(new Uint8ClampedArray(pixels), sizePx, sizePx), 0, 0);
+  return canvas;
+}
+
+export function renderConiferSubject(species: Species, sizePx: number, random: Random): Subject {
+  const artwork = renderConiferFoliage({ species, sizePx, seed: random.integer(0, 2 ** 30) });
+  const { pixels, pxPerMm } = artwork;
+  const canvas = createArtworkCanvas(artwork, sizePx);
   const silhouette: Point[] = [];
   for (let index = 0; index < sizePx * sizePx; index += 7) {
     if (pixels[index * 4 + 3]! > 127) silhouette.push({ x: index % sizePx, y: Math.floor(index / sizePx) });
