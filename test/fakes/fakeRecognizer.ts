@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { IdentifyReply } from '@leafmark/domain/api';
 import type { Candidate } from '@leafmark/domain/recognition';
 import type { Recognizer } from '../../server/src/recognition/recognizer.ts';
 
-export interface FakeResponse {
+export interface FakeResponse extends Partial<IdentifyReply> {
   /** Returned unfiltered and unsorted, so that callers' own normalization is exercised. */
   candidates?: Candidate[];
   delayMs?: number;
@@ -30,10 +31,10 @@ export function createFakeRecognizer(initialResponse: FakeResponse = {}): FakeRe
     getModelName: () => 'fake',
     async identify(photo, speciesIds, signal) {
       requests.push({ photo, speciesIds });
-      const { candidates = DEFAULT_CANDIDATES, delayMs, error } = response;
+      const { candidates = DEFAULT_CANDIDATES, delayMs, error, ...fields } = response;
       if (delayMs) await sleep(delayMs, undefined, { signal });
       if (error) throw error;
-      return candidates;
+      return { candidates, ...fields };
     },
     close: () => Promise.resolve(),
   };

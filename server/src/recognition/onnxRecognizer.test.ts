@@ -9,7 +9,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { startFakeModelHub } from '../../../test/fakes/fakeModelHub.ts';
 import { createNoiseImage } from '../../../test/support/apiRequests.ts';
 import { renderSyntheticPhoto } from '../../../tools/synthetic/photo.ts';
-import modelSpeciesIds from '../../models/species.json';
+import { speciesIds as modelSpeciesIds } from '../../models/built-in/model.json';
 import { createLogger } from '../logger.ts';
 import { createOnnxRecognizer } from './onnxRecognizer.ts';
 import { PhotoDecodeError } from './recognizer.ts';
@@ -43,7 +43,7 @@ describe('the built-in model', () => {
   test.each(['crataegus-monogyna', 'ilex-aquifolium', 'sorbus-aucuparia', 'taxus-baccata'])(
     'ranks %s among the candidates for its leaf',
     async (speciesId) => {
-      const candidates = await recognizer.identify(await renderLeafPhoto(speciesId), SPECIES_IDS);
+      const { candidates } = await recognizer.identify(await renderLeafPhoto(speciesId), SPECIES_IDS);
       const scores = candidates.map(({ score }) => score);
       expect(candidates).toHaveLength(MAX_CANDIDATES);
       expect(candidates).toContainEqual({ speciesId, score: expect.any(Number) });
@@ -54,14 +54,16 @@ describe('the built-in model', () => {
   test('gives each of several concurrent requests its own answer', async () => {
     const expectedIds = ['ginkgo-biloba', 'liriodendron-tulipifera', 'acer-palmatum'];
     const photos = await Promise.all(expectedIds.map(renderLeafPhoto));
-    const answers = await Promise.all(photos.map((photo) => recognizer.identify(photo, SPECIES_IDS)));
+    const answers = await Promise.all(
+      photos.map(async (photo) => (await recognizer.identify(photo, SPECIES_IDS)).candidates),
+    );
     expect(answers.map(([best]) => best.speciesId)).toEqual(expectedIds);
     expect(answers.some(isLowConfidence)).toBe(false);
   });
 
   test('returns only the requested species, without inflating their scores', async () => {
     const photo = await renderLeafPhoto('ginkgo-biloba');
-    const candidates = await recognizer.identify(photo, ['picea-abies', 'not-a-species']);
+    const { candidates } = await recognizer.identify(photo, ['picea-abies', 'not-a-species']);
     expect(candidates.map(({ speciesId }) => speciesId)).toEqual(['picea-abies']);
     expect(isLowConfidence(candidates)).toBe(true);
   });
@@ -79,7 +81,7 @@ describe('the built-in model', () => {
       ),
     ],
   ])('has low confidence in %s', async (_title, image) => {
-    const candidates = await recognizer.identify(await image.jpeg().toBuffer(), SPECIES_IDS);
+    const { candidates } = await recognizer.identify(await image.jpeg().toBuffer(), SPECIES_IDS);
     expect(isLowConfidence(candidates)).toBe(true);
   });
 
@@ -87,7 +89,7 @@ describe('the built-in model', () => {
     const photo = await renderLeafPhoto('ginkgo-biloba');
     const truncated = photo.subarray(0, photo.length / 2);
     await expect(recognizer.identify(truncated, SPECIES_IDS)).rejects.toThrow(PhotoDecodeError);
-    expect(await recognizer.identify(photo, SPECIES_IDS)).toHaveLength(MAX_CANDIDATES);
+    expect((await recognizer.identify(photo, SPECIES_IDS)).candidates).toHaveLength(MAX_CANDIDATES);
   });
 
   test.skipIf(process.platform === 'win32')('restarts a worker that has crashed', async () => {
@@ -96,7 +98,7 @@ describe('the built-in model', () => {
     process.kill(workerId, 'SIGKILL');
     await expect
       .poll(() => recognizer.identify(photo, SPECIES_IDS), POLL_OPTIONS)
-      .toHaveLength(MAX_CANDIDATES);
+      .toHaveProperty('candidates.length', MAX_CANDIDATES);
   });
 });
 
@@ -118,7 +120,9 @@ describe('while the large weights are unavailable', () => {
     await expect.poll(() => hub.requestPaths.length, POLL_OPTIONS).toBeGreaterThan(1);
     expect(hub.requestPaths[0]).toMatch(/^\/facebook\/dinov2-base\/resolve\/\w{40}\/model\.safetensors$/);
     expect(recognizer.getModelName()).toBe('built-in');
-    const [best] = await recognizer.identify(await renderLeafPhoto('ginkgo-biloba'), SPECIES_IDS);
+    const {
+      candidates: [best],
+    } = await recognizer.identify(await renderLeafPhoto('ginkgo-biloba'), SPECIES_IDS);
     expect(best.speciesId).toBe('ginkgo-biloba');
   });
 

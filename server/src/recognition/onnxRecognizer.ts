@@ -1,10 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
-import { normalizeCandidates } from '@leafmark/domain/recognition';
+import { createIdentifyReply } from '@leafmark/domain/api';
 import pRetry from 'p-retry';
 import type { Logger } from 'pino';
 import weights from '../../models/large/weights.json' with { type: 'json' };
-import modelSpeciesIds from '../../models/species.json' with { type: 'json' };
+import builtInManifest from '../../models/built-in/model.json' with { type: 'json' };
+import largeManifest from '../../models/large/model.json' with { type: 'json' };
 import { createInferenceQueue } from './inferenceQueue.ts';
 import { createModelProcess } from './modelProcess.ts';
 import type { Recognizer } from './recognizer.ts';
@@ -74,12 +75,8 @@ export async function createOnnxRecognizer({
     getModelName: () => activeModel.modelName,
     async identify(photo, speciesIds, signal) {
       const scores = await queue.runTask(() => activeModel.scorePhoto(photo), signal);
-      // Not renormalized: a shorter `speciesIds` list makes no remaining species more likely to be right.
-      const candidates = modelSpeciesIds.map((speciesId, index) => ({
-        speciesId,
-        score: scores[index] ?? 0,
-      }));
-      return normalizeCandidates(candidates.filter(({ speciesId }) => speciesIds.includes(speciesId)));
+      const manifest = activeModel === largeModel ? largeManifest : builtInManifest;
+      return createIdentifyReply({ scores: { data: scores } }, manifest, speciesIds);
     },
     async close() {
       shutdown.abort();

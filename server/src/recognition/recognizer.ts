@@ -1,4 +1,4 @@
-import type { Candidate } from '@leafmark/domain/recognition';
+import type { IdentifyReply } from '@leafmark/domain/api';
 
 export interface Recognizer {
   /** Name of the model that answers requests now. */
@@ -7,7 +7,7 @@ export interface Recognizer {
    * Ranks `speciesIds` for a JPEG whose header and dimensions the caller has checked.
    * A request whose `signal` aborts while it is queued is dropped.
    */
-  identify(photo: Buffer, speciesIds: readonly string[], signal?: AbortSignal): Promise<Candidate[]>;
+  identify(photo: Buffer, speciesIds: readonly string[], signal?: AbortSignal): Promise<IdentifyReply>;
   close(): Promise<void>;
 }
 

@@ -39,11 +39,11 @@ export function createIdentifyRouter({ config, recognizer }: Dependencies): Rout
     const speciesIds = parseInput(textPartsSchema, request.body, 'body').species.map(({ id }) => id);
     const signal = createDisconnectSignal(response);
     try {
-      const ranking = await recognizer.identify(photo, speciesIds, signal);
+      const reply = await recognizer.identify(photo, speciesIds, signal);
       const candidates = normalizeCandidates(
-        ranking.filter(({ speciesId }) => speciesIds.includes(speciesId)),
+        reply.candidates.filter(({ speciesId }) => speciesIds.includes(speciesId)),
       );
-      response.json({ candidates } satisfies IdentifyReply);
+      response.json({ ...reply, candidates } satisfies IdentifyReply);
     } catch (error) {
       if (signal.aborted) return;
       if (error instanceof PhotoDecodeError) throwCorruptPhoto(error);
