@@ -26,7 +26,7 @@ afterEach(async () => {
 
 it('takes a photo out of the cache, so that removing it leaves no copy', async () => {
   const sources = [writeCacheFile('source.jpg', 'full'), writeCacheFile('small.jpg', 'small')];
-  await storage.copy('a.jpg', { uri: sources[0].uri, thumbnailUri: sources[1].uri });
+  await storage.move('a.jpg', { uri: sources[0].uri, thumbnailUri: sources[1].uri });
   expect(sources.map((file) => file.exists)).toEqual([false, false]);
   expect(await readTexts('a.jpg')).toEqual(['full', 'small']);
   expect(await storage.listNames()).toEqual(['a.jpg']);

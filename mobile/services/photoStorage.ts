@@ -30,7 +30,7 @@ function writeTemporaryFile(name: string, bytes: Uint8Array): File {
 
 export function createPhotoStorage(): PhotoStorage {
   return {
-    async copy(name, { uri, thumbnailUri }) {
+    async move(name, { uri, thumbnailUri }) {
       // A source left in the cache would outlive the deletion of its Find.
       await new File(uri).move(prepareDestination(name, 'full'), { overwrite: true });
       await new File(thumbnailUri).move(prepareDestination(name, 'thumbnail'), { overwrite: true });

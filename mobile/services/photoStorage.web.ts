@@ -31,7 +31,7 @@ export function createPhotoStorage(): PhotoStorage {
   let persistenceRequest: Promise<boolean> | undefined;
 
   const storage: PhotoStorage = {
-    async copy(name, { uri, thumbnailUri }) {
+    async move(name, { uri, thumbnailUri }) {
       const [full, thumbnail] = await Promise.all([readUri(uri), readUri(thumbnailUri)]);
       await storage.write(name, { full, thumbnail });
       URL.revokeObjectURL(uri);

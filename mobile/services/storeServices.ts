@@ -41,7 +41,7 @@ export interface PhotoHandle {
 /** One `name` covers a photo and its thumbnail. */
 export interface PhotoStorage {
   /** The URIs in `source` must not be used after this has succeeded. */
-  copy(name: string, source: TemporaryPhoto): Promise<void>;
+  move(name: string, source: TemporaryPhoto): Promise<void>;
   /** Creates the thumbnail if `bytes` has none. */
   write(name: string, bytes: PhotoBytes): Promise<void>;
   /** The result is valid as a `FormData` part. An absent photo gives `undefined`. */

@@ -29,7 +29,7 @@ it('recognizes, shares, restores and deletes through the real client and server'
 
   async function launchPhone() {
     const device = { ...createFakeStoreServices(), api };
-    device.photoStorage.copy = (name) => device.photoStorage.write(name, { full: Uint8Array.from(jpeg) });
+    device.photoStorage.move = (name) => device.photoStorage.write(name, { full: Uint8Array.from(jpeg) });
     const phone = await launchApp(device);
     await phone.dispatch(requestSignInCode(EMAIL));
     await phone.dispatch(verifySignInCode(EMAIL, await server.waitForCode(EMAIL)));

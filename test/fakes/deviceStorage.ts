@@ -49,14 +49,14 @@ export function createFakeKeyValueStorage() {
   return storage satisfies KeyValueStorage;
 }
 
-/** A copied photo's bytes are the text of its source URI. */
+/** A moved photo's bytes are the text of its source URI. */
 export function createFakePhotoStorage() {
   const controls = { photos: new Map<string, Required<PhotoBytes>>(), isWriteFailing: false };
   const { photos } = controls;
   const encodeText = (text: string) => Uint8Array.from(Buffer.from(text));
 
   const storage: PhotoStorage = {
-    copy: (name, { uri, thumbnailUri }) =>
+    move: (name, { uri, thumbnailUri }) =>
       storage.write(name, { full: encodeText(uri), thumbnail: encodeText(thumbnailUri) }),
     write: (name, { full, thumbnail = full.slice(0, 4) }) =>
       runAsync(() => {

@@ -67,7 +67,7 @@ export function replacePhoto(findId: string, photo: TemporaryPhoto): FindsThunk 
     const photoId = createId();
     const name = getPhotoName(findId, photoId);
     const savePhoto = async () => {
-      await photoStorage.copy(name, photo).catch(throwStorageError);
+      await photoStorage.move(name, photo).catch(throwStorageError);
       const isFound = await dispatch(
         reviseFind(findId, (find, nowMs) => applyNewPhoto(find, photoId, nowMs)),
       );

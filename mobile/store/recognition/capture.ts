@@ -30,7 +30,7 @@ export function captureFind({
       clock.getTimeMs(),
     );
     const saveCapture = async () => {
-      await photoStorage.copy(getPhotoName(id), photo).catch(throwStorageError);
+      await photoStorage.move(getPhotoName(id), photo).catch(throwStorageError);
       await dispatch(addFind(find, INITIAL_RECOGNITION));
     };
     // Marked before the Find exists, so that the queue does not take it as a retry.
