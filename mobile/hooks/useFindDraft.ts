@@ -23,12 +23,12 @@ export function useFindDraft(find: Find) {
   }
 
   const { label = '', notes = '' } = find;
-  const { speciesId, position } = draft;
+  const { speciesId, position, date } = draft;
   const errors = validateFindEdit(draft);
   const recognition = useAppSelector((state) => selectRecognition(state, find.id));
   const preview = useMemo(
-    () => applyFindEdit(find, { speciesId, position }, 0, recognition),
-    [find, speciesId, position, recognition],
+    () => applyFindEdit(find, { speciesId, position, date }, 0, recognition),
+    [find, speciesId, position, date, recognition],
   );
   const updateDraft = useCallback(
     (edit: FindEdit) => setDraft((current) => omitSavedFields({ ...current, ...edit }, { label, notes })),
@@ -38,7 +38,7 @@ export function useFindDraft(find: Find) {
   return {
     label: draft.label ?? label,
     notes: draft.notes ?? notes,
-    /** `find` with the draft's species and position. */
+    /** `find` with the draft's species, position and date. */
     preview,
     errors,
     isDirty: Object.keys(errors).length > 0 || applyFindEdit(find, draft, 0) !== find,

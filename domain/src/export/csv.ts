@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Find } from '../finds/index.ts';
+import { toPercentage } from '../recognition/index.ts';
 import { toExportRecord, type ExportRecord } from './exportRecord.ts';
 
 /** Excel reads a CSV as UTF-8 only if it starts with this. */
@@ -30,7 +31,7 @@ const COLUMNS: Record<string, (record: ExportRecord) => string | number | undefi
   Label: ({ find }) => find.label,
   'Occurrence comment': ({ find }) => find.notes,
   Status: ({ find }) => find.status,
-  'Confidence (%)': ({ find }) => find.confidence && Math.round(find.confidence * 100),
+  'Confidence (%)': ({ find }) => find.confidence && toPercentage(find.confidence),
   'External record ID': ({ find }) => find.id,
   // iRecord asks for both. The app holds neither, so the user fills them in.
   'Site name': () => undefined,

@@ -47,6 +47,16 @@ describe('formatCsv', () => {
   });
 });
 
+it.each<[Partial<Find>, string | null]>([
+  [{ isDateUnknown: true }, null],
+  [{ createdAt: '2026-06-14T23:00:00.000Z' }, '2026-06-15'],
+])('exports no time, and no date unless it is known, for %o', (overrides, date) => {
+  expect(exportRow(overrides)).toMatchObject({ Date: date ?? '', Time: '' });
+  expect(JSON.parse(formatGeoJson([createSampleFind(overrides)]))).toMatchObject({
+    features: [{ properties: { date, time: null, createdAt: null } }],
+  });
+});
+
 it('formats GeoJSON with longitude first, and a null geometry for a Find without a position', () => {
   expect(
     JSON.parse(formatGeoJson([createSampleFind({ label: '=1+1' }), createSampleFind(NO_POSITION, 1)])),

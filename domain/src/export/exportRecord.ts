@@ -1,5 +1,5 @@
 import { getSpecies, type Species } from '../catalogue/index.ts';
-import { formatCaptureTime, hasPosition, type Find } from '../finds/index.ts';
+import { DAY_TEMPLATE, formatFindDate, formatFindTime, hasPosition, type Find } from '../finds/index.ts';
 import { toGridReference, type GridReference } from '../grid/index.ts';
 import type { Position } from '../location/index.ts';
 
@@ -11,8 +11,8 @@ export interface ExportRecord {
   species: Species | undefined;
   position: Position | undefined;
   gridReference: GridReference | undefined;
-  date: string;
-  time: string;
+  date: string | undefined;
+  time: string | undefined;
 }
 
 function getExportPosition(find: Find): Position | undefined {
@@ -34,7 +34,7 @@ export function toExportRecord(find: Find): ExportRecord {
     species: find.speciesId === undefined ? undefined : getSpecies(find.speciesId),
     position,
     gridReference: gridReference && { ...gridReference, text: gridReference.text.replaceAll(' ', '') },
-    date: formatCaptureTime(find, 'YYYY-MM-DD'),
-    time: formatCaptureTime(find, 'HH:mm'),
+    date: formatFindDate(find, DAY_TEMPLATE),
+    time: formatFindTime(find),
   };
 }

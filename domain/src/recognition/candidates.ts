@@ -24,3 +24,13 @@ export function normalizeCandidates(candidates: readonly Candidate[]): Candidate
 export function isLowConfidence(candidates: readonly Candidate[]): boolean {
   return (candidates[0]?.score ?? 0) < LOW_CONFIDENCE_THRESHOLD;
 }
+
+/** Rounds to a whole percentage, but never up to the low-confidence threshold. */
+export function toPercentage(score: number): number {
+  const limit = score < LOW_CONFIDENCE_THRESHOLD ? LOW_CONFIDENCE_THRESHOLD * 100 - 1 : 100;
+  return Math.round(Math.min(score * 100, limit));
+}
+
+export function formatScore(score: number): string {
+  return `${toPercentage(score) || '<1'}%`;
+}

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { getGenus, SPECIES } from '../catalogue/index.ts';
-import { findProbableGenus, isLowConfidence, normalizeCandidates } from './index.ts';
+import { findProbableGenus, formatScore, isLowConfidence, normalizeCandidates } from './index.ts';
 
 const createCandidates = (...pairs) => pairs.map(([speciesId, score]) => ({ speciesId, score }));
 
@@ -42,4 +42,14 @@ it('has a name for every genus with several species', () => {
         species.id,
       ).toBeDefined();
   }
+});
+
+it.each([
+  [0.297, '29%', true],
+  [0.3, '30%', false],
+  [0.57, '57%', false],
+  [0.004, '<1%', true],
+])('formats the score %f as %s, in agreement with the low-confidence warning', (score, expected, isLow) => {
+  expect(formatScore(score)).toBe(expected);
+  expect(isLowConfidence([{ speciesId: 'quercus-robur', score }])).toBe(isLow);
 });

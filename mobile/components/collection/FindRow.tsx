@@ -1,4 +1,4 @@
-import { formatCaptureTime, type Find } from '@leafmark/domain/finds';
+import { formatFindDate, type Find } from '@leafmark/domain/finds';
 import { memo } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
@@ -8,8 +8,9 @@ import { ListRow } from '../base/ListRow';
 import { Row } from '../base/Row';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
-import { getFindTitle } from '../find/labels';
+import { getFindTitle, UNKNOWN_DATE_LABEL } from '../find/labels';
 import { ShareChip } from '../find/ShareChip';
+import { PoisonMark } from '../guide/PoisonMark';
 import { FindThumbnail } from './FindThumbnail';
 
 const RECOGNITION_CHIPS: Record<RecognitionStatus, { label: string; tone: Tone }> = {
@@ -44,6 +45,7 @@ export const FindRow = memo(function FindRow({ find, onOpen, ...pressableProps }
       onPress={() => onOpen(find)}
       {...pressableProps}
     >
+      <PoisonMark speciesId={find.speciesId} />
       {find.label !== undefined && (
         <Text variant="note" numberOfLines={2}>
           {find.label}
@@ -55,7 +57,7 @@ export const FindRow = memo(function FindRow({ find, onOpen, ...pressableProps }
         </Row>
       )}
       <Row style={styles.line}>
-        <Text variant="caption">{formatCaptureTime(find, 'D MMM YYYY')}</Text>
+        <Text variant="caption">{formatFindDate(find, 'D MMM YYYY') ?? UNKNOWN_DATE_LABEL}</Text>
         <ShareChip find={find} />
       </Row>
     </ListRow>

@@ -1,13 +1,21 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 
-export function Fact({ icon, title, detail }: { icon: IconName; title: string; detail: string }) {
+interface FactProps {
+  icon: IconName;
+  title: string;
+  detail: string;
+  action?: ReactNode;
+}
+
+export function Fact({ icon, title, detail, action }: FactProps) {
   return (
-    <View accessible style={styles.fact}>
+    <View style={styles.fact}>
       <Icon name={icon} />
-      <View style={styles.text}>
+      <View accessible style={styles.text}>
         <Text variant="bodyStrong" selectable>
           {title}
         </Text>
@@ -15,6 +23,7 @@ export function Fact({ icon, title, detail }: { icon: IconName; title: string; d
           {detail}
         </Text>
       </View>
+      {action}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { getSpecies, SPECIES } from '@leafmark/domain/catalogue';
 import type { Find, FindEdit } from '@leafmark/domain/finds';
+import { formatScore } from '@leafmark/domain/recognition';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +11,15 @@ import { Button } from '../base/Button';
 import { Row } from '../base/Row';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
+import { PoisonMark } from '../guide/PoisonMark';
 import { SpeciesImage } from '../guide/SpeciesImage';
+import { DateEditorSheet } from './DateEditorSheet';
 import { FindFacts } from './FindFacts';
 import { getFindTitle } from './labels';
 import { SpeciesPickerSheet } from './SpeciesPickerSheet';
 
 function formatMatch(score: number | undefined): string | undefined {
-  return score === undefined ? undefined : `${Math.round(score * 100)}% match`;
+  return score === undefined ? undefined : `${formatScore(score)} match`;
 }
 
 /** Shown on the only Find of a species, once that species is saved. */
@@ -38,6 +41,7 @@ interface FindSummaryProps {
 export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSummaryProps) {
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isDateEditorOpen, setIsDateEditorOpen] = useState(false);
   const species = find.speciesId === undefined ? undefined : getSpecies(find.speciesId);
   const candidates = useAppSelector((state) => selectCandidates(state, find.id));
   const matchLabel = formatMatch(find.confidence || undefined);
@@ -52,6 +56,7 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
           </Text>
           {species && <Text variant="scientific">{species.scientificName}</Text>}
           <Row style={styles.chips}>
+            <PoisonMark speciesId={find.speciesId} />
             {species && <FirstFindChip findId={find.id} speciesId={species.id} />}
             {matchLabel !== undefined && <StatusChip label={matchLabel} tone="success" />}
           </Row>
@@ -60,7 +65,7 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
           <SpeciesImage speciesId={species.id} style={styles.plate} />
         )}
       </View>
-      <FindFacts find={find} />
+      <FindFacts find={find} onEditDate={() => setIsDateEditorOpen(true)} />
       <Row>
         {species && (
           <Button
@@ -79,6 +84,13 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
           style={styles.action}
         />
       </Row>
+      {isDateEditorOpen && (
+        <DateEditorSheet
+          find={find}
+          onConfirm={(date) => onEdit({ date })}
+          onClose={() => setIsDateEditorOpen(false)}
+        />
+      )}
       {isPickerOpen && (
         <SpeciesPickerSheet
           title="Choose a species"

@@ -19,6 +19,7 @@ import { InfoSection } from '../base/InfoSection';
 import { SwitchRow } from '../base/SwitchRow';
 import { Text } from '../base/Text';
 import { SharingNoticeSheet } from '../sharing/SharingNoticeSheet';
+import { DateEditorSheet } from './DateEditorSheet';
 import { ShareChip } from './ShareChip';
 
 const EXPLANATIONS: Record<Exclude<ShareStatus, 'synced'> | SyncRefusal, string> = {
@@ -65,11 +66,17 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
   const record = useAppSelector((state) => selectRecord(state, find.id));
   const { hasAcceptedSharingNotice } = useAppSelector(selectSettings);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+  const [isDateEditorOpen, setIsDateEditorOpen] = useState(false);
   const { runAction } = useExclusiveAction();
+
+  async function shareFind(): Promise<void> {
+    await onShare();
+    setIsDateEditorOpen(true);
+  }
 
   function setShared(isShared: boolean): void {
     if (!isShared) runAction(() => dispatch(editFind(find.id, { shared: false })));
-    else if (hasAcceptedSharingNotice) runAction(onShare);
+    else if (hasAcceptedSharingNotice) runAction(shareFind);
     else setIsNoticeOpen(true);
   }
 
@@ -85,6 +92,9 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
         <ShareChip find={find} />
         <Text variant="note">{explainShareStatus(status, find, record)}</Text>
       </View>
+      {status === 'needsDate' && (
+        <Button label="Add the date" compact onPress={() => setIsDateEditorOpen(true)} />
+      )}
       {status === 'needsSignIn' && (
         <Button label="Sign in" compact onPress={() => navigation.navigate('SignIn')} />
       )}
@@ -96,8 +106,16 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
           onPress={() => runAction(() => dispatch(retrySharing()))}
         />
       )}
+      {isDateEditorOpen && find.isDateUnknown && (
+        <DateEditorSheet
+          find={find}
+          message="Researchers need the day, and this photo doesn’t say when it was taken. Nothing is shared until it has a date."
+          onConfirm={(date) => runAction(() => dispatch(editFind(find.id, { date })))}
+          onClose={() => setIsDateEditorOpen(false)}
+        />
+      )}
       {isNoticeOpen && (
-        <SharingNoticeSheet onAccept={() => runAction(onShare)} onClose={() => setIsNoticeOpen(false)} />
+        <SharingNoticeSheet onAccept={() => runAction(shareFind)} onClose={() => setIsNoticeOpen(false)} />
       )}
     </InfoSection>
   );

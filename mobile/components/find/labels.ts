@@ -4,6 +4,8 @@ import { toGridReference } from '@leafmark/domain/grid';
 
 const ROUNDED_DIGIT_COUNT = 2;
 
+export const UNKNOWN_DATE_LABEL = 'Date unknown';
+
 export function getFindTitle({ speciesId, status }: Find): string {
   if (speciesId !== undefined) return getSpecies(speciesId).commonName;
   return status === 'pending' ? 'Pending' : 'Unidentified';

@@ -1,0 +1,10 @@
+/** Days are YYYY-MM-DD. */
+export interface DateInputProps {
+  label: string;
+  /** Empty until a day is chosen. */
+  day: string;
+  minDay: string;
+  maxDay: string;
+  isInvalid: boolean;
+  onChange: (day: string) => void;
+}
