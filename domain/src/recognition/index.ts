@@ -1,2 +1,4 @@
+export * from './assessScores.ts';
 export * from './candidates.ts';
+export * from './combinePhotoScores.ts';
 export * from './probableGenus.ts';

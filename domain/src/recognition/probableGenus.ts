@@ -33,22 +33,33 @@ const GENUS_NAMES: Readonly<Record<string, string>> = {
 };
 
 const MIN_GENUS_SCORE = 0.5;
-const MIN_RUNNER_UP_RATIO = 0.4;
+/** A genus that is not sure is named only if its other species add this much to the leader's score. */
+const MIN_RELATIVES_SCORE = 0.15;
+const SURE_SCORE = 0.8;
 
 export interface ProbableGenus {
   name: string;
+  /** The sum of its candidates' scores. */
+  score: number;
+  isSure: boolean;
+  /** Its two leading species. */
   speciesIds: [string, string];
 }
 
-/** Returns the genus when it is more likely than not and its two leading species are close. */
+/** Returns the leader's genus when that is probable and the species is not sure. */
 export function findProbableGenus(candidates: readonly Candidate[]): ProbableGenus | undefined {
-  const [first, second] = candidates;
-  if (!first || !second || second.score < first.score * MIN_RUNNER_UP_RATIO) return undefined;
+  const [first] = candidates;
+  if (!first || first.score >= SURE_SCORE) return undefined;
 
   const genus = getGenus(getSpecies(first.speciesId));
   const members = candidates.filter(({ speciesId }) => getGenus(getSpecies(speciesId)) === genus);
-  const genusScore = members.reduce((total, { score }) => total + score, 0);
+  const score = Math.min(
+    1,
+    members.reduce((total, member) => total + member.score, 0),
+  );
+  const isSure = score >= SURE_SCORE;
+  const isProbable = score >= Math.max(MIN_GENUS_SCORE, first.score + MIN_RELATIVES_SCORE);
   const name = GENUS_NAMES[genus];
-  if (name === undefined || !members.includes(second) || genusScore < MIN_GENUS_SCORE) return undefined;
-  return { name, speciesIds: [first.speciesId, second.speciesId] };
+  if (name === undefined || !members[1] || !(isSure || isProbable)) return undefined;
+  return { name, score, isSure, speciesIds: [first.speciesId, members[1].speciesId] };
 }

@@ -25,12 +25,27 @@ it('is low confidence below 0.30 or with no candidates', () => {
   expect(isLowConfidence([])).toBe(true);
 });
 
-it('names the genus only when two of its species lead closely and it is probable', () => {
+it('names the genus only when it is probable and the species is not sure', () => {
   const findName = (...pairs) => findProbableGenus(createCandidates(...pairs))?.name;
   expect(findName(['salix-alba', 0.4], ['salix-fragilis', 0.3])).toBe('a willow');
   expect(findName(['salix-alba', 0.9], ['salix-fragilis', 0.05])).toBeUndefined();
   expect(findName(['salix-alba', 0.1], ['salix-fragilis', 0.1])).toBeUndefined();
   expect(findName(['salix-alba', 0.5], ['ulmus-minor', 0.4])).toBeUndefined();
+});
+
+it('sums a sure genus over its candidates, even if another genus is second', () => {
+  const candidates = createCandidates(
+    ['quercus-robur', 0.625],
+    ['ulmus-minor', 0.15],
+    ['quercus-petraea', 0.125],
+    ['quercus-cerris', 0.0625],
+  );
+  expect(findProbableGenus(candidates)).toEqual({
+    name: 'an oak',
+    score: 0.8125,
+    isSure: true,
+    speciesIds: ['quercus-robur', 'quercus-petraea'],
+  });
 });
 
 it('has a name for every genus with several species', () => {
