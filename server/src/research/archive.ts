@@ -3,40 +3,41 @@ import { pipeline } from 'node:stream/promises';
 import { TextReader, ZipWriter } from '@zip.js/zip.js';
 import Papa from 'papaparse';
 import type { OccurrenceSnapshot } from '../db/occurrences.ts';
+import { listMeasurements, MEASUREMENT_TABLE } from './measurementTable.ts';
 import { buildEmlXml, buildMetaXml, type Publication } from './metadata.ts';
 import { createMultimediaTable } from './multimediaTable.ts';
 import { OCCURRENCE_TABLE } from './occurrenceTable.ts';
 import type { Table } from './table.ts';
 
-const ROWS_PER_CHUNK = 100;
+/** A spreadsheet would evaluate such a cell, which only a recorder's name can be. Longitudes are exempt. */
+const FORMULA_PATTERN = /^(?!-[\d.]+$)[=+\-@]/;
 
 function encodeCsvLines(lines: unknown[][]): Buffer {
-  return Buffer.from(`${Papa.unparse(lines, { newline: '\n' })}\n`);
+  return Buffer.from(`${Papa.unparse(lines, { newline: '\n', escapeFormulae: FORMULA_PATTERN })}\n`);
 }
 
-async function* generateCsv<Row>({ columns }: Table<Row>, rows: AsyncIterable<Row>): AsyncGenerator<Buffer> {
+async function* generateCsv<Row>({ columns }: Table<Row>, batches: AsyncIterable<Row[]>) {
   const cellGetters = Object.values(columns);
-  let lines: unknown[][] = [Object.keys(columns).map((term) => term.split('/').at(-1))];
-  for await (const row of rows) {
-    if (lines.length === ROWS_PER_CHUNK) {
-      yield encodeCsvLines(lines);
-      lines = [];
-    }
-    lines.push(cellGetters.map((getCell) => getCell(row)));
-  }
-  yield encodeCsvLines(lines);
+  yield encodeCsvLines([Object.keys(columns).map((term) => term.split('/').at(-1))]);
+  for await (const rows of batches)
+    yield encodeCsvLines(rows.map((row) => cellGetters.map((getCell) => getCell(row))));
+}
+
+async function* generateMeasurements({ treeFacts }: OccurrenceSnapshot) {
+  for await (const rows of treeFacts) yield rows.flatMap(listMeasurements);
 }
 
 async function writeZip(snapshot: OccurrenceSnapshot, publication: Publication, output: WritableStream) {
   const multimediaTable = createMultimediaTable(publication.publicUrl);
   const zip = new ZipWriter(output, { useWebWorkers: false });
-  await zip.add('meta.xml', new TextReader(buildMetaXml(OCCURRENCE_TABLE, multimediaTable)));
+  const addTable = <Row>(table: Table<Row>, batches: AsyncIterable<Row[]>) =>
+    zip.add(table.fileName, ReadableStream.from(generateCsv(table, batches)));
+  const metaXml = buildMetaXml(OCCURRENCE_TABLE, [multimediaTable, MEASUREMENT_TABLE]);
+  await zip.add('meta.xml', new TextReader(metaXml));
   await zip.add('eml.xml', new TextReader(buildEmlXml(publication)));
-  await zip.add(
-    OCCURRENCE_TABLE.fileName,
-    ReadableStream.from(generateCsv(OCCURRENCE_TABLE, snapshot.occurrences)),
-  );
-  await zip.add(multimediaTable.fileName, ReadableStream.from(generateCsv(multimediaTable, snapshot.media)));
+  await addTable(OCCURRENCE_TABLE, snapshot.occurrences);
+  await addTable(multimediaTable, snapshot.media);
+  await addTable(MEASUREMENT_TABLE, generateMeasurements(snapshot));
   await zip.close();
 }
 

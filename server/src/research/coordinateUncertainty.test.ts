@@ -37,8 +37,8 @@ describe('computeCoordinateUncertainty', () => {
 
   it.each([
     [4.2, 5],
-    [0, undefined],
-    [null, undefined],
+    [0, 30],
+    [null, 30],
   ])('reports exact accuracy %s as %s', (accuracyM, expectedRadiusM) => {
     expect(computeCoordinateUncertainty({ lat: 52, accuracyM, locationPrecision: 'exact' })).toBe(
       expectedRadiusM,

@@ -28,13 +28,13 @@ function describeTable({ rowType, fileName, columns }: Table<never>, idElement: 
   };
 }
 
-export function buildMetaXml(core: Table<never>, extension: Table<never>): string {
+export function buildMetaXml(core: Table<never>, extensions: Table<never>[]): string {
   return serializeXml({
     archive: {
       '@xmlns': 'http://rs.tdwg.org/dwc/text/',
       '@metadata': 'eml.xml',
       core: describeTable(core, 'id'),
-      extension: describeTable(extension, 'coreid'),
+      extension: extensions.map((extension) => describeTable(extension, 'coreid')),
     },
   });
 }
@@ -59,7 +59,8 @@ export function buildEmlXml({ publicUrl, contactEmail }: Publication): string {
           para:
             'Casual observations of trees, shared by users of the Leafmark field guide to UK trees. ' +
             'Each recorder chose the species, from the guide or from the suggestions of an image classifier; ' +
-            'no record has been reviewed. Planted and wild trees are not distinguished, and the absence ' +
+            'no record has been reviewed. Doubtful records have qualityFlags in dynamicProperties. ' +
+            'A tree is marked as planted or wild only where its recorder said so, and the absence ' +
             'of a record does not imply the absence of a species. Recorders may round coordinates to 0.01 degrees.',
         },
         intellectualRights: {

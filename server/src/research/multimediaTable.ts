@@ -1,5 +1,5 @@
 import type { MediaRow } from '../db/occurrences.ts';
-import { DATASET } from './dataset.ts';
+import { DATASET, formatRecorder } from './dataset.ts';
 import { DCTERMS, DWC, type Table } from './table.ts';
 
 export function createMultimediaTable(publicUrl: string): Table<MediaRow> {
@@ -11,7 +11,7 @@ export function createMultimediaTable(publicUrl: string): Table<MediaRow> {
       [`${DCTERMS}type`]: () => 'StillImage',
       [`${DCTERMS}format`]: () => 'image/jpeg',
       [`${DCTERMS}identifier`]: (row) => `${publicUrl}/research/photos/${row.photoKey}.jpg`,
-      [`${DCTERMS}creator`]: () => DATASET.recorder,
+      [`${DCTERMS}creator`]: formatRecorder,
       [`${DCTERMS}license`]: () => DATASET.licenseUrl,
       [`${DCTERMS}rightsHolder`]: () => DATASET.rightsHolder,
     },

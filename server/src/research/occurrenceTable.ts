@@ -1,14 +1,30 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { findEnclosingSquare } from '@leafmark/domain/grid';
+import { type Doubt, listDoubts } from '@leafmark/domain/quality';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import type { OccurrenceRow } from '../db/occurrences.ts';
 import { computeCoordinateUncertainty } from './coordinateUncertainty.ts';
-import { DATASET } from './dataset.ts';
+import { DATASET, formatRecorder } from './dataset.ts';
 import { formatEventDate, formatUtcDate, isDeviceClockAhead } from './eventDate.ts';
+import { formatAtlasGridReference } from './gridReference.ts';
 import { DCTERMS, DWC, NBN, type Table } from './table.ts';
 
-/** Darwin Core's suggested radius for a GPS fix with no recorded accuracy. */
-const DEFAULT_UNCERTAINTY_M = 30;
+const REPRODUCTIVE_CONDITIONS: Partial<Record<NonNullable<OccurrenceRow['stage']>, string>> = {
+  flower: 'flowering',
+  fruit: 'fruiting',
+};
+
+const METHOD_REMARKS = {
+  recognition: 'Suggested by image recognition and accepted by the recorder',
+  key: 'Reached by the recorder with the identification key',
+  manual: 'Chosen by the recorder from the field guide',
+};
+
+const DOUBT_REMARKS: Record<Doubt, string> = {
+  noPosition: 'Doubtful: no position',
+  atSea: 'Doubtful: the position is at sea',
+  outsideRegion: 'Doubtful: the position is outside Britain and Ireland',
+  unsupportedByPhoto: 'Doubtful: image recognition does not support the species',
+};
 
 function formatGbifTaxonUrl({ speciesId }: OccurrenceRow): string | undefined {
   const { gbifTaxonKey } = getSpecies(speciesId);
@@ -27,15 +43,39 @@ function getCountryCode({ lat, lng }: OccurrenceRow): string | null {
 
 function getGridReference(row: OccurrenceRow): string | undefined {
   const { lat, lng } = row;
-  if (lat === null || lng === null) return undefined;
-  const radiusM = computeCoordinateUncertainty(row) ?? DEFAULT_UNCERTAINTY_M;
-  return findEnclosingSquare({ lat, lng }, radiusM)?.replaceAll(' ', '');
+  const radiusM = computeCoordinateUncertainty(row);
+  if (lat === null || lng === null || radiusM === undefined) return undefined;
+  return formatAtlasGridReference({ lat, lng }, radiusM);
 }
 
-function describeIdentification({ confidence }: OccurrenceRow): string {
-  return confidence === null
-    ? 'Chosen by the recorder from the field guide'
-    : `Suggested by image recognition (score ${confidence.toFixed(2)}) and accepted by the recorder`;
+/** 1.0.0 sent no method, and a score only for a species that recognition had suggested. */
+function getIdentificationMethod({ identificationMethod, confidence }: OccurrenceRow) {
+  return identificationMethod ?? (confidence ? 'recognition' : undefined);
+}
+
+function listRowDoubts({ lat, lng, accuracyM, confidence }: OccurrenceRow): Doubt[] {
+  return listDoubts({
+    lat: lat ?? undefined,
+    lng: lng ?? undefined,
+    accuracyM: accuracyM ?? undefined,
+    confidence: confidence ?? undefined,
+  });
+}
+
+/** Repeats the measurements, because NBN Atlas takes this table without the extensions. */
+function formatDynamicProperties(row: OccurrenceRow): string {
+  return JSON.stringify({
+    qualityFlags: listRowDoubts(row),
+    identificationMethod: getIdentificationMethod(row),
+    recognitionScore: row.confidence === null ? undefined : Math.round(row.confidence * 1000) / 1000,
+    modelVersion: row.modelVersion ?? undefined,
+    recorderCertainty: row.certainty ?? undefined,
+    girthCm: row.girthCm ?? undefined,
+    heightM: row.heightM ?? undefined,
+    condition: row.condition ?? undefined,
+    stage: row.stage ?? undefined,
+    origin: row.origin ?? undefined,
+  });
 }
 
 export const OCCURRENCE_TABLE: Table<OccurrenceRow> = {
@@ -46,6 +86,16 @@ export const OCCURRENCE_TABLE: Table<OccurrenceRow> = {
     [`${DWC}basisOfRecord`]: () => 'HumanObservation',
     [`${DWC}occurrenceStatus`]: () => 'present',
     [`${DWC}individualCount`]: () => 1,
+    [`${DWC}organismID`]: (row) => row.organismId,
+    // No value of this term means just "wild": each one also states how well a population is established.
+    [`${DWC}degreeOfEstablishment`]: (row) => (row.origin === 'planted' ? 'cultivated' : undefined),
+    [`${DWC}vitality`]: ({ condition }) => condition && (condition === 'dead' ? 'dead' : 'alive'),
+    [`${DWC}reproductiveCondition`]: ({ stage }) => stage && REPRODUCTIVE_CONDITIONS[stage],
+    [`${DWC}dynamicProperties`]: formatDynamicProperties,
+    [`${DWC}occurrenceRemarks`]: (row) =>
+      listRowDoubts(row)
+        .map((doubt) => DOUBT_REMARKS[doubt])
+        .join(' | '),
 
     [`${DWC}scientificName`]: (row) => getSpecies(row.speciesId).scientificName,
     [`${DWC}vernacularName`]: (row) => getSpecies(row.speciesId).commonName,
@@ -67,16 +117,23 @@ export const OCCURRENCE_TABLE: Table<OccurrenceRow> = {
     [`${DWC}decimalLongitude`]: (row) => formatDegrees(row.lng, row),
     [`${DWC}geodeticDatum`]: (row) => (row.lat === null ? undefined : 'EPSG:4326'),
     [`${DWC}coordinateUncertaintyInMeters`]: computeCoordinateUncertainty,
+    [`${DWC}georeferenceRemarks`]: (row) =>
+      row.lat !== null && row.locationPrecision === 'exact' && !row.accuracyM
+        ? 'No accuracy was recorded; the uncertainty is assumed'
+        : undefined,
     [`${DWC}dataGeneralizations`]: (row) =>
       row.lat !== null && row.locationPrecision === 'km1'
         ? 'Coordinates rounded to 0.01 degrees (about 1 km) for the privacy of the recorder'
         : undefined,
-    [`${DWC}informationWithheld`]: () => 'Recorder identity | personal annotations | time of day',
+    [`${DWC}informationWithheld`]: (row) =>
+      row.recorderName
+        ? 'Site name | personal annotations | time of day'
+        : 'Recorder identity | site name | personal annotations | time of day',
 
-    [`${DWC}recordedBy`]: () => DATASET.recorder,
-    [`${DWC}identifiedBy`]: () => DATASET.recorder,
+    [`${DWC}recordedBy`]: formatRecorder,
+    [`${DWC}identifiedBy`]: formatRecorder,
     [`${DWC}identificationVerificationStatus`]: () => 'Unconfirmed - not reviewed',
-    [`${DWC}identificationRemarks`]: describeIdentification,
+    [`${DWC}identificationRemarks`]: (row) => METHOD_REMARKS[getIdentificationMethod(row) ?? 'manual'],
 
     [`${DWC}datasetName`]: () => DATASET.title,
     [`${DWC}institutionCode`]: () => DATASET.publisher,

@@ -7,6 +7,8 @@ import { insertFinds } from '../../../test/support/insertFinds.ts';
 import { startTestServer, type TestServer } from '../../../test/support/startTestServer.ts';
 
 const ARCHIVE_PATH = '/research/occurrences.zip';
+/** Ordnance Survey's test point TP09, at 530625, 178388. */
+const LONDON = { lat: 51.489366, lng: -0.119926 };
 let server: TestServer;
 let client: SignedInClient;
 
@@ -26,7 +28,12 @@ async function downloadArchive(instance = server) {
     files[entry.filename] = await entry.getData(new TextWriter());
   }
   const parseCsv = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
-  return { files, occurrences: parseCsv(files['occurrence.csv']), media: parseCsv(files['multimedia.csv']) };
+  return {
+    files,
+    occurrences: parseCsv(files['occurrence.csv']),
+    media: parseCsv(files['multimedia.csv']),
+    measurements: parseCsv(files['measurementorfact.csv']),
+  };
 }
 
 describe('GET /research/occurrences.zip', () => {
@@ -55,7 +62,8 @@ describe('GET /research/occurrences.zip', () => {
     const { core, extension } = convert(files['meta.xml'], { format: 'object' }).archive;
     for (const [table, firstIndex] of [
       [core, 0],
-      [extension, 1],
+      [extension[0], 1],
+      [extension[1], 1],
     ]) {
       const header = files[table.files.location].trimEnd().split(',');
       const fields = table.field.map((field) => [Number(field['@index']), field['@term'].split('/').at(-1)]);
@@ -64,7 +72,10 @@ describe('GET /research/occurrences.zip', () => {
   });
 
   it('exports the record with its taxon keys and nothing personal', async () => {
+    const treeId = crypto.randomUUID();
     const { id } = await client.saveFindWithPhoto({
+      treeId,
+      site: 'secret site',
       speciesId: 'alnus-glutinosa',
       locationPrecision: 'km1',
       lat: 51.478912,
@@ -87,29 +98,131 @@ describe('GET /research/occurrences.zip', () => {
         coordinateUncertaintyInMeters: '758',
         dataGeneralizations: expect.stringContaining('rounded'),
         identificationVerificationStatus: 'Unconfirmed - not reviewed',
-        identificationRemarks: expect.stringContaining('0.82'),
+        recordedBy: 'Anonymous Leafmark contributor',
+        occurrenceRemarks: '',
         license: 'CC-BY',
       },
     ]);
     expect(Object.values(files).join()).not.toMatch(
-      new RegExp(['secret', '51\\.4789', id, client.email, client.userId].join('|')),
+      new RegExp(['secret', '51\\.4789', id, treeId, client.email, client.userId].join('|')),
     );
   });
 
   it.each([
-    ['an exact fix', { lat: 51.489366, lng: -0.119926, accuracyM: 8 }, 'GB', 'TQ306783'],
-    ['a rounded fix', { lat: 52.65798, lng: 1.71605, locationPrecision: 'km1' }, 'GB', 'TG51'],
-    ['Belfast', { lat: 54.597, lng: -5.93 }, 'GB', 'J338740'],
-    ['County Meath', { lat: 53.485267, lng: -6.920535 }, 'IE', 'N7148'],
-    ['Jersey', { lat: 49.2, lng: -2.13 }, 'JE', ''],
-    ['no position', {}, '', ''],
+    ['a good fix', { ...LONDON, accuracyM: 5 }, 'GB', 'TQ30627838', '5'],
+    ['a fair fix', { ...LONDON, accuracyM: 12 }, 'GB', 'TQ306783', '12'],
+    ['a typed 1 km square', { ...LONDON, accuracyM: 708 }, 'GB', 'TQ3078', '708'],
+    ['a rounded fix', { ...LONDON, locationPrecision: 'km1' }, 'GB', 'TQ37E', '758'],
+    [
+      'a rounded fix in Edinburgh',
+      { lat: 55.92478, lng: -3.29479, locationPrecision: 'km1' },
+      'GB',
+      'NT17V',
+      '741',
+    ],
+    ['a typed 10 km square', { ...LONDON, accuracyM: 7072 }, 'GB', 'TQ37', '7072'],
+    ['a radius beyond any square', { ...LONDON, accuracyM: 20_000 }, 'GB', '', '20000'],
+    ['Belfast', { lat: 54.597, lng: -5.93 }, 'GB', 'J338740', '30'],
+    ['County Meath', { lat: 53.485267, lng: -6.920535 }, 'IE', 'N717488', '30'],
+    ['Paris', { lat: 48.86, lng: 2.35 }, 'FR', '', '30'],
+    ['no position', {}, '', '', ''],
   ])(
-    'gives the country and grid reference for %s',
-    async (_description, fields, countryCode, gridReference) => {
+    'gives the country, grid reference and uncertainty for %s',
+    async (_description, fields, countryCode, gridReference, coordinateUncertaintyInMeters) => {
       await client.saveFind(fields);
-      expect((await downloadArchive()).occurrences).toMatchObject([{ countryCode, gridReference }]);
+      expect((await downloadArchive()).occurrences).toMatchObject([
+        { countryCode, gridReference, coordinateUncertaintyInMeters },
+      ]);
     },
   );
+
+  it('codes Jersey apart from the UK', async () => {
+    await client.saveFind({ lat: 49.2, lng: -2.13 });
+    expect((await downloadArchive()).occurrences).toMatchObject([{ countryCode: 'JE' }]);
+  });
+
+  it("gives the tree's details and the identification as data", async () => {
+    const details = {
+      girthCm: 240,
+      heightM: 21.5,
+      condition: 'declining',
+      stage: 'fruit',
+      origin: 'planted',
+    };
+    const identification = { identificationMethod: 'key', modelVersion: 'model "2"' };
+    await client.saveFind({
+      ...LONDON,
+      ...details,
+      ...identification,
+      confidence: 0.8234,
+      certainty: 'likely',
+    });
+    const {
+      occurrences: [occurrence],
+      measurements,
+    } = await downloadArchive();
+    expect(occurrence).toMatchObject({
+      degreeOfEstablishment: 'cultivated',
+      vitality: 'alive',
+      reproductiveCondition: 'fruiting',
+    });
+    expect(JSON.parse(occurrence.dynamicProperties)).toEqual({
+      ...details,
+      ...identification,
+      recognitionScore: 0.823,
+      recorderCertainty: 'likely',
+      qualityFlags: [],
+    });
+    expect(measurements.map(Object.values)).toEqual([
+      [occurrence.occurrenceID, 'trunk girth', '240', 'cm'],
+      [occurrence.occurrenceID, 'tree height', '21.5', 'm'],
+      [occurrence.occurrenceID, 'tree condition', 'declining', ''],
+      [occurrence.occurrenceID, 'phenological stage', 'fruit', ''],
+      [occurrence.occurrenceID, 'tree origin', 'planted', ''],
+    ]);
+  });
+
+  it('flags a doubtful record', async () => {
+    await client.saveFind({ lat: 53.7, lng: -5.3, confidence: 0 });
+    const [{ dynamicProperties, occurrenceRemarks }] = (await downloadArchive()).occurrences;
+    expect(JSON.parse(dynamicProperties)).toEqual({
+      qualityFlags: ['atSea', 'unsupportedByPhoto'],
+      recognitionScore: 0,
+    });
+    expect(occurrenceRemarks).toContain('at sea');
+  });
+
+  it('links the visits to a tree, unless that would refine a rounded position', async () => {
+    const { id: treeId } = await client.saveFind({ ...LONDON, girthCm: 1 });
+    const rounded = { treeId, lng: LONDON.lng, locationPrecision: 'km1' };
+    await client.saveFind({ ...LONDON, treeId, lat: 51.4894, girthCm: 2 });
+    await client.saveFind({ ...rounded, lat: 51.4851, girthCm: 3 });
+    await client.saveFind({ ...rounded, lat: 51.4852, girthCm: 4 });
+    await client.saveFind({ ...rounded, lat: 51.4849, girthCm: 5 });
+    await (await createSignedInClient(server)).saveFind({ ...LONDON, treeId, girthCm: 6 });
+    await client.saveFind({ ...LONDON, girthCm: 7 });
+    const organismIds = [];
+    for (const { dynamicProperties, organismID } of (await downloadArchive()).occurrences)
+      organismIds[JSON.parse(dynamicProperties).girthCm - 1] = organismID;
+    expect(organismIds.map((id) => organismIds.indexOf(id))).toEqual([0, 0, 2, 2, 4, 5, 6]);
+  });
+
+  it.each([
+    ['Ó Dálaigh,\n"Siân"', 'Ó Dálaigh, "Siân"'],
+    ['=1+1', "'=1+1"],
+    [null, 'Anonymous Leafmark contributor'],
+  ])('gives the recorder name %j as %j, and to no other account', async (recorderName, expectedName) => {
+    const namedClient = await createSignedInClient(server);
+    await namedClient.saveFindWithPhoto({ speciesId: 'taxus-baccata' });
+    await client.saveFind();
+    await namedClient.sendRequest('PATCH', '/me', { baseRevision: 0, recorderName });
+    const { occurrences, media } = await downloadArchive();
+    expect(Object.fromEntries(occurrences.map((row) => [row.scientificName, row.recordedBy]))).toEqual({
+      'Taxus baccata': expectedName,
+      'Quercus robur': 'Anonymous Leafmark contributor',
+    });
+    expect(media).toMatchObject([{ creator: expectedName }]);
+  });
 
   it('exports a Find with no photo and no position', async () => {
     await client.saveFind({ locationPrecision: 'km1' });
