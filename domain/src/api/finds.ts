@@ -12,6 +12,7 @@ import { observationFields } from '../observation/index.ts';
 export const MAX_SHARED_FINDS = 10_000;
 /** At `km1`, `accuracyM` is omitted up to this value and rounded up to a multiple of it beyond. */
 export const KM1_ACCURACY_STEP_M = 100;
+export const MAX_SKIPPED_RANGES = 8;
 
 const MAX_ACCURACY_M = 20_000_000;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
@@ -48,6 +49,10 @@ const sharedFindFields = {
   site: z.optional(createTextSchema(MAX_NAME_LENGTH)),
   label: z.optional(createTextSchema(MAX_LABEL_LENGTH)),
   notes: z.optional(createTextSchema(MAX_NOTES_LENGTH)),
+  /** Ranges of revisions whose edits a device may have missed when it shared the Find again. */
+  skippedRevisions: z.optional(
+    z.array(z.tuple([revisionSchema, revisionSchema])).check(z.maxLength(MAX_SKIPPED_RANGES)),
+  ),
   /** Minutes east of UTC at `createdAt`: 60 in British Summer Time. */
   utcOffsetMinutes: z.optional(z.int().check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES))),
 };

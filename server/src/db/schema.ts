@@ -10,7 +10,7 @@ type NullableColumns<Field extends keyof RemoteFind> = {
 interface FindsTable
   extends
     NullableColumns<'lat' | 'lng' | 'accuracyM' | 'pinRemovalRevision' | 'utcOffsetMinutes'>,
-    NullableColumns<'confidence' | 'modelVersion' | 'identificationMethod' | 'photoId'>,
+    NullableColumns<'confidence' | 'modelVersion' | 'identificationMethod' | 'photoId' | 'skippedRevisions'>,
     NullableColumns<keyof TreeDetails | 'site' | 'label' | 'notes'> {
   ownerId: string;
   id: string;

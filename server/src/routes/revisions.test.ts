@@ -131,7 +131,7 @@ describe('requests without baseRevision', () => {
     const fields = {
       ...{ treeId: randomUUID(), photoId: randomUUID(), girthCm: 240, heightM: 20, site: 'Kew' },
       ...{ condition: 'dead', stage: 'bare', origin: 'wild', certainty: 'certain' },
-      ...{ modelVersion: 'model-2', identificationMethod: 'key' },
+      ...{ modelVersion: 'model-2', identificationMethod: 'key', skippedRevisions: [[0, 3]] },
     };
     const { id, photoRemoteKey } = await client.saveFindWithPhoto({
       ...fields,

@@ -22,7 +22,8 @@ const ALTER_TABLES = sql`
     add certainty text,
     add identification_method text,
     add model_version text,
-    add site text;
+    add site text,
+    add skipped_revisions jsonb;
 
   -- Version 1 left the tombstone of a Find that was shared again.
   delete from find_tombstones where (owner_id, find_id) in (select owner_id, id from finds);
@@ -115,6 +116,7 @@ const CREATE_SAVE_FIND = sql`
       proposed.identification_method := coalesce(proposed.identification_method, stored.identification_method);
       proposed.model_version := coalesce(proposed.model_version, stored.model_version);
       proposed.site := coalesce(proposed.site, stored.site);
+      proposed.skipped_revisions := coalesce(proposed.skipped_revisions, stored.skipped_revisions);
     end if;
 
     if account.location_precision = 'km1' or (base_revision is null and stored.location_precision = 'km1') then
@@ -147,7 +149,7 @@ const CREATE_SAVE_FIND = sql`
       set (owner_id, id, species_id, created_at, updated_at, utc_offset_minutes, location_precision, lat, lng,
            accuracy_m, confidence, label, notes, received_at, modified_at, revision, pin_removal_revision,
            photo_id, tree_id, girth_cm, height_m, condition, stage, origin, certainty, identification_method,
-           model_version, site) = row(proposed.*)
+           model_version, site, skipped_revisions) = row(proposed.*)
       where owner_id = account.id and id = proposed.id;
     end if;
     stored := proposed;
