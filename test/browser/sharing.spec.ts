@@ -2,31 +2,22 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import type { TestServer } from '../support/startTestServer.ts';
+import {
+  EMAIL,
+  expectShareStatus,
+  getCodeField,
+  getEmailField,
+  getShareSwitch,
+  signIn,
+} from './accountActions.ts';
 import { confirmFirstCandidate, openTab, pressButton, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 import { expectImageLoaded } from './images.ts';
 
-const EMAIL = 'walker@example.org';
 /** The browser's position, 51.478712, -0.295634, to three or more decimals. */
 const EXACT_COORDINATE = /51\.47[89]|-0\.29[56]/;
 
-const getEmailField = (page: Page) => page.getByRole('textbox', { name: 'Email address' });
-const getCodeField = (page: Page) => page.getByRole('textbox', { name: '6-digit code' });
-const getShareSwitch = (page: Page) => page.getByRole('switch', { name: 'Share for science' });
 const readPositions = (server: TestServer) => server.database.queryRows('select lat, lng from finds');
-
-async function expectShareStatus(page: Page, label: string) {
-  await expect(page.getByTestId('share-status').getByText(label, { exact: true })).toBeVisible();
-}
-
-/** Starts and ends on a screen with a "Sign in" button. */
-async function signIn(page: Page, server: TestServer) {
-  await pressButton(page, 'Sign in');
-  await getEmailField(page).fill(EMAIL);
-  await pressButton(page, 'Send code');
-  await getCodeField(page).fill(await server.waitForCode(EMAIL));
-  await expect(page).not.toHaveURL('/sign-in');
-}
 
 async function shareOpenFind(page: Page) {
   await getShareSwitch(page).click();

@@ -1,4 +1,4 @@
-import type { Position } from '@leafmark/domain/location';
+import type { LocationPrecision, Position } from '@leafmark/domain/location';
 import type { StoreServices } from '../../mobile/services/storeServices.ts';
 import {
   captureFind,
@@ -9,6 +9,7 @@ import {
   selectRecord,
   selectShareStatus,
   startApp,
+  updateSettings,
   verifySignInCode,
 } from '../../mobile/store/index.ts';
 import { flushPromises } from '../fakes/clock.ts';
@@ -119,6 +120,11 @@ export async function launchApp(device = createFakeStoreServices()) {
     getStatus: (findId: string) => selectShareStatus(store.getState(), findId),
     advance: device.clock.advance,
     capture,
+    /** Dispatches `thunk` and lets the queues run. */
+    async runAndSync(thunk: Parameters<typeof store.dispatch>[0]) {
+      await store.dispatch(thunk);
+      await flushPromises();
+    },
     /** Captures, identifies and shares a Find, and lets the queues run. */
     async shareFind() {
       const findId = await capture(EXACT_POSITION);
@@ -145,4 +151,13 @@ export async function launchSignedInApp(device?: FakeStoreServices): Promise<Tes
   const app = await launchApp(device);
   await app.signIn();
   return app;
+}
+
+/** Two devices on one account, both with a Find that the first has shared. */
+export async function launchTwoDevices(locationPrecision?: LocationPrecision) {
+  const first = await launchSignedInApp();
+  if (locationPrecision) await first.runAndSync(updateSettings({ locationPrecision }));
+  const findId = await first.shareFind();
+  const second = await launchSignedInApp(createFakeStoreServices(first.server));
+  return { first, second, server: first.server, findId };
 }

@@ -3,6 +3,6 @@ export * from './localChanges.ts';
 export * from './ownership.ts';
 export * from './record.ts';
 export * from './remoteChanges.ts';
-export { toSharedFind } from './remoteFind.ts';
+export { createUpload } from './remoteFind.ts';
 export * from './settings.ts';
 export * from './version1.ts';

@@ -41,7 +41,10 @@ export function applyUndo(record: FindRecord, deleted: FindRecord): FindRecord {
   const mayHaveBeenSent = sync.ownerId !== undefined && (sync.withdrawal ?? sync.revision) !== undefined;
   if (!mayHaveBeenSent || sync.ownerId !== deleted.sync.ownerId) return deleted;
   const withdrawal = sync.withdrawal && 'unshared';
-  return { ...deleted, sync: { ...sync, edits: deleted.sync.edits, withdrawal } };
+  return {
+    ...deleted,
+    sync: { ...sync, lineage: deleted.sync.lineage, edits: deleted.sync.edits, withdrawal },
+  };
 }
 
 export function setChosenPrecision(record: FindRecord, chosenPrecision: LocationPrecision): FindRecord {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { withdrawalReasonSchema } from '../api/index.ts';
+import { remoteFindSchema, withdrawalReasonSchema } from '../api/index.ts';
 import {
   fieldHistorySchema,
   findSchema,
@@ -24,6 +24,8 @@ const syncSchema = z.object({
   chosenPrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
   /** The revision of the last record or tombstone that the server sent for this Find. */
   revision: z.optional(z.int()),
+  /** The last record that was merged. It outlasts a tombstone, for when the Find is shared again. */
+  lineage: z.optional(z.pick(remoteFindSchema, { revision: true, skippedRevisions: true })),
   /** Present while the server has a record. `locationPrecision` is absent if that has no position. */
   confirmed: z.optional(
     z.object({

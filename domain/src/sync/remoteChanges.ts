@@ -17,6 +17,11 @@ import { mergeFinds, type ChangedSide } from './mergeFinds.ts';
 import { createEmptyRecord, hasServerCopy, isShareable, type FindRecord, type Sync } from './record.ts';
 import { fromRemoteFind } from './remoteFind.ts';
 
+/** Repeating these replaces nobody's edit: notes are joined, and removing a pin is more private. */
+function isSafeToRepeat(ours: Find, field: Field): boolean {
+  return field === 'notes' || (field === 'position' && !hasPosition(ours));
+}
+
 function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
   const edits = sync.edits?.[field];
   const backupEdits = sync.unverified?.edits?.[field];
@@ -26,22 +31,46 @@ function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): Ch
   if (edits?.includes(checksum) || backupEdits?.includes(checksum)) return 'ours';
   // Storage version 1 kept no base, so its queued uploads keep the order that it gave them.
   if (edits?.includes(UNKNOWN_CHECKSUM) && theirs.updatedAt <= ours.updatedAt) return 'ours';
-  // A backup's unsent edit may have been sent since, and then replaced.
-  return edits || field === 'notes' ? 'both' : 'theirs';
+  // Our value may have reached the server, from here or from the backup's device, and been replaced there.
+  const mayHaveBeenSent = !edits || edits.at(-1) === getFieldChecksum(ours, field);
+  return mayHaveBeenSent && !isSafeToRepeat(ours, field) ? 'theirs' : 'both';
+}
+
+/** A device that had missed this copy's last revisions has shared the Find again from an older copy. */
+function isSkipped({ lineage }: Sync, { skippedRevisions = [] }: RemoteFind): boolean {
+  return skippedRevisions.some(
+    ([start, end]) => lineage && start < lineage.revision && lineage.revision < end,
+  );
+}
+
+/** With no common base, any value that this copy has ever replaced is taken to be older. */
+function compareWithHistory(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
+  const history = ours.history?.[field]?.filter((checksum) => checksum !== UNKNOWN_CHECKSUM) ?? [];
+  if (history.includes(getFieldChecksum(theirs, field))) return 'ours';
+  return history.length > 0 && isSafeToRepeat(ours, field)
+    ? 'both'
+    : compareWithBase(sync, ours, theirs, field);
+}
+
+/** The server's database has lost a revision or a tombstone that this device saw. */
+function isFromOlderDump({ revision = 0, confirmed }: Sync, remote: RemoteFind): boolean {
+  // Sharing a Find again always adds a range that ends at its tombstone.
+  const replacedRevision = confirmed ? remote.revision : (remote.skippedRevisions?.at(-1)?.[1] ?? 0);
+  return replacedRevision < revision;
 }
 
 function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
   const { find, sync } = record;
-  const { revision, photoRemoteKey, pinRemovalRevision = 0 } = remote;
+  const { revision, skippedRevisions, photoRemoteKey, pinRemovalRevision = 0 } = remote;
   const knownRevision = sync.revision ?? 0;
-  // The server's database has been restored from an older dump.
-  const isRolledBack = revision < knownRevision;
+  const isRolledBack = isFromOlderDump(sync, remote);
   const withdrawal = sync.withdrawal ?? (isRolledBack && !sync.confirmed ? 'unshared' : undefined);
   const nextSync: Sync = {
     ownerId: sync.ownerId,
     chosenPrecision: sync.chosenPrecision,
     shared: !withdrawal || (sync.shared && find !== undefined),
     revision,
+    lineage: { revision, skippedRevisions },
     confirmed: {
       photoRemoteKey,
       locationPrecision: hasPosition(remote) ? remote.locationPrecision : undefined,
@@ -52,9 +81,10 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
   if (!find) return { find: withdrawal ? undefined : theirs, sync: nextSync };
 
   const isPinRemoved = !hasPosition(remote) && pinRemovalRevision > knownRevision;
+  const compareField = isSkipped(sync, remote) ? compareWithHistory : compareWithBase;
   const merged = mergeFinds(find, theirs, (field) => {
     if (field === 'position' && isPinRemoved) return 'theirs';
-    return isRolledBack ? 'ours' : compareWithBase(sync, find, theirs, field);
+    return isRolledBack ? 'ours' : compareField(sync, find, theirs, field);
   });
   const next = {
     ...record,
@@ -67,9 +97,9 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
 
 /** This device's own withdrawal is still sent: it must outrank a share that answers the other device's. */
 function makePrivate(record: FindRecord, revision: number | undefined): FindRecord {
-  const { ownerId, edits, withdrawal } = record.sync;
+  const { ownerId, lineage, edits, withdrawal } = record.sync;
   if (!record.find && !withdrawal && record.sync.revision === undefined) return createEmptyRecord(ownerId);
-  return { ...record, sync: { ownerId, shared: false, revision, edits, withdrawal } };
+  return { ...record, sync: { ownerId, shared: false, revision, lineage, edits, withdrawal } };
 }
 
 /** Merges an entry of the change feed, or the `current` of a conflict. */
@@ -86,11 +116,25 @@ export function applyAbsence(record: FindRecord): FindRecord {
   return { ...record, sync: { ...record.sync, revision: undefined, unverified: undefined } };
 }
 
+/** Records the values that are about to be uploaded, in case the reply is lost. */
+export function markSent(record: FindRecord): FindRecord {
+  const { find, sync } = record;
+  if (!find || !sync.edits) return record;
+  const edits = Object.entries(sync.edits).map(([field, checksums]) => {
+    const checksum = getFieldChecksum(find, field as Field);
+    return [field, checksums.at(-1) === checksum ? checksums : checksums.concat(checksum)] as const;
+  });
+  return { ...record, sync: { ...sync, edits: Object.fromEntries<number[]>(edits) } };
+}
+
 /** `remote` is the reply to the upload of `sent`. What the user has changed since then stays unsent. */
 export function confirmUpload(record: FindRecord, sent: Find, remote: RemoteFind): FindRecord {
   const { find, sync } = record;
   const edits = find && extendHistory(undefined, sent, find);
-  const next = applyRemoteFind({ ...record, sync: { ...sync, edits, revision: remote.revision } }, remote);
+  const next = applyRemoteFind(
+    { ...record, sync: { ...sync, edits, revision: remote.revision, confirmed: {} } },
+    remote,
+  );
   return { ...next, sync: { ...next.sync, shared: sync.shared } };
 }
 
@@ -101,17 +145,7 @@ export function confirmPhoto(record: FindRecord, { photoRemoteKey, revision }: P
 
 /** `shared` is kept: the user may have shared the Find again, and this device has now seen the tombstone. */
 export function confirmWithdrawal(record: FindRecord, { revision, reason }: Tombstone): FindRecord {
-  const { ownerId, shared, chosenPrecision, edits, withdrawal } = record.sync;
+  const { confirmed, unverified, withdrawal, ...sync } = record.sync;
   const isDeletedSince = withdrawal === 'deleted' && reason !== 'deleted';
-  return {
-    ...record,
-    sync: {
-      ownerId,
-      shared,
-      chosenPrecision,
-      revision,
-      edits,
-      withdrawal: isDeletedSince ? withdrawal : undefined,
-    },
-  };
+  return { ...record, sync: { ...sync, revision, withdrawal: isDeletedSince ? withdrawal : undefined } };
 }

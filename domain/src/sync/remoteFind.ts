@@ -1,9 +1,16 @@
-import { remoteFindSchema, toSharedPosition, type RemoteFind, type SharedFind } from '../api/index.ts';
+import {
+  MAX_SKIPPED_RANGES,
+  remoteFindSchema,
+  toSharedPosition,
+  type RemoteFind,
+  type SharedFind,
+} from '../api/index.ts';
 import { getPositionFields, hasPosition, inferHistory, toTimestamp, type Find } from '../finds/index.ts';
 import type { LocationPrecision } from '../location/index.ts';
+import type { Sync } from './record.ts';
 
 /** Returns all that leaves the device when `find` is shared, apart from its photo. */
-export function toSharedFind(find: Find, precision: LocationPrecision): SharedFind {
+function toSharedFind(find: Find, precision: LocationPrecision): SharedFind {
   const { id, speciesId, createdAt, updatedAt, lat, lng, accuracyM, ...fields } = find;
   if (speciesId === undefined) throw new TypeError(`Find ${id} has no speciesId and cannot be shared`);
   const locationPrecision = find.positionSource === 'rounded' ? 'km1' : precision;
@@ -14,6 +21,19 @@ export function toSharedFind(find: Find, precision: LocationPrecision): SharedFi
     updatedAt,
     locationPrecision,
     ...(hasPosition(find) && toSharedPosition(find, locationPrecision)),
+  };
+}
+
+/** Returns the body of the PUT that uploads `find`. `precision` is the account's current setting. */
+export function createUpload(find: Find, sync: Sync, precision: LocationPrecision): SharedFind {
+  const { chosenPrecision, confirmed, lineage, revision: baseRevision = 0 } = sync;
+  const ranges = [...(lineage?.skippedRevisions ?? [])];
+  // A tombstone holds no content, so this copy may have missed the edits before it.
+  if (!confirmed && baseRevision > 0) ranges.push([lineage?.revision ?? 0, baseRevision]);
+  return {
+    ...toSharedFind(find, chosenPrecision === 'km1' ? 'km1' : precision),
+    baseRevision,
+    skippedRevisions: ranges.length > 0 ? ranges.slice(-MAX_SKIPPED_RANGES) : undefined,
   };
 }
 

@@ -35,15 +35,8 @@ function mergeChanges(session: SyncSession, { changes }: ChangePage): SharingThu
   };
 }
 
-function saveCursor(
-  session: SyncSession,
-  cursor: number | undefined,
-  { settings }: ChangePage,
-): SharingThunk<unknown> {
-  return updateSessionProfile(session, (profile) => ({
-    ...setSettings(profile, applyRemoteSettings(getSettings(profile), settings)),
-    session: profile.session && { ...profile.session, cursor },
-  }));
+function setCursor(profile: Profile, cursor: number | undefined): Profile {
+  return { ...profile, session: profile.session && { ...profile.session, cursor } };
 }
 
 /** Merges what other devices have changed. After a sign-in or a restore it reads the whole feed. */
@@ -60,14 +53,22 @@ export function pullChanges(session: SyncSession, profile: Profile): SharingThun
     do {
       page = await api.listChanges(session.token, since);
       // The server's database has been restored from an older dump, so the next pull starts again.
-      if (page.revision < since) return void (await dispatch(saveCursor(session, undefined, page)));
+      if (page.revision < since)
+        return void (await dispatch(
+          updateSessionProfile(session, (current) => setCursor(current, undefined)),
+        ));
       await dispatch(mergeChanges(session, page));
       for (const { id } of page.changes) absentIds.delete(id);
       since = page.revision;
     } while (page.hasMore);
 
     await dispatch(updateSessionRecords(session, [...absentIds], applyAbsence));
-    await dispatch(saveCursor(session, since, page));
+    const { settings } = page;
+    await dispatch(
+      updateSessionProfile(session, (current) =>
+        setSettings(setCursor(current, since), applyRemoteSettings(getSettings(current), settings)),
+      ),
+    );
     dispatch(pullCompleted(sharing.requestCount));
   };
 }

@@ -6,10 +6,11 @@ import {
   confirmSettings,
   confirmUpload,
   confirmWithdrawal,
+  createUpload,
   getSyncState,
+  markSent,
   needsRecordUpload,
   setRefusal,
-  toSharedFind,
   type FindRecord,
   type Sync,
 } from '@leafmark/domain/sync';
@@ -33,17 +34,10 @@ function mergeConflict(error: unknown): Outcome {
   return (record) => (current ? applyRemoteChange(record, current) : applyAbsence(record));
 }
 
-function sendRecord(
-  { token }: SyncSession,
-  find: Find,
-  { chosenPrecision, revision = 0 }: Sync,
-): SharingThunk<Outcome> {
+function sendRecord({ token }: SyncSession, find: Find, sync: Sync): SharingThunk<Outcome> {
   return async (_dispatch, getState, { api }) => {
-    const sharedFind = toSharedFind(
-      find,
-      chosenPrecision === 'km1' ? 'km1' : getSettings(getState().profile).locationPrecision,
-    );
-    const remote = await api.putFind(token, find.id, { ...sharedFind, baseRevision: revision });
+    const { locationPrecision } = getSettings(getState().profile);
+    const remote = await api.putFind(token, find.id, createUpload(find, sync, locationPrecision));
     return (record) => confirmUpload(record, find, remote);
   };
 }
@@ -70,6 +64,7 @@ function sendPhoto(
 /** Sends the record, or its photo if the server has the record. */
 export function uploadFind(session: SyncSession, findId: string): SharingThunk {
   return async (dispatch) => {
+    await dispatch(updateSessionRecords(session, [findId], markSent));
     const stored = await dispatch(readSessionRecord(session, findId));
     if (!stored?.find || stored.sync.withdrawal || getSyncState(stored) !== 'queued') return;
     const { find, sync } = stored;
