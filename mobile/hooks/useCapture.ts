@@ -1,7 +1,7 @@
-import { getCaptureTime, parseExifPosition, parseExifTime, type Viewfinder } from '@leafmark/domain/photo';
+import { getCaptureTime, type Viewfinder } from '@leafmark/domain/photo';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import type { GalleryPhoto } from '../services/photos/gallery';
+import { GalleryError, type GalleryPhoto } from '../services/photos/gallery';
 import { UnreadableImageError } from '../services/photos/preparePhoto';
 import { attachPosition, captureFind } from '../store';
 import { showSaveError, showToast } from './showToast';
@@ -11,7 +11,9 @@ import { useAppDispatch } from './useStore';
 
 function showCaptureError(error: unknown): void {
   if (error instanceof UnreadableImageError) {
-    showToast('error', 'That file isn’t a photo Leafmark can open', 'Choose a JPEG, PNG or WebP picture.');
+    showToast('error', 'That file isn’t a photo Leafmark can open', 'Choose a JPEG, HEIC, PNG or WebP picture.');
+  } else if (error instanceof GalleryError) {
+    showToast('error', 'Couldn’t open that photo', 'If it is stored in the cloud, it needs a connection.');
   } else {
     showSaveError(error);
   }
@@ -25,13 +27,12 @@ export function useCapture() {
   const { runAction, isRunning } = useExclusiveAction(showCaptureError);
 
   const importPhoto = useCallback(
-    async (galleryPhoto: GalleryPhoto | undefined) => {
+    async ([galleryPhoto]: GalleryPhoto[]) => {
       if (!galleryPhoto) return;
-      const { uri, exifTags } = galleryPhoto;
-      const now = new Date();
-      const time = parseExifTime(exifTags, now) ?? getCaptureTime(now);
+      const { uri, captureTime, position } = galleryPhoto;
+      const time = captureTime ?? getCaptureTime(new Date());
       const findId = await dispatch(
-        captureFind({ ...time, photo: await preparePhoto(uri), position: parseExifPosition(exifTags) }),
+        captureFind({ ...time, photo: await preparePhoto(uri), position }),
       );
       navigation.navigate('Results', { findId, isNewCapture: true });
     },
@@ -39,7 +40,7 @@ export function useCapture() {
   );
 
   useEffect(() => {
-    gallery.recoverPhoto().then(importPhoto).catch(showCaptureError);
+    gallery.recoverPhotos().then(importPhoto).catch(showCaptureError);
   }, [gallery, importPhoto]);
 
   /** `takePicture` resolves to the photo's URI. */
@@ -60,7 +61,7 @@ export function useCapture() {
     });
   }
 
-  const importFromGallery = () => runAction(async () => importPhoto(await gallery.pickPhoto()));
+  const importFromGallery = () => runAction(async () => importPhoto(await gallery.pickPhotos({ allowsMultipleSelection: false })));
 
   return { captureFromCamera, importFromGallery, isBusy: isRunning };
 }

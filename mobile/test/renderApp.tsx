@@ -17,7 +17,7 @@ export function createFakeServices() {
     appInfo: { version: '1.0.0', serverUrl: 'https://leafmark.example', supportEmail: undefined },
     store: createFakeStoreServices(),
     cameraPermission: createFakePermission('granted'),
-    gallery: { pickPhoto: jest.fn(), recoverPhoto: jest.fn().mockResolvedValue(undefined) },
+    gallery: { pickPhotos: jest.fn().mockResolvedValue([]), recoverPhotos: jest.fn().mockResolvedValue([]) },
     preparePhoto: jest.fn(async (uri: string) => ({ uri, thumbnailUri: uri })),
     location: {
       permission: createFakePermission('granted'),

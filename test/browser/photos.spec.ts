@@ -1,5 +1,7 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { loadLeafPlate } from '../support/leafPhotos.ts';
+import { createXmpPacket } from '../support/xmpPacket.ts';
 import {
   confirmFirstCandidate,
   importPhoto,
@@ -9,6 +11,9 @@ import {
   waitForCameraPreview,
 } from './actions.ts';
 import { expect, test } from './fixtures.ts';
+
+/** The marked image at orientation 6, with the tagged leaf's tags. It is a file because sharp cannot encode HEVC. */
+const HEIC_PATH = new URL('../fixtures/rotated.heic', import.meta.url);
 
 const createImage = (width, height, background, noise?) =>
   sharp({ create: { width, height, channels: 3, background, ...(noise && { noise }) } });
@@ -23,6 +28,32 @@ async function uploadPhoto(page, fakeRecognizer, buffer, mimeType?) {
 
 async function readPixel(photo, left, top) {
   return [...(await sharp(photo).extract({ left, top, width: 1, height: 1 }).raw().toBuffer())];
+}
+
+/** White, with a black square in the top left corner of the stored pixels. */
+function createMarkedImage(orientation, format) {
+  return createImage(40, 40, 'black')
+    .extend({ right: 120, bottom: 40, background: 'white' })
+    .withMetadata({ orientation })
+    .toFormat(format)
+    .toBuffer();
+}
+
+function readPattern(file) {
+  return sharp(file)
+    .autoOrient()
+    .resize({ width: 4, height: 4, fit: 'inside' })
+    .threshold()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
+/** The browser gives no MIME type to a file with no extension. */
+async function importUntypedFile(page, bytes) {
+  const filePath = test.info().outputPath('photo');
+  await writeFile(filePath, bytes);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a photo')]);
+  await fileChooser.setFiles(filePath);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -56,49 +87,66 @@ test('transparent pixels become white', async ({ page, fakeRecognizer }) => {
   ]);
 });
 
-test('all eight EXIF orientations arrive upright', async ({ page, fakeRecognizer }) => {
-  const marked = await createImage(40, 40, 'black')
-    .extend({ right: 120, bottom: 40, background: 'white' })
-    .png()
-    .toBuffer();
-  const readPattern = (image) =>
-    image
-      .resize({ width: 4, height: 4, fit: 'inside' })
-      .threshold()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
+for (const format of ['jpeg', 'webp', 'png'] as const) {
+  test(`all eight EXIF orientations of a ${format} arrive upright`, async ({ page, fakeRecognizer }) => {
+    for (let orientation = 1; orientation <= 8; orientation += 1) {
+      const original = await createMarkedImage(orientation, format);
+      const photo = await uploadPhoto(page, fakeRecognizer, original, `image/${format}`);
+      expect(await readPattern(photo), `orientation ${orientation}`).toEqual(await readPattern(original));
+    }
+  });
+}
 
-  for (let orientation = 1; orientation <= 8; orientation += 1) {
-    const original = await sharp(marked).withMetadata({ orientation }).jpeg().toBuffer();
-    const photo = await uploadPhoto(page, fakeRecognizer, original);
-    expect(await readPattern(sharp(photo)), `orientation ${orientation}`).toEqual(
-      await readPattern(sharp(original).autoOrient()),
-    );
-  }
+const createTaggedLeaf = (IFD2, latitudeReference = 'N', longitudeReference = 'W') =>
+  loadLeafPlate('quercus-robur').withExif({
+    IFD2,
+    IFD3: {
+      GPSLatitudeRef: latitudeReference,
+      GPSLatitude: '55/1 55/1 2922/100',
+      GPSLongitudeRef: longitudeReference,
+      GPSLongitude: '3/1 17/1 4125/100',
+    },
+  });
+const XMP_PACKET = createXmpPacket({
+  'xmp:ModifyDate': '2025-01-01T09:00:00Z',
+  'photoshop:DateCreated': '2024-07-02T00:30:00+01:00',
+  'exif:GPSLatitude': '55,55.487N',
+  'exif:GPSLongitude': '3,17.6875W',
 });
+const TAGGED_FILES = {
+  'a JPEG': () => createTaggedLeaf({ DateTimeOriginal: '2024:07:02 00:30:00' }).jpeg().toBuffer(),
+  'a JPEG with irregular tags': () =>
+    createTaggedLeaf({ DateTimeDigitized: '2024/07/02 00:30' }, 'n', 'w').jpeg().toBuffer(),
+  'a JPEG with only XMP': () => loadLeafPlate('quercus-robur').withXmp(XMP_PACKET).jpeg().toBuffer(),
+  'a PNG with only XMP': () => loadLeafPlate('quercus-robur').withXmp(XMP_PACKET).png().toBuffer(),
+  'a HEIC file': () => readFile(HEIC_PATH),
+};
 
-test('a gallery photo keeps its own day and position, and is uploaded without them', async ({
-  page,
-  fakeRecognizer,
-}) => {
-  const original = await loadLeafPlate('quercus-robur')
-    .withExif({
-      IFD2: { DateTimeOriginal: '2024:07:02 00:30:00' },
-      IFD3: {
-        GPSLatitudeRef: 'N',
-        GPSLatitude: '55/1 55/1 2922/100',
-        GPSLongitudeRef: 'W',
-        GPSLongitude: '3/1 17/1 4125/100',
-      },
-    })
-    .jpeg()
-    .toBuffer();
-  await importPhoto(page, original);
-  await confirmFirstCandidate(page);
+for (const [description, createFile] of Object.entries(TAGGED_FILES)) {
+  test(`${description} keeps its own day and position, and is uploaded without them`, async ({
+    page,
+    fakeRecognizer,
+  }) => {
+    await importUntypedFile(page, await createFile());
+    await confirmFirstCandidate(page);
 
-  await expect(page.getByText(/\b2 Jul(y)? 2024/)).toBeVisible();
-  await expect(page.getByText(/NT 191\d* 709/)).toBeVisible();
-  expect((await sharp(fakeRecognizer.requests[0].photo).metadata()).exif).toBeUndefined();
+    await expect(page.getByText(/\b2 Jul(y)? 2024/)).toBeVisible();
+    await expect(page.getByText(/NT 191\d* 709/)).toBeVisible();
+    const { exif, xmp } = await sharp(fakeRecognizer.requests[0].photo).metadata();
+    expect([exif, xmp]).toEqual([undefined, undefined]);
+  });
+}
+
+test('a rotated HEIC file arrives upright, and no other file loads its decoder', async ({ page, fakeRecognizer }) => {
+  const workerUrls: string[] = [];
+  page.on('worker', (worker) => workerUrls.push(worker.url()));
+  const equivalentJpeg = await createMarkedImage(6, 'jpeg');
+  await uploadPhoto(page, fakeRecognizer, equivalentJpeg);
+  expect(workerUrls).toEqual([]);
+
+  const photo = await uploadPhoto(page, fakeRecognizer, await readFile(HEIC_PATH), 'image/heic');
+  expect(await readPattern(photo)).toEqual(await readPattern(equivalentJpeg));
+  expect(workerUrls).toEqual([expect.stringContaining('heic')]);
 });
 
 for (const mimeType of ['text/plain', 'image/jpeg']) {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { Position } from '../location/index.ts';
 
-/** EXIF tags by name, with GPS coordinates in decimal degrees. */
+/** EXIF or XMP tags by name, with GPS coordinates in decimal degrees or as XMP's text. */
 export type ExifTags = Readonly<Record<string, unknown>>;
 
 export interface CaptureTime {
@@ -10,8 +10,19 @@ export interface CaptureTime {
   utcOffsetMinutes: number;
 }
 
-const DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
-const OFFSET_PATTERN = /^([+-])(0\d|1[0-3]):([0-5]\d)/;
+/** EXIF's form, XMP's ISO 8601, and the variants that cameras and editors write. */
+const DATE_TIME_PATTERN =
+  /^\s*(\d{4})[:/.-] ?(\d\d?)[:/.-] ?(\d\d?)(?:[ T:]+(\d\d?)[:.] ?(\d\d?)(?:[:.] ?(\d\d?)(?:\.\d+)?)?)? *([AP]M)? *(.*)/i;
+const OFFSET_PATTERN = /^([+-])(0\d|1[0-3]|14(?=:?00)):?([0-5]\d)/;
+/** In order of preference, each with its offset tag. `DateTime` and `ModifyDate` record an edit. */
+const CAPTURE_TIME_TAGS = [
+  ['DateTimeOriginal', 'OffsetTimeOriginal'],
+  ['DateCreated', 'OffsetTimeOriginal'],
+  ['DateTimeDigitized', 'OffsetTimeDigitized'],
+  ['CreateDate', 'OffsetTimeDigitized'],
+] as const;
+/** XMP's "51,28.722N" and "51,28,43N", or decimal degrees. */
+const COORDINATE_PATTERN = /^\s*([+-]?[\d.]+)(?:,([\d.]+)(?:,([\d.]+))?(?= ?[NSEW]))? ?([NSEW])?\s*$/i;
 
 /** A camera whose clock was never set writes 1970 or 1980. */
 const MIN_CAPTURE_YEAR = 1990;
@@ -24,39 +35,54 @@ function matchTag(value: unknown, pattern: RegExp): RegExpExecArray | null {
   return typeof value === 'string' ? pattern.exec(value) : null;
 }
 
-/** Returns undefined for a missing, zeroed, impossible or future time. Without an offset tag the device's zone applies. */
-export function parseExifTime(tags: ExifTags, now: Date): CaptureTime | undefined {
-  const dateTime = matchTag(tags.DateTimeOriginal ?? tags.DateTimeDigitized, DATE_TIME_PATTERN);
+function parseDateTime(value: unknown, offsetValue: unknown, now: Date): CaptureTime | undefined {
+  const dateTime = matchTag(value, DATE_TIME_PATTERN);
   if (!dateTime) return undefined;
 
-  const [, year, month, day, time] = dateTime;
-  const localText = `${year}-${month}-${day}T${time}`;
-  const local = dayjs(localText);
+  // A date with no time is read as noon, which keeps its day in any nearby zone.
+  const [, year, month, day, hour = '12', minute = '0', second = '0', meridiem, zone] = dateTime;
+  const hourOfDay = meridiem ? (Number(hour) % 12) + (/p/i.test(meridiem) ? 12 : 0) : hour;
+  const padField = (field: unknown) => String(field).padStart(2, '0');
+  const dateText = [year, month, day].map(padField).join('-');
+  const localText = `${dateText}T${[hourOfDay, minute, second].map(padField).join(':')}`;
+  const local = dayjs(new Date(localText));
   const isPlausible =
-    localText.startsWith(local.format('YYYY-MM-DD')) &&
-    local.year() >= MIN_CAPTURE_YEAR &&
-    local.diff(now, 'day') < 1;
+    local.format('YYYY-MM-DD') === dateText && local.year() >= MIN_CAPTURE_YEAR && local.diff(now, 'day') < 1;
   if (!isPlausible) return undefined;
 
-  const offset = matchTag(tags.OffsetTimeOriginal, OFFSET_PATTERN);
+  // "Z" gives the instant but not the photographer's zone.
+  if (zone === 'Z') return getCaptureTime(new Date(`${localText}Z`));
+  const offset = matchTag(zone, OFFSET_PATTERN) ?? matchTag(offsetValue, OFFSET_PATTERN);
   if (!offset) return getCaptureTime(local.toDate());
 
-  const [offsetText, sign, hours, minutes] = offset;
-  const instant = dayjs(localText + offsetText);
-  if (!instant.isValid()) return undefined;
+  const [, sign, hours, minutes] = offset;
   const magnitude = Number(hours) * 60 + Number(minutes);
-  return { capturedAt: instant.toISOString(), utcOffsetMinutes: sign === '-' ? 0 - magnitude : magnitude };
+  return {
+    capturedAt: new Date(`${localText}${sign}${hours}:${minutes}`).toISOString(),
+    utcOffsetMinutes: sign === '-' ? 0 - magnitude : magnitude,
+  };
 }
 
-/** iOS reports unsigned degrees and Android signed ones; both give the hemisphere. */
-function parseDegrees(value: unknown, isNegativeHemisphere: boolean, limit: number): number | undefined {
-  if (typeof value !== 'number' || !(Math.abs(value) <= limit)) return undefined;
-  return isNegativeHemisphere ? 0 - Math.abs(value) : value;
+/** Returns undefined for a missing, zeroed, impossible or future time. Without an offset the device's zone applies. */
+export function parseExifTime(tags: ExifTags, now: Date): CaptureTime | undefined {
+  // Apple's devices date a screenshot, but that is not when its subject was photographed.
+  if (tags.UserComment === 'Screenshot') return undefined;
+  return CAPTURE_TIME_TAGS.map(([timeTag, offsetTag]) =>
+    parseDateTime(tags[timeTag], tags[offsetTag], now),
+  ).find(Boolean);
+}
+
+/** iOS reports unsigned degrees and Android signed ones; both give the hemisphere in `reference`. */
+function parseDegrees(value: unknown, reference: unknown, limit: number): number | undefined {
+  const [, degrees, minutes = 0, seconds = 0, hemisphere = reference] = matchTag(value, COORDINATE_PATTERN) ?? [];
+  const angle = typeof value === 'number' ? value : Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  if (!(Math.abs(angle) <= limit)) return undefined;
+  return matchTag(hemisphere, /^\s*[SW]/i) ? 0 - Math.abs(angle) : angle;
 }
 
 export function parseExifPosition(tags: ExifTags): Position | undefined {
-  const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef === 'S', 90);
-  const lng = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef === 'W', 180);
+  const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef, 90);
+  const lng = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef, 180);
   // (0, 0) is written by a camera with no fix, and by Android when it redacts the position.
   if (lat === undefined || lng === undefined || (lat === 0 && lng === 0)) return undefined;
 

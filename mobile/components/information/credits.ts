@@ -10,6 +10,7 @@ export const LICENSE_URLS = {
   'BSD 3-Clause': 'https://spdx.org/licenses/BSD-3-Clause.html',
   ISC: 'https://spdx.org/licenses/ISC.html',
   'MPL 2.0': 'https://spdx.org/licenses/MPL-2.0.html',
+  'LGPL 3.0': 'https://spdx.org/licenses/LGPL-3.0-only.html',
 };
 
 export const CREDIT_SECTIONS: ArticleSection[] = [
@@ -87,7 +88,12 @@ export const CREDIT_SECTIONS: ArticleSection[] = [
     entries: [
       {
         title: 'Open-source libraries',
-        text: 'Among many others: React Native, Expo, React Navigation, Redux Toolkit, Proj4js and Workbox (MIT), Leaflet (BSD 2-Clause), zip.js (BSD 3-Clause), Supercluster (ISC) and ExifReader (MPL 2.0).',
+        text: 'Among many others: React Native, Expo, React Navigation, Redux Toolkit, ONNX Runtime, Proj4js and Workbox (MIT), jSquash (Apache 2.0), Leaflet (BSD 2-Clause), zip.js (BSD 3-Clause), Supercluster (ISC) and ExifReader (MPL 2.0).',
+      },
+      {
+        title: 'libheif and libde265',
+        text: 'By struktur AG and Dirk Farin. The web app opens HEIC photos with them, unmodified and in a file of their own. Source: github.com/catdad-experiments/libheif-js.',
+        badge: 'LGPL 3.0',
       },
     ],
   },

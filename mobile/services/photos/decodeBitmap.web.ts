@@ -1,4 +1,5 @@
 import type { Bitmap, DecodeBitmap } from './bitmap';
+import { createCanvasContext, decodeImageFile } from './decodeImageFile';
 
 // expo-image-manipulator resamples in JavaScript on the main thread; these calls run in the browser's codecs.
 function wrapBitmap(image: ImageBitmap): Bitmap {
@@ -14,15 +15,13 @@ function wrapBitmap(image: ImageBitmap): Bitmap {
       return wrapBitmap(await createImageBitmap(image, originX, originY, width, height, options));
     },
     async encodeJpeg(quality) {
-      const canvas = new OffscreenCanvas(image.width, image.height);
-      const context = canvas.getContext('2d');
-      if (!context) throw new Error(`No 2D context for a ${image.width}x${image.height} canvas`);
+      const context = createCanvasContext(image.width, image.height);
       // JPEG has no alpha channel, and transparent pixels would encode as black.
       context.fillStyle = 'white';
       context.fillRect(0, 0, image.width, image.height);
       context.drawImage(image, 0, 0);
 
-      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
       const uri = URL.createObjectURL(blob);
       return { uri, byteCount: blob.size, discard: () => URL.revokeObjectURL(uri) };
     },
@@ -32,5 +31,5 @@ function wrapBitmap(image: ImageBitmap): Bitmap {
 
 export const decodeBitmap: DecodeBitmap = async (uri) => {
   const response = await fetch(uri);
-  return wrapBitmap(await createImageBitmap(await response.blob()));
+  return wrapBitmap(await decodeImageFile(await response.blob()));
 };

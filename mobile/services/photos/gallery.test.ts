@@ -1,17 +1,22 @@
-import { parseExifPosition } from '@leafmark/domain/photo';
+import { File } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { gallery } from './gallery';
-import { UnreadableImageError } from './preparePhoto';
+import { createXmpPacket } from '../../../test/support/xmpPacket';
+import { gallery, GalleryError } from './gallery';
 
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
-jest.mock('./decodeBitmap', () => ({}));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 
 const PHOTO_URI = 'file:///cache/ImagePicker/leaf.jpg';
 
 const createPickerResult = (exif) => ({ canceled: false, assets: [{ uri: PHOTO_URI, exif }] });
+const pickPhotos = () => gallery.pickPhotos({ allowsMultipleSelection: true });
+const setFileBytes = (bytes) =>
+  File.mockImplementation(() => ({ arrayBuffer: async () => Uint8Array.from(bytes).buffer }));
+
+beforeEach(() => setFileBytes([]));
 
 it.each([
   [
@@ -26,29 +31,59 @@ it.each([
   ],
   ['tags that Android has redacted', { GPSLatitude: 0, GPSLongitude: 0, GPSLongitudeRef: '' }, undefined],
   ['no EXIF data', null, undefined],
-])('reads the position of a photo with %s', async (_description, exif, expectedPosition) => {
+])('reads the position of a photo with %s', async (_description, exif, position) => {
   launchImageLibraryAsync.mockImplementation(async (options) =>
     createPickerResult(options.exif ? exif : null),
   );
-  const { uri, exifTags } = await gallery.pickPhoto();
-  expect([uri, parseExifPosition(exifTags)]).toEqual([PHOTO_URI, expectedPosition]);
+  expect(await pickPhotos()).toEqual([{ uri: PHOTO_URI, captureTime: undefined, position }]);
 });
 
-it('returns nothing when the picker is cancelled', async () => {
+it('reads a date and position that are only in XMP', async () => {
+  const segment = Buffer.from(
+    'http://ns.adobe.com/xap/1.0/\0' +
+      createXmpPacket({
+        'photoshop:DateCreated': '2024-07-02T00:30:00+01:00',
+        'exif:GPSLatitude': '51,30.0N',
+        'exif:GPSLongitude': '2,15.0W',
+      }),
+  );
+  const segmentLength = segment.length + 2;
+  setFileBytes([0xff, 0xd8, 0xff, 0xe1, segmentLength >> 8, segmentLength & 0xff, ...segment, 0xff, 0xd9]);
+  launchImageLibraryAsync.mockResolvedValue(createPickerResult({}));
+  expect(await pickPhotos()).toEqual([
+    {
+      uri: PHOTO_URI,
+      captureTime: { capturedAt: '2024-07-01T23:30:00.000Z', utcOffsetMinutes: 60 },
+      position: { lat: 51.5, lng: -2.25 },
+    },
+  ]);
+});
+
+it('returns several photos in the order of selection', async () => {
+  const uris = ['file:///cache/second.jpg', 'file:///cache/first.jpg'];
+  launchImageLibraryAsync.mockImplementation(async ({ allowsMultipleSelection }) => ({
+    canceled: false,
+    assets: uris.slice(0, allowsMultipleSelection ? 2 : 1).map((uri) => ({ uri })),
+  }));
+  expect((await pickPhotos()).map(({ uri }) => uri)).toEqual(uris);
+});
+
+it('returns no photos when the picker is cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await gallery.pickPhoto()).toBeUndefined();
+  expect(await pickPhotos()).toEqual([]);
 });
 
-it('reports a file that the picker rejects as unreadable', async () => {
+it('rejects when the picker fails, also before a restart', async () => {
   launchImageLibraryAsync.mockRejectedValue(new Error('Failed to read picked image'));
-  await expect(gallery.pickPhoto()).rejects.toBeInstanceOf(UnreadableImageError);
+  getPendingResultAsync.mockResolvedValue({ code: 'ERR_PICKER', message: 'Failed' });
+  await expect(pickPhotos()).rejects.toBeInstanceOf(GalleryError);
+  await expect(gallery.recoverPhotos()).rejects.toBeInstanceOf(GalleryError);
 });
 
 it.each([
-  ['a photo', createPickerResult(null), { uri: PHOTO_URI, exifTags: {} }],
-  ['an error', { code: 'ERR_PICKER', message: 'Failed' }, undefined],
-  ['null', null, undefined],
-])('recovers after a restart when the pending result is %s', async (_description, result, expectedPhoto) => {
+  ['a photo', createPickerResult(null), [{ uri: PHOTO_URI }]],
+  ['null', null, []],
+])('recovers after a restart when the pending result is %s', async (_description, result, expectedPhotos) => {
   getPendingResultAsync.mockResolvedValue(result);
-  expect(await gallery.recoverPhoto()).toEqual(expectedPhoto);
+  expect(await gallery.recoverPhotos()).toEqual(expectedPhotos);
 });

@@ -1,36 +1,40 @@
-import type { ExifTags } from '@leafmark/domain/photo';
-import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
-import { UnreadableImageError } from './preparePhoto';
-import { readExifTags } from './readExifTags';
+import type { Position } from '@leafmark/domain/location';
+import { parseExifPosition, parseExifTime, type CaptureTime } from '@leafmark/domain/photo';
+import { imagePicker } from './imagePicker';
+import type { PickedImage } from './picker';
 
 export interface GalleryPhoto {
+  /** Not decoded yet: `preparePhoto` rejects if it is no image. */
   uri: string;
-  exifTags: ExifTags;
+  /** Undefined if the file does not say when it was taken. */
+  captureTime: CaptureTime | undefined;
+  position: Position | undefined;
 }
 
+/** The picker did not open, or could not deliver the selection, such as a cloud photo with no connection. */
+export class GalleryError extends Error {}
+
+/** Both methods reject with GalleryError. */
 export interface Gallery {
-  /** Resolves to undefined if the user cancels. */
-  pickPhoto(): Promise<GalleryPhoto | undefined>;
-  /** Returns, once, the photo that was chosen while Android had destroyed the app's activity. */
-  recoverPhoto(): Promise<GalleryPhoto | undefined>;
+  /** Resolves to no photos only if the user cancels. */
+  pickPhotos(options: { allowsMultipleSelection: boolean }): Promise<GalleryPhoto[]>;
+  /** Returns, once, the photos that were chosen while Android had destroyed the app's activity. */
+  recoverPhotos(): Promise<GalleryPhoto[]>;
 }
 
-async function readPickerResult({ assets }: ImagePickerResult): Promise<GalleryPhoto | undefined> {
-  const asset = assets?.[0];
-  return asset && { uri: asset.uri, exifTags: await readExifTags(asset) };
+async function readSelection(selection: Promise<PickedImage[]>): Promise<GalleryPhoto[]> {
+  const images = await selection.catch((cause: unknown) => {
+    throw new GalleryError('The image picker failed', { cause });
+  });
+  const now = new Date();
+  return images.map(({ uri, tagSets }) => ({
+    uri,
+    captureTime: tagSets.map((tags) => parseExifTime(tags, now)).find(Boolean),
+    position: tagSets.map(parseExifPosition).find(Boolean),
+  }));
 }
 
 export const gallery: Gallery = {
-  async pickPhoto() {
-    const result = await launchImageLibraryAsync({ mediaTypes: ['images'], exif: true }).catch(
-      (cause: unknown) => {
-        throw new UnreadableImageError('The image picker rejected the file', { cause });
-      },
-    );
-    return readPickerResult(result);
-  },
-  async recoverPhoto() {
-    const result = await getPendingResultAsync();
-    return result && 'assets' in result ? readPickerResult(result) : undefined;
-  },
+  pickPhotos: ({ allowsMultipleSelection }) => readSelection(imagePicker.pickImages(allowsMultipleSelection)),
+  recoverPhotos: () => readSelection(imagePicker.recoverImages()),
 };

@@ -1,0 +1,38 @@
+import type { ExifTags } from '@leafmark/domain/photo';
+import type { ExpandedTags } from 'exifreader';
+
+type ReadBytes = () => Promise<ArrayBuffer>;
+
+/** For XMP, where there is no global `DOMParser`. */
+interface XmlParser {
+  parseFromString(text: string, mimeType: string): unknown;
+}
+
+/** A file with no readable metadata gives no tags: it can still be a usable photo. */
+export async function readTags(readBytes: ReadBytes, domParser?: XmlParser): Promise<ExpandedTags> {
+  const { load } = await import('exifreader');
+  try {
+    return load(await readBytes(), { expanded: true, domParser, excludeTags: { mpf: true } });
+  } catch {
+    return {};
+  }
+}
+
+/** Returns the file's EXIF tags, then its XMP tags. */
+export async function readTagSets(readBytes: ReadBytes, domParser?: XmlParser): Promise<ExifTags[]> {
+  const { exif = {}, xmp, gps } = await readTags(readBytes, domParser);
+  const xmpTags = Object.fromEntries(Object.entries(xmp ?? {}).map(([name, tag]) => [name, tag.value]));
+  const exifTags = {
+    DateTimeOriginal: exif.DateTimeOriginal?.description,
+    DateTimeDigitized: exif.DateTimeDigitized?.description,
+    OffsetTimeOriginal: exif.OffsetTimeOriginal?.description,
+    OffsetTimeDigitized: exif.OffsetTimeDigitized?.description,
+    UserComment: xmpTags.UserComment,
+    GPSLatitude: gps?.Latitude,
+    GPSLatitudeRef: exif.GPSLatitudeRef?.value[0],
+    GPSLongitude: gps?.Longitude,
+    GPSLongitudeRef: exif.GPSLongitudeRef?.value[0],
+    GPSHPositioningError: Number(exif.GPSHPositioningError?.description),
+  };
+  return [exifTags, xmpTags];
+}
