@@ -68,6 +68,8 @@ export default defineConfig(
     '**/.cache',
     '**/.venv',
     'mobile/{android,ios}',
+    'mobile/public',
+    'dev/app/public',
     'test-results',
     '**/expo-env.d.ts',
   ]),

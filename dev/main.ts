@@ -13,11 +13,13 @@ import { createLogger } from '../server/src/logger.ts';
 import { createOnnxRecognizer } from '../server/src/recognition/index.ts';
 import { generateToken } from '../server/src/secrets.ts';
 import { startServer } from '../server/src/startServer.ts';
+import { buildPhoneRuntime, buildWebWorkers } from '../tools/workers/buildWorkers.ts';
 import { startMailInbox } from './mailInbox.ts';
 import { ensureDatabase, PostgresAccessError } from './postgres.ts';
 
 /** dev/app calls this port on the host that served its bundle. */
 const API_PORT = '4000';
+const PUBLIC_DIRECTORY = join(import.meta.dirname, 'app/public');
 const DEFAULT_DATABASE_NAME = 'leafmark_dev';
 
 /** Metro serves the app from another origin than the API. */
@@ -64,6 +66,7 @@ async function startDevEnvironment(): Promise<void> {
   );
   if (!process.env.RESEARCH_TOKEN) console.log(`RESEARCH_TOKEN for this run: ${config.researchToken}`);
 
+  await Promise.all([buildWebWorkers(PUBLIC_DIRECTORY), buildPhoneRuntime(PUBLIC_DIRECTORY)]);
   const expo = startExpo();
   const expoExit = once(expo, 'exit');
   const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { RecognizerHost } from './components/app/RecognizerHost';
 import { StartupGate } from './components/app/StartupGate';
 import { ToastHost } from './components/app/ToastHost';
 import { ServicesContext } from './hooks/useServices';
@@ -25,6 +26,7 @@ export function createApp(services: Services): ComponentType {
                 <RootNavigator />
                 <ToastHost />
               </ErrorBoundary>
+              <RecognizerHost />
             </StartupGate>
           </SafeAreaProvider>
         </Provider>

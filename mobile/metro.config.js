@@ -1,4 +1,10 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
+
+// Xcode, Gradle and Expo's commands all load this file, so every phone build embeds the current model.
+execFileSync(process.execPath, ['--import', 'tsx', '../tools/workers/main.ts', '--phone', 'public'], {
+  cwd: __dirname,
+});
 
 const config = getDefaultConfig(__dirname);
 

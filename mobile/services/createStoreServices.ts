@@ -6,18 +6,23 @@ import { fileTransfer } from './fileTransfer';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createLocks } from './locks';
 import { createPhotoStorage } from './photoStorage';
+import { createRecognizer } from './recognizer/createRecognizer';
+import { startRuntime } from './recognizer/runtime';
 import { sessionStorage } from './sessionStorage';
 import type { StoreServices } from './storeServices';
 import { deleteAllTemporaryFiles } from './temporaryFiles';
 
 /** `apiUrl` may be empty on web, for the page's own origin. */
 export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServices {
+  const connectivity = createConnectivity();
   return {
     keyValueStorage: createKeyValueStorage(),
     photoStorage: createPhotoStorage(),
     sessionStorage,
     api: createApiClient(apiUrl),
-    connectivity: createConnectivity(),
+    connectivity,
+    // A warning, because an interrupted download is routine.
+    recognizer: createRecognizer(startRuntime, { clock, connectivity, logError: (error) => console.warn(error) }),
     fileTransfer,
     locks: createLocks(),
     clock,

@@ -11,6 +11,7 @@ import type {
 } from '@leafmark/domain/api';
 import type { ByteSource, PhotoBytes } from '@leafmark/domain/backup';
 import type { Candidate } from '@leafmark/domain/recognition';
+import type { Recognizer } from './recognizer/types';
 
 type Unsubscribe = () => void;
 
@@ -123,6 +124,7 @@ export interface StoreServices {
   sessionStorage: SessionStorage;
   api: ApiClient;
   connectivity: Connectivity;
+  recognizer: Recognizer;
   fileTransfer: FileTransfer;
   locks: Locks;
   clock: Clock;

@@ -1,4 +1,5 @@
-import { expect, test as base, type Page } from '@playwright/test';
+import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
+import { RECOGNIZER_WORKER_PATH } from '../../mobile/workers/paths.ts';
 import type { Recognizer } from '../../server/src/recognition/recognizer.ts';
 import { createFakeRecognizer, type FakeRecognizer } from '../fakes/fakeRecognizer.ts';
 import { getLaunchOptions } from '../support/browser.ts';
@@ -11,8 +12,22 @@ interface Fixtures {
   /** What the server runs: the fake, unless a test file overrides it. */
   recognizer: Recognizer;
   server: TestServer;
+  /** By default the model's Worker does not load, so that only the server answers. */
+  hasDeviceModel: boolean;
   /** A page with its own storage, on the same server. */
   otherDevice: Page;
+}
+
+/** Not `context.route`, which disables the HTTP cache and would fail the service worker's install. */
+function blockDeviceModel(context: BrowserContext) {
+  return context.addInitScript((workerPath) => {
+    window.Worker = new Proxy(Worker, {
+      construct(target, [url, options]) {
+        if (String(url).endsWith(workerPath)) throw new Error('This test has no device model');
+        return new target(url, options);
+      },
+    });
+  }, RECOGNIZER_WORKER_PATH);
 }
 
 /** Each test gets the production web build on a real server with its own database and mail inbox. */
@@ -25,14 +40,17 @@ export const test = base.extend<Fixtures>({
     await use(server);
     await server.close();
   },
+  hasDeviceModel: [false, { option: true }],
   baseURL: ({ server }, use) => use(server.url),
   otherDevice: async ({ browser }, use) => {
     const context = await browser.newContext();
+    await blockDeviceModel(context);
     await use(await context.newPage());
     await context.close();
   },
   // Every test also proves that nothing throws and that no other host is contacted.
-  context: async ({ context }, use) => {
+  context: async ({ context, hasDeviceModel }, use) => {
+    if (!hasDeviceModel) await blockDeviceModel(context);
     const faults: string[] = [];
     context.on('weberror', (webError) => faults.push(String(webError.error().stack)));
     context.on('request', (request) => {

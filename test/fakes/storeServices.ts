@@ -1,6 +1,7 @@
 import { createProcessLocks } from '../../mobile/services/processLocks.ts';
 import type { StoreServices } from '../../mobile/services/storeServices.ts';
 import { createFakeClock } from './clock.ts';
+import { createFakeDeviceRecognizer } from './deviceRecognizer.ts';
 import {
   createFakeFileTransfer,
   createFakeKeyValueStorage,
@@ -44,6 +45,7 @@ export function createFakeStoreServices(server: FakeSharingServer = createFakeSh
     fileTransfer: createFakeFileTransfer(),
     api: server.api,
     connectivity,
+    recognizer: createFakeDeviceRecognizer(),
     locks: createProcessLocks(),
     clock: createFakeClock(),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,

@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress } from 'node:zlib';
+import { brotliCompress, constants } from 'node:zlib';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
+import { PHONE_RUNTIME_DIRECTORY, WEB_MODEL_DIRECTORY } from '../../mobile/workers/paths.ts';
+import { buildWebWorkers, defineWebModel } from '../workers/buildWorkers.ts';
 
 const SERVICE_WORKER_FILE_NAME = 'service-worker.js';
 export const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
@@ -18,6 +20,7 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
       SERVICE_WORKER_FILE_NAME,
       'metadata.json',
       '**/*.br',
+      `${WEB_MODEL_DIRECTORY}/*`,
       '**/@react-navigation/**',
       '**/species/*/!(*-small.*)',
     ],
@@ -34,19 +37,22 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
     bundle: true,
     minify: true,
     target: 'es2020',
-    define: { BUILD_MANIFEST: JSON.stringify(manifestEntries) },
+    define: { BUILD_MANIFEST: JSON.stringify(manifestEntries), ...(await defineWebModel()) },
   });
 }
 
-/** Writes a Brotli copy of each script and font, which the server sends without compressing it again. */
+/** Writes a Brotli copy of each script, font and model file, which the server sends without compressing it again. */
 async function compressFiles(webDirectory: string): Promise<void> {
   const files = (await readdir(webDirectory, { recursive: true })).filter((file) =>
-    /[.-][0-9a-f]{32}\.(js|ttf)$/.test(file),
+    /\.(js|ttf|wasm|onnx)$/.test(file) && file !== SERVICE_WORKER_FILE_NAME,
   );
   await Promise.all(
     files.map(async (file) => {
       const filePath = path.join(webDirectory, file);
-      await writeFile(`${filePath}.br`, await promisify(brotliCompress)(await readFile(filePath)));
+      // The highest quality would take minutes for the model's files.
+      const quality = /\.(wasm|onnx)$/.test(file) ? 6 : constants.BROTLI_MAX_QUALITY;
+      const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+      await writeFile(`${filePath}.br`, await promisify(brotliCompress)(await readFile(filePath), { params }));
     }),
   );
 }
@@ -62,6 +68,9 @@ export async function buildWebApp(outputDirectory: string): Promise<void> {
       maxBuffer: 64 * 1024 * 1024,
     },
   );
+  // Expo copies all of public/, including the phones' copy of the model.
+  await rm(path.join(outputDirectory, PHONE_RUNTIME_DIRECTORY), { recursive: true });
+  await buildWebWorkers(outputDirectory);
   await buildServiceWorker(outputDirectory);
   await compressFiles(outputDirectory);
 }

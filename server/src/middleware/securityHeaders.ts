@@ -12,6 +12,8 @@ export function createSecurityHeaders(publicUrl: string | undefined): RequestHan
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
+        // Recognition and HEIC decoding run as WebAssembly.
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
         imgSrc: MEDIA_SOURCES,
         connectSrc: MEDIA_SOURCES,
         // react-native-web injects its style sheets at run time.
