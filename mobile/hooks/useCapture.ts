@@ -11,7 +11,11 @@ import { useAppDispatch } from './useStore';
 
 function showCaptureError(error: unknown): void {
   if (error instanceof UnreadableImageError) {
-    showToast('error', 'That file isn’t a photo Leafmark can open', 'Choose a JPEG, HEIC, PNG or WebP picture.');
+    showToast(
+      'error',
+      'That file isn’t a photo Leafmark can open',
+      'Choose a JPEG, HEIC, PNG or WebP picture.',
+    );
   } else if (error instanceof GalleryError) {
     showToast('error', 'Couldn’t open that photo', 'If it is stored in the cloud, it needs a connection.');
   } else {
@@ -30,9 +34,8 @@ export function useCapture() {
     async ([galleryPhoto]: GalleryPhoto[]) => {
       if (!galleryPhoto) return;
       const { uri, captureTime, position } = galleryPhoto;
-      const time = captureTime ?? getCaptureTime(new Date());
       const findId = await dispatch(
-        captureFind({ ...time, photo: await preparePhoto(uri), position }),
+        captureFind({ ...captureTime, photo: await preparePhoto(uri), position }),
       );
       navigation.navigate('Results', { findId, isNewCapture: true });
     },
@@ -61,7 +64,8 @@ export function useCapture() {
     });
   }
 
-  const importFromGallery = () => runAction(async () => importPhoto(await gallery.pickPhotos({ allowsMultipleSelection: false })));
+  const importFromGallery = () =>
+    runAction(async () => importPhoto(await gallery.pickPhotos({ allowsMultipleSelection: false })));
 
   return { captureFromCamera, importFromGallery, isBusy: isRunning };
 }

@@ -79,10 +79,12 @@ it('offers the system settings when the camera is denied, and resumes once it is
 it('recovers the photo that was picked while Android had destroyed the activity', async () => {
   const services = createFakeServices();
   services.location.getCurrentPosition.mockResolvedValue({ lat: 51.5, lng: -0.12 });
-  services.gallery.recoverPhotos.mockResolvedValueOnce([{
-    uri: 'file:///cache/picked.jpg',
-    captureTime: { capturedAt: '2024-07-01T23:30:00.000Z', utcOffsetMinutes: 60 },
-  }]);
+  services.gallery.recoverPhotos.mockResolvedValueOnce([
+    {
+      uri: 'file:///cache/picked.jpg',
+      captureTime: { capturedAt: '2024-07-01T23:30:00.000Z', utcOffsetMinutes: 60 },
+    },
+  ]);
   await renderApp(services);
 
   await screen.findByLabelText('None match');

@@ -22,7 +22,11 @@ export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServic
     api: createApiClient(apiUrl),
     connectivity,
     // A warning, because an interrupted download is routine.
-    recognizer: createRecognizer(startRuntime, { clock, connectivity, logError: (error) => console.warn(error) }),
+    recognizer: createRecognizer(startRuntime, {
+      clock,
+      connectivity,
+      logError: (error) => console.warn(error),
+    }),
     fileTransfer,
     locks: createLocks(),
     clock,

@@ -52,7 +52,10 @@ function readPattern(file) {
 async function importUntypedFile(page, bytes) {
   const filePath = test.info().outputPath('photo');
   await writeFile(filePath, bytes);
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a photo')]);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a photo'),
+  ]);
   await fileChooser.setFiles(filePath);
 }
 
@@ -137,7 +140,10 @@ for (const [description, createFile] of Object.entries(TAGGED_FILES)) {
   });
 }
 
-test('a rotated HEIC file arrives upright, and no other file loads its decoder', async ({ page, fakeRecognizer }) => {
+test('a rotated HEIC file arrives upright, and no other file loads its decoder', async ({
+  page,
+  fakeRecognizer,
+}) => {
   const workerUrls: string[] = [];
   page.on('worker', (worker) => workerUrls.push(worker.url()));
   const equivalentJpeg = await createMarkedImage(6, 'jpeg');

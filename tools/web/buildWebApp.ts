@@ -43,8 +43,8 @@ export async function buildServiceWorker(webDirectory: string): Promise<void> {
 
 /** Writes a Brotli copy of each script, font and model file, which the server sends without compressing it again. */
 async function compressFiles(webDirectory: string): Promise<void> {
-  const files = (await readdir(webDirectory, { recursive: true })).filter((file) =>
-    /\.(js|ttf|wasm|onnx)$/.test(file) && file !== SERVICE_WORKER_FILE_NAME,
+  const files = (await readdir(webDirectory, { recursive: true })).filter(
+    (file) => /\.(js|ttf|wasm|onnx)$/.test(file) && file !== SERVICE_WORKER_FILE_NAME,
   );
   await Promise.all(
     files.map(async (file) => {
@@ -52,7 +52,10 @@ async function compressFiles(webDirectory: string): Promise<void> {
       // The highest quality would take minutes for the model's files.
       const quality = /\.(wasm|onnx)$/.test(file) ? 6 : constants.BROTLI_MAX_QUALITY;
       const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
-      await writeFile(`${filePath}.br`, await promisify(brotliCompress)(await readFile(filePath), { params }));
+      await writeFile(
+        `${filePath}.br`,
+        await promisify(brotliCompress)(await readFile(filePath), { params }),
+      );
     }),
   );
 }

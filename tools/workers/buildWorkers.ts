@@ -13,11 +13,11 @@ import {
 } from '../../mobile/workers/paths.ts';
 
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../../mobile/workers');
-const MODEL_DIRECTORY = path.join(import.meta.dirname, '../../server/models');
+const MODEL_DIRECTORY = path.join(import.meta.dirname, '../../server/models/built-in');
 const MODEL_SOURCE_PATHS = {
   runtime: createRequire(SOURCE_DIRECTORY).resolve('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
-  encoder: path.join(MODEL_DIRECTORY, 'built-in/encoder.onnx'),
-  head: path.join(MODEL_DIRECTORY, 'built-in/head.onnx'),
+  encoder: path.join(MODEL_DIRECTORY, 'encoder.onnx'),
+  head: path.join(MODEL_DIRECTORY, 'head.onnx'),
 };
 /** Bounds the temporary strings that the WebView holds while it decodes a file. */
 const CHUNK_BYTE_COUNT = 3 * 2 ** 19;
@@ -41,8 +41,8 @@ async function defineModel(modelFiles: Awaited<ReturnType<typeof readModelFiles>
     { path: pathPrefix + fileName, byteCount: bytes.length },
   ]);
   return {
-    MODEL_MANIFEST: JSON.stringify(Object.fromEntries(entries)),
-    MODEL_SPECIES_IDS: await readFile(path.join(MODEL_DIRECTORY, 'species.json'), 'utf8'),
+    MODEL_FILES: JSON.stringify(Object.fromEntries(entries)),
+    MODEL_MANIFEST: await readFile(path.join(MODEL_DIRECTORY, 'model.json'), 'utf8'),
     // A classic script has no `import.meta`, and a `file://` page cannot load a module.
     'import.meta.url': 'location.href',
   };
@@ -90,9 +90,13 @@ export async function buildWebWorkers(siteDirectory: string): Promise<void> {
   const files: OutputFiles = new Map([
     [RECOGNIZER_WORKER_PATH, await bundleScript('recognizer/webWorker.ts', { define })],
     // libheif requires these modules only under Node.
-    [HEIC_WORKER_PATH, await bundleScript('heicDecoder.ts', { external: ['node:*', 'fs', 'path', 'crypto'] })],
+    [
+      HEIC_WORKER_PATH,
+      await bundleScript('heicDecoder.ts', { external: ['node:*', 'fs', 'path', 'crypto'] }),
+    ],
   ]);
-  for (const { fileName, bytes } of await readModelFiles()) files.set(`${WEB_MODEL_DIRECTORY}/${fileName}`, bytes);
+  for (const { fileName, bytes } of await readModelFiles())
+    files.set(`${WEB_MODEL_DIRECTORY}/${fileName}`, bytes);
   await syncFiles(siteDirectory, files, WEB_MODEL_DIRECTORY);
 }
 
@@ -101,7 +105,10 @@ export async function buildPhoneRuntime(publicDirectory: string): Promise<void> 
   const modelFiles = await readModelFiles();
   const define = await defineModel(modelFiles, '');
   const files: OutputFiles = new Map([
-    [PHONE_RUNTIME_PATH, await bundleScript('recognizer/phoneRuntime.ts', { define, globalName: 'phoneRuntime' })],
+    [
+      PHONE_RUNTIME_PATH,
+      await bundleScript('recognizer/phoneRuntime.ts', { define, globalName: 'phoneRuntime' }),
+    ],
   ]);
   for (const { fileName, bytes } of modelFiles) {
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {

@@ -8,7 +8,11 @@ afterAll(() => void vi.unstubAllEnvs());
 
 it.each([
   [{ DateTimeOriginal: '2026:07:02 00:30:00' }, '2026-07-01T23:30:00.000Z', 60],
-  [{ DateTimeOriginal: '0000:00:00 00:00:00', DateTimeDigitized: '2026:01:02 10:00:00' }, '2026-01-02T10:00:00.000Z', 0],
+  [
+    { DateTimeOriginal: '0000:00:00 00:00:00', DateTimeDigitized: '2026:01:02 10:00:00' },
+    '2026-01-02T10:00:00.000Z',
+    0,
+  ],
   [{ DateTimeOriginal: '2026:01:02 10:00:00 PM' }, '2026-01-02T22:00:00.000Z', 0],
   [{ DateCreated: '2026-01-02' }, '2026-01-02T12:00:00.000Z', 0],
   [{ DateTimeDigitized: '2026:01:02 00:30:00' }, '2026-01-02T00:30:00.000Z', 0],
@@ -62,9 +66,21 @@ it.each([
 it.each([
   ['unsigned west', { GPSLatitude: 51.5, GPSLongitude: 2.6, GPSLongitudeRef: 'W' }, { lat: 51.5, lng: -2.6 }],
   ['signed west', { GPSLatitude: 51.5, GPSLongitude: -2.6, GPSLongitudeRef: 'W' }, { lat: 51.5, lng: -2.6 }],
-  ['lower-case west', { GPSLatitude: 51.5, GPSLongitude: 2.6, GPSLongitudeRef: 'w' }, { lat: 51.5, lng: -2.6 }],
-  ['west as a word', { GPSLatitude: 51.5, GPSLongitude: 2.6, GPSLongitudeRef: 'West' }, { lat: 51.5, lng: -2.6 }],
-  ['XMP minutes and seconds', { GPSLatitude: '51,30.0N', GPSLongitude: '2,7,30w' }, { lat: 51.5, lng: -2.125 }],
+  [
+    'lower-case west',
+    { GPSLatitude: 51.5, GPSLongitude: 2.6, GPSLongitudeRef: 'w' },
+    { lat: 51.5, lng: -2.6 },
+  ],
+  [
+    'west as a word',
+    { GPSLatitude: 51.5, GPSLongitude: 2.6, GPSLongitudeRef: 'West' },
+    { lat: 51.5, lng: -2.6 },
+  ],
+  [
+    'XMP minutes and seconds',
+    { GPSLatitude: '51,30.0N', GPSLongitude: '2,7,30w' },
+    { lat: 51.5, lng: -2.125 },
+  ],
   ['decimal text', { GPSLatitude: '+51.5', GPSLongitude: '-2.6' }, { lat: 51.5, lng: -2.6 }],
   ['decimal commas', { GPSLatitude: '51,5', GPSLongitude: '-2,6' }, undefined],
   ['the prime meridian', { GPSLatitude: 51.5, GPSLongitude: 0, GPSLongitudeRef: 'W' }, { lat: 51.5, lng: 0 }],

@@ -74,8 +74,10 @@ export function parseExifTime(tags: ExifTags, now: Date): CaptureTime | undefine
 
 /** iOS reports unsigned degrees and Android signed ones; both give the hemisphere in `reference`. */
 function parseDegrees(value: unknown, reference: unknown, limit: number): number | undefined {
-  const [, degrees, minutes = 0, seconds = 0, hemisphere = reference] = matchTag(value, COORDINATE_PATTERN) ?? [];
-  const angle = typeof value === 'number' ? value : Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  const [, degrees, minutes = 0, seconds = 0, hemisphere = reference] =
+    matchTag(value, COORDINATE_PATTERN) ?? [];
+  const angle =
+    typeof value === 'number' ? value : Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
   if (!(Math.abs(angle) <= limit)) return undefined;
   return matchTag(hemisphere, /^\s*[SW]/i) ? 0 - Math.abs(angle) : angle;
 }

@@ -18,7 +18,9 @@ async function readPickerResult({ assets }: ImagePickerResult): Promise<PickedIm
 export const imagePicker: ImagePicker = {
   async pickImages(allowsMultipleSelection) {
     // No `selectionLimit`: Android's older picker cannot show it, and the module then drops the excess silently.
-    return readPickerResult(await launchImageLibraryAsync({ mediaTypes: ['images'], exif: true, allowsMultipleSelection }));
+    return readPickerResult(
+      await launchImageLibraryAsync({ mediaTypes: ['images'], exif: true, allowsMultipleSelection }),
+    );
   },
   async recoverImages() {
     const result = await getPendingResultAsync();

@@ -12,7 +12,13 @@ interface XmlParser {
 export async function readTags(readBytes: ReadBytes, domParser?: XmlParser): Promise<ExpandedTags> {
   const { load } = await import('exifreader');
   try {
-    return load(await readBytes(), { expanded: true, domParser, excludeTags: { mpf: true } });
+    // `async` adds the compressed metadata of a PNG.
+    return await load(await readBytes(), {
+      async: true,
+      expanded: true,
+      domParser,
+      excludeTags: { mpf: true },
+    });
   } catch {
     return {};
   }

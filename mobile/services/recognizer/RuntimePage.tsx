@@ -22,7 +22,11 @@ export default function RuntimePage({ ref, onMessage }: Props) {
   // The bridge creates a new `onMessage` whenever it resends the props.
   const sendMessage = useEffectEvent(onMessage);
 
-  useDOMImperativeHandle(ref, () => ({ identifyPhoto: (base64) => phoneRuntime.identifyPhoto(base64 as string) }), []);
+  useDOMImperativeHandle(
+    ref,
+    () => ({ identifyPhoto: (base64) => phoneRuntime.identifyPhoto(base64 as string) }),
+    [],
+  );
 
   useEffect(() => {
     const script = document.createElement('script');

@@ -38,7 +38,9 @@ it('passes messages and photos over the bridge, also after a restart', async () 
     expect(onMessage.mock.calls).toEqual([[{ type: 'ready' }]]);
 
     await act(async () => runtime.sendPhoto({ base64: async () => base64 }));
-    expect(mockInjectJavaScript).toHaveBeenLastCalledWith(expect.stringContaining(`identifyPhoto("${base64}")`));
+    expect(mockInjectJavaScript).toHaveBeenLastCalledWith(
+      expect.stringContaining(`identifyPhoto("${base64}")`),
+    );
     act(runtime.stop);
   }
 });

@@ -1,12 +1,11 @@
-import type { IdentifyReply } from '@leafmark/domain/api';
+import { createIdentifyReply, type IdentifyReply, type ModelManifest } from '@leafmark/domain/api';
 import type { RgbImage } from '@leafmark/domain/preprocessing';
-import { normalizeCandidates } from '@leafmark/domain/recognition';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import type { ModelFileName } from './modelFiles';
 import { createEncoderInput } from './preprocessPhoto';
 
-/** The order of the model's scores. Defined by tools/workers. */
-declare const MODEL_SPECIES_IDS: string[];
+/** Defined by tools/workers. */
+declare const MODEL_MANIFEST: ModelManifest;
 
 export type ReadModelFile = (name: ModelFileName) => Promise<Uint8Array>;
 export type IdentifyImage = (image: RgbImage) => Promise<IdentifyReply>;
@@ -39,8 +38,6 @@ export async function loadModel(readFile: ReadModelFile): Promise<IdentifyImage>
   return async (image) => {
     const input = await createEncoderInput(image, inputSizePx);
     const pixels = new Tensor('uint8', input, [1, inputSizePx, inputSizePx, 3]);
-    const { scores } = await head.run(await encoder.run({ pixels }));
-    const candidates = MODEL_SPECIES_IDS.map((speciesId, index) => ({ speciesId, score: Number(scores?.data[index]) }));
-    return { candidates: normalizeCandidates(candidates) };
+    return createIdentifyReply(await head.run(await encoder.run({ pixels })), MODEL_MANIFEST);
   };
 }

@@ -6,7 +6,7 @@ export interface ModelFile {
   byteCount: number;
 }
 
-export type ModelManifest = Record<ModelFileName, ModelFile>;
+export type ModelFiles = Record<ModelFileName, ModelFile>;
 
 /** A model file did not arrive whole. */
 export class DownloadError extends Error {}

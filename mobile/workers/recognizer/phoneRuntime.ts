@@ -1,10 +1,10 @@
 // Entry point of the script that a phone's WebView runs. Its exports become the global `phoneRuntime`.
 import type { MessageListener } from '../../services/recognizer/protocol';
-import type { ModelFileName, ModelManifest } from './modelFiles';
+import type { ModelFileName, ModelFiles } from './modelFiles';
 import { serveModel } from './serveModel';
 
 /** Defined by tools/workers. */
-declare const MODEL_MANIFEST: ModelManifest;
+declare const MODEL_FILES: ModelFiles;
 
 const SCRIPT_URL = (document.currentScript as HTMLScriptElement).src;
 let receivedChunk = '';
@@ -29,9 +29,9 @@ function runScript(path: string): Promise<unknown> {
 
 /** iOS lets a `file://` page run scripts but not fetch files, so each file is a series of scripts. */
 async function readChunkedFile(name: ModelFileName, onProgress: () => void): Promise<Uint8Array> {
-  const { path, byteCount } = MODEL_MANIFEST[name];
+  const { path, byteCount } = MODEL_FILES[name];
   const bytes = new Uint8Array(byteCount);
-  for (let offset = 0; offset < byteCount; ) {
+  for (let offset = 0; offset < byteCount;) {
     await runScript(`${path}.${offset}.js`);
     if (!receivedChunk) throw new Error(`${path} has no data at offset ${offset}`);
     const chunk = decodeBase64(receivedChunk);

@@ -1,11 +1,11 @@
 // Entry point of the web app's recognition Worker.
 import type { RuntimeMessage } from '../../services/recognizer/protocol';
 import { listMissingFiles, readModelFile } from './modelCache';
-import type { ModelManifest } from './modelFiles';
+import type { ModelFiles } from './modelFiles';
 import { serveModel } from './serveModel';
 
 /** Defined by tools/workers. */
-declare const MODEL_MANIFEST: ModelManifest;
+declare const MODEL_FILES: ModelFiles;
 
 const PROGRESS_INTERVAL_MS = 1000;
 let lastProgressTimeMs = 0;
@@ -17,7 +17,7 @@ function reportProgress(): void {
 }
 
 async function reportOfflineReadiness(): Promise<void> {
-  const missingFiles = await listMissingFiles(Object.values(MODEL_MANIFEST));
+  const missingFiles = await listMissingFiles(Object.values(MODEL_FILES));
   if (missingFiles.length === 0) sendMessage({ type: 'readyOffline' });
 }
 
@@ -26,5 +26,5 @@ function sendMessage(message: RuntimeMessage): void {
   if (message.type === 'ready') void reportOfflineReadiness();
 }
 
-const identifyPhoto = serveModel((name) => readModelFile(MODEL_MANIFEST[name], reportProgress), sendMessage);
+const identifyPhoto = serveModel((name) => readModelFile(MODEL_FILES[name], reportProgress), sendMessage);
 self.onmessage = ({ data }: MessageEvent<Blob>) => identifyPhoto(data);
