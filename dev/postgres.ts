@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { applyDefaultUser } from '../server/src/db/index.ts';
+import { applyDefaultUser } from '../server/src/db/pool.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 

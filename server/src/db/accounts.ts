@@ -2,6 +2,7 @@ import { MAX_SHARED_FINDS } from '@leafmark/domain/api';
 import type { Pool } from 'pg';
 import { addMinutesToNow, NOW } from './expiry.ts';
 import type { QueryBuilder } from './schema.ts';
+import { runWriteTransaction } from './transaction.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 const SESSION_IDLE_TIMEOUT_MINUTES = 90 * MINUTES_PER_DAY;
@@ -14,7 +15,7 @@ const SELECT_SESSION = {
     from sessions where token_hash = $1`,
 };
 
-export function createAccountRepository(db: QueryBuilder, pool: Pool) {
+export function createAccountRepository(db: QueryBuilder, pool: Pool, bulkDb: QueryBuilder) {
   return {
     /** Creates the account on its first sign-in. Returns the user's id. */
     async createSession(email: string, tokenHash: Buffer): Promise<string> {
@@ -65,7 +66,7 @@ export function createAccountRepository(db: QueryBuilder, pool: Pool) {
      * receipt. Returns the deleted account's address.
      */
     deleteAccount(userId: string): Promise<string | undefined> {
-      return db.transaction().execute(async (transaction) => {
+      return runWriteTransaction(bulkDb, async (transaction) => {
         // The lock blocks a concurrent sign-in, whose token would get no receipt.
         const user = await transaction
           .selectFrom('users')

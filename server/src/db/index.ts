@@ -1,6 +1,5 @@
-import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { type IRateLimiterOptions, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAccountRepository } from './accounts.ts';
@@ -11,45 +10,31 @@ import { createFindRepository } from './finds.ts';
 import { migrateToLatest } from './migrations/index.ts';
 import { createOccurrenceRepository } from './occurrences.ts';
 import { createPhotoRepository } from './photos.ts';
+import { createPool } from './pool.ts';
 import type { Tables } from './schema.ts';
 import { createSettingsRepository } from './settings.ts';
 import { createSignInCodeRepository } from './signInCodes.ts';
 import { createTombstoneRepository } from './tombstones.ts';
 
-const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
+const REQUEST_POOL = { max: 10, queryTimeoutMs: 10_000 };
+/** For migrations and for deleting an account's gigabytes of photos. A new connection cannot be a silent one. */
+const BULK_POOL = { max: 3, maxUses: 1, queryTimeoutMs: 60 * 60_000 };
 
-/** libpq defaults to the operating system's user, but pg reads only USER, which services often lack. */
-export function applyDefaultUser(databaseUrl: string): string {
-  const url = URL.parse(databaseUrl);
-  if (!url || url.username || url.searchParams.has('user') || process.env.PGUSER) return databaseUrl;
-  url.searchParams.set('user', userInfo().username);
-  return url.href;
-}
-
-export function createDatabase(databaseUrl: string, logger: Logger) {
-  const types = new pg.TypeOverrides();
-  // Revisions and timestamps in milliseconds stay below 2^53.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    types,
-    connectionString: applyDefaultUser(databaseUrl),
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  // A lost connection emits on its client, and on the pool too if idle. Unhandled, either ends the process.
-  pool.on('connect', (client) =>
-    client.on('error', (err) => logger.warn({ err }, 'database connection lost')),
-  );
-  pool.on('error', () => undefined);
-
-  const db = new Kysely<Tables>({
+function createQueryBuilder(pool: Pool) {
+  return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [detachRowsPlugin, new CamelCasePlugin()],
   });
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger) {
+  const pool = createPool(databaseUrl, logger, REQUEST_POOL);
+  const bulkPool = createPool(databaseUrl, logger, BULK_POOL);
+  const db = createQueryBuilder(pool);
+  const bulkDb = createQueryBuilder(bulkPool);
 
   return {
-    accounts: createAccountRepository(db, pool),
+    accounts: createAccountRepository(db, pool, bulkDb),
     signInCodes: createSignInCodeRepository(db),
     finds: createFindRepository(db, pool),
     tombstones: createTombstoneRepository(db),
@@ -66,10 +51,10 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
         tableCreated: true,
         clearExpiredByTimeout: false,
       }),
-    migrateToLatest: () => migrateToLatest(db),
+    migrateToLatest: () => migrateToLatest(bulkDb),
     deleteExpiredRows: () => deleteExpiredRows(db),
     checkConnection: () => sql`select 1`.execute(db),
-    close: () => db.destroy(),
+    close: () => Promise.all([pool.end(), bulkPool.end()]),
   };
 }
 

@@ -2,6 +2,7 @@ import type { PhotoReply } from '@leafmark/domain/api';
 import { NOW } from './expiry.ts';
 import { lockFind, takeRevision, type WriteRefusal } from './revisions.ts';
 import type { QueryBuilder } from './schema.ts';
+import { runWriteTransaction } from './transaction.ts';
 
 export function createPhotoRepository(db: QueryBuilder) {
   const photos = db.selectFrom('findPhotos').select('jpeg');
@@ -14,7 +15,7 @@ export function createPhotoRepository(db: QueryBuilder) {
       jpeg: Buffer,
       baseRevision: number | undefined,
     ): Promise<PhotoReply | WriteRefusal> {
-      return db.transaction().execute(async (transaction) => {
+      return runWriteTransaction(db, async (transaction) => {
         const state = await lockFind(transaction, ownerId, findId, baseRevision);
         if (typeof state === 'string') return state;
         if (!state.record) return 'recordMissing';

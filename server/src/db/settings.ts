@@ -2,6 +2,7 @@ import { type AccountSettings, type AccountSettingsChange, enforcePrecision } fr
 import { sql } from 'kysely';
 import { lockAccount } from './revisions.ts';
 import type { QueryBuilder } from './schema.ts';
+import { runWriteTransaction } from './transaction.ts';
 
 export const SETTINGS_SQL = `json_strip_nulls(json_build_object(
   'locationPrecision', location_precision,
@@ -38,7 +39,7 @@ export function createSettingsRepository(db: QueryBuilder) {
   return {
     updateSettings(userId: string, change: AccountSettingsChange): Promise<AccountSettings | 'ownerMissing'> {
       const { locationPrecision, baseRevision, roundExisting, recorderName } = change;
-      return db.transaction().execute(async (transaction) => {
+      return runWriteTransaction(db, async (transaction) => {
         const account = await lockAccount(transaction, userId);
         if (!account) return 'ownerMissing';
         let { revision } = account;

@@ -1,6 +1,7 @@
 import type { Tombstone, WithdrawalReason } from '@leafmark/domain/api';
 import { lockFind, takeRevision, type WriteRefusal } from './revisions.ts';
 import type { QueryBuilder } from './schema.ts';
+import { runWriteTransaction } from './transaction.ts';
 
 interface Withdrawal {
   reason?: WithdrawalReason;
@@ -33,7 +34,7 @@ export function createTombstoneRepository(db: QueryBuilder) {
     /** Replaces the record and its photo, or an earlier tombstone, with a new tombstone. */
     withdrawFind(ownerId: string, findId: string, withdrawal: Withdrawal): Promise<Tombstone | WriteRefusal> {
       const { baseRevision, updatedAt } = withdrawal;
-      return db.transaction().execute(async (transaction) => {
+      return runWriteTransaction(db, async (transaction) => {
         const state = await lockFind(transaction, ownerId, findId, baseRevision);
         if (typeof state === 'string') return state;
         const { account, record, tombstone } = state;
