@@ -34,6 +34,8 @@ export async function startMailInbox(
     },
     ...options,
   });
+  // A client that drops its connection emits this, which would otherwise end the process.
+  smtpServer.on('error', () => undefined);
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 

@@ -29,3 +29,18 @@ export async function enforceRateLimit(
     });
   }
 }
+
+/** Like `enforceRateLimit`, but only a successful `action` counts. It holds its point while it runs. */
+export async function limitSuccesses(
+  limiter: RateLimiterAbstract,
+  key: string,
+  action: () => Promise<void>,
+): Promise<void> {
+  try {
+    await enforceRateLimit(limiter, key);
+    await action();
+  } catch (error) {
+    await limiter.reward(key);
+    throw error;
+  }
+}

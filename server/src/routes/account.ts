@@ -9,9 +9,9 @@ import {
 import { Router } from 'express';
 import { ApiError } from '../apiError.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { isRecipientRejection } from '../mail/mailer.ts';
+import { RecipientRejectedError } from '../mail/mailer.ts';
 import { authenticateUser, getBearerTokenHash } from '../middleware/authentication.ts';
-import { enforceRateLimit, getClientKey, toRateLimitKey } from '../middleware/rateLimit.ts';
+import { enforceRateLimit, getClientKey, limitSuccesses, toRateLimitKey } from '../middleware/rateLimit.ts';
 import { parseInput, parseJsonBody } from '../middleware/validation.ts';
 import {
   computeSha256,
@@ -32,25 +32,35 @@ export function createAccountRouter({ database, mailer }: Dependencies): Router 
   // The client limits allow for a school class behind one IP address.
   const clientCodeLimiter = createHourlyLimiter('client-codes', 60);
   const clientGuessLimiter = createHourlyLimiter('client-guesses', 200);
+  // Unsent codes count only here, so an SMTP outage locks nobody out for longer than a minute.
+  const clientAttemptLimiter = database.createRateLimiter({
+    keyPrefix: 'client-attempts',
+    points: 120,
+    duration: 60,
+  });
+
+  /** Stores the code only once it is sent, so a failure neither voids the previous code nor grants new guesses. */
+  async function issueCode(email: string): Promise<void> {
+    const code = generateSignInCode();
+    const salt = generateSalt();
+    const codeHash = await hashSignInCode(code, salt);
+    await mailer.sendSignInCode(email, code).catch((cause: unknown) => {
+      throw cause instanceof RecipientRejectedError
+        ? new ApiError('email_rejected', 'SMTP server rejected body.email')
+        : new ApiError('mail_unavailable', 'SMTP server did not accept the message', { cause });
+    });
+    await database.signInCodes.saveCode(email, codeHash, salt, SIGN_IN_CODE_LIFETIME_MINUTES);
+  }
+
   const router = Router();
 
   router.post('/auth/email', parseJsonBody, async (request, response) => {
     const { email } = parseInput(emailRequestSchema, request.body, 'body');
-    await enforceRateLimit(clientCodeLimiter, getClientKey(request));
-    await enforceRateLimit(addressCodeLimiter, toRateLimitKey(email));
-    const code = generateSignInCode();
-    const salt = generateSalt();
-    const codeHash = await hashSignInCode(code, salt);
-    try {
-      await mailer.sendSignInCode(email, code);
-    } catch (cause) {
-      // No code was issued, so an SMTP outage neither locks the address out nor grants new guesses.
-      await addressCodeLimiter.reward(toRateLimitKey(email));
-      if (isRecipientRejection(cause))
-        throw new ApiError('email_rejected', 'SMTP server rejected body.email');
-      throw new ApiError('mail_unavailable', 'SMTP server did not accept the message', { cause });
-    }
-    await database.signInCodes.saveCode(email, codeHash, salt, SIGN_IN_CODE_LIFETIME_MINUTES);
+    const clientKey = getClientKey(request);
+    await enforceRateLimit(clientAttemptLimiter, clientKey);
+    await limitSuccesses(clientCodeLimiter, clientKey, () =>
+      limitSuccesses(addressCodeLimiter, toRateLimitKey(email), () => issueCode(email)),
+    );
     response.status(204).end();
   });
 
