@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import { ApiError } from './apiError.ts';
 import type { Dependencies } from './dependencies.ts';
+import { abandonOversizeBody } from './middleware/bodyLimit.ts';
 import { createErrorHandler } from './middleware/errorHandler.ts';
 import { createRequestLogger } from './middleware/requestLogger.ts';
 import { createSecurityHeaders, disableCaching } from './middleware/securityHeaders.ts';
@@ -17,7 +18,7 @@ export function createServer(dependencies: Dependencies): Express {
   const { config, logger, webDirectory } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustProxy);
-  app.use(createSecurityHeaders(config.publicUrl), disableCaching, compression());
+  app.use(createSecurityHeaders(config.publicUrl), disableCaching, abandonOversizeBody, compression());
 
   // These precede the request logger: probes are noise, and /identify leaves no record.
   app.use(createHealthRouter(dependencies), createIdentifyRouter(dependencies));

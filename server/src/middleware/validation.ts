@@ -1,10 +1,16 @@
 import express from 'express';
 import * as z from 'zod';
 import { ApiError } from '../apiError.ts';
+import { limitBody } from './bodyLimit.ts';
 
 const MAX_REPORTED_ISSUES = 5;
+const MAX_JSON_BYTES = 16 * 1024;
 
-export const parseJsonBody = express.json({ limit: '16kb' });
+export const parseJsonBody = limitBody(
+  express.json({ limit: MAX_JSON_BYTES }),
+  MAX_JSON_BYTES,
+  'request_too_large',
+);
 
 /** `inputName` is the start of each issue's path in the error message, as in "body.lat". */
 export function parseInput<Output>(

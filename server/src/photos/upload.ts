@@ -3,18 +3,19 @@ import { MAX_PHOTO_BYTES } from '@leafmark/domain/limits';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { ApiError } from '../apiError.ts';
+import { limitBody, MAX_BODY_BYTES } from '../middleware/bodyLimit.ts';
 import { validateJpegHeader } from './jpeg.ts';
 
 const MAX_FIELD_BYTES = 100 * 1024;
 
-const parseMultipart = promisify(
-  multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: MAX_FIELD_BYTES } }).single(
-    'photo',
-  ),
-);
+const upload = multer({
+  limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: MAX_FIELD_BYTES },
+});
+const parseMultipart = promisify(limitBody(upload.single('photo'), MAX_BODY_BYTES, 'photo_too_large'));
 
 /** Storage is in memory, so every parser error is the request's fault. */
 function throwUploadError(error: Error): never {
+  if (error instanceof ApiError) throw error;
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
     throw new ApiError('photo_too_large', `photo exceeds the limit of ${MAX_PHOTO_BYTES} bytes`);
   }
