@@ -1,25 +1,18 @@
-import { API_ERROR_STATUSES, type ApiErrorCode, errorReplySchema } from '@leafmark/domain/api';
+import {
+  API_ERROR_STATUSES,
+  type ApiErrorCode,
+  conflictReplySchema,
+  errorReplySchema,
+  remoteFindSchema,
+  tombstoneSchema,
+} from '@leafmark/domain/api';
 import * as z from 'zod';
+import { createDocument, type ZodOpenApiPathsObject, type ZodOpenApiResponseObject } from 'zod-openapi';
 import packageJson from '../../package.json' with { type: 'json' };
 import { type Content, JSON_TYPE, type Operation, OPERATIONS } from './operations.ts';
 
-function toJsonSchema(schema: z.core.$ZodType) {
-  return { ...z.toJSONSchema(schema, { io: 'input' }), $schema: undefined };
-}
-
 function describeContent([mediaType, schema]: Content) {
-  return { [mediaType]: { schema: schema && toJsonSchema(schema) } };
-}
-
-function describeParameters(location: 'path' | 'query', objectSchema: z.core.$ZodObject | undefined) {
-  if (!objectSchema) return [];
-  const { properties = {}, required = [] } = toJsonSchema(objectSchema);
-  return Object.entries(properties).map(([name, schema]) => ({
-    name,
-    in: location,
-    required: required.includes(name),
-    schema,
-  }));
+  return { [mediaType]: { schema } };
 }
 
 function listErrorCodes({ security, params, query, body, errors = [] }: Operation): ApiErrorCode[] {
@@ -32,42 +25,55 @@ function listErrorCodes({ security, params, query, body, errors = [] }: Operatio
 }
 
 function describeResponses(operation: Operation) {
-  const responses: Record<number, object> = operation.reply
-    ? { 200: { description: 'Success', content: describeContent(operation.reply) } }
-    : { 204: { description: 'Success' } };
+  const { reply, noContent = reply ? undefined : 'Success' } = operation;
+  const responses: Record<number, ZodOpenApiResponseObject> = {};
+  if (reply) responses[200] = { description: 'Success', content: describeContent(reply) };
+  if (noContent) responses[204] = { description: noContent };
   const codes = listErrorCodes(operation);
   for (const status of codes.map((code) => API_ERROR_STATUSES[code])) {
+    const statusCodes = codes.filter((code) => API_ERROR_STATUSES[code] === status);
+    const schema = statusCodes.includes('revision_conflict')
+      ? z.union([conflictReplySchema, errorReplySchema])
+      : errorReplySchema;
     responses[status] = {
-      description: codes.filter((code) => API_ERROR_STATUSES[code] === status).join(', '),
-      content: { [JSON_TYPE]: { schema: { $ref: '#/components/schemas/ErrorReply' } } },
+      description: statusCodes.join(', '),
+      content: describeContent([JSON_TYPE, schema]),
     };
   }
   return responses;
 }
 
 export function buildOpenApiDocument() {
-  const paths: Record<string, Record<string, object>> = {};
+  const paths: ZodOpenApiPathsObject = {};
   for (const [operationId, operation] of Object.entries(OPERATIONS)) {
     const { method, path, summary, security, params, query, body } = operation;
     (paths[path] ??= {})[method] = {
       operationId,
       summary,
       security: security ? [{ [security]: [] }] : [],
-      parameters: [...describeParameters('path', params), ...describeParameters('query', query)],
+      requestParams: { ...(params && { path: params }), ...(query && { query }) },
       requestBody: body && { required: true, content: describeContent(body) },
       responses: describeResponses(operation),
     };
   }
-  return {
-    openapi: '3.1.0',
-    info: { title: 'Leafmark API', version: packageJson.version },
-    paths,
-    components: {
-      schemas: { ErrorReply: toJsonSchema(errorReplySchema) },
-      securitySchemes: {
-        session: { type: 'http', scheme: 'bearer', description: 'The token from POST /auth/verify' },
-        research: { type: 'http', scheme: 'bearer', description: "The server's RESEARCH_TOKEN" },
+  return createDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Leafmark API', version: packageJson.version },
+      paths,
+      components: {
+        schemas: { ErrorReply: errorReplySchema, Find: remoteFindSchema, Tombstone: tombstoneSchema },
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer', description: 'The token from POST /auth/verify' },
+          research: { type: 'http', scheme: 'bearer', description: "The server's RESEARCH_TOKEN" },
+        },
       },
     },
-  };
+    {
+      // A later server may add fields to a reply, which a generated client must accept.
+      override({ jsonSchema }) {
+        if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+      },
+    },
+  );
 }

@@ -21,6 +21,8 @@ export interface Operation {
   body?: Content;
   /** Absent for a 204. */
   reply?: Content;
+  /** When an operation that has a `reply` answers 204 instead. */
+  noContent?: string;
   /** In addition to the errors that `security` and the input schemas imply. */
   errors?: api.ApiErrorCode[];
 }
@@ -112,6 +114,7 @@ export const OPERATIONS: Record<string, Operation> = {
     params: findParamsSchema,
     query: withdrawFindQuerySchema,
     reply: [JSON_TYPE, api.tombstoneSchema],
+    noContent: 'Success of a request without baseRevision',
     errors: ['revision_conflict', 'find_modified'],
   },
   saveFindPhoto: {

@@ -19,6 +19,12 @@ describe('GET /openapi.json', () => {
     });
     expect(parameters).toMatchObject([{ name: 'id', in: 'path', required: true }]);
     expect(Object.keys(responses)).toEqual(['200', '400', '401', '403', '409', '413']);
+    expect(paths['/finds/{id}'].delete).toMatchObject({
+      parameters: [{ name: 'id' }, { name: 'baseRevision' }, { name: 'reason' }, { name: 'updatedAt' }],
+      responses: {
+        200: { content: { 'application/json': { schema: { $ref: '#/components/schemas/Tombstone' } } } },
+      },
+    });
   });
 
   it('documents the status that each route gives an empty request', async () => {
