@@ -1,12 +1,14 @@
 import type { Find } from '@leafmark/domain/finds';
 import type { Page } from '@playwright/test';
-import { encodeRecords, getFindKey } from '../../mobile/store/finds/storedRecords.ts';
 import { createSampleRecord, type SampleOverrides } from './sampleFinds.ts';
 
 /** Stores a sample record for each entry of `overrides`. Call it before the app first opens. */
 export async function seedBrowserFinds(page: Page, overrides: SampleOverrides[]): Promise<Find[]> {
   const records = overrides.map(createSampleRecord);
-  const entries = records.map((record) => [getFindKey(record.find.id), encodeRecords([record])]);
+  const entries = records.map((record) => [
+    `find:${record.find.id}`,
+    JSON.stringify({ version: 2, records: [record] }),
+  ]);
   await page.goto('/health');
   await page.evaluate(
     (values) =>
