@@ -1,30 +1,32 @@
 import landMask from '../../data/landMask.json' with { type: 'json' };
-import type { Position } from '../location/index.ts';
+import type { Coordinates, Position } from '../location/index.ts';
 
 const METERS_PER_DEGREE = 111_000;
 
-/** Classifies the area within `accuracyM` of a position by the mask that `npm run land-mask` writes. */
-export function classifyPosition({
-  lat,
-  lng,
-  accuracyM = 0,
-}: Position): 'onLand' | 'atSea' | 'outsideRegion' {
-  const { south, west, cellHeight, cellWidth, columnCount, localRows, foreignRows } = landMask;
-  const getRowIndex = (offsetM: number) =>
-    Math.floor((lat + offsetM / METERS_PER_DEGREE - south) / cellHeight);
-  const getColumnIndex = (offsetM: number) =>
-    Math.floor((lng + offsetM / METERS_PER_DEGREE / Math.cos((lat * Math.PI) / 180) - west) / cellWidth);
+function getRowIndex(lat: number): number {
+  return Math.floor((lat - landMask.south) / landMask.cellHeight);
+}
 
-  const [rowIndex, columnIndex] = [getRowIndex(0), getColumnIndex(0)];
-  if (!localRows[rowIndex] || columnIndex < 0 || columnIndex >= columnCount) return 'outsideRegion';
+function getColumnIndex(lng: number): number {
+  return Math.floor((lng - landMask.west) / landMask.cellWidth);
+}
 
-  function hasLandWithin(rows: number[][][], radiusM: number): boolean {
-    const [minColumn, maxColumn] = [getColumnIndex(-radiusM), getColumnIndex(radiusM)];
-    return rows
-      .slice(Math.max(0, getRowIndex(-radiusM)), getRowIndex(radiusM) + 1)
-      .some((runs) => runs.some(([first = 0, last = 0]) => first <= maxColumn && last >= minColumn));
-  }
+/** Each of `rows` lists the first and last column of its runs of land. */
+function hasLandWithin(rows: number[][][], { lat, lng }: Coordinates, radiusM: number): boolean {
+  const latRadius = radiusM / METERS_PER_DEGREE;
+  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  const minColumn = getColumnIndex(lng - lngRadius);
+  const maxColumn = getColumnIndex(lng + lngRadius);
+  return rows
+    .slice(Math.max(0, getRowIndex(lat - latRadius)), getRowIndex(lat + latRadius) + 1)
+    .some((runs) => runs.some(([first = 0, last = 0]) => first <= maxColumn && last >= minColumn));
+}
 
-  if (hasLandWithin(foreignRows, 0)) return 'outsideRegion';
-  return hasLandWithin(localRows, accuracyM) ? 'onLand' : 'atSea';
+/** Classifies the area within `accuracyM` of `position` by the mask that `npm run land-mask` writes. */
+export function classifyPosition(position: Position): 'onLand' | 'atSea' | 'outsideRegion' {
+  const { columnCount, localRows, foreignRows } = landMask;
+  const columnIndex = getColumnIndex(position.lng);
+  const isOnMask = getRowIndex(position.lat) in localRows && columnIndex >= 0 && columnIndex < columnCount;
+  if (!isOnMask || hasLandWithin(foreignRows, position, 0)) return 'outsideRegion';
+  return hasLandWithin(localRows, position, position.accuracyM ?? 0) ? 'onLand' : 'atSea';
 }

@@ -1,7 +1,8 @@
 import { type Expression, type InferResult, sql } from 'kysely';
 import type { QueryBuilder } from './schema.ts';
 
-const CURSOR_BATCH_SIZE = 200;
+/** Small enough for a batch to be collected in the young generation. */
+const CURSOR_BATCH_SIZE = 100;
 
 /** Stable across unsharing and resharing, and distinct when two accounts restore one backup. */
 function deriveOccurrenceId(findIdColumn: string) {

@@ -1,6 +1,6 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
 import { type Doubt, listDoubts } from '@leafmark/domain/quality';
-import { iso1A2Code } from '@rapideditor/country-coder';
+import { feature as findRegion } from '@rapideditor/country-coder';
 import type { OccurrenceRow } from '../db/occurrences.ts';
 import { computeCoordinateUncertainty } from './coordinateUncertainty.ts';
 import { DATASET, formatRecorder } from './dataset.ts';
@@ -36,9 +36,13 @@ function formatDegrees(degrees: number | null, { locationPrecision }: Occurrence
   return degrees?.toFixed(locationPrecision === 'km1' ? 2 : 6);
 }
 
-/** At the default level the Isle of Man and the Channel Islands would be coded as GB. */
-function getCountryCode({ lat, lng }: OccurrenceRow): string | null {
-  return lat === null || lng === null ? null : iso1A2Code([lng, lat], { level: 'territory' });
+/**
+ * At the default level the Isle of Man and the Channel Islands would be coded as GB. The library's
+ * `iso1A2Code` is equivalent, but each call leaves about 100 bytes in the old generation.
+ */
+function getCountryCode({ lat, lng }: OccurrenceRow): string | undefined {
+  if (lat === null || lng === null) return undefined;
+  return findRegion([lng, lat], { level: 'territory', withProp: 'iso1A2' })?.properties.iso1A2;
 }
 
 function getGridReference(row: OccurrenceRow): string | undefined {
