@@ -2,7 +2,7 @@ import { createApiClient } from './apiClient';
 import { clock } from './clock';
 import { createConnectivity } from './connectivity';
 import { createId } from './createId';
-import { fileTransfer } from './fileTransfer';
+import { createFileTransfer } from './fileTransfer';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createLocks } from './locks';
 import { createPhotoStorage } from './photoStorage';
@@ -27,7 +27,7 @@ export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServic
       connectivity,
       logError: (error) => console.warn(error),
     }),
-    fileTransfer,
+    fileTransfer: createFileTransfer(),
     locks: createLocks(),
     clock,
     createId,

@@ -1,7 +1,5 @@
-import type { FileTransfer } from './storeServices';
-
-/** The browser gives no event when a download has started to read its URL. */
-const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+import { createDownloadUrl, createExportFile, deleteExpiredExports } from './browserExports';
+import type { FileProducer, FileTransfer } from './storeServices';
 
 function chooseFile(accept: string): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true });
@@ -14,24 +12,50 @@ function chooseFile(accept: string): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
-export const fileTransfer: FileTransfer = {
-  async save({ name, mimeType }, produce) {
-    // The browser can page Blobs out to disk, so a large backup stays off the JavaScript heap.
-    const parts: Blob[] = [];
-    await produce((chunk) => parts.push(new Blob([chunk])));
-    const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
-  },
+async function writeToDisk(produce: FileProducer): Promise<Blob | undefined> {
+  const file = await createExportFile();
+  if (!file) return undefined;
+  const stream = await file.handle.createWritable();
+  try {
+    await produce((chunk) => stream.write(chunk));
+    await stream.close();
+  } catch (error) {
+    await stream.abort();
+    await file.remove();
+    throw error;
+  }
+  return file.handle.getFile();
+}
 
-  async pickZip() {
-    const file = await chooseFile('.zip,application/zip');
-    return (
-      file && {
-        size: file.size,
-        read: async (offset, length) =>
-          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-      }
-    );
-  },
-};
+async function writeToMemory(produce: FileProducer): Promise<Blob> {
+  const parts: Blob[] = [];
+  await produce((chunk) => void parts.push(new Blob([chunk])));
+  return new Blob(parts);
+}
+
+/** Full storage is when a backup matters most. */
+function ignoreQuotaError(error: unknown): undefined {
+  if (!(error instanceof DOMException && error.name === 'QuotaExceededError')) throw error;
+}
+
+export function createFileTransfer(): FileTransfer {
+  void deleteExpiredExports();
+  return {
+    async save({ name, mimeType }, produce) {
+      const content = (await writeToDisk(produce).catch(ignoreQuotaError)) ?? (await writeToMemory(produce));
+      const href = createDownloadUrl(new Blob([content], { type: mimeType }));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+    },
+
+    async pickZip() {
+      const file = await chooseFile('.zip,application/zip');
+      return (
+        file && {
+          size: file.size,
+          read: async (offset, length) =>
+            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+        }
+      );
+    },
+  };
+}

@@ -11,6 +11,8 @@ import { location, type LocationService } from './location';
 import { createPermission, type Permission } from './permission';
 import { gallery, type Gallery } from './photos/gallery';
 import { preparePhoto } from './photos/preparePhoto';
+import { createStorageMonitor } from './storageMonitor/createStorageMonitor';
+import type { StorageMonitor } from './storageMonitor/types';
 import type { StoreServices } from './storeServices';
 
 export interface Services {
@@ -25,6 +27,8 @@ export interface Services {
   openUrl: (url: string) => Promise<unknown>;
   /** Undefined on web, where a page cannot open the browser's settings. */
   openSystemSettings?: () => Promise<void>;
+  /** Undefined on phones, which never evict an app's data. */
+  storageMonitor?: StorageMonitor;
 }
 
 /** An empty `apiUrl` means the origin that served the web app. */
@@ -46,5 +50,6 @@ export function createServices({ apiUrl }: { apiUrl: string }): Services {
     playAnswerHaptic,
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: Platform.OS === 'web' ? undefined : openSettings,
+    storageMonitor: createStorageMonitor(),
   };
 }

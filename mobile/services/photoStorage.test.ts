@@ -1,8 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { createThumbnail } from './photos/preparePhoto';
 import { createPhotoStorage } from './photoStorage';
 
 jest.mock('./photos/preparePhoto', () => ({ createThumbnail: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({ readDirectoryAsync: jest.fn() }));
+
+beforeEach(() => {
+  jest
+    .mocked(readDirectoryAsync)
+    .mockImplementation(async (uri) => new Directory(uri).list().map(({ name }) => name));
+});
 
 const storage = createPhotoStorage();
 
@@ -30,9 +38,12 @@ it('takes a photo out of the cache, so that removing it leaves no copy', async (
   expect(sources.map((file) => file.exists)).toEqual([false, false]);
   expect(await readTexts('a.jpg')).toEqual(['full', 'small']);
   expect(await storage.listNames()).toEqual(['a.jpg']);
+  expect(await storage.has('a.jpg')).toBe(true);
+  expect(await storage.readBytes('a.jpg', 'thumbnail')).toHaveLength(5);
 
   await storage.remove('a.jpg');
   expect(await readTexts('a.jpg')).toEqual([undefined, undefined]);
+  expect(await storage.has('a.jpg')).toBe(false);
   expect(await storage.open('a.jpg', 'full')).toBeUndefined();
 });
 

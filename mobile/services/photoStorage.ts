@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { createThumbnail } from './photos/preparePhoto';
 import type { PhotoSize, PhotoStorage } from './storeServices';
+import { TRANSFER_DIRECTORY_NAME } from './temporaryFiles';
 
 const DIRECTORY_NAMES: Record<PhotoSize, string> = { full: 'photos', thumbnail: 'thumbnails' };
 const PHOTO_SIZES = ['full', 'thumbnail'] as const;
@@ -22,8 +24,8 @@ function prepareDestination(name: string, size: PhotoSize): File {
 
 /** Bytes are written to the cache and then moved, so that a failed write cannot truncate a saved photo. */
 function writeTemporaryFile(name: string, bytes: Uint8Array): File {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, TRANSFER_DIRECTORY_NAME, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(bytes);
   return file;
 }
@@ -44,6 +46,8 @@ export function createPhotoStorage(): PhotoStorage {
       await full.move(prepareDestination(name, 'full'), { overwrite: true });
     },
     read: (name, size) => Promise.resolve(findFile(name, size)),
+    readBytes: async (name, size) => findFile(name, size)?.bytes(),
+    has: (name) => Promise.resolve(findFile(name, 'full') !== undefined),
     open(name, size) {
       const file = findFile(name, size);
       return Promise.resolve(file && { uri: file.uri, release() {} });
@@ -52,12 +56,11 @@ export function createPhotoStorage(): PhotoStorage {
       for (const size of PHOTO_SIZES) findFile(name, size)?.delete();
       return Promise.resolve();
     },
-    listNames() {
-      // `info` returns plain names, whereas `list` would create a native object for each file.
-      const names = PHOTO_SIZES.map(getDirectory).flatMap((directory) =>
-        directory.exists ? (directory.info().files ?? []) : [],
-      );
-      return Promise.resolve([...new Set(names)]);
+    async listNames() {
+      // `Directory` has only synchronous listings: `info` sizes each file, and `list` creates a native object for each.
+      const directories = PHOTO_SIZES.map(getDirectory).filter((directory) => directory.exists);
+      const names = await Promise.all(directories.map((directory) => readDirectoryAsync(directory.uri)));
+      return [...new Set(names.flat())];
     },
   };
 }

@@ -48,8 +48,10 @@ export function createPhotoStorage(): PhotoStorage {
       // Without this the browser may evict the collection when the disk is low. It needs a secure context.
       if (globalThis.isSecureContext) persistenceRequest ??= navigator.storage.persist().catch(() => false);
     },
+    readBytes: async (name, size) => (await getDatabase()).get(size, name),
+    has: async (name) => (await (await getDatabase()).getKey('full', name)) !== undefined,
     async read(name, size) {
-      const bytes = await (await getDatabase()).get(size, name);
+      const bytes = await storage.readBytes(name, size);
       return bytes && createJpegBlob(bytes);
     },
     async open(name, size) {

@@ -47,6 +47,8 @@ export interface PhotoStorage {
   write(name: string, bytes: PhotoBytes): Promise<void>;
   /** The result is valid as a `FormData` part. An absent photo gives `undefined`. */
   read(name: string, size: PhotoSize): Promise<Blob | undefined>;
+  readBytes(name: string, size: PhotoSize): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  has(name: string): Promise<boolean>;
   open(name: string, size: PhotoSize): Promise<PhotoHandle | undefined>;
   remove(name: string): Promise<void>;
   listNames(): Promise<string[]>;
@@ -96,12 +98,14 @@ interface PickedFile extends ByteSource {
   release?(): void;
 }
 
+/** Writes a file's chunks in order, awaiting each. It is run again if the first destination is full. */
+export type FileProducer = (
+  write: (chunk: Uint8Array<ArrayBuffer>) => Promise<void> | void,
+) => Promise<void> | void;
+
 export interface FileTransfer {
   /** Builds a file from the chunks that `produce` writes, then opens the share sheet or downloads it. */
-  save(
-    file: { name: string; mimeType: string },
-    produce: (write: (chunk: Uint8Array<ArrayBuffer>) => void) => Promise<void> | void,
-  ): Promise<void>;
+  save(file: { name: string; mimeType: string }, produce: FileProducer): Promise<void>;
   /** Gives `undefined` if the user cancels. */
   pickZip(): Promise<PickedFile | undefined>;
 }
@@ -129,7 +133,7 @@ export interface StoreServices {
   locks: Locks;
   clock: Clock;
   createId: () => string;
-  deleteAllTemporaryFiles: () => void;
+  deleteAllTemporaryFiles: () => Promise<void> | void;
   /** Receives the errors of background work, which has no caller to reject to. */
   logError: (error: unknown) => void;
 }

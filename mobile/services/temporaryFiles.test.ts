@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createFakeStoreServices } from '../../test/fakes/storeServices';
-import { deleteAllData } from '../store/account/deleteAllData';
+import { deleteAllData } from '../store/backups';
 import { createStore } from '../store/createStore';
-import { fileTransfer } from './fileTransfer';
+import { createFileTransfer } from './fileTransfer';
 import { deleteAllTemporaryFiles, deleteTemporaryFile } from './temporaryFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -21,7 +21,9 @@ it('deletes a file only if it is in the cache', () => {
 });
 
 it('leaves no export or picked photo after "Delete all my data"', async () => {
-  await fileTransfer.save({ name: 'finds.csv', mimeType: 'text/csv' }, (write) => write(Uint8Array.of(1)));
+  await createFileTransfer().save({ name: 'finds.csv', mimeType: 'text/csv' }, (write) =>
+    write(Uint8Array.of(1)),
+  );
   const files = [
     new File(jest.mocked(shareAsync).mock.calls[0][0]),
     createFile(Paths.cache, 'ImagePicker/leaf.heic'),

@@ -11,7 +11,7 @@ export function deleteTemporaryFile(uri: string): void {
   if (file.exists) file.delete();
 }
 
-/** Deletes the last export, and any photo that an interrupted capture left in the cache. */
+/** Deletes the last export, and any photo that an interrupted capture or restore left in the cache. */
 export function deleteAllTemporaryFiles(): void {
   for (const name of DIRECTORY_NAMES) {
     const directory = new Directory(Paths.cache, name);

@@ -2,5 +2,5 @@ export function deleteTemporaryFile(uri: string): void {
   if (uri.startsWith('blob:')) URL.revokeObjectURL(uri);
 }
 
-/** A `blob:` URL does not outlive its page. */
-export function deleteAllTemporaryFiles(): void {}
+// A photo's `blob:` URL does not outlive its page, so only exports need deleting.
+export { deleteAllExports as deleteAllTemporaryFiles } from './browserExports';

@@ -6,6 +6,8 @@ import { gamesDocument } from './games/gameProgress';
 import { recognitionReducer } from './recognition/recognitionSlice';
 import { sharingReducer } from './sharing/sharingSlice';
 import { hydrationReducer } from './storage/hydration';
+import { backupReminderDocument } from './transfer/backupReminder';
+import { transferReducer } from './transfer/transferSlice';
 
 export const rootReducer = combineReducers({
   hydration: hydrationReducer,
@@ -15,6 +17,8 @@ export const rootReducer = combineReducers({
   recognizingFindIds: recognitionReducer,
   sharing: sharingReducer,
   games: gamesDocument.reducer,
+  transfer: transferReducer,
+  backupReminder: backupReminderDocument.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -70,6 +70,8 @@ export function createFakePhotoStorage() {
         // Node's own `arrayBuffer` reads through the event loop, which `flushPromises` would not wait for.
         return Object.assign(new Blob([bytes]), { arrayBuffer: () => Promise.resolve(bytes.slice().buffer) });
       }),
+    readBytes: (name, size) => runAsync(() => photos.get(name)?.[size]),
+    has: (name) => runAsync(() => photos.has(name)),
     open: (name, size) =>
       runAsync(() => (photos.has(name) ? { uri: `fake://${size}/${name}`, release() {} } : undefined)),
     remove: (name) => runAsync(() => void photos.delete(name)),
@@ -96,7 +98,7 @@ export function createFakeFileTransfer() {
   const transfer: FileTransfer = {
     async save(file, produce) {
       const chunks: Uint8Array[] = [];
-      await produce((chunk) => chunks.push(chunk.slice()));
+      await produce((chunk) => void chunks.push(chunk.slice()));
       controls.savedFiles.push({ ...file, bytes: Uint8Array.from(Buffer.concat(chunks)) });
     },
     pickZip() {

@@ -1,5 +1,4 @@
-import { restoreBackup } from '../../mobile/store/index.ts';
-import { exportBackup } from '../../mobile/store/transfer/exportFinds.ts';
+import { exportBackup, restoreBackup } from '../../mobile/store/index.ts';
 import type { TestApp } from './storeHarness.ts';
 
 export async function createBackup(app: TestApp): Promise<Uint8Array> {

@@ -1,3 +1,5 @@
-export type { PhotoBytes } from './format.ts';
-export { BackupError, openBackup, type Backup, type ByteSource } from './openBackup.ts';
+export { BackupError } from './backupError.ts';
+export type { ByteSource } from './bytes.ts';
+export type { BestScores, PhotoBytes } from './format.ts';
+export { openBackup, type Backup } from './openBackup.ts';
 export { writeBackup } from './writeBackup.ts';

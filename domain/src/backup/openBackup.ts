@@ -1,124 +1,88 @@
-import { Reader, Uint8ArrayWriter, ZipReader, type Entry } from './zip.ts';
-import { validateFindEdit } from '../finds/index.ts';
+import type { BackupRecord } from '../sync/index.ts';
+import { openArchive, type Archive } from './archive.ts';
+import { BackupError } from './backupError.ts';
+import type { ByteSource } from './bytes.ts';
 import {
-  BACKUP_VERSION,
   getPhotoPath,
-  MANIFEST_PATH,
-  manifestHeaderSchema,
-  manifestSchema,
-  migrateVersion1Manifest,
-  type Manifest,
+  groupManifestPaths,
+  splitIntoParts,
+  type BestScores,
   type PhotoBytes,
 } from './format.ts';
+import { decodeManifestPart, decodeRecord, type ManifestPart } from './manifest.ts';
+import { scanArchive } from './scanArchive.ts';
 
-/** Bounds the memory that one entry can take. The manifest of 5,000 Finds is about 4 MB. */
-const MAX_ENTRY_BYTES = 128 * 1024 * 1024;
 /** A zip's first local header, followed by a name that only our backups start with. */
 const BACKUP_START = /^PK[^]{28}(leafmark\.json|photos\/[\da-f-]{36}\.jpg)/;
 const BACKUP_START_BYTES = 80;
 
-/** Random access to a file that may be too large for memory. */
-export interface ByteSource {
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
+export interface Backup {
+  /** Includes the records that cannot be read. */
+  recordCount: number;
+  bestScores: BestScores;
+  /** Yields the valid records, each id once. A batch is validated only when it is requested. */
+  readBatches(): Iterable<BackupRecord[]>;
+  /** Gives `undefined` for a missing or damaged photo, and omits such a thumbnail. Calls must not overlap. */
+  readPhoto(name: string): Promise<PhotoBytes | undefined>;
 }
 
-export interface Backup extends Manifest {
-  readPhoto(name: string): Promise<PhotoBytes>;
+async function readManifestPart(archive: Archive, copyPaths: string[]): Promise<ManifestPart | undefined> {
+  for (const path of copyPaths) {
+    const bytes = await archive.readEntry(path);
+    const part = bytes && decodeManifestPart(bytes);
+    if (part) return part;
+  }
+  return undefined;
 }
 
-export class BackupError extends Error {
-  override readonly name = 'BackupError';
-  readonly problem: 'foreign' | 'damaged' | 'tooNew';
-
-  constructor(problem: BackupError['problem'], cause?: unknown) {
-    super(`Cannot open the backup: ${problem}`, { cause });
-    this.problem = problem;
+function* decodeBatches(parts: readonly ManifestPart[]): Iterable<BackupRecord[]> {
+  const findIds = new Set<string>();
+  for (const { records, version } of parts) {
+    for (const values of splitIntoParts(records)) {
+      yield values
+        .flatMap((value) => decodeRecord(value, version) ?? [])
+        .filter(({ find }) => !findIds.has(find.id) && findIds.add(find.id));
+    }
   }
 }
 
-class ByteSourceReader extends Reader<ByteSource> {
-  private readonly source: ByteSource;
-
-  constructor(source: ByteSource) {
-    super(source);
-    this.source = source;
-    this.size = source.size;
+/** Gives `undefined` if no part of the manifest is readable. */
+async function readBackup(archive: Archive): Promise<Backup | undefined> {
+  const pathGroups = groupManifestPaths(archive.paths);
+  const parts: ManifestPart[] = [];
+  for (const copyPaths of pathGroups) {
+    const part = await readManifestPart(archive, copyPaths);
+    if (part) parts.push(part);
   }
+  if (!parts[0]) return undefined;
 
-  override readUint8Array(offset: number, length: number): Promise<Uint8Array> {
-    return this.source.read(offset, Math.max(0, Math.min(length, this.size - offset)));
-  }
-}
-
-function readEntry(entry: Entry | undefined): Promise<Uint8Array<ArrayBuffer>> {
-  if (!entry || entry.directory || entry.uncompressedSize > MAX_ENTRY_BYTES) throw new BackupError('damaged');
-  return entry.getData(new Uint8ArrayWriter());
-}
-
-async function listEntries(source: ByteSource): Promise<Entry[]> {
-  const reader = new ByteSourceReader(source);
-  try {
-    return await new ZipReader(reader, { checkSignature: true, useWebWorkers: false }).getEntries();
-  } catch (cause) {
-    const start = String.fromCharCode(...(await reader.readUint8Array(0, BACKUP_START_BYTES)));
-    throw new BackupError(BACKUP_START.test(start) ? 'damaged' : 'foreign', cause);
-  }
-}
-
-function parseManifest(bytes: Uint8Array): Manifest {
-  const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
-  const { data: header } = manifestHeaderSchema.safeParse(json);
-  if (!header) throw new BackupError('foreign');
-  if (header.version > BACKUP_VERSION) throw new BackupError('tooNew');
-  const manifest = manifestSchema.parse(header.version === 1 ? migrateVersion1Manifest(json) : json);
-  if (
-    manifest.records.some(
-      ({ find: { label, notes } }) => Object.keys(validateFindEdit({ label, notes })).length > 0,
-    )
-  )
-    throw new BackupError('damaged');
-  return manifest;
-}
-
-async function readBackup(source: ByteSource): Promise<Backup> {
-  const entries = await listEntries(source);
   // Safari unzips downloads, and zipping the result again puts everything inside a directory.
-  const manifestEntry = entries.find(({ filename }) => filename.split('/').pop() === MANIFEST_PATH);
-  if (!manifestEntry) throw new BackupError('foreign');
-  const rootPath = manifestEntry.filename.slice(0, -MANIFEST_PATH.length);
-  const entriesByPath = new Map(entries.map((entry) => [entry.filename, entry]));
-
+  const rootPath = pathGroups[0]?.[0]?.replace(/[^/]+$/, '') ?? '';
+  const readImage = async (name: string, size: keyof PhotoBytes) => {
+    const bytes = await archive.readEntry(rootPath + getPhotoPath(name, size));
+    return bytes?.length ? bytes : undefined;
+  };
   return {
-    ...parseManifest(await readEntry(manifestEntry)),
+    recordCount: parts[0].recordCount,
+    bestScores: parts[0].bestScores,
+    readBatches: () => decodeBatches(parts),
     async readPhoto(name) {
-      const thumbnailEntry = entriesByPath.get(rootPath + getPhotoPath(name, 'thumbnail'));
-      return {
-        full: await readEntry(entriesByPath.get(rootPath + getPhotoPath(name, 'full'))),
-        thumbnail: thumbnailEntry && (await readEntry(thumbnailEntry)),
-      };
+      const full = await readImage(name, 'full');
+      return full && { full, thumbnail: await readImage(name, 'thumbnail') };
     },
   };
 }
 
-/** Verifies the manifest and every photo's checksum, one photo in memory at a time. Rejects with BackupError. */
-export async function openBackup(
-  source: ByteSource,
-  onProgress?: (fraction: number) => void,
-): Promise<Backup> {
-  try {
-    const backup = await readBackup(source);
-    for (const [
-      index,
-      {
-        find: { photoLocalUri },
-      },
-    ] of backup.records.entries()) {
-      if (photoLocalUri) await backup.readPhoto(photoLocalUri);
-      onProgress?.((index + 1) / backup.records.length);
-    }
-    return backup;
-  } catch (error) {
-    throw error instanceof BackupError ? error : new BackupError('damaged', error);
-  }
+/** Opens whatever is readable in a backup of any version. Rejects with BackupError if no record is. */
+export async function openBackup(source: ByteSource): Promise<Backup> {
+  const hasBackupStart = BACKUP_START.test(
+    String.fromCharCode(...(await source.read(0, BACKUP_START_BYTES))),
+  );
+  const archive = await openArchive(source);
+  let backup = await readBackup(archive);
+  if (hasBackupStart) backup ??= await readBackup(await scanArchive(source));
+  if (backup) return backup;
+  throw new BackupError(
+    hasBackupStart || groupManifestPaths(archive.paths).length > 0 ? 'damaged' : 'foreign',
+  );
 }

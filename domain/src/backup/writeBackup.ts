@@ -1,21 +1,28 @@
-import { Uint8ArrayReader, ZipWriter } from './zip.ts';
 import type { BackupRecord } from '../sync/index.ts';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  getPhotoPath,
-  MANIFEST_PATH,
-  type Manifest,
-  type PhotoBytes,
-} from './format.ts';
+import { CHUNK_BYTES, createChunkBuffer } from './bytes.ts';
+import { getManifestPath, getPhotoPath, splitIntoParts, type BestScores, type PhotoBytes } from './format.ts';
+import { encodeManifestPart } from './manifest.ts';
+import { Uint8ArrayReader, ZipWriter } from './zip.ts';
 
 interface BackupOptions {
   records: readonly BackupRecord[];
-  bestScores: Manifest['bestScores'];
+  bestScores: BestScores;
   /** Gives `undefined` for a missing photo. */
   readPhoto: (name: string, size: keyof PhotoBytes) => Promise<Uint8Array | undefined>;
-  write: (chunk: Uint8Array<ArrayBuffer>) => void;
+  write: (chunk: Uint8Array<ArrayBuffer>) => Promise<void> | void;
+  /** Called after each record. If it throws, the backup stops. */
   onProgress?: (fraction: number) => void;
+}
+
+function createBufferedStream(write: BackupOptions['write']): WritableStream<Uint8Array> {
+  const buffer = createChunkBuffer();
+  return new WritableStream({
+    async write(chunk) {
+      buffer.append(chunk);
+      if (buffer.getByteCount() >= CHUNK_BYTES) await write(buffer.drain());
+    },
+    close: () => write(buffer.drain()),
+  });
 }
 
 /** Streams a zip to `write`, holding one photo in memory at a time. */
@@ -25,30 +32,36 @@ export async function writeBackup({
   readPhoto,
   write,
   onProgress,
-}: BackupOptions): Promise<void> {
-  // JPEGs do not compress, so entries are stored.
-  const zip = new ZipWriter(new WritableStream({ write }), { level: 0, useWebWorkers: false });
-  const addPhoto = async (name: string, size: keyof PhotoBytes) => {
-    const bytes = await readPhoto(name, size);
-    if (bytes) await zip.add(getPhotoPath(name, size), new Uint8ArrayReader(bytes));
-    return bytes !== undefined;
+}: BackupOptions): Promise<{ missingPhotoCount: number }> {
+  const zip = new ZipWriter(createBufferedStream(write), {
+    // JPEGs do not compress.
+    level: 0,
+    // Puts each entry's size before its data, so that a truncated file can be read from the start.
+    dataDescriptor: false,
+    extendedTimestamp: false,
+    useWebWorkers: false,
+  });
+  const addManifest = async (isCopy: boolean) => {
+    for (const [index, partRecords] of splitIntoParts(records).entries()) {
+      const bytes = encodeManifestPart({ recordCount: records.length, bestScores, records: partRecords });
+      await zip.add(getManifestPath(index, isCopy), new Uint8ArrayReader(bytes));
+    }
+  };
+  const addPhoto = async (name: string) => {
+    const [full, thumbnail] = await Promise.all([readPhoto(name, 'full'), readPhoto(name, 'thumbnail')]);
+    if (!full) return false;
+    await zip.add(getPhotoPath(name, 'full'), new Uint8ArrayReader(full));
+    if (thumbnail) await zip.add(getPhotoPath(name, 'thumbnail'), new Uint8ArrayReader(thumbnail));
+    return true;
   };
 
-  const written: BackupRecord[] = [];
-  for (const record of records) {
-    const name = record.find.photoLocalUri;
-    const hasPhoto = name !== undefined && (await addPhoto(name, 'full'));
-    if (hasPhoto) await addPhoto(name, 'thumbnail');
-    written.push({ ...record, find: { ...record.find, photoLocalUri: hasPhoto ? name : undefined } });
-    onProgress?.(written.length / records.length);
+  let missingPhotoCount = 0;
+  await addManifest(false);
+  for (const [index, { find }] of records.entries()) {
+    if (find.photoLocalUri !== undefined && !(await addPhoto(find.photoLocalUri))) missingPhotoCount += 1;
+    onProgress?.((index + 1) / records.length);
   }
-
-  const manifest = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    records: written,
-    bestScores,
-  });
-  await zip.add(MANIFEST_PATH, new Uint8ArrayReader(new TextEncoder().encode(manifest)));
+  await addManifest(true);
   await zip.close();
+  return { missingPhotoCount };
 }

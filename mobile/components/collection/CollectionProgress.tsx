@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUnreadableFindCount } from '../../store';
 import { radii, spacing, surfaces } from '../../styles/tokens';
+import { BackupReminder } from '../backup/BackupReminder';
 import { Notice } from '../base/Notice';
 import { ProgressBar } from '../base/ProgressBar';
 import { Row } from '../base/Row';
@@ -29,6 +30,7 @@ export function CollectionProgress({ speciesCount, findCount }: { speciesCount: 
           message="Nothing has been deleted, and your other finds are fine. If you have a backup, restore it in Settings."
         />
       )}
+      <BackupReminder />
     </>
   );
 }

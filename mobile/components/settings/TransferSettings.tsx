@@ -1,69 +1,51 @@
-import { useTransfers, type TransferKind } from '../../hooks/useTransfers';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectUnreadableFindCount } from '../../store';
-import { Notice } from '../base/Notice';
-import { formatFindCount } from '../find/labels';
+import { useState } from 'react';
+import { showToast } from '../../hooks/showToast';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectFinds, selectTransfer } from '../../store';
+import { exportFinds } from '../../store/transfer/exportFinds';
+import { BackupSettings } from '../backup/BackupSettings';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
-const ROWS = {
-  backup: {
-    icon: 'archive-arrow-down-outline',
-    title: 'Save a backup',
-    description: 'Finds, photos and best scores in one file',
-  },
-  restore: {
-    icon: 'backup-restore',
-    title: 'Restore a backup',
-    description: 'Adds to your finds, without duplicates',
-  },
-  csv: { icon: 'table-large', title: 'Export as CSV', description: 'For spreadsheets and iRecord' },
-  geojson: {
+const EXPORT_ROWS = [
+  { format: 'csv', icon: 'table-large', title: 'Export as CSV', description: 'For spreadsheets and iRecord' },
+  {
+    format: 'geojson',
     icon: 'map-marker-multiple-outline',
     title: 'Export as GeoJSON',
     description: 'For mapping tools such as QGIS',
   },
-} as const;
+] as const;
+
+type ExportFormat = (typeof EXPORT_ROWS)[number]['format'];
 
 export function TransferSettings() {
-  const unreadableCount = useAppSelector(selectUnreadableFindCount);
-  const { transfer, startTransfer } = useTransfers();
+  const dispatch = useAppDispatch();
+  const hasFinds = useAppSelector((state) => selectFinds(state).length > 0);
+  const transferKind = useAppSelector((state) => selectTransfer(state)?.kind);
+  const { runAction, isRunning } = useExclusiveAction();
+  const [activeFormat, setActiveFormat] = useState<ExportFormat>();
 
-  function renderRow(kind: TransferKind) {
-    const isRunning = transfer?.kind === kind;
-    const description =
-      isRunning && transfer.percent !== undefined
-        ? `${transfer.percent}% done. Keep Leafmark open.`
-        : ROWS[kind].description;
-    return (
-      <SettingsRow
-        {...ROWS[kind]}
-        description={description}
-        loading={isRunning}
-        onPress={() => startTransfer(kind)}
-      />
-    );
+  async function runExport(format: ExportFormat): Promise<void> {
+    setActiveFormat(format);
+    if (transferKind) showToast('error', `A ${transferKind} is running`, 'Export when it has finished.');
+    else if (hasFinds) await dispatch(exportFinds(format));
+    else showToast('error', 'Nothing to export yet', 'Identify a leaf to start your collection.');
   }
 
   return (
     <>
-      <SettingsGroup
-        title="Backup"
-        footnote="Finds you haven’t shared are only on this device. Keep a backup somewhere else."
-      >
-        {unreadableCount > 0 && (
-          <Notice
-            tone="warning"
-            title={`${formatFindCount(unreadableCount)} couldn’t be read`}
-            message="Nothing has been deleted, but new backups and exports leave out what can’t be read. If you have an earlier backup, restore it."
-          />
-        )}
-        {renderRow('backup')}
-        {renderRow('restore')}
-      </SettingsGroup>
+      <BackupSettings />
       <SettingsGroup title="Export" footnote="Exports and backups include exact positions, labels and notes.">
-        {renderRow('csv')}
-        {renderRow('geojson')}
+        {EXPORT_ROWS.map(({ format, ...row }) => (
+          <SettingsRow
+            key={format}
+            {...row}
+            loading={isRunning && activeFormat === format}
+            onPress={() => runAction(() => runExport(format))}
+          />
+        ))}
       </SettingsGroup>
     </>
   );

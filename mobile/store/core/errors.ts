@@ -7,8 +7,11 @@ const STORE_ERROR_MESSAGES = {
   emailInvalid: 'Enter an email address, like name@example.com.',
   codeInvalid: 'Enter the six digits from the email.',
   exportFailed: 'The file could not be made. Your device may be out of space: free some and try again.',
+  fileUnreadable:
+    'That file could not be opened. Check that it has finished downloading and that your device has free space.',
   backupForeign: 'That file is not a Leafmark backup. Nothing has been changed.',
-  backupDamaged: 'That backup is damaged or incomplete. Nothing has been changed.',
+  backupDamaged:
+    'That backup is damaged or incomplete, and none of its finds can be read. Nothing has been changed.',
   backupTooNew: 'That backup was made by a newer Leafmark. Update the app, then try again.',
   restoreIncomplete:
     'The restore stopped part way. Your device may be out of space: free some and restore again to finish.',

@@ -8,32 +8,51 @@ function listPhotoNames(records: StoredRecords = []): string[] {
   return records.flatMap(({ find }) => find?.photoLocalUri ?? []);
 }
 
-function removeUnusedPhotos(findId: string, names: readonly string[]): FindsThunk {
+function removeUnusedPhotos(namesByFindId: readonly (readonly [string, string[]])[]): FindsThunk {
   return async (dispatch, _getState, { storage, photoStorage }) => {
-    const [text] = await storage.read([getFindKey(findId)]);
-    const records = decodeRecords(findId, text);
-    // The photos of an undecodable record are kept with it.
-    const unusedNames = records ? names.filter((name) => !listPhotoNames(records).includes(name)) : [];
+    if (namesByFindId.length === 0) return;
+    const texts = await storage.read(namesByFindId.map(([findId]) => getFindKey(findId)));
+    const unusedNames = namesByFindId.flatMap(([findId, names], index) => {
+      const records = decodeRecords(findId, texts[index]);
+      // The photos of an undecodable record are kept with it.
+      return records ? names.filter((name) => !listPhotoNames(records).includes(name)) : [];
+    });
     for (const name of unusedNames) await photoStorage.remove(name);
     if (unusedNames.length > 0) await dispatch(flushUnsavedValues());
   };
 }
 
 /**
- * Runs a `task` during which a Find's photo may exist without its record: a capture, a restore or an undo
- * window. No tab removes its photos meanwhile. Afterwards those that it had, and `addedName`, are removed
- * unless a stored record refers to them.
+ * Runs a `task` during which photos may exist without their records: a capture, a restore or an undo window.
+ * `addedNames` maps each Find's id to the photo that `task` may add. No tab removes those Finds' photos
+ * meanwhile. Afterwards the added and the earlier photos are removed unless a stored record refers to them.
  */
+export function runWithPhotoLocks<T>(
+  addedNames: ReadonlyMap<string, string | undefined>,
+  task: () => Promise<T>,
+): FindsThunk<T> {
+  return (dispatch, getState, { locks, logError }) => {
+    // Sorted, so that two callers cannot deadlock.
+    const findIds = [...addedNames.keys()].sort();
+    const listNames = (findId: string) =>
+      listPhotoNames(getState().finds.storedRecords.get(findId)).concat(addedNames.get(findId) ?? []);
+    const acquireLocks = (index: number): Promise<T> => {
+      if (index < findIds.length)
+        return locks.runExclusive(`photo:${findIds[index]}`, () => acquireLocks(index + 1));
+      const namesByFindId = findIds.map((findId) => [findId, listNames(findId)] as const);
+      return task().finally(() => dispatch(removeUnusedPhotos(namesByFindId)).catch(logError));
+    };
+    return acquireLocks(0);
+  };
+}
+
+/** `runWithPhotoLocks` for one Find. */
 export function runWithPhotoLock<T>(
   findId: string,
   task: () => Promise<T>,
   addedName?: string,
 ): FindsThunk<T> {
-  return (dispatch, getState, { locks, logError }) =>
-    locks.runExclusive(`photo:${findId}`, () => {
-      const names = listPhotoNames(getState().finds.storedRecords.get(findId)).concat(addedName ?? []);
-      return task().finally(() => dispatch(removeUnusedPhotos(findId, names)).catch(logError));
-    });
+  return runWithPhotoLocks(new Map([[findId, addedName]]), task);
 }
 
 export function removeOrphanPhotos(): FindsThunk {

@@ -69,7 +69,7 @@ export function deleteAllData(): SharingThunk {
       await dispatch(updateStoredRecords(findIds, (records) => eraseRecords(records, userId)));
     });
     await dispatch(removeOrphanPhotos()).catch(throwStorageError);
-    deleteAllTemporaryFiles();
+    await deleteAllTemporaryFiles();
     await dispatch(flushUnsavedValues());
   };
 }

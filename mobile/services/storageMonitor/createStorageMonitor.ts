@@ -1,0 +1,5 @@
+import type { StorageMonitor } from './types';
+
+export function createStorageMonitor(): StorageMonitor | undefined {
+  return undefined;
+}
