@@ -1,13 +1,22 @@
-import { GAME_IDS } from '@leafmark/domain/games';
+import { GAME_IDS, getLastPoolId, type PoolId } from '@leafmark/domain/games';
+import { useState } from 'react';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { GameCard } from '../components/games/GameCard';
+import { PoolChooser } from '../components/games/PoolChooser';
+import { useFoundSpeciesIds } from '../hooks/useFoundSpeciesIds';
+import { useAppSelector } from '../hooks/useStore';
 import { sizes } from '../styles/tokens';
 
 export function GamesScreen() {
+  const lastPoolId = useAppSelector((state) => getLastPoolId(state.games.bestScores));
+  const [poolId = lastPoolId, setPoolId] = useState<PoolId>();
+  const foundCount = useFoundSpeciesIds().size;
+
   return (
     <ScrollScreen title="Games" background="woodland" maxWidth={sizes.sheetWidth}>
+      <PoolChooser poolId={poolId} foundCount={foundCount} onChange={setPoolId} />
       {GAME_IDS.map((gameId) => (
-        <GameCard key={gameId} gameId={gameId} />
+        <GameCard key={gameId} gameId={gameId} poolId={poolId} disabled={poolId === 'mine' && foundCount === 0} />
       ))}
     </ScrollScreen>
   );

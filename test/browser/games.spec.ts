@@ -1,5 +1,5 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { getGuideEntry } from '@leafmark/domain/guide';
+import { getGuideEntry, isCommon } from '@leafmark/domain/guide';
 import type { Locator, Page } from '@playwright/test';
 import { pressButton, waitForServiceWorker } from './actions.ts';
 import { expect, test } from './fixtures.ts';
@@ -103,6 +103,52 @@ test('the next round is preloaded, and no label names the answer', async ({ page
   await expect(page.getByRole('img', { name: /^Fruit\. / })).toBeVisible();
   expect(await page.getByRole('main').ariaSnapshot()).not.toContain(preloadedSpecies.commonName);
 });
+
+test('a new player meets only common trees, and each choice of trees has its own best score', async ({ page }) => {
+  await page.goto('/games');
+  await expect(page.getByRole('radio', { name: 'Common trees' })).toBeChecked();
+  await pressButton(page, 'Play Name that leaf');
+  expect((await playGame(page, 3)).filter(({ id }) => !isCommon(id))).toEqual([]);
+  await pressButton(page, 'Back');
+
+  const card = page.getByTestId('game-nameLeaf');
+  await expect(card).toContainText('7 / 10');
+  await page.getByRole('radio', { name: 'All trees' }).click();
+  await expect(card).toContainText('None yet');
+  await page.getByRole('radio', { name: 'My trees' }).click();
+  await expect(card.getByRole('button')).toBeDisabled();
+});
+
+test('"My trees" starts with a found tree, and Back asks before discarding the game', async ({ page }) => {
+  await page.goto('/species/ginkgo-biloba');
+  await pressButton(page, 'Add a find');
+  await pressButton(page, 'No, add without a pin');
+  await page.waitForURL(/\/find\//);
+  await page.goto('/games');
+  await page.getByRole('radio', { name: 'My trees' }).click();
+  await pressButton(page, 'Play Name that leaf');
+  await pressButton(page, 'Ginkgo');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep playing');
+  await expect(page.getByText('Score 1')).toBeVisible();
+  await page.goBack();
+  await pressButton(page, 'Leave game');
+  await expect(page.getByTestId('game-nameLeaf')).toBeVisible();
+  await expect(page).toHaveURL(/\/games$/);
+});
+
+for (const viewport of [{ width: 390, height: 844 }, { width: 375, height: 667 }, { width: 320, height: 568 }]) {
+  test(`feedback leaves the question and its options in view at ${viewport.width} wide`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await page.goto('/play/matchPart');
+    await page.getByTestId('game-option').last().click();
+    await expect(page.getByText(/^(Right!|Not quite\.) It’s/)).toBeInViewport();
+    const question = [page.getByText('Which leaf goes with'), page.getByTestId('game-picture')];
+    for (const element of [...question, ...(await page.getByTestId('game-option').all())])
+      await expect(element).toBeInViewport({ ratio: 0.99 });
+  });
+}
 
 test('a link to an unknown game says so', async ({ page }) => {
   await page.goto('/play/chess');

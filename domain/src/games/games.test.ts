@@ -2,6 +2,7 @@ import Alea from 'alea';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getGenus, getSpecies, SPECIES } from '../catalogue/index.ts';
+import { isCommon } from '../guide/index.ts';
 import { getContrast, MIN_CONTRAST } from './contrast.ts';
 import {
   advanceRound,
@@ -9,9 +10,11 @@ import {
   createGame,
   describePicture,
   GAME_IDS,
+  getLastPoolId,
   getMissedSpeciesIds,
   getRoundLesson,
   getScore,
+  getScoreKey,
 } from './index.ts';
 
 const SUBJECTS = ['foliage', 'fruit', 'bark'] as const;
@@ -21,16 +24,13 @@ const missCountsArbitrary = fc.dictionary(
 );
 
 const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;
+const createSeededGame = (settings, seed = 1) => createGame({ poolId: 'all', foundIds: [], missCounts: {}, ...settings }, Alea(seed));
 const createGames = (gameId, missCounts = {}) =>
-  Array.from({ length: 30 }, (_, seed) => createGame(gameId, missCounts, Alea(seed)));
+  Array.from({ length: 30 }, (_, seed) => createSeededGame({ gameId, missCounts }, seed));
 
-describe.each(GAME_IDS)('%s', (gameId) => {
-  it('has ten rounds of four options, no repeated species and one defensible answer', () => {
-    fc.assert(
-      fc.property(fc.integer(), missCountsArbitrary, (seed, missCounts) => {
-        const { rounds } = createGame(gameId, missCounts, Alea(seed));
-        expect(rounds.map(({ optionIds }) => optionIds.length)).toEqual(Array(10).fill(4));
-        expect(new Set(rounds.flatMap(({ optionIds }) => optionIds)).size).toBe(40);
+function expectFairRounds(rounds) {
+expect(rounds.map(({ optionIds }) => new Set(optionIds).size)).toEqual(Array(10).fill(4));
+expect(new Set(rounds.map(({ speciesId }) => speciesId)).size).toBe(10);
         for (const { speciesId, subject, optionIds } of rounds) {
           expect(optionIds).toContain(speciesId);
           for (const optionId of optionIds.filter((id) => id !== speciesId)) {
@@ -39,8 +39,37 @@ describe.each(GAME_IDS)('%s', (gameId) => {
             expect(describePicture(optionId, 'foliage')).not.toBe(describePicture(speciesId, 'foliage'));
           }
         }
+}
+
+describe.each(GAME_IDS)('%s', (gameId) => {
+  it('has ten rounds of four options, no repeated species and one defensible answer', () => {
+    fc.assert(
+      fc.property(fc.integer(), missCountsArbitrary, (seed, missCounts) => {
+        const { rounds } = createSeededGame({ gameId, missCounts }, seed);
+        expect(new Set(rounds.flatMap(({ optionIds }) => optionIds)).size).toBe(40);
+        expectFairRounds(rounds);
       }),
       { seed: 6, numRuns: 40 },
+    );
+  });
+
+  it('shows only common trees in the common pool', () => {
+    for (let seed = 0; seed < 20; seed += 1) {
+      const { rounds } = createSeededGame({ gameId, poolId: 'common', foundIds: ['nothofagus-obliqua'] }, seed);
+      expectFairRounds(rounds);
+      expect(rounds.flatMap(({ optionIds }) => optionIds).filter((id) => !isCommon(id))).toEqual([]);
+    }
+  });
+
+  it('asks about the player’s trees, and about common ones only when those run out', () => {
+    fc.assert(
+      fc.property(fc.integer(), fc.subarray(SPECIES.map(({ id }) => id), { maxLength: 15 }), (seed, foundIds) => {
+        const { rounds } = createSeededGame({ gameId, poolId: 'mine', foundIds: [...foundIds, 'retired-species'] }, seed);
+        expectFairRounds(rounds);
+        const otherIds = rounds.map(({ speciesId }) => speciesId).filter((id) => !foundIds.includes(id));
+        expect(otherIds.map(isCommon)).toEqual(Array(Math.max(0, 10 - foundIds.length)).fill(true));
+      }),
+      { seed: 6, numRuns: 30 },
     );
   });
 
@@ -74,7 +103,7 @@ describe.each(GAME_IDS)('%s', (gameId) => {
 });
 
 it('shows both fruit and bark in "Match the part"', () => {
-  expect(new Set(createGame('matchPart', {}, Alea(1)).rounds.map(({ subject }) => subject))).toEqual(
+  expect(new Set(createSeededGame({ gameId: 'matchPart' }).rounds.map(({ subject }) => subject))).toEqual(
     new Set(['fruit', 'bark']),
   );
 });
@@ -113,7 +142,7 @@ it('describes every picture without its name, and has a lesson for it', () => {
 });
 
 it('counts only the first answer of a round and never skips a round', () => {
-  const initialGame = createGame('nameLeaf', {}, Alea(1));
+  const initialGame = createSeededGame({ gameId: 'nameLeaf' });
   const [first, second] = initialGame.rounds;
   const wrongId = first.optionIds.find((id) => id !== first.speciesId);
   let game = answerRound(answerRound(initialGame, wrongId), first.speciesId);
@@ -122,4 +151,12 @@ it('counts only the first answer of a round and never skips a round', () => {
   expect(game.roundIndex).toBe(1);
   expect(getScore(game)).toBe(1);
   expect(getMissedSpeciesIds(game)).toEqual([first.speciesId]);
+});
+
+it('keeps the scores of 1.0.0 under all trees, and starts a new player on common trees', () => {
+  const storedScores = { nameLeaf: { best: 8, playedAt: '2026-06-01T10:00:00.000Z' } };
+  expect(storedScores[getScoreKey('nameLeaf', 'all')].best).toBe(8);
+  expect(getLastPoolId(storedScores)).toBe('all');
+  expect(getLastPoolId({})).toBe('common');
+  expect(getLastPoolId({ ...storedScores, [getScoreKey('matchPart', 'mine')]: { playedAt: '2026-06-02T10:00:00.000Z' } })).toBe('mine');
 });

@@ -1,4 +1,4 @@
-import { ROUND_COUNT, type GameId, type Subject } from '@leafmark/domain/games';
+import { getScoreKey, ROUND_COUNT, type GameId, type PoolId, type Subject } from '@leafmark/domain/games';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
@@ -25,9 +25,15 @@ const COVER_PICTURES: Record<GameId, [speciesId: string, subject: Subject][]> = 
   ],
 };
 
-export function GameCard({ gameId }: { gameId: GameId }) {
+interface GameCardProps {
+  gameId: GameId;
+  poolId: PoolId;
+  disabled: boolean;
+}
+
+export function GameCard({ gameId, poolId, disabled }: GameCardProps) {
   const navigation = useNavigation();
-  const bestScore = useAppSelector((state) => selectBestScore(state, gameId));
+  const bestScore = useAppSelector((state) => selectBestScore(state, getScoreKey(gameId, poolId)));
   const { title, summary } = GAME_LABELS[gameId];
 
   return (
@@ -52,7 +58,8 @@ export function GameCard({ gameId }: { gameId: GameId }) {
           label="Play"
           accessibilityLabel={`Play ${title}`}
           icon="play"
-          onPress={() => navigation.navigate('Game', { gameId })}
+          disabled={disabled}
+onPress={() => navigation.navigate('Game', { gameId, poolId })}
           style={styles.playButton}
         />
       </Row>
@@ -62,6 +69,6 @@ export function GameCard({ gameId }: { gameId: GameId }) {
 
 const styles = StyleSheet.create({
   cover: { flexDirection: 'row', gap: spacing.sm },
-  picture: { flex: 1, aspectRatio: 1 },
+  picture: { flex: 1, aspectRatio: 1.5 },
   playButton: { flexGrow: 2 },
 });

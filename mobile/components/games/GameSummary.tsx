@@ -1,5 +1,5 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { getMissedSpeciesIds, getScore, ROUND_COUNT, type Game, type GameId } from '@leafmark/domain/games';
+import { getMissedSpeciesIds, getScore, getScoreKey, ROUND_COUNT, type Game, type GameId, type PoolId } from '@leafmark/domain/games';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -15,7 +15,7 @@ import { StatTile } from '../base/StatTile';
 import { Text } from '../base/Text';
 import { SpeciesRow } from '../guide/SpeciesRow';
 import { GameProgress } from './GameProgress';
-import { GAME_LABELS } from './labels';
+import { GAME_LABELS, POOL_LABELS } from './labels';
 
 function describeScore(score: number): string {
   if (score === ROUND_COUNT) return 'Every one right!';
@@ -25,14 +25,15 @@ function describeScore(score: number): string {
 
 interface GameSummaryProps {
   gameId: GameId;
+  poolId: PoolId;
   game: Game;
   isNewBest: boolean;
   onRestart: () => void;
 }
 
-export function GameSummary({ gameId, game, isNewBest, onRestart }: GameSummaryProps) {
+export function GameSummary({ gameId, poolId, game, isNewBest, onRestart }: GameSummaryProps) {
   const navigation = useNavigation();
-  const bestScore = useAppSelector((state) => selectBestScore(state, gameId));
+  const bestScore = useAppSelector((state) => selectBestScore(state, getScoreKey(gameId, poolId)));
   const score = getScore(game);
   const missedIds = getMissedSpeciesIds(game);
   const heading = isNewBest ? 'New best score!' : describeScore(score);
@@ -45,6 +46,7 @@ export function GameSummary({ gameId, game, isNewBest, onRestart }: GameSummaryP
         <Text role="heading" aria-level={2} variant="panelTitle" centered>
           {heading}
         </Text>
+        <Text variant="label" centered>{POOL_LABELS[poolId]}</Text>
         <GameProgress game={game} />
         <Row>
           <StatTile value={`${score} / ${ROUND_COUNT}`} label="Your score" />

@@ -14,18 +14,18 @@ const VERDICTS = {
 
 interface OptionButtonProps {
   speciesId: string;
-  /** Shows the foliage at this height, and the name only after the answer. Omit it to show the name alone. */
-  pictureHeight?: number;
+  /** Shows the foliage, and the name only after the answer. */
+  isPicture: boolean;
   isAnswered: boolean;
   verdict?: keyof typeof VERDICTS;
   onPress: () => void;
 }
 
-export function OptionButton({ speciesId, pictureHeight, isAnswered, verdict, onPress }: OptionButtonProps) {
+export function OptionButton({ speciesId, isPicture, isAnswered, verdict, onPress }: OptionButtonProps) {
   const { commonName } = getSpecies(speciesId);
   const mark = verdict && VERDICTS[verdict];
   const label =
-    pictureHeight === undefined || isAnswered ? commonName : describePicture(speciesId, 'foliage');
+    !isPicture || isAnswered ? commonName : describePicture(speciesId, 'foliage');
 
   return (
     <SpringPressable
@@ -36,16 +36,16 @@ export function OptionButton({ speciesId, pictureHeight, isAnswered, verdict, on
       style={[
         styles.option,
         mark && { borderColor: mark.tone.text, backgroundColor: mark.tone.fill },
-        pictureHeight !== undefined && styles.pictureOption,
+        isPicture && styles.pictureOption,
       ]}
     >
-      {pictureHeight === undefined ? (
+      {!isPicture ? (
         <Text variant="button" color={isAnswered && !mark ? 'textPlaceholder' : 'heading'} centered>
           {commonName}
         </Text>
       ) : (
         <>
-          <SpeciesImage speciesId={speciesId} style={{ height: pictureHeight }} />
+          <SpeciesImage speciesId={speciesId} style={styles.picture} />
           {isAnswered && (
             <View style={[styles.caption, mark && { backgroundColor: mark.tone.text }]}>
               <Text variant="chip" color={mark ? 'onDark' : 'heading'} centered>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   pictureOption: { padding: 0, backgroundColor: colors.paper },
+  picture: { flexGrow: 1 },
   caption: {
     position: 'absolute',
     bottom: 0,

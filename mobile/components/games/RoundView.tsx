@@ -2,7 +2,6 @@ import { describePicture, getScore, ROUND_COUNT, type Game, type Round } from '@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Row } from '../base/Row';
@@ -15,29 +14,9 @@ import { RoundFeedback } from './RoundFeedback';
 import { RoundPreloader } from './RoundPreloader';
 import { SubjectImage } from './SubjectImage';
 
-const STATUS_HEIGHT = 110;
-const NAME_OPTIONS_HEIGHT = 140;
-const FEEDBACK_HEIGHT = 205;
-/** The feedback scrolls into view where leaving room for it would give the question less than this. */
-const COMFORTABLE_HEIGHTS = { names: 400, pictures: 520 };
-
-/** Sizes the pictures so that the question and all four options fit the window. */
-function usePictureHeights(hasPictureOptions: boolean) {
-  const { height } = useWindowDimensions();
-  const { contentPadding, contentWidth } = useScreenLayout(sizes.sheetWidth);
-  const freeHeight = Math.max(
-    300,
-    height - contentPadding.paddingTop - contentPadding.paddingBottom - STATUS_HEIGHT,
-  );
-  const comfortableHeight = COMFORTABLE_HEIGHTS[hasPictureOptions ? 'pictures' : 'names'];
-  const questionHeight = Math.max(Math.min(freeHeight, comfortableHeight), freeHeight - FEEDBACK_HEIGHT);
-  return hasPictureOptions
-    ? {
-        subjectHeight: Math.min(contentWidth, questionHeight * 0.4),
-        optionHeight: Math.min(contentWidth / 2, questionHeight * 0.28),
-      }
-    : { subjectHeight: Math.min(contentWidth, questionHeight - NAME_OPTIONS_HEIGHT) };
-}
+/** Fractions of the window's height. Below these the pictures take the free space, so feedback never hides them. */
+const MAX_HEIGHT_RATIOS = { foliageSubject: 0.34, partSubject: 0.25, optionRow: 0.18 };
+const MIN_PICTURE_HEIGHT = 64;
 
 interface RoundViewProps {
   title: string;
@@ -49,9 +28,10 @@ interface RoundViewProps {
 
 export function RoundView({ title, game, round, onChoose, onContinue }: RoundViewProps) {
   const { speciesId, subject, optionIds } = round;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const hasPictureOptions = subject !== 'foliage';
-  const { subjectHeight, optionHeight } = usePictureHeights(hasPictureOptions);
+  const maxSubjectHeight = height * MAX_HEIGHT_RATIOS[hasPictureOptions ? 'partSubject' : 'foliageSubject'];
+  const optionRows = fontScale > 1.3 && !hasPictureOptions ? optionIds.map((id) => [id]) : [optionIds.slice(0, 2), optionIds.slice(2)];
   const choiceId = game.choiceIds[game.roundIndex];
   const isAnswered = choiceId !== undefined;
   const nextRound = game.rounds[game.roundIndex + 1];
@@ -86,39 +66,28 @@ export function RoundView({ title, game, round, onChoose, onContinue }: RoundVie
           {SUBJECT_PROMPTS[subject]}
         </Text>
       </View>
-      <View key={speciesId} testID="game-picture">
-        <SubjectImage
-          speciesId={speciesId}
-          subject={subject}
-          size="full"
-          label={pictureLabel}
-          style={[
-            styles.picture,
-            { height: subjectHeight, width: subject === 'bark' ? subjectHeight : '100%' },
-          ]}
-        />
-      </View>
-      <Row>
-        {optionIds.map((optionId) => (
-          <View
-            key={optionId}
-            style={fontScale > 1.3 && !hasPictureOptions ? styles.fullCell : styles.halfCell}
-          >
-            <OptionButton
-              speciesId={optionId}
-              pictureHeight={optionHeight}
-              isAnswered={isAnswered}
-              verdict={getVerdict(optionId)}
-              onPress={() => onChoose(optionId)}
-            />
+      <View key={speciesId} style={styles.question}>
+        <View testID="game-picture" style={[styles.subject, { maxHeight: maxSubjectHeight }]}>
+          <View style={StyleSheet.absoluteFill}>
+            <SubjectImage speciesId={speciesId} subject={subject} size="full" label={pictureLabel}
+              style={[styles.picture, subject === 'bark' ? styles.squarePicture : styles.widePicture]} />
+          </View>
+        </View>
+        {optionRows.map((rowIds) => (
+          <View key={rowIds[0]} style={[styles.optionRow, hasPictureOptions && { flexGrow: 2, maxHeight: height * MAX_HEIGHT_RATIOS.optionRow }]}>
+            {rowIds.map((optionId) => (
+              <View key={optionId} style={styles.cell}>
+                <OptionButton speciesId={optionId} isPicture={hasPictureOptions} isAnswered={isAnswered} verdict={getVerdict(optionId)} onPress={() => onChoose(optionId)} />
+              </View>
+            ))}
           </View>
         ))}
-      </Row>
-      {isAnswered && (
-        <View role="alert" onLayout={() => scrollRef.current?.scrollToEnd()}>
-          <RoundFeedback round={round} choiceId={choiceId} />
-        </View>
-      )}
+        {isAnswered && (
+          <View role="alert">
+            <RoundFeedback round={round} choiceId={choiceId} />
+          </View>
+        )}
+      </View>
       {nextRound && <RoundPreloader key={nextRound.speciesId} round={nextRound} />}
     </ScrollScreen>
   );
@@ -127,7 +96,11 @@ export function RoundView({ title, game, round, onChoose, onContinue }: RoundVie
 const styles = StyleSheet.create({
   status: { gap: spacing.sm },
   counters: { justifyContent: 'space-between' },
-  picture: { alignSelf: 'center', borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border },
-  halfCell: { flexGrow: 1, flexBasis: '40%' },
-  fullCell: { width: '100%' },
+  question: { flexGrow: 1, gap: spacing.sm },
+  subject: { flexGrow: 3, flexBasis: MIN_PICTURE_HEIGHT },
+  picture: { height: '100%', alignSelf: 'center', borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border },
+  squarePicture: { aspectRatio: 1 },
+  widePicture: { width: '100%' },
+  optionRow: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
 });

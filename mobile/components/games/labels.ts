@@ -1,4 +1,4 @@
-import type { GameId, Subject } from '@leafmark/domain/games';
+import type { GameId, PoolId, Subject } from '@leafmark/domain/games';
 
 export const GAME_LABELS: Record<GameId, { title: string; summary: string }> = {
   nameLeaf: { title: 'Name that leaf', summary: 'One leaf, four names. It starts easy and gets harder.' },
@@ -7,6 +7,8 @@ export const GAME_LABELS: Record<GameId, { title: string; summary: string }> = {
     summary: 'See a fruit or some bark, and pick the leaf from the same tree.',
   },
 };
+
+export const POOL_LABELS: Record<PoolId, string> = { common: 'Common trees', mine: 'My trees', all: 'All trees' };
 
 export const SUBJECT_PROMPTS: Record<Subject, string> = {
   foliage: 'Which tree is this from?',
