@@ -1,4 +1,4 @@
-import { isSpeciesId } from '@leafmark/domain/catalogue';
+import { getSpecies, isPoisonous, isSpeciesId } from '@leafmark/domain/catalogue';
 import { compareSpecies } from '@leafmark/domain/compare';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NotFoundScreen } from '../components/base/NotFoundScreen';
@@ -6,7 +6,9 @@ import { Screen } from '../components/base/Screen';
 import { Columns } from '../components/compare/Columns';
 import { ComparisonSummary, HabitatComparison } from '../components/compare/ComparisonSummary';
 import { PartSection } from '../components/compare/PartSection';
+import { SpeciesLinks } from '../components/compare/SpeciesLinks';
 import { SpeciesSelectors } from '../components/compare/SpeciesSelectors';
+import { SpeciesWarning } from '../components/guide/SpeciesWarning';
 import { PhotoHero } from '../components/identify/PhotoHero';
 import { ChooseSpeciesButton } from '../components/identify/ChooseSpeciesButton';
 import { useScreenLayout } from '../hooks/useScreenLayout';
@@ -50,7 +52,11 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingHorizontal }, !find && { paddingBottom }]}
       >
+        <SpeciesLinks speciesIds={speciesIds} findId={find?.id} />
         <ComparisonSummary speciesIds={speciesIds} />
+        {[...new Set(speciesIds)].map(getSpecies).filter(isPoisonous).map((species) => (
+          <SpeciesWarning key={species.id} species={species} showsName />
+        ))}
         {compareSpecies(speciesIds).map((comparison) => (
           <PartSection key={comparison.parts[0]} speciesIds={speciesIds} comparison={comparison} />
         ))}

@@ -1,13 +1,15 @@
-import { getSpecies, isSpeciesId } from '@leafmark/domain/catalogue';
+import { BROADLEAF_PARTS, getEquivalentPart, getSpecies, getSpeciesParts, isSpeciesId } from '@leafmark/domain/catalogue';
 import { StyleSheet, View } from 'react-native';
 import { BelowFold } from '../components/base/BelowFold';
 import { NotFoundScreen } from '../components/base/NotFoundScreen';
+import { Row } from '../components/base/Row';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { Text } from '../components/base/Text';
 import { SpeciesFinds } from '../components/collection/SpeciesFinds';
 import { AddFindButton } from '../components/guide/AddFindButton';
 import { LookAlikes } from '../components/guide/LookAlikes';
 import { PlateCarousel } from '../components/guide/PlateCarousel';
+import { PoisonMark } from '../components/guide/PoisonMark';
 import { SpeciesFacts } from '../components/guide/SpeciesFacts';
 import { SpeciesPhotos } from '../components/guide/SpeciesPhotos';
 import { ChooseSpeciesButton } from '../components/identify/ChooseSpeciesButton';
@@ -15,7 +17,7 @@ import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
 
 export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>) {
-  const { speciesId, findId } = route.params;
+  const { speciesId, findId, part } = route.params;
   if (!isSpeciesId(speciesId))
     return (
       <NotFoundScreen
@@ -25,6 +27,7 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
     );
 
   const species = getSpecies(speciesId);
+  const knownPart = [...BROADLEAF_PARTS, ...getSpeciesParts(species)].find((candidate) => candidate === part);
   const footer =
     findId === undefined ? (
       <AddFindButton speciesId={speciesId} />
@@ -32,15 +35,18 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
       <ChooseSpeciesButton speciesId={speciesId} findId={findId} />
     );
   return (
-    <ScrollScreen key={speciesId} title="Field guide" footer={footer}>
+    <ScrollScreen key={speciesId} title={species.commonName} footer={footer}>
       <View style={styles.names}>
         <Text variant="eyebrow">{species.family}</Text>
-        <Text variant="panelTitle">{species.commonName}</Text>
+        <Row style={styles.title}>
+        <Text variant="panelTitle" style={styles.name}>{species.commonName}</Text>
+        <View><PoisonMark speciesId={speciesId} /></View>
+        </Row>
         <Text variant="scientific" selectable>
           {species.scientificName}
         </Text>
       </View>
-      <PlateCarousel species={species} />
+      <PlateCarousel key={part} species={species} initialPart={getEquivalentPart(species, knownPart ?? 'leaf')} />
       <BelowFold>
         <SpeciesFacts species={species} />
         <LookAlikes speciesId={speciesId} findId={findId} />
@@ -51,4 +57,4 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
   );
 }
 
-const styles = StyleSheet.create({ names: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ names: { paddingHorizontal: spacing.xs }, title: { alignItems: 'center', rowGap: 0 }, name: { flexShrink: 1 } });

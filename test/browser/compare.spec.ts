@@ -9,7 +9,7 @@ test('Compare opens from a look-alike, calls out differences and swaps a species
   await expect(screen).toContainText(findDifference('quercus-robur', 'quercus-petraea')!);
   await expect(screen.getByRole('heading', { level: 2 })).toContainText([
     'Leaf',
-    'Petiole',
+    'Twig',
     'Fruit',
     'Bark',
     'Flower',
@@ -28,6 +28,18 @@ test('Compare opens from a look-alike, calls out differences and swaps a species
   await page.getByRole('dialog').getByText('Scots pine').click();
   await expect(page).toHaveURL('/compare/quercus-robur/pinus-sylvestris');
   await expect(page.getByRole('heading', { name: 'Fruit and cone' })).toBeVisible();
+});
+
+test('Compare warns which of two chestnuts is poisonous, and links to both', async ({ page }) => {
+  await page.goto('/compare/aesculus-hippocastanum/castanea-sativa');
+  await expect(page.getByText('Poisonous', { exact: true })).toBeInViewport();
+  await expect(page.getByText(/Never mistake conkers/)).toBeVisible();
+
+  for (const [name, speciesId] of [['Horse chestnut', 'aesculus-hippocastanum'], ['Sweet chestnut', 'castanea-sativa']]) {
+    await pressButton(page, `Guide page for ${name}`);
+    await expect(page).toHaveURL(`/species/${speciesId}`);
+    await pressButton(page, 'Back');
+  }
 });
 
 test('from Results, the photo stays in view and either species can be confirmed', async ({

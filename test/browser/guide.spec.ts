@@ -73,6 +73,61 @@ test('the carousel swipes, and a plate zooms full screen by double tap and by pi
   }
 });
 
+test('a search by what one sees shows that part, and opens the species at its plate', async ({ page }) => {
+  await page.goto('/guide');
+  await page.getByRole('searchbox').fill('black buds');
+  const firstRow = page.getByTestId('species-row').first();
+  await expect(firstRow.locator('img[src*="fraxinus-excelsior/petiole"]')).toBeVisible();
+  await firstRow.click();
+
+  await expect(page.getByRole('radio', { name: 'Twig' })).toBeChecked();
+  await expect(page.locator('img[src*="fraxinus-excelsior/petiole."]')).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('img', { name: /Still on the tree: January/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Report to TreeAlert' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('heading', { name: 'Ash dieback' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ash', exact: true })).toBeInViewport();
+});
+
+test('the picture grid shows one part of the trees that the filters and a letter leave', async ({ page }) => {
+  await page.goto('/guide');
+  for (const name of ['Pictures', 'Evergreen', 'Common']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('radio', { name: 'Fruit' }).click();
+  await pressButton(page, 'A–Z');
+  await page.getByRole('button', { name: 'Y', exact: true }).click();
+
+  const tiles = page.getByTestId('species-tile');
+  await expect(tiles).toHaveText([/^Yew.*Very poisonous$/]);
+  await expect(tiles.locator('img[src*="taxus-baccata/cone"]')).toBeVisible();
+  await page.getByRole('searchbox').fill('holly');
+  await expect(tiles).toHaveText([/^Holly/]);
+});
+
+test('yew is marked as poisonous, and plane only has a caution', async ({ page }) => {
+  await page.goto('/species/taxus-baccata');
+  await expect(page.getByText('Very poisonous', { exact: true })).toBeInViewport();
+  await page.goto('/species/platanus-hispanica?part=roots');
+  await expect(page.getByText('Take care')).toBeVisible();
+  await expect(page.getByText('poisonous')).toHaveCount(0);
+  await expect(page.getByRole('radio', { name: 'Leaf' })).toBeChecked();
+});
+
+test('"Look for this month" names a feature of the month, and drops a tree once it is found', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-15T12:00:00Z');
+  await page.goto('/guide');
+  await pressButton(page, 'Look for this month');
+  const trees = page.getByTestId('monthly-tree');
+  await expect(trees.filter({ hasText: 'Hazel' })).toContainText('catkins');
+  await trees.filter({ hasText: 'Hazel' }).click();
+  await expect(page.getByRole('radio', { name: 'Flower' })).toBeChecked();
+  await pressButton(page, 'Add a find');
+  await pressButton(page, 'No, add without a pin');
+  await page.waitForURL(/\/find\//);
+
+  await page.goto('/this-month');
+  await expect(trees).toHaveCount(4);
+  await expect(trees.filter({ hasText: 'Hazel' })).toHaveCount(0);
+});
+
 test('a search with no match offers the whole guide again', async ({ page }) => {
   await page.goto('/guide');
   await page.getByRole('searchbox').fill('zzzz');

@@ -6,17 +6,19 @@ import { InputBox } from './TextField';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   return (
     <View style={styles.field}>
       <InputBox
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,14 +1,15 @@
-import { getSpecies } from '@leafmark/domain/catalogue';
+import { getSpecies, isPoisonous } from '@leafmark/domain/catalogue';
 import { replaceSpecies, type Pair } from '@leafmark/domain/compare';
 import { getGuideEntry } from '@leafmark/domain/guide';
 import type { Candidate } from '@leafmark/domain/recognition';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { SpringPressable } from '../base/SpringPressable';
 import { Text } from '../base/Text';
 import { SpeciesPickerSheet } from '../find/SpeciesPickerSheet';
+import { PoisonMark } from '../guide/PoisonMark';
 import { Columns, type ColumnIndex } from './Columns';
 
 function getSuggestions(keptId: string, candidates: readonly Candidate[]): Map<string, string> {
@@ -48,6 +49,9 @@ export function SpeciesSelectors({ speciesIds, candidates = [], onChange }: Spec
           );
         }}
       />
+      {speciesIds.map(getSpecies).some(isPoisonous) && (
+        <Columns renderColumn={(index) => (<View style={styles.mark}><PoisonMark speciesId={speciesIds[index]} /></View>)} />
+      )}
       {openIndex !== undefined && (
         <SpeciesPickerSheet
           title="Choose a tree"
@@ -72,5 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.primaryDark,
   },
+  mark: { flexDirection: 'row', justifyContent: 'center' },
   name: { flexShrink: 1 },
 });

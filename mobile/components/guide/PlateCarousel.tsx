@@ -1,4 +1,4 @@
-import { getFoliagePart, getSpeciesParts, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
+import { getSpeciesParts, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,16 +21,16 @@ function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
 
-export function PlateCarousel({ species }: { species: Species }) {
+export function PlateCarousel({ species, initialPart }: { species: Species; initialPart: SpeciesPart }) {
   const parts = getSpeciesParts(species);
   const carouselRef = useRef<CarouselRef>(null);
-  const [part, setPart] = useState<SpeciesPart>(getFoliagePart(species));
+  const [part, setPart] = useState(initialPart);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
   const slideSize = { width, height: Math.min(width, sizes.sheetWidth) };
 
   const openViewer = () => setIsViewerOpen(true);
-  const describePlate = (platePart: SpeciesPart) => `${species.commonName}: ${platePart}`;
+  const describePlate = (platePart: SpeciesPart) => `${species.commonName}: ${PART_LABELS[platePart].toLowerCase()}`;
   function selectPart(nextPart: SpeciesPart): void {
     setPart(nextPart);
     carouselRef.current?.scrollTo({ index: parts.indexOf(nextPart), animated: false });
@@ -48,6 +48,7 @@ export function PlateCarousel({ species }: { species: Species }) {
               ref={carouselRef}
               testID="plate-carousel"
               data={[...parts]}
+              defaultIndex={parts.indexOf(initialPart)}
               loop={false}
               style={slideSize}
               onConfigurePanGesture={configurePanGesture}
@@ -73,6 +74,7 @@ export function PlateCarousel({ species }: { species: Species }) {
       />
       <View style={styles.captionRow}>
         <View aria-live="polite" style={styles.caption}>
+          {part === 'petiole' && <Text variant="label">Winter twig, buds and leaf stalk</Text>}
           <Text variant="note">{getGuideEntry(species.id).partNotes[part]}</Text>
           <Text variant="caption" color="eyebrow">
             {PLATE_CREDIT}

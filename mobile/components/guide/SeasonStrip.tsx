@@ -5,13 +5,23 @@ import { Text } from '../base/Text';
 
 const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => dayjs(new Date(2000, index)).format('MMMM'));
 
-/** `months` are numbered from 1. */
-export function SeasonStrip({ label, months }: { label: string; months: readonly number[] }) {
+const listMonths = (months: readonly number[]) => months.map((month) => MONTH_NAMES[month - 1]).join(', ');
+
+interface SeasonStripProps {
+  label: string;
+  /** Numbered from 1. */
+  months: readonly number[];
+  /** Shown paler, with `label` as their legend. */
+  secondary?: { label: string; months: readonly number[] };
+}
+
+export function SeasonStrip({ label, months, secondary }: SeasonStripProps) {
+  const secondaryText = secondary ? `. ${secondary.label}: ${listMonths(secondary.months)}` : '';
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label}: ${months.map((month) => MONTH_NAMES[month - 1]).join(', ')}`}
+      aria-label={`${label}: ${listMonths(months)}${secondaryText}`}
       style={styles.strip}
     >
       <Text variant="label">{label}</Text>
@@ -22,12 +32,18 @@ export function SeasonStrip({ label, months }: { label: string; months: readonly
             variant="badge"
             centered
             maxFontSizeMultiplier={1.4}
-            style={[styles.month, months.includes(index + 1) && styles.activeMonth]}
+            style={[styles.month, secondary?.months.includes(index + 1) && styles.secondaryMonth, months.includes(index + 1) && styles.activeMonth]}
           >
             {name[0]}
           </Text>
         ))}
       </View>
+      {secondary && (
+        <View style={styles.legend}>
+          <View style={styles.swatch} />
+          <Text variant="caption" style={styles.legendText}>{secondary.label}</Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -43,5 +59,9 @@ const styles = StyleSheet.create({
     color: colors.eyebrow,
     backgroundColor: colors.surface,
   },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legendText: { flex: 1 },
+  swatch: { width: 14, height: 14, borderRadius: spacing.xs, backgroundColor: colors.accent },
+  secondaryMonth: { color: colors.heading, backgroundColor: colors.accent },
   activeMonth: { color: colors.onDark, backgroundColor: colors.primary },
 });

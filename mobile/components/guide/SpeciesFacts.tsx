@@ -1,5 +1,5 @@
 import type { Species } from '@leafmark/domain/catalogue';
-import { getGuideEntry } from '@leafmark/domain/guide';
+import { getGuideEntry, getLeafRetention, splitParagraphs } from '@leafmark/domain/guide';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
@@ -7,7 +7,8 @@ import { InfoSection } from '../base/InfoSection';
 import { Row } from '../base/Row';
 import { StatTile } from '../base/StatTile';
 import { Text } from '../base/Text';
-import { getOriginLabel } from './labels';
+import { DiseaseSection } from './DiseaseSection';
+import { ABUNDANCE_LABELS, getOriginLabel, WINTER_LABELS } from './labels';
 import { SeasonStrip } from './SeasonStrip';
 import { SpeciesWarning } from './SpeciesWarning';
 
@@ -27,15 +28,24 @@ export function SpeciesFacts({ species }: { species: Species }) {
       </InfoSection>
       <Row>
         <StatTile value={`${entry.maxHeightM} m`} label="Full height" />
-        <StatTile value={getOriginLabel(species.native)} label="In the UK" />
+        <StatTile value={WINTER_LABELS[getLeafRetention(species.id)]} label="In winter" />
+        <StatTile value={ABUNDANCE_LABELS[entry.abundance]} label={`${getOriginLabel(species.native)} to the UK`} />
       </Row>
-      <Text style={styles.description}>{entry.description}</Text>
+      {splitParagraphs(entry.description).map((paragraph) => (
+        <Text key={paragraph} style={styles.description}>{paragraph}</Text>
+      ))}
       <InfoSection title="Through the year" icon="calendar-month-outline">
         <SeasonStrip label={isConifer ? 'Pollen' : 'Flowers'} months={entry.floweringMonths} />
-        <SeasonStrip label={isConifer ? 'Ripe seed' : 'Fruit'} months={entry.fruitingMonths} />
+        <SeasonStrip label={isConifer ? 'Ripe seed' : 'Fruit'} months={entry.fruitingMonths} secondary={entry.persistentFruitMonths && { label: isConifer ? 'Cones still on the tree' : 'Still on the tree', months: entry.persistentFruitMonths }} />
       </InfoSection>
       <InfoSection title="Where it grows" icon="map-marker-outline">
         <Text>{entry.habitat}</Text>
+        {species.gbHectads !== undefined && (
+          <View>
+            <Text variant="label">How widespread</Text>
+            <Text>{`Recorded in ${species.gbHectads.toLocaleString('en-GB')} of Great Britain’s roughly 2,800 ten-kilometre squares since 2000.`}</Text>
+          </View>
+        )}
         <View>
           <Text variant="label">Origin</Text>
           <Text>{entry.origin}</Text>
@@ -44,6 +54,7 @@ export function SpeciesFacts({ species }: { species: Species }) {
       <InfoSection title="Wildlife" icon="butterfly-outline">
         <Text>{entry.wildlife}</Text>
       </InfoSection>
+      <DiseaseSection species={species} />
     </>
   );
 }

@@ -1,35 +1,30 @@
-import type { Species } from '@leafmark/domain/catalogue';
-import type { Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { spacing } from '../../styles/tokens';
+import type { Species, SpeciesPart } from '@leafmark/domain/catalogue';
+import { indexFeatureBatch } from '@leafmark/domain/search';
+import type { ComponentProps } from 'react';
+import { useBackgroundBatches } from '../../hooks/useBackgroundBatches';
+import { SpeciesGrid } from './SpeciesGrid';
 import { SpeciesRow } from './SpeciesRow';
+import { PlateTile } from './SpeciesTile';
 
-interface SpeciesListProps extends Pick<
-  FlatListProps<Species>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'contentContainerStyle'
-> {
-  species: readonly Species[];
+interface SpeciesListProps extends Omit<ComponentProps<typeof SpeciesGrid>, 'renderSpecies' | 'columnCount'> {
+  /** More than one shows picture tiles instead of rows. */
+  columnCount?: number;
+  /** The broadleaf part that the pictures show. */
+  part?: SpeciesPart;
   getBadge?: (speciesId: string) => string | undefined;
   /** Must be stable, or every row renders again. */
   onSelect: (speciesId: string) => void;
-  ref?: Ref<FlatList<Species>>;
 }
 
-const RowGap = () => <View style={styles.gap} />;
-
-export function SpeciesList({ species, getBadge, onSelect, ...listProps }: SpeciesListProps) {
+/** The results of a species search. */
+export function SpeciesList({ columnCount = 1, part, getBadge, onSelect, ...gridProps }: SpeciesListProps) {
+  useBackgroundBatches(indexFeatureBatch);
+  const Item = columnCount === 1 ? SpeciesRow : PlateTile;
   return (
-    <FlatList
-      {...listProps}
-      data={species}
-      renderItem={({ item }) => <SpeciesRow species={item} badge={getBadge?.(item.id)} onSelect={onSelect} />}
-      ItemSeparatorComponent={RowGap}
-      initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
+    <SpeciesGrid
+      {...gridProps}
+      columnCount={columnCount}
+      renderSpecies={(species) => <Item species={species} part={part} badge={getBadge?.(species.id)} onSelect={onSelect} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ gap: { height: spacing.sm } });

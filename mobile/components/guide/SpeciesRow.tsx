@@ -1,4 +1,4 @@
-import type { Species } from '@leafmark/domain/catalogue';
+import { getEquivalentPart, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../base/ListRow';
@@ -11,22 +11,24 @@ import { SpeciesImage } from './SpeciesImage';
 
 interface SpeciesRowProps {
   species: Species;
+  /** The broadleaf part that the picture shows. */
+  part?: SpeciesPart;
   badge?: string;
   onSelect: (speciesId: string) => void;
 }
 
-export const SpeciesRow = memo(function SpeciesRow({ species, badge, onSelect }: SpeciesRowProps) {
+export const SpeciesRow = memo(function SpeciesRow({ species, part = 'leaf', badge, onSelect }: SpeciesRowProps) {
   return (
     <ListRow
       testID="species-row"
       title={species.commonName}
-      leading={<SpeciesImage speciesId={species.id} style={styles.thumbnail} />}
+      leading={<SpeciesImage speciesId={species.id} part={getEquivalentPart(species, part)} style={styles.thumbnail} />}
       onPress={() => onSelect(species.id)}
     >
+      <PoisonMark speciesId={species.id} />
       <Text variant="scientific">{species.scientificName}</Text>
       <Row style={styles.lastLine}>
         <Text variant="caption">{`${getOriginLabel(species.native)} · ${LEAF_TYPE_LABELS[species.leafType]}`}</Text>
-        <PoisonMark speciesId={species.id} />
         {badge !== undefined && <StatusChip label={badge} tone="success" />}
       </Row>
     </ListRow>

@@ -1,4 +1,5 @@
 import type { LeafType, SpeciesPart } from '@leafmark/domain/catalogue';
+import type { GuideEntry, LeafRetention } from '@leafmark/domain/guide';
 
 export const PART_LABELS: Record<SpeciesPart, string> = {
   leaf: 'Leaf',
@@ -6,7 +7,7 @@ export const PART_LABELS: Record<SpeciesPart, string> = {
   fruit: 'Fruit',
   needle: 'Needle',
   cone: 'Cone',
-  petiole: 'Petiole',
+  petiole: 'Twig',
   seed: 'Seed',
   bark: 'Bark',
 };
@@ -16,6 +17,19 @@ export const LEAF_TYPE_LABELS: Record<LeafType, string> = {
   compoundBroad: 'Compound leaf',
   needle: 'Needle',
   scale: 'Scale',
+};
+
+export const ABUNDANCE_LABELS: Record<GuideEntry['abundance'], string> = {
+  common: 'Common',
+  frequent: 'Fairly common',
+  occasional: 'Uncommon',
+  rare: 'Rare',
+};
+
+export const WINTER_LABELS: Record<LeafRetention, string> = {
+  evergreen: 'Evergreen',
+  semiEvergreen: 'Partly green',
+  deciduous: 'Bare',
 };
 
 export function getOriginLabel(native: boolean): string {
