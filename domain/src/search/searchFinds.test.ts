@@ -5,7 +5,7 @@ import { indexFindBatch, searchFinds } from './searchFinds.ts';
 const finds = [
   { label: 'Gran’s café' },
   { label: 'Church gate (north)', speciesId: 'taxus-baccata' },
-  { status: 'unidentified', speciesId: undefined },
+  { status: 'unidentified', speciesId: undefined, otherName: 'Persian ironwood', site: 'Kew Gardens' },
   {
     label: 'Tag 0472',
     notes: 'Two owls by the washing line/farmyard. 大きな木',
@@ -25,6 +25,8 @@ it.each([
   ['undefined', []],
   ['churches', [1]],
   ['chruch', [1]],
+  ['ironwoods', [2]],
+  ['kew garden', [2]],
   ['owl', [3]],
   ['yard', [3]],
   ['ash', []],

@@ -28,7 +28,7 @@ const textByFind = new WeakMap<Find, string>();
 function indexFind(find: Find): string {
   let text = textByFind.get(find);
   if (text === undefined) {
-    const words = splitSearchWords([find.label, find.notes].join(' '));
+    const words = splitSearchWords([find.label, find.notes, find.site, find.otherName].join(' '));
     textByFind.set(find, (text = ['', ...words, ''].join(' ')));
     for (const word of words)
       if (!vocabularyIndex.has(word) && LATIN_WORD_PATTERN.test(word))
