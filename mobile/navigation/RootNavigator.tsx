@@ -21,6 +21,7 @@ const otherScreens = (
     'Game',
     'LeafKey',
     'Compare',
+    'MonthlyTrees',
     'Settings',
     'SignIn',
     'About',

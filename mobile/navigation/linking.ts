@@ -16,6 +16,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Game: 'play/:gameId',
       LeafKey: 'key',
       Compare: 'compare/:firstSpeciesId/:secondSpeciesId',
+      MonthlyTrees: 'this-month',
       Settings: 'settings',
       SignIn: 'sign-in',
       About: 'about',

@@ -13,11 +13,12 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Results: { findId: string; isNewCapture?: boolean };
-  SpeciesDetail: { speciesId: string; findId?: string };
+  SpeciesDetail: { speciesId: string; part?: string; findId?: string };
   FindDetail: { findId: string };
-  Game: { gameId: string };
+  Game: { gameId: string; poolId?: string };
   LeafKey: { findId?: string } | undefined;
   Compare: { firstSpeciesId: string; secondSpeciesId: string; findId?: string };
+  MonthlyTrees: undefined;
   Settings: undefined;
   SignIn: undefined;
   About: undefined;
