@@ -21,7 +21,8 @@ export function useGame(gameId: GameId, poolId: PoolId) {
   const { playAnswerHaptic } = useServices();
   const missCounts = useAppSelector(selectMissCounts);
   const foundIds = useFoundSpeciesIds();
-  const createRandomGame = () => createGame({ gameId, poolId, foundIds: [...foundIds], missCounts }, Math.random);
+  const createRandomGame = () =>
+    createGame({ gameId, poolId, foundIds: [...foundIds], missCounts }, Math.random);
   const [game, setGame] = useState(createRandomGame);
   const [isNewBest, setIsNewBest] = useState(false);
   // A second tap can arrive before a state update has rendered.
@@ -42,7 +43,10 @@ export function useGame(gameId: GameId, poolId: PoolId) {
     dispatch(recordGameAnswer(round.speciesId, isCorrect)).catch(showSaveError);
     // Saved with the last answer, in case the player leaves before the summary.
     if (nextGame.choiceIds.length === ROUND_COUNT)
-      dispatch(recordGameScore(getScoreKey(gameId, poolId), getScore(nextGame))).then(setIsNewBest, showSaveError);
+      dispatch(recordGameScore(getScoreKey(gameId, poolId), getScore(nextGame))).then(
+        setIsNewBest,
+        showSaveError,
+      );
   }
 
   function restartGame(): void {

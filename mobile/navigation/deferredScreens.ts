@@ -25,7 +25,8 @@ export const SCREEN_LOADERS = {
   CompareScreen: () =>
     (require('../screens/CompareScreen') as typeof import('../screens/CompareScreen')).CompareScreen,
   MonthlyTreesScreen: () =>
-    (require('../screens/MonthlyTreesScreen') as typeof import('../screens/MonthlyTreesScreen')).MonthlyTreesScreen,
+    (require('../screens/MonthlyTreesScreen') as typeof import('../screens/MonthlyTreesScreen'))
+      .MonthlyTreesScreen,
   SettingsScreen: () =>
     (require('../screens/SettingsScreen') as typeof import('../screens/SettingsScreen')).SettingsScreen,
   SignInScreen: () =>

@@ -54,9 +54,12 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
       >
         <SpeciesLinks speciesIds={speciesIds} findId={find?.id} />
         <ComparisonSummary speciesIds={speciesIds} />
-        {[...new Set(speciesIds)].map(getSpecies).filter(isPoisonous).map((species) => (
-          <SpeciesWarning key={species.id} species={species} showsName />
-        ))}
+        {[...new Set(speciesIds)]
+          .map(getSpecies)
+          .filter(isPoisonous)
+          .map((species) => (
+            <SpeciesWarning key={species.id} species={species} showsName />
+          ))}
         {compareSpecies(speciesIds).map((comparison) => (
           <PartSection key={comparison.parts[0]} speciesIds={speciesIds} comparison={comparison} />
         ))}

@@ -14,20 +14,34 @@ function GameSession({ gameId, poolId }: { gameId: GameId; poolId: PoolId }) {
   const discardPrompt = useDiscardPrompt(answerCount > 0 && answerCount < ROUND_COUNT);
   const round = game.rounds[game.roundIndex];
   if (!round)
-    return <GameSummary gameId={gameId} poolId={poolId} game={game} isNewBest={isNewBest} onRestart={restartGame} />;
+    return (
+      <GameSummary
+        gameId={gameId}
+        poolId={poolId}
+        game={game}
+        isNewBest={isNewBest}
+        onRestart={restartGame}
+      />
+    );
   return (
-<>
-    <RoundView
-      title={GAME_LABELS[gameId].title}
-      game={game}
-      round={round}
-      onChoose={chooseOption}
-      onContinue={showNextRound}
-    />
-    {discardPrompt.isOpen && (
-      <ConfirmSheet title="Leave this game?" message={`You’ve played ${answerCount} of ${ROUND_COUNT} rounds. Your score counts only if you finish.`}
-        confirmLabel="Leave game" cancelLabel="Keep playing" onConfirm={discardPrompt.discardEdits} onCancel={discardPrompt.keepEditing} />
-    )}
+    <>
+      <RoundView
+        title={GAME_LABELS[gameId].title}
+        game={game}
+        round={round}
+        onChoose={chooseOption}
+        onContinue={showNextRound}
+      />
+      {discardPrompt.isOpen && (
+        <ConfirmSheet
+          title="Leave this game?"
+          message={`You’ve played ${answerCount} of ${ROUND_COUNT} rounds. Your score counts only if you finish.`}
+          confirmLabel="Leave game"
+          cancelLabel="Keep playing"
+          onConfirm={discardPrompt.discardEdits}
+          onCancel={discardPrompt.keepEditing}
+        />
+      )}
     </>
   );
 }

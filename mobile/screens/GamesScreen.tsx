@@ -16,7 +16,12 @@ export function GamesScreen() {
     <ScrollScreen title="Games" background="woodland" maxWidth={sizes.sheetWidth}>
       <PoolChooser poolId={poolId} foundCount={foundCount} onChange={setPoolId} />
       {GAME_IDS.map((gameId) => (
-        <GameCard key={gameId} gameId={gameId} poolId={poolId} disabled={poolId === 'mine' && foundCount === 0} />
+        <GameCard
+          key={gameId}
+          gameId={gameId}
+          poolId={poolId}
+          disabled={poolId === 'mine' && foundCount === 0}
+        />
       ))}
     </ScrollScreen>
   );

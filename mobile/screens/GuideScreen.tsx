@@ -37,7 +37,8 @@ export function GuideScreen() {
   const stagedMatches = useStagedMatches(matches, matches);
   const shownPart = isGrid ? part : findQueryPart(query);
   const openSpecies = useCallback(
-    (speciesId: string) => navigation.navigate('SpeciesDetail', { speciesId, ...(shownPart && { part: shownPart }) }),
+    (speciesId: string) =>
+      navigation.navigate('SpeciesDetail', { speciesId, ...(shownPart && { part: shownPart }) }),
     [navigation, shownPart],
   );
   const listRef = useRef<FlatList<Species[]>>(null);
@@ -72,15 +73,31 @@ export function GuideScreen() {
         contentContainerStyle={contentPadding}
         ListHeaderComponent={
           <View style={styles.controls}>
-            <SearchField label="Search trees" placeholder="A name, or “red berries”" value={query} onChangeText={changeQuery} />
+            <SearchField
+              label="Search trees"
+              placeholder="A name, or “red berries”"
+              value={query}
+              onChangeText={changeQuery}
+            />
             <GuideFilters filter={filter} onChange={setFilter} />
             {query === '' && <MonthlyTreesLink />}
             <Row style={styles.toolbar}>
-              <Text aria-live="polite" variant="eyebrow" style={styles.count}>{`${matches.length} species`}</Text>
+              <Text
+                aria-live="polite"
+                variant="eyebrow"
+                style={styles.count}
+              >{`${matches.length} species`}</Text>
               <AlphabetButton initial={filter.initial} onChange={changeInitial} />
-              <FilterChip label="Pictures" icon="view-grid-outline" selected={isGrid} onPress={() => setIsGrid(!isGrid)} />
+              <FilterChip
+                label="Pictures"
+                icon="view-grid-outline"
+                selected={isGrid}
+                onPress={() => setIsGrid(!isGrid)}
+              />
             </Row>
-            {isGrid && <SegmentedTabs label="Part to show" options={PART_OPTIONS} value={part} onChange={setPart} />}
+            {isGrid && (
+              <SegmentedTabs label="Part to show" options={PART_OPTIONS} value={part} onChange={setPart} />
+            )}
           </View>
         }
         ListEmptyComponent={

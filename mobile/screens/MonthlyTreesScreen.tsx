@@ -16,7 +16,10 @@ export function MonthlyTreesScreen() {
           icon="trophy"
           title={`You’ve found all of ${monthName}’s trees`}
           message="Come back next month, or pick another tree from the guide."
-          action={{ label: 'Open the guide', onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Guide' })) }}
+          action={{
+            label: 'Open the guide',
+            onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Guide' })),
+          }}
         />
       ) : (
         <Text color="textMuted">{`Trees that stand out in ${monthName}, and aren’t in your collection yet.`}</Text>

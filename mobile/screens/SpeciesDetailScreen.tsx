@@ -1,4 +1,10 @@
-import { BROADLEAF_PARTS, getEquivalentPart, getSpecies, getSpeciesParts, isSpeciesId } from '@leafmark/domain/catalogue';
+import {
+  BROADLEAF_PARTS,
+  getEquivalentPart,
+  getSpecies,
+  getSpeciesParts,
+  isSpeciesId,
+} from '@leafmark/domain/catalogue';
 import { StyleSheet, View } from 'react-native';
 import { BelowFold } from '../components/base/BelowFold';
 import { NotFoundScreen } from '../components/base/NotFoundScreen';
@@ -39,14 +45,22 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
       <View style={styles.names}>
         <Text variant="eyebrow">{species.family}</Text>
         <Row style={styles.title}>
-        <Text variant="panelTitle" style={styles.name}>{species.commonName}</Text>
-        <View><PoisonMark speciesId={speciesId} /></View>
+          <Text variant="panelTitle" style={styles.name}>
+            {species.commonName}
+          </Text>
+          <View>
+            <PoisonMark speciesId={speciesId} />
+          </View>
         </Row>
         <Text variant="scientific" selectable>
           {species.scientificName}
         </Text>
       </View>
-      <PlateCarousel key={part} species={species} initialPart={getEquivalentPart(species, knownPart ?? 'leaf')} />
+      <PlateCarousel
+        key={part}
+        species={species}
+        initialPart={getEquivalentPart(species, knownPart ?? 'leaf')}
+      />
       <BelowFold>
         <SpeciesFacts species={species} />
         <LookAlikes speciesId={speciesId} findId={findId} />
@@ -57,4 +71,8 @@ export function SpeciesDetailScreen({ route }: StackScreenProps<'SpeciesDetail'>
   );
 }
 
-const styles = StyleSheet.create({ names: { paddingHorizontal: spacing.xs }, title: { alignItems: 'center', rowGap: 0 }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  names: { paddingHorizontal: spacing.xs },
+  title: { alignItems: 'center', rowGap: 0 },
+  name: { flexShrink: 1 },
+});

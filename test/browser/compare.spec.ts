@@ -35,7 +35,10 @@ test('Compare warns which of two chestnuts is poisonous, and links to both', asy
   await expect(page.getByText('Poisonous', { exact: true })).toBeInViewport();
   await expect(page.getByText(/Never mistake conkers/)).toBeVisible();
 
-  for (const [name, speciesId] of [['Horse chestnut', 'aesculus-hippocastanum'], ['Sweet chestnut', 'castanea-sativa']]) {
+  for (const [name, speciesId] of [
+    ['Horse chestnut', 'aesculus-hippocastanum'],
+    ['Sweet chestnut', 'castanea-sativa'],
+  ]) {
     await pressButton(page, `Guide page for ${name}`);
     await expect(page).toHaveURL(`/species/${speciesId}`);
     await pressButton(page, 'Back');

@@ -104,7 +104,9 @@ test('the next round is preloaded, and no label names the answer', async ({ page
   expect(await page.getByRole('main').ariaSnapshot()).not.toContain(preloadedSpecies.commonName);
 });
 
-test('a new player meets only common trees, and each choice of trees has its own best score', async ({ page }) => {
+test('a new player meets only common trees, and each choice of trees has its own best score', async ({
+  page,
+}) => {
   await page.goto('/games');
   await expect(page.getByRole('radio', { name: 'Common trees' })).toBeChecked();
   await pressButton(page, 'Play Name that leaf');
@@ -138,7 +140,11 @@ test('"My trees" starts with a found tree, and Back asks before discarding the g
   await expect(page).toHaveURL(/\/games$/);
 });
 
-for (const viewport of [{ width: 390, height: 844 }, { width: 375, height: 667 }, { width: 320, height: 568 }]) {
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 375, height: 667 },
+  { width: 320, height: 568 },
+]) {
   test(`feedback leaves the question and its options in view at ${viewport.width} wide`, async ({ page }) => {
     await page.setViewportSize(viewport);
     await page.goto('/play/matchPart');

@@ -111,7 +111,9 @@ test('yew is marked as poisonous, and plane only has a caution', async ({ page }
   await expect(page.getByRole('radio', { name: 'Leaf' })).toBeChecked();
 });
 
-test('"Look for this month" names a feature of the month, and drops a tree once it is found', async ({ page }) => {
+test('"Look for this month" names a feature of the month, and drops a tree once it is found', async ({
+  page,
+}) => {
   await page.clock.setSystemTime('2027-01-15T12:00:00Z');
   await page.goto('/guide');
   await pressButton(page, 'Look for this month');

@@ -58,7 +58,11 @@ export function compareByRange(first: Species, second: Species): number {
   return (second.gbHectads ?? 0) - (first.gbHectads ?? 0);
 }
 
-const CONIFER_PARTS: Partial<Record<SpeciesPart, SpeciesPart>> = { leaf: 'needle', petiole: 'needle', fruit: 'cone' };
+const CONIFER_PARTS: Partial<Record<SpeciesPart, SpeciesPart>> = {
+  leaf: 'needle',
+  petiole: 'needle',
+  fruit: 'cone',
+};
 
 /** Maps a broadleaf's `part` to the plate of a conifer that shows the same thing. */
 export function getEquivalentPart(species: Species, part: SpeciesPart): SpeciesPart {

@@ -81,7 +81,11 @@ function getPools({ poolId, foundIds }: GameSettings, difficulty: number): Round
     };
   }
   const ownIds = poolId === 'mine' ? IDS_BY_COMMONNESS.filter((id) => foundIds.includes(id)) : [];
-  return { answerPools: [ownIds, COMMON_IDS], optionIds: [...new Set([...ownIds, ...COMMON_IDS])], preferredOptionCount: Infinity };
+  return {
+    answerPools: [ownIds, COMMON_IDS],
+    optionIds: [...new Set([...ownIds, ...COMMON_IDS])],
+    preferredOptionCount: Infinity,
+  };
 }
 
 function planRound(settings: GameSettings, roundIndex: number): RoundPlan {
@@ -109,7 +113,7 @@ function selectOptions(
     (id) =>
       Math.abs(getMinContrast(speciesId, id) - plan.targetContrast) +
       (usedIds.has(id) ? REPEAT_PENALTY : 0) +
-(plan.optionIds.indexOf(id) < plan.preferredOptionCount ? 0 : MAX_CONTRAST) +
+      (plan.optionIds.indexOf(id) < plan.preferredOptionCount ? 0 : MAX_CONTRAST) +
       (getSpecies(id).group === getSpecies(speciesId).group ? 0 : OTHER_GROUP_PENALTY) +
       random() * CONTRAST_JITTER,
   );
@@ -133,8 +137,11 @@ export function createGame(settings: GameSettings, random: RandomSource): Game {
   // All answers are drawn first, so that a missed species is not spent as a wrong option.
   const questions = Array.from({ length: ROUND_COUNT }, (_, roundIndex) => {
     const plan = planRound(settings, roundIndex);
-    const unusedIds = plan.answerPools.map((ids) => ids.filter((id) => !usedIds.has(id))).find((ids) => ids.length > 0);
-    if (!unusedIds) throw new Error(`poolId "${settings.poolId}" has no unused species at roundIndex ${roundIndex}`);
+    const unusedIds = plan.answerPools
+      .map((ids) => ids.filter((id) => !usedIds.has(id)))
+      .find((ids) => ids.length > 0);
+    if (!unusedIds)
+      throw new Error(`poolId "${settings.poolId}" has no unused species at roundIndex ${roundIndex}`);
     const candidateIds = shuffleIds(unusedIds, random, getWeight);
     const barkId = plan.subject === 'bark' ? candidateIds.find(hasDiagnosticBark) : undefined;
     // A small collection may have no tree whose bark makes a fair question.

@@ -24,21 +24,22 @@ const missCountsArbitrary = fc.dictionary(
 );
 
 const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;
-const createSeededGame = (settings, seed = 1) => createGame({ poolId: 'all', foundIds: [], missCounts: {}, ...settings }, Alea(seed));
+const createSeededGame = (settings, seed = 1) =>
+  createGame({ poolId: 'all', foundIds: [], missCounts: {}, ...settings }, Alea(seed));
 const createGames = (gameId, missCounts = {}) =>
   Array.from({ length: 30 }, (_, seed) => createSeededGame({ gameId, missCounts }, seed));
 
 function expectFairRounds(rounds) {
-expect(rounds.map(({ optionIds }) => new Set(optionIds).size)).toEqual(Array(10).fill(4));
-expect(new Set(rounds.map(({ speciesId }) => speciesId)).size).toBe(10);
-        for (const { speciesId, subject, optionIds } of rounds) {
-          expect(optionIds).toContain(speciesId);
-          for (const optionId of optionIds.filter((id) => id !== speciesId)) {
-            expect(getContrast(subject, speciesId, optionId)).toBeGreaterThanOrEqual(MIN_CONTRAST);
-            expect(describePicture(optionId, subject)).not.toBe(describePicture(speciesId, subject));
-            expect(describePicture(optionId, 'foliage')).not.toBe(describePicture(speciesId, 'foliage'));
-          }
-        }
+  expect(rounds.map(({ optionIds }) => new Set(optionIds).size)).toEqual(Array(10).fill(4));
+  expect(new Set(rounds.map(({ speciesId }) => speciesId)).size).toBe(10);
+  for (const { speciesId, subject, optionIds } of rounds) {
+    expect(optionIds).toContain(speciesId);
+    for (const optionId of optionIds.filter((id) => id !== speciesId)) {
+      expect(getContrast(subject, speciesId, optionId)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+      expect(describePicture(optionId, subject)).not.toBe(describePicture(speciesId, subject));
+      expect(describePicture(optionId, 'foliage')).not.toBe(describePicture(speciesId, 'foliage'));
+    }
+  }
 }
 
 describe.each(GAME_IDS)('%s', (gameId) => {
@@ -55,7 +56,10 @@ describe.each(GAME_IDS)('%s', (gameId) => {
 
   it('shows only common trees in the common pool', () => {
     for (let seed = 0; seed < 20; seed += 1) {
-      const { rounds } = createSeededGame({ gameId, poolId: 'common', foundIds: ['nothofagus-obliqua'] }, seed);
+      const { rounds } = createSeededGame(
+        { gameId, poolId: 'common', foundIds: ['nothofagus-obliqua'] },
+        seed,
+      );
       expectFairRounds(rounds);
       expect(rounds.flatMap(({ optionIds }) => optionIds).filter((id) => !isCommon(id))).toEqual([]);
     }
@@ -63,12 +67,22 @@ describe.each(GAME_IDS)('%s', (gameId) => {
 
   it('asks about the player’s trees, and about common ones only when those run out', () => {
     fc.assert(
-      fc.property(fc.integer(), fc.subarray(SPECIES.map(({ id }) => id), { maxLength: 15 }), (seed, foundIds) => {
-        const { rounds } = createSeededGame({ gameId, poolId: 'mine', foundIds: [...foundIds, 'retired-species'] }, seed);
-        expectFairRounds(rounds);
-        const otherIds = rounds.map(({ speciesId }) => speciesId).filter((id) => !foundIds.includes(id));
-        expect(otherIds.map(isCommon)).toEqual(Array(Math.max(0, 10 - foundIds.length)).fill(true));
-      }),
+      fc.property(
+        fc.integer(),
+        fc.subarray(
+          SPECIES.map(({ id }) => id),
+          { maxLength: 15 },
+        ),
+        (seed, foundIds) => {
+          const { rounds } = createSeededGame(
+            { gameId, poolId: 'mine', foundIds: [...foundIds, 'retired-species'] },
+            seed,
+          );
+          expectFairRounds(rounds);
+          const otherIds = rounds.map(({ speciesId }) => speciesId).filter((id) => !foundIds.includes(id));
+          expect(otherIds.map(isCommon)).toEqual(Array(Math.max(0, 10 - foundIds.length)).fill(true));
+        },
+      ),
       { seed: 6, numRuns: 30 },
     );
   });
@@ -158,5 +172,10 @@ it('keeps the scores of 1.0.0 under all trees, and starts a new player on common
   expect(storedScores[getScoreKey('nameLeaf', 'all')].best).toBe(8);
   expect(getLastPoolId(storedScores)).toBe('all');
   expect(getLastPoolId({})).toBe('common');
-  expect(getLastPoolId({ ...storedScores, [getScoreKey('matchPart', 'mine')]: { playedAt: '2026-06-02T10:00:00.000Z' } })).toBe('mine');
+  expect(
+    getLastPoolId({
+      ...storedScores,
+      [getScoreKey('matchPart', 'mine')]: { playedAt: '2026-06-02T10:00:00.000Z' },
+    }),
+  ).toBe('mine');
 });

@@ -21,7 +21,8 @@ interface PartSectionProps {
 
 export function PartSection({ speciesIds, comparison: { parts, differences } }: PartSectionProps) {
   const [zoomedIndex, setZoomedIndex] = useState<ColumnIndex>();
-  const describePlate = (index: ColumnIndex) => `${getSpecies(speciesIds[index]).commonName} ${PART_LABELS[parts[index]].toLowerCase()}`;
+  const describePlate = (index: ColumnIndex) =>
+    `${getSpecies(speciesIds[index]).commonName} ${PART_LABELS[parts[index]].toLowerCase()}`;
 
   return (
     <View style={styles.section}>

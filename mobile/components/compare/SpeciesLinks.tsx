@@ -16,7 +16,11 @@ export function SpeciesLinks({ speciesIds, findId }: { speciesIds: Pair<string>;
           icon="book-open-variant"
           variant="secondary"
           compact
-          onPress={() => navigation.dispatch(StackActions.push('SpeciesDetail', { speciesId: speciesIds[index], ...findParams }))}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.push('SpeciesDetail', { speciesId: speciesIds[index], ...findParams }),
+            )
+          }
         />
       )}
     />

@@ -50,7 +50,13 @@ export function SpeciesSelectors({ speciesIds, candidates = [], onChange }: Spec
         }}
       />
       {speciesIds.map(getSpecies).some(isPoisonous) && (
-        <Columns renderColumn={(index) => (<View style={styles.mark}><PoisonMark speciesId={speciesIds[index]} /></View>)} />
+        <Columns
+          renderColumn={(index) => (
+            <View style={styles.mark}>
+              <PoisonMark speciesId={speciesIds[index]} />
+            </View>
+          )}
+        />
       )}
       {openIndex !== undefined && (
         <SpeciesPickerSheet

@@ -59,7 +59,7 @@ export function GameCard({ gameId, poolId, disabled }: GameCardProps) {
           accessibilityLabel={`Play ${title}`}
           icon="play"
           disabled={disabled}
-onPress={() => navigation.navigate('Game', { gameId, poolId })}
+          onPress={() => navigation.navigate('Game', { gameId, poolId })}
           style={styles.playButton}
         />
       </Row>

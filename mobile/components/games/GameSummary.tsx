@@ -1,5 +1,13 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { getMissedSpeciesIds, getScore, getScoreKey, ROUND_COUNT, type Game, type GameId, type PoolId } from '@leafmark/domain/games';
+import {
+  getMissedSpeciesIds,
+  getScore,
+  getScoreKey,
+  ROUND_COUNT,
+  type Game,
+  type GameId,
+  type PoolId,
+} from '@leafmark/domain/games';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -46,7 +54,9 @@ export function GameSummary({ gameId, poolId, game, isNewBest, onRestart }: Game
         <Text role="heading" aria-level={2} variant="panelTitle" centered>
           {heading}
         </Text>
-        <Text variant="label" centered>{POOL_LABELS[poolId]}</Text>
+        <Text variant="label" centered>
+          {POOL_LABELS[poolId]}
+        </Text>
         <GameProgress game={game} />
         <Row>
           <StatTile value={`${score} / ${ROUND_COUNT}`} label="Your score" />

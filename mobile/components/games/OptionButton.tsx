@@ -24,8 +24,7 @@ interface OptionButtonProps {
 export function OptionButton({ speciesId, isPicture, isAnswered, verdict, onPress }: OptionButtonProps) {
   const { commonName } = getSpecies(speciesId);
   const mark = verdict && VERDICTS[verdict];
-  const label =
-    !isPicture || isAnswered ? commonName : describePicture(speciesId, 'foliage');
+  const label = !isPicture || isAnswered ? commonName : describePicture(speciesId, 'foliage');
 
   return (
     <SpringPressable

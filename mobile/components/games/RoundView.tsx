@@ -31,7 +31,10 @@ export function RoundView({ title, game, round, onChoose, onContinue }: RoundVie
   const { fontScale, height } = useWindowDimensions();
   const hasPictureOptions = subject !== 'foliage';
   const maxSubjectHeight = height * MAX_HEIGHT_RATIOS[hasPictureOptions ? 'partSubject' : 'foliageSubject'];
-  const optionRows = fontScale > 1.3 && !hasPictureOptions ? optionIds.map((id) => [id]) : [optionIds.slice(0, 2), optionIds.slice(2)];
+  const optionRows =
+    fontScale > 1.3 && !hasPictureOptions
+      ? optionIds.map((id) => [id])
+      : [optionIds.slice(0, 2), optionIds.slice(2)];
   const choiceId = game.choiceIds[game.roundIndex];
   const isAnswered = choiceId !== undefined;
   const nextRound = game.rounds[game.roundIndex + 1];
@@ -69,15 +72,32 @@ export function RoundView({ title, game, round, onChoose, onContinue }: RoundVie
       <View key={speciesId} style={styles.question}>
         <View testID="game-picture" style={[styles.subject, { maxHeight: maxSubjectHeight }]}>
           <View style={StyleSheet.absoluteFill}>
-            <SubjectImage speciesId={speciesId} subject={subject} size="full" label={pictureLabel}
-              style={[styles.picture, subject === 'bark' ? styles.squarePicture : styles.widePicture]} />
+            <SubjectImage
+              speciesId={speciesId}
+              subject={subject}
+              size="full"
+              label={pictureLabel}
+              style={[styles.picture, subject === 'bark' ? styles.squarePicture : styles.widePicture]}
+            />
           </View>
         </View>
         {optionRows.map((rowIds) => (
-          <View key={rowIds[0]} style={[styles.optionRow, hasPictureOptions && { flexGrow: 2, maxHeight: height * MAX_HEIGHT_RATIOS.optionRow }]}>
+          <View
+            key={rowIds[0]}
+            style={[
+              styles.optionRow,
+              hasPictureOptions && { flexGrow: 2, maxHeight: height * MAX_HEIGHT_RATIOS.optionRow },
+            ]}
+          >
             {rowIds.map((optionId) => (
               <View key={optionId} style={styles.cell}>
-                <OptionButton speciesId={optionId} isPicture={hasPictureOptions} isAnswered={isAnswered} verdict={getVerdict(optionId)} onPress={() => onChoose(optionId)} />
+                <OptionButton
+                  speciesId={optionId}
+                  isPicture={hasPictureOptions}
+                  isAnswered={isAnswered}
+                  verdict={getVerdict(optionId)}
+                  onPress={() => onChoose(optionId)}
+                />
               </View>
             ))}
           </View>
@@ -98,7 +118,13 @@ const styles = StyleSheet.create({
   counters: { justifyContent: 'space-between' },
   question: { flexGrow: 1, gap: spacing.sm },
   subject: { flexGrow: 3, flexBasis: MIN_PICTURE_HEIGHT },
-  picture: { height: '100%', alignSelf: 'center', borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border },
+  picture: {
+    height: '100%',
+    alignSelf: 'center',
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   squarePicture: { aspectRatio: 1 },
   widePicture: { width: '100%' },
   optionRow: { flexDirection: 'row', gap: spacing.sm },

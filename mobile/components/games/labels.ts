@@ -8,7 +8,11 @@ export const GAME_LABELS: Record<GameId, { title: string; summary: string }> = {
   },
 };
 
-export const POOL_LABELS: Record<PoolId, string> = { common: 'Common trees', mine: 'My trees', all: 'All trees' };
+export const POOL_LABELS: Record<PoolId, string> = {
+  common: 'Common trees',
+  mine: 'My trees',
+  all: 'All trees',
+};
 
 export const SUBJECT_PROMPTS: Record<Subject, string> = {
   foliage: 'Which tree is this from?',

@@ -41,7 +41,9 @@ export function AlphabetButton({ initial, onChange }: AlphabetButtonProps) {
               />
             ))}
           </Row>
-          {initial !== undefined && <Button label="All letters" variant="secondary" onPress={selectInitial} />}
+          {initial !== undefined && (
+            <Button label="All letters" variant="secondary" onPress={selectInitial} />
+          )}
         </Sheet>
       )}
     </>

@@ -28,10 +28,24 @@ export function DiseaseSection({ species }: { species: Species }) {
         </View>
       ))}
       <Text variant="note" color="textMuted">
-        Seen these signs? Photograph the whole tree and the damage, and note where it is. Report it to TreeAlert in England, Scotland and Wales, or to DAERA in Northern Ireland. Saving a find doesn’t report it.
+        Seen these signs? Photograph the whole tree and the damage, and note where it is. Report it to
+        TreeAlert in England, Scotland and Wales, or to DAERA in Northern Ireland. Saving a find doesn’t
+        report it.
       </Text>
-      <Button label="Report to TreeAlert" icon="open-in-new" variant="secondary" compact onPress={() => void openUrl(REPORTING_URLS.greatBritain)} />
-      <Button label="Northern Ireland: DAERA" icon="open-in-new" variant="secondary" compact onPress={() => void openUrl(REPORTING_URLS.northernIreland)} />
+      <Button
+        label="Report to TreeAlert"
+        icon="open-in-new"
+        variant="secondary"
+        compact
+        onPress={() => void openUrl(REPORTING_URLS.greatBritain)}
+      />
+      <Button
+        label="Northern Ireland: DAERA"
+        icon="open-in-new"
+        variant="secondary"
+        compact
+        onPress={() => void openUrl(REPORTING_URLS.northernIreland)}
+      />
     </InfoSection>
   );
 }

@@ -30,7 +30,8 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
   const slideSize = { width, height: Math.min(width, sizes.sheetWidth) };
 
   const openViewer = () => setIsViewerOpen(true);
-  const describePlate = (platePart: SpeciesPart) => `${species.commonName}: ${PART_LABELS[platePart].toLowerCase()}`;
+  const describePlate = (platePart: SpeciesPart) =>
+    `${species.commonName}: ${PART_LABELS[platePart].toLowerCase()}`;
   function selectPart(nextPart: SpeciesPart): void {
     setPart(nextPart);
     carouselRef.current?.scrollTo({ index: parts.indexOf(nextPart), animated: false });

@@ -32,7 +32,11 @@ export function SeasonStrip({ label, months, secondary }: SeasonStripProps) {
             variant="badge"
             centered
             maxFontSizeMultiplier={1.4}
-            style={[styles.month, secondary?.months.includes(index + 1) && styles.secondaryMonth, months.includes(index + 1) && styles.activeMonth]}
+            style={[
+              styles.month,
+              secondary?.months.includes(index + 1) && styles.secondaryMonth,
+              months.includes(index + 1) && styles.activeMonth,
+            ]}
           >
             {name[0]}
           </Text>
@@ -41,7 +45,9 @@ export function SeasonStrip({ label, months, secondary }: SeasonStripProps) {
       {secondary && (
         <View style={styles.legend}>
           <View style={styles.swatch} />
-          <Text variant="caption" style={styles.legendText}>{secondary.label}</Text>
+          <Text variant="caption" style={styles.legendText}>
+            {secondary.label}
+          </Text>
         </View>
       )}
     </View>

@@ -29,14 +29,28 @@ export function SpeciesFacts({ species }: { species: Species }) {
       <Row>
         <StatTile value={`${entry.maxHeightM} m`} label="Full height" />
         <StatTile value={WINTER_LABELS[getLeafRetention(species.id)]} label="In winter" />
-        <StatTile value={ABUNDANCE_LABELS[entry.abundance]} label={`${getOriginLabel(species.native)} to the UK`} />
+        <StatTile
+          value={ABUNDANCE_LABELS[entry.abundance]}
+          label={`${getOriginLabel(species.native)} to the UK`}
+        />
       </Row>
       {splitParagraphs(entry.description).map((paragraph) => (
-        <Text key={paragraph} style={styles.description}>{paragraph}</Text>
+        <Text key={paragraph} style={styles.description}>
+          {paragraph}
+        </Text>
       ))}
       <InfoSection title="Through the year" icon="calendar-month-outline">
         <SeasonStrip label={isConifer ? 'Pollen' : 'Flowers'} months={entry.floweringMonths} />
-        <SeasonStrip label={isConifer ? 'Ripe seed' : 'Fruit'} months={entry.fruitingMonths} secondary={entry.persistentFruitMonths && { label: isConifer ? 'Cones still on the tree' : 'Still on the tree', months: entry.persistentFruitMonths }} />
+        <SeasonStrip
+          label={isConifer ? 'Ripe seed' : 'Fruit'}
+          months={entry.fruitingMonths}
+          secondary={
+            entry.persistentFruitMonths && {
+              label: isConifer ? 'Cones still on the tree' : 'Still on the tree',
+              months: entry.persistentFruitMonths,
+            }
+          }
+        />
       </InfoSection>
       <InfoSection title="Where it grows" icon="map-marker-outline">
         <Text>{entry.habitat}</Text>

@@ -24,7 +24,9 @@ export function SpeciesList({ columnCount = 1, part, getBadge, onSelect, ...grid
     <SpeciesGrid
       {...gridProps}
       columnCount={columnCount}
-      renderSpecies={(species) => <Item species={species} part={part} badge={getBadge?.(species.id)} onSelect={onSelect} />}
+      renderSpecies={(species) => (
+        <Item species={species} part={part} badge={getBadge?.(species.id)} onSelect={onSelect} />
+      )}
     />
   );
 }

@@ -17,12 +17,23 @@ interface SpeciesRowProps {
   onSelect: (speciesId: string) => void;
 }
 
-export const SpeciesRow = memo(function SpeciesRow({ species, part = 'leaf', badge, onSelect }: SpeciesRowProps) {
+export const SpeciesRow = memo(function SpeciesRow({
+  species,
+  part = 'leaf',
+  badge,
+  onSelect,
+}: SpeciesRowProps) {
   return (
     <ListRow
       testID="species-row"
       title={species.commonName}
-      leading={<SpeciesImage speciesId={species.id} part={getEquivalentPart(species, part)} style={styles.thumbnail} />}
+      leading={
+        <SpeciesImage
+          speciesId={species.id}
+          part={getEquivalentPart(species, part)}
+          style={styles.thumbnail}
+        />
+      }
       onPress={() => onSelect(species.id)}
     >
       <PoisonMark speciesId={species.id} />

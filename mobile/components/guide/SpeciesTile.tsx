@@ -40,11 +40,18 @@ export function SpeciesTile({ species, badge, onSelect, children }: SpeciesTileP
   );
 }
 
-export const PlateTile = memo(function PlateTile({ part = 'leaf', ...tileProps }: ComponentProps<typeof SpeciesRow>) {
+export const PlateTile = memo(function PlateTile({
+  part = 'leaf',
+  ...tileProps
+}: ComponentProps<typeof SpeciesRow>) {
   const { species } = tileProps;
   return (
     <SpeciesTile {...tileProps}>
-      <SpeciesImage speciesId={species.id} part={getEquivalentPart(species, part)} style={StyleSheet.absoluteFill} />
+      <SpeciesImage
+        speciesId={species.id}
+        part={getEquivalentPart(species, part)}
+        style={StyleSheet.absoluteFill}
+      />
     </SpeciesTile>
   );
 });
