@@ -15,7 +15,7 @@ export function useFindDraft(find: Find) {
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState<FindEdit>({});
 
-  // A species that was saved since, in the leaf key for example, is the user's latest choice.
+  // A species that was saved since, in the tree key for example, is the user's latest choice.
   const [savedSpeciesId, setSavedSpeciesId] = useState(find.speciesId);
   if (savedSpeciesId !== find.speciesId) {
     setSavedSpeciesId(find.speciesId);

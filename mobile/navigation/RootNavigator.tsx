@@ -19,7 +19,7 @@ const otherScreens = (
     'Results',
     'SpeciesDetail',
     'Game',
-    'LeafKey',
+    'TreeKey',
     'Compare',
     'MonthlyTrees',
     'Settings',

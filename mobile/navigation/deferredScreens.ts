@@ -20,8 +20,8 @@ export const SCREEN_LOADERS = {
   GamesScreen: () =>
     (require('../screens/GamesScreen') as typeof import('../screens/GamesScreen')).GamesScreen,
   GameScreen: () => (require('../screens/GameScreen') as typeof import('../screens/GameScreen')).GameScreen,
-  LeafKeyScreen: () =>
-    (require('../screens/LeafKeyScreen') as typeof import('../screens/LeafKeyScreen')).LeafKeyScreen,
+  TreeKeyScreen: () =>
+    (require('../screens/TreeKeyScreen') as typeof import('../screens/TreeKeyScreen')).TreeKeyScreen,
   CompareScreen: () =>
     (require('../screens/CompareScreen') as typeof import('../screens/CompareScreen')).CompareScreen,
   MonthlyTreesScreen: () =>

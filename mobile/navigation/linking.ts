@@ -14,7 +14,7 @@ export const linking: LinkingOptions<StackParamList> = {
       SpeciesDetail: 'species/:speciesId',
       FindDetail: 'find/:findId',
       Game: 'play/:gameId',
-      LeafKey: 'key',
+      TreeKey: 'key',
       Compare: 'compare/:firstSpeciesId/:secondSpeciesId',
       MonthlyTrees: 'this-month',
       Settings: 'settings',

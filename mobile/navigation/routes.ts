@@ -16,7 +16,8 @@ export type StackParamList = {
   SpeciesDetail: { speciesId: string; part?: string; findId?: string };
   FindDetail: { findId: string };
   Game: { gameId: string; poolId?: string };
-  LeafKey: { findId?: string } | undefined;
+  /** `questionId` and `answerId` carry over an answer given on Results. */
+  TreeKey: { findId?: string; questionId?: string; answerId?: string } | undefined;
   Compare: { firstSpeciesId: string; secondSpeciesId: string; findId?: string };
   MonthlyTrees: undefined;
   Settings: undefined;

@@ -5,7 +5,7 @@ import { Screen } from '../components/base/Screen';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { CameraAccessCard } from '../components/identify/CameraAccessCard';
 import { LeafCamera } from '../components/identify/LeafCamera';
-import { LeafKeyButton } from '../components/identify/LeafKeyButton';
+import { TreeKeyButton } from '../components/identify/TreeKeyButton';
 import { showToast } from '../hooks/showToast';
 import { useCapture } from '../hooks/useCapture';
 import { usePermission } from '../hooks/usePermission';
@@ -53,7 +53,7 @@ export function IdentifyScreen() {
           onPress={() => void enableLocation()}
         />
       )}
-      <LeafKeyButton iconOnly={isLocationOff} />
+      <TreeKeyButton iconOnly={isLocationOff} />
     </>
   );
   return (

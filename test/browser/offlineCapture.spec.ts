@@ -51,7 +51,7 @@ test('a pending Find survives a restart and a failing server, and can be retried
     await page.clock.fastForward(10_000);
     expect(await page.getByText('Couldn’t identify this yet').isVisible()).toBe(true);
   }).toPass({ intervals: [200] });
-  await expect(page.getByRole('button', { name: 'Use the leaf key' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Use the tree key' })).toBeVisible();
 
   fakeRecognizer.setResponse({});
   await pressButton(page, 'Retry');

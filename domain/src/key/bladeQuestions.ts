@@ -1,5 +1,6 @@
 import { getBaseStates, getStates, hasBlade, mapStates } from './leafForms.ts';
-import { defineQuestion, findBins } from './question.ts';
+import { defineMeasuredQuestion } from './measuredQuestion.ts';
+import { defineQuestion } from './question.ts';
 
 const LEAFLET_HINT = 'If the leaf has leaflets, look at just one.';
 
@@ -19,6 +20,7 @@ export const BLADE_QUESTIONS = {
       deltoid: 'Triangle',
       fan: 'Fan',
     },
+    neighbors: [['narrow', 'elliptic', 'ovate', 'cordate', 'orbicular', 'obovate', 'elliptic', 'orbicular', 'ovate', 'deltoid', 'cordate']],
     getForms: ({ leaf }) =>
       mapStates(getStates(leaf, 'lobing').includes('none') ? getStates(leaf, 'outline') : [], {
         linear: ['narrow'],
@@ -52,6 +54,7 @@ export const BLADE_QUESTIONS = {
       spinose: 'Prickly',
     },
     isOrdinal: true,
+    neighbors: [['entire', 'serrulate'], ['serrate', 'dentate', 'sinuate']],
     getForms: ({ leaf }) =>
       mapStates(getStates(leaf, 'margin'), {
         entire: ['entire'],
@@ -64,14 +67,38 @@ export const BLADE_QUESTIONS = {
         spinose: ['spinose', 'dentate'],
       }),
   }),
-  length: defineQuestion({
+  length: defineMeasuredQuestion({
     topic: 'Length',
     prompt: 'How long is the whole leaf?',
     hint: 'Leave out the stalk. The pictures show a bank card, which is 8.5 cm long.',
     answers: { small: 'Under 5 cm', medium: '5 to 10 cm', large: '10 to 20 cm', huge: 'Over 20 cm' },
-    isOrdinal: true,
-    getForms: ({ leaf }) =>
-      hasBlade(leaf) ? findBins(leaf.lengthMm, { small: 49, medium: 100, large: 200, huge: Infinity }) : [],
+    upperBounds: [49, 100, 200],
+    spread: 0.2,
+    getValue: ({ leaf }) => (hasBlade(leaf) ? leaf.lengthMm : undefined),
+  }),
+  proportion: defineMeasuredQuestion({
+    topic: 'Proportions',
+    prompt: 'How long is it for its width?',
+    hint: `Leave out the stalk. ${LEAFLET_HINT}`,
+    answers: {
+      equal: 'About as wide as long',
+      broad: 'Half as long again',
+      double: 'Twice as long',
+      narrow: 'Three times or more',
+    },
+    upperBounds: [1.22, 1.78, 2.7],
+    spread: 0.18,
+    getValue: ({ leaf }) => (hasBlade(leaf) ? 1 / leaf.widthRatio : undefined),
+  }),
+  veinCount: defineMeasuredQuestion({
+    topic: 'Side veins',
+    prompt: 'How many veins branch off one side of the middle vein?',
+    hint: `Count only the strong ones. ${LEAFLET_HINT}`,
+    answers: { few: 'Up to 5', several: '6 to 9', many: '10 to 14', veryMany: '15 or more' },
+    clarity: 'ordinary',
+    upperBounds: [5.5, 9.5, 14.5],
+    spread: 0.25,
+    getValue: ({ leaf }) => leaf?.veins.pairCount || undefined,
   }),
   base: defineQuestion({
     topic: 'Base',
@@ -85,7 +112,7 @@ export const BLADE_QUESTIONS = {
       auriculate: 'Two little ears',
       oblique: 'Lopsided',
     },
-    isOrdinal: true,
+    neighbors: [['cuneate', 'rounded', 'truncate', 'cordate', 'auriculate'], ['rounded', 'cordate', 'oblique', 'rounded']],
     getForms: ({ leaf }) =>
       mapStates(getBaseStates(leaf), {
         attenuate: ['cuneate'],
@@ -111,6 +138,7 @@ export const BLADE_QUESTIONS = {
       notched: 'Notched',
     },
     isOrdinal: true,
+    neighbors: [['acuminate', 'acute']],
     clarity: 'subjective',
     getForms: ({ leaf }) => getStates(leaf, 'apex').map((apex) => (apex === 'obtuse' ? 'rounded' : apex)),
   }),
@@ -126,6 +154,7 @@ export const BLADE_QUESTIONS = {
       parallel: 'Fine and side by side',
       obscure: 'Hard to see',
     },
+    neighbors: [['palmate', 'straight', 'looped', 'arcuate'], ['looped', 'obscure', 'parallel']],
     getForms: ({ leaf }) =>
       getStates(leaf, 'venation').flatMap((venation) =>
         venation === 'fan' ? (['parallel', 'palmate'] as const) : [venation],

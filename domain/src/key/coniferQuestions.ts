@@ -1,6 +1,7 @@
 import type { ConiferTraits, SpeciesTraits } from '../traits/index.ts';
 import { mapStates } from './leafForms.ts';
-import { defineQuestion, findBins } from './question.ts';
+import { defineMeasuredQuestion } from './measuredQuestion.ts';
+import { defineQuestion } from './question.ts';
 
 type Foliage = ConiferTraits['foliage'];
 
@@ -41,16 +42,14 @@ export const CONIFER_QUESTIONS = {
         whorlsOfThree: ['whorls', 'single'],
       }),
   }),
-  needleLength: defineQuestion({
+  needleLength: defineMeasuredQuestion({
     topic: 'Length',
     prompt: 'How long is a needle?',
     hint: 'The pictures show a bank card, which is 8.5 cm long.',
     answers: { short: 'Under 2 cm', medium: '2 to 4 cm', long: '4 to 9 cm', veryLong: 'Over 9 cm' },
-    isOrdinal: true,
-    getForms: (traits) =>
-      getNeedleStates(traits, 'lengthMm').flatMap((lengthMm) =>
-        findBins(lengthMm, { short: 19, medium: 40, long: 90, veryLong: Infinity }),
-      ),
+    upperBounds: [19, 40, 90],
+    spread: 0.2,
+    getValue: (traits) => getNeedleStates(traits, 'lengthMm')[0],
   }),
   needlePosture: defineQuestion({
     topic: 'Shoot',
@@ -116,6 +115,7 @@ export const CONIFER_QUESTIONS = {
     prompt: 'What colour is the foliage from above?',
     hint: 'Leave aside the pale new growth at the tips.',
     answers: { darkGreen: 'Dark green', brightGreen: 'Fresh green', blueGreen: 'Bluish or greyish' },
+    neighbors: [['brightGreen', 'darkGreen', 'blueGreen']],
     clarity: 'subjective',
     getForms({ conifer }) {
       if (!conifer) return [];

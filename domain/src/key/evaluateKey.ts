@@ -1,107 +1,119 @@
 import { SPECIES, type Species } from '../catalogue/index.ts';
-import { getInformationGain, getLikelihoods, getMatchingAnswers, getSum } from './likelihood.ts';
-import { getForms, QUESTION_IDS, type QuestionId } from './questions.ts';
+import type { Candidate } from '../recognition/index.ts';
+import { getLikelihoods, getSum } from './likelihood.ts';
+import { getProbabilities } from './probabilities.ts';
+import { getAnswers, getQuestionIds, type KeyPart, type KeyResponse, type QuestionId } from './questions.ts';
+import { findDecidingQuestion, findMostInformative, getOpenQuestionIds } from './selectQuestion.ts';
 
 export const SHORTLIST_SIZE = 5;
-const MAX_ANSWER_COUNT = 8;
 const RESULT_SIZE = 10;
-/** A species recorded in this many hectads starts twice as probable as the rarest. */
-const COMMON_HECTAD_COUNT = 2500;
-/** A question must apply to at least this much of the probability. */
-const MIN_APPLICABILITY = 0.5;
-const MIN_GAIN_BITS = 0.01;
-/** Questions this informative are still asked once the list is short, which exposes an earlier wrong answer. */
-const MIN_CHECK_GAIN_BITS = 0.25;
+/** Beyond this, only a deciding question is asked. */
+const MAX_ANSWERS_PER_PART = 10;
+/** The key ends after this many "Not sure" for each part, if there is no other answer. */
+const MAX_OPENING_SKIPS_PER_PART = 4;
+const CONFIDENT_PROBABILITY = 0.9;
+const MIN_GAIN_BITS = 0.05;
+/** For a question that the user asks for. */
+const MIN_OPTIONAL_GAIN_BITS = 0.005;
+/** An answer that a species gives less often than this conflicts with it. */
+const MIN_FITTING_LIKELIHOOD = 0.07;
+/** A remaining species has at least this fraction of the greatest likelihood. */
+const MIN_REMAINING_RATIO = 0.08;
+/** A shortlisted species has at least this fraction of the leader's probability. */
+const MIN_SHORTLIST_RATIO = 0.03;
+/** With less probability than this in the first `SHORTLIST_SIZE` species, there is no shortlist. */
+const MIN_SHORTLIST_PROBABILITY = 0.5;
 
-export interface KeyResponse {
-  questionId: QuestionId;
-  /** Undefined for "Not sure". */
-  answerId?: string;
+export interface KeyInput {
+  /** What the user has to look at. */
+  parts: readonly KeyPart[];
+  responses: readonly KeyResponse[];
+  /** A photo's scores, from which the key starts. */
+  candidates?: readonly Candidate[];
 }
 
 export interface KeyMatch {
   species: Species;
   probability: number;
-  /** The questions whose answers fit no form of the species. */
+  /** P(answers | species). */
+  likelihood: number;
+  /** The questions whose answers are far from every form of the species. */
   conflicts: QuestionId[];
 }
 
 export interface KeyState {
-  /** The species with the fewest conflicts, most probable first. Never empty. */
+  /** Every species, most probable first. The other lists keep this order. */
+  ranking: KeyMatch[];
+  /** The species that fit the answers best. Never empty. */
   remaining: KeyMatch[];
-  /** The remaining species have no conflicts. */
+  /** Some remaining species has no conflicts. */
   isExact: boolean;
-  /** The first `SHORTLIST_SIZE` of `remaining`. */
+  /** Up to `SHORTLIST_SIZE` credible species. Empty if the answers do not single out any. */
   shortlist: KeyMatch[];
-  /** The next most probable species, which bring the result to ten. */
+  /** The next most probable species, which bring a shortlist to ten. */
   alternatives: KeyMatch[];
-  /** Undefined if no unasked question is informative. */
+  /** Undefined if no unasked question about `parts` is informative. */
   nextQuestionId?: QuestionId;
   /** The result is ready to show, although `nextQuestionId` could refine it. */
   isComplete: boolean;
 }
 
-function normalizeWeights(weights: number[]): number[] {
-  const total = getSum(weights);
-  return weights.map((weight) => weight / total);
-}
-
-/** The result is indexed like `SPECIES`. */
-function matchSpecies(answers: Required<KeyResponse>[]): KeyMatch[] {
-  const columns = answers.map(({ questionId, answerId }) => getLikelihoods(questionId).get(answerId)!);
-  const probabilities = normalizeWeights(
-    SPECIES.map(({ gbHectads = 0 }, index) =>
-      columns.reduce((weight, column) => weight * column[index]!, 1 + gbHectads / COMMON_HECTAD_COUNT),
-    ),
-  );
+function rankSpecies(responses: readonly KeyResponse[], probabilities: number[]): KeyMatch[] {
+  const columns = getAnswers(responses).map(({ questionId, answerId }) => ({
+    questionId,
+    likelihoods: getLikelihoods(questionId).get(answerId)!,
+  }));
   return SPECIES.map((species, index) => ({
     species,
     probability: probabilities[index]!,
-    conflicts: answers
-      .filter(({ questionId, answerId }) => !getMatchingAnswers(species.id, questionId).includes(answerId))
+    likelihood: columns.reduce((product, { likelihoods }) => product * likelihoods[index]!, 1),
+    conflicts: columns
+      .filter(({ likelihoods }) => likelihoods[index]! < MIN_FITTING_LIKELIHOOD)
       .map(({ questionId }) => questionId),
-  }));
+  })).sort((first, second) => second.probability - first.probability);
 }
 
-function selectQuestion(responses: readonly KeyResponse[], matches: KeyMatch[]) {
-  const probabilities = matches.map(({ probability }) => probability);
-  const getApplicability = (questionId: QuestionId) =>
-    getSum(
-      matches.map(({ species, probability }) =>
-        getForms(species.id, questionId).length > 0 ? probability : 0,
-      ),
-    );
-  // Only `kind` applies to every species.
-  const questionIds: QuestionId[] = responses.length === 0 ? ['kind'] : QUESTION_IDS;
-  return questionIds
-    .filter((id) => !responses.some(({ questionId }) => questionId === id))
-    .filter((id) => getApplicability(id) >= MIN_APPLICABILITY)
-    .map((id) => ({ id, gain: getInformationGain(id, probabilities) }))
-    .sort((first, second) => second.gain - first.gain)
-    .find(({ gain }) => gain >= MIN_GAIN_BITS);
+function getShortlist(ranking: KeyMatch[]): KeyMatch[] {
+  const leaders = ranking.slice(0, SHORTLIST_SIZE);
+  if (getSum(leaders.map(({ probability }) => probability)) < MIN_SHORTLIST_PROBABILITY) return [];
+  return leaders.filter(({ probability }) => probability >= leaders[0]!.probability * MIN_SHORTLIST_RATIO);
 }
 
-export function evaluateKey(responses: readonly KeyResponse[]): KeyState {
-  const answers = responses.filter(
-    (response): response is Required<KeyResponse> => response.answerId !== undefined,
-  );
-  const matches = matchSpecies(answers);
-  const ranking = [...matches].sort((first, second) => second.probability - first.probability);
-  const minConflictCount = Math.min(...matches.map(({ conflicts }) => conflicts.length));
-  const remaining = ranking.filter(({ conflicts }) => conflicts.length === minConflictCount);
-  const shortlist = remaining.slice(0, SHORTLIST_SIZE);
-  const nextQuestion = selectQuestion(responses, matches);
+function selectNextQuestion(
+  { parts: chosenParts, responses }: KeyInput,
+  probabilities: number[],
+): Pick<KeyState, 'nextQuestionId' | 'isComplete'> {
+  const answers = getAnswers(responses);
+  const isEvergreen = answers.some(({ questionId, answerId }) => questionId === 'winterFoliage' && answerId !== 'bare');
+  const parts = [...new Set<KeyPart>(isEvergreen ? [...chosenParts, 'leaf'] : chosenParts)];
+  const openIds = getOpenQuestionIds(parts, responses, probabilities);
+  const openingId = parts.map((part) => getQuestionIds(part)[0]!).find((id) => openIds.includes(id));
+  if (openingId) return { nextQuestionId: openingId, isComplete: false };
+
+  const isAbandoned = answers.length === 0 && responses.length >= MAX_OPENING_SKIPS_PER_PART * parts.length;
+  const isSearching =
+    Math.max(...probabilities) < CONFIDENT_PROBABILITY && answers.length < MAX_ANSWERS_PER_PART * parts.length;
+  const requiredId =
+    (isSearching ? findMostInformative(openIds, probabilities, MIN_GAIN_BITS) : undefined) ??
+    findDecidingQuestion(openIds, responses, probabilities);
   return {
+    nextQuestionId: requiredId ?? findMostInformative(openIds, probabilities, MIN_OPTIONAL_GAIN_BITS),
+    isComplete: isAbandoned || !requiredId,
+  };
+}
+
+export function evaluateKey(input: KeyInput): KeyState {
+  const probabilities = getProbabilities(input.responses, input.candidates ?? []);
+  const ranking = rankSpecies(input.responses, probabilities);
+  const shortlist = getAnswers(input.responses).length > 0 ? getShortlist(ranking) : [];
+  const minLikelihood = MIN_REMAINING_RATIO * Math.max(...ranking.map(({ likelihood }) => likelihood));
+  const remaining = ranking.filter((match, index) => index === 0 || match.likelihood >= minLikelihood);
+  return {
+    ranking,
     remaining,
-    isExact: minConflictCount === 0,
+    isExact: remaining.some(({ conflicts }) => conflicts.length === 0),
     shortlist,
-    alternatives: ranking
-      .filter((match) => !shortlist.includes(match))
-      .slice(0, RESULT_SIZE - shortlist.length),
-    nextQuestionId: nextQuestion?.id,
-    isComplete:
-      !nextQuestion ||
-      answers.length >= MAX_ANSWER_COUNT ||
-      (remaining.length <= SHORTLIST_SIZE && nextQuestion.gain < MIN_CHECK_GAIN_BITS),
+    alternatives: shortlist.length > 0 ? ranking.slice(shortlist.length, RESULT_SIZE) : [],
+    ...selectNextQuestion(input, probabilities),
   };
 }

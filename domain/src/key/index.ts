@@ -1,4 +1,4 @@
 export * from './evaluateKey.ts';
-export { getMatchingAnswers } from './likelihood.ts';
+export * from './photoScores.ts';
 export { NOT_APPLICABLE } from './question.ts';
 export * from './questions.ts';

@@ -1,19 +1,30 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { SPECIES } from '../catalogue/index.ts';
-import { evaluateKey, getForms, NOT_APPLICABLE, QUESTION_IDS, QUESTIONS } from './index.ts';
+import {
+  evaluateKey,
+  getAnswerIds,
+  getForms,
+  getQuestionIds,
+  isUniversalQuestion,
+  KEY_PARTS,
+  parseResponse,
+  QUESTION_IDS,
+  QUESTIONS,
+} from './index.ts';
 
 const toResponses = (answers) =>
   Object.entries(answers).map(([questionId, answerId]) => ({ questionId, answerId }));
-const getRemainingIds = (answers) =>
-  evaluateKey(toResponses(answers)).remaining.map(({ species }) => species.id);
+const evaluateAnswers = (answers, parts = ['leaf']) => evaluateKey({ parts, responses: toResponses(answers) });
+const getIds = (matches) => matches.map(({ species }) => species.id);
+const getMatch = (speciesId, answers) =>
+  evaluateAnswers(answers).ranking.find(({ species }) => species.id === speciesId);
 
-it('starts with every species and the kind of leaf', () => {
-  expect(evaluateKey([])).toMatchObject({
-    nextQuestionId: 'kind',
-    isComplete: false,
-    remaining: { length: 156 },
-  });
+it.each(KEY_PARTS)('"%s" starts with every species and a question that applies to all', (part) => {
+  const state = evaluateAnswers({}, [part]);
+  expect(state).toMatchObject({ isComplete: false, remaining: { length: 156 }, shortlist: [] });
+  expect(getQuestionIds(part)).toContain(state.nextQuestionId);
+  expect(isUniversalQuestion(state.nextQuestionId)).toBe(true);
 });
 
 it.each(QUESTION_IDS)('each answer to "%s" fits some species', (questionId) => {
@@ -29,8 +40,15 @@ it.each([
     { kind: 'needles', needleGrouping: 'pairs', needleLength: 'long', foliageColor: 'blueGreen' },
   ],
   ['tamarix-gallica', { kind: 'scales', spray: 'plumes' }],
+  ['fraxinus-excelsior', { budArrangement: 'opposite', budColor: 'black' }],
+  ['aesculus-hippocastanum', { budArrangement: 'opposite', budSurface: 'sticky', budLength: 'large' }],
+  ['fagus-sylvatica', { budShape: 'slender', budLength: 'large', budAngle: 'spreading', budColor: 'brown' }],
+  ['laburnum-anagyroides', { flowerKind: 'pea', flowerColor: 'yellow' }],
+  ['taxus-baccata', { fruitKind: 'fleshy', fruitEnd: 'open' }],
+  ['acer-campestre', { fruitKind: 'winged', wingKind: 'paired', wingAngle: 'level' }],
+  ['platanus-hispanica', { barkPattern: 'patchwork', fruitKind: 'ball' }],
 ])('ranks %s first from its field marks', (speciesId, answers) => {
-  expect(getRemainingIds(answers)[0]).toBe(speciesId);
+  expect(getIds(evaluateAnswers(answers).ranking)[0]).toBe(speciesId);
 });
 
 it.each([
@@ -40,55 +58,68 @@ it.each([
   ['gleditsia-triacanthos', 'thorns', ['present', 'absent']],
   ['fagus-sylvatica', 'length', ['small', 'medium']],
 ])('%s matches each of its forms of %s', (speciesId, questionId, answerIds) => {
-  for (const answerId of answerIds) expect(getRemainingIds({ [questionId]: answerId })).toContain(speciesId);
+  for (const answerId of answerIds) expect(getMatch(speciesId, { [questionId]: answerId }).conflicts).toEqual([]);
 });
 
-it('"Not sure" removes no species, repeats no question and ends', () => {
-  const responses = toResponses({ kind: 'needles' });
-  const initialState = evaluateKey(responses);
-  let state = initialState;
+it.each([
+  ['salix-viminalis', 'shape', ['narrow', 'elliptic', 'cordate']],
+  ['buxus-sempervirens', 'length', ['small', 'medium', 'huge']],
+  ['sorbus-aucuparia', 'fruitColor', ['red', 'orange', 'green']],
+])('charges %s more for each more distant answer about %s', (speciesId, questionId, answerIds) => {
+  const [exact, neighboring, distant] = answerIds.map((answerId) => getMatch(speciesId, { [questionId]: answerId }));
+  expect(exact.likelihood).toBeGreaterThan(neighboring.likelihood);
+  expect(neighboring.likelihood).toBeGreaterThan(distant.likelihood);
+  expect(distant.conflicts).toEqual([questionId]);
+});
+
+it('asks about an added part next, and keeps the earlier answers', () => {
+  const state = evaluateAnswers({ kind: 'needles' }, ['leaf', 'fruit']);
+  expect(state.nextQuestionId).toBe('fruitKind');
+  expect(state.ranking).toEqual(evaluateAnswers({ kind: 'needles' }).ranking);
+});
+
+it('goes on to the foliage of a twig that is green in winter', () => {
+  expect(evaluateAnswers({ winterFoliage: 'needles' }, ['twig']).nextQuestionId).toBe('kind');
+});
+
+it.each(KEY_PARTS)('"Not sure" throughout "%s" ends soon, with no matches', (part) => {
+  const answers = {};
+  let state = evaluateAnswers(answers, [part]);
   while (!state.isComplete) {
-    expect(responses.map(({ questionId }) => questionId)).not.toContain(state.nextQuestionId);
-    expect(state.nextQuestionId).toMatch(/^(needle|foliage)/);
-    responses.push({ questionId: state.nextQuestionId });
-    state = evaluateKey(responses);
+    expect(answers).not.toHaveProperty(state.nextQuestionId);
+    answers[state.nextQuestionId] = undefined;
+    state = evaluateAnswers(answers, [part]);
   }
-  expect(state.remaining).toEqual(initialState.remaining);
+  expect(Object.keys(answers).length).toBeLessThanOrEqual(4);
+  expect(state).toMatchObject({ shortlist: [], alternatives: [], remaining: { length: 156 } });
 });
 
-it('names the conflicting answer when no species fits them all', () => {
-  const state = evaluateKey(
-    toResponses({
-      kind: 'lobed',
-      base: 'auriculate',
-      lobeTips: 'rounded',
-      petioleLength: 'short',
-      thorns: 'present',
-    }),
-  );
-  expect(state.isExact).toBe(false);
-  expect(state.shortlist[0]).toMatchObject({ species: { id: 'quercus-robur' }, conflicts: ['thorns'] });
+it('has no shortlist while dozens of species fit equally', () => {
+  expect(evaluateAnswers({ kind: 'unlobed', thorns: 'absent' }).shortlist).toEqual([]);
 });
 
-it('gives ten distinct species for any answers, whatever their order', () => {
+it('gives the same probabilities for any answers, whatever their order', () => {
   const answersArbitrary = fc.record(
-    Object.fromEntries(
-      QUESTION_IDS.map((id) => [
-        id,
-        fc.constantFrom(undefined, NOT_APPLICABLE, ...Object.keys(QUESTIONS[id].answers)),
-      ]),
-    ),
+    Object.fromEntries(QUESTION_IDS.map((id) => [id, fc.constantFrom(undefined, ...getAnswerIds(id))])),
     { requiredKeys: [] },
   );
   fc.assert(
     fc.property(answersArbitrary, (answers) => {
-      const { shortlist, alternatives } = evaluateKey(toResponses(answers));
-      const reversedState = evaluateKey(toResponses(answers).reverse());
-      expect(new Set([...shortlist, ...alternatives].map(({ species }) => species.id)).size).toBe(10);
-      expect(new Set(reversedState.remaining.map(({ species }) => species.id))).toEqual(
-        new Set(getRemainingIds(answers)),
-      );
+      const { ranking, shortlist, alternatives } = evaluateAnswers(answers, KEY_PARTS);
+      const reversedState = evaluateKey({ parts: KEY_PARTS, responses: toResponses(answers).reverse() });
+      expect(ranking.reduce((sum, { probability }) => sum + probability, 0)).toBeCloseTo(1);
+      expect(reversedState.ranking[0].probability).toBeCloseTo(ranking[0].probability);
+      expect(getIds([...shortlist, ...alternatives])).toEqual(getIds(ranking.slice(0, shortlist.length && 10)));
     }),
-    { seed: 6, numRuns: 50 },
+    { seed: 6, numRuns: 30 },
   );
+});
+
+it.each([
+  [{ questionId: 'thorns', answerId: 'present' }, true],
+  [{ questionId: 'thorns', answerId: 'constructor' }, false],
+  [{ questionId: 'constructor', answerId: 'present' }, false],
+  [{}, false],
+])('parseResponse(%j) is defined: %s', (ids, isValid) => {
+  expect(parseResponse(ids)).toEqual(isValid ? ids : undefined);
 });

@@ -1,35 +1,70 @@
 import { SPECIES } from '../catalogue/index.ts';
-import { NOT_APPLICABLE } from './question.ts';
-import { getForms, QUESTIONS, type QuestionId } from './questions.ts';
+import { getSpeciesTraits } from '../traits/index.ts';
+import { NOT_APPLICABLE, type Question } from './question.ts';
+import { getAnswerIds, getForms, QUESTIONS, type QuestionId } from './questions.ts';
 
-// Assumed, not measured on people.
-const ERROR_RATES = { obvious: 0.04, ordinary: 0.13, subjective: 0.2 };
+/**
+ * `stepRatio`: the frequency of an answer falls by this factor for each step from the true form.
+ * `lapseRate`: the fraction of answers that are unrelated to the specimen.
+ */
+const ERROR_MODELS = {
+  obvious: { stepRatio: 0.06, lapseRate: 0.02 },
+  ordinary: { stepRatio: 0.22, lapseRate: 0.06 },
+  subjective: { stepRatio: 0.35, lapseRate: 0.2 },
+};
 /** Relative to each other form of the species. */
 const TYPICAL_FORM_WEIGHT = 2;
-/** Relative to each other wrong answer. */
-const ADJACENT_ERROR_WEIGHT = 3;
 
 export const getSum = (values: readonly number[]) => values.reduce((sum, value) => sum + value, 0);
 
-export function getMatchingAnswers(speciesId: string, questionId: QuestionId): readonly string[] {
-  const forms = getForms(speciesId, questionId);
-  return forms.length > 0 ? forms : [NOT_APPLICABLE];
+export function normalizeWeights(weights: readonly number[]): number[] {
+  const total = getSum(weights);
+  return weights.map((weight) => weight / total);
 }
 
-function getAnswerDistribution(speciesId: string, questionId: QuestionId, answerIds: string[]): number[] {
-  const { isOrdinal, clarity = 'ordinary' } = QUESTIONS[questionId];
-  const errorRate = ERROR_RATES[clarity];
-  const matches = getMatchingAnswers(speciesId, questionId);
-  const formWeights = answerIds.map((answerId) =>
-    answerId === matches[0] ? TYPICAL_FORM_WEIGHT : Number(matches.includes(answerId)),
+/** Returns the count of steps through neighbours from `formId` to each answer that they reach. */
+function getStepCounts({ answers, isOrdinal, neighbors = [] }: Question, formId: string): Map<string, number> {
+  const chains = isOrdinal ? [Object.keys(answers), ...neighbors] : neighbors;
+  const stepCounts = new Map([[formId, 0]]);
+  // Breadth-first: the iterator also visits entries that the loop adds.
+  for (const [answerId, stepCount] of stepCounts) {
+    const neighborIds = chains.flatMap((chain) =>
+      chain.filter((_, index) => chain[index - 1] === answerId || chain[index + 1] === answerId),
+    );
+    for (const id of neighborIds) if (!stepCounts.has(id)) stepCounts.set(id, stepCount + 1);
+  }
+  return stepCounts;
+}
+
+function createLikelihoods(questionId: QuestionId): Map<string, number[]> {
+  const question = QUESTIONS[questionId];
+  const { stepRatio, lapseRate } = ERROR_MODELS[question.clarity ?? 'ordinary'];
+  const answerIds = getAnswerIds(questionId);
+  const confusionRows = new Map(
+    answerIds.map((formId) => {
+      const stepCounts = getStepCounts(question, formId);
+      return [formId, normalizeWeights(answerIds.map((id) => stepRatio ** (stepCounts.get(id) ?? Infinity)))];
+    }),
   );
-  const errorWeights = formWeights.map((formWeight, index) => {
-    if (formWeight > 0) return 0;
-    return isOrdinal && (formWeights[index - 1] || formWeights[index + 1]) ? ADJACENT_ERROR_WEIGHT : 1;
-  });
-  const formScale = (1 - errorRate) / getSum(formWeights);
-  const errorScale = errorRate / getSum(errorWeights);
-  return formWeights.map((formWeight, index) => formWeight * formScale + errorWeights[index]! * errorScale);
+
+  function getAnswerWeights(speciesId: string): number[] {
+    const [typicalForm, ...otherForms] = getForms(speciesId, questionId);
+    if (typicalForm === undefined) return confusionRows.get(NOT_APPLICABLE)!;
+    if (question.getWeights) return [...question.getWeights(getSpeciesTraits(speciesId)), 0];
+    return confusionRows
+      .get(typicalForm)!
+      .map((weight, index) =>
+        otherForms.reduce((sum, form) => sum + confusionRows.get(form)![index]!, TYPICAL_FORM_WEIGHT * weight),
+      );
+  }
+
+  const rows = SPECIES.map(({ id }) => normalizeWeights(getAnswerWeights(id)));
+  return new Map(
+    answerIds.map((answerId, index) => [
+      answerId,
+      rows.map((row) => (1 - lapseRate) * row[index]! + lapseRate / answerIds.length),
+    ]),
+  );
 }
 
 const tablesByQuestion = new Map<QuestionId, Map<string, number[]>>();
@@ -37,12 +72,7 @@ const tablesByQuestion = new Map<QuestionId, Map<string, number[]>>();
 /** Returns P(answer | species) by answer id. Each array is indexed like `SPECIES`. */
 export function getLikelihoods(questionId: QuestionId): Map<string, number[]> {
   let table = tablesByQuestion.get(questionId);
-  if (!table) {
-    const answerIds = [...Object.keys(QUESTIONS[questionId].answers), NOT_APPLICABLE];
-    const rows = SPECIES.map(({ id }) => getAnswerDistribution(id, questionId, answerIds));
-    table = new Map(answerIds.map((answerId, index) => [answerId, rows.map((row) => row[index]!)]));
-    tablesByQuestion.set(questionId, table);
-  }
+  if (!table) tablesByQuestion.set(questionId, (table = createLikelihoods(questionId)));
   return table;
 }
 

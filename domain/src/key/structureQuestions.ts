@@ -1,5 +1,6 @@
 import { getStates, hasBlade, mapStates } from './leafForms.ts';
-import { defineQuestion, findBins } from './question.ts';
+import { defineMeasuredQuestion } from './measuredQuestion.ts';
+import { defineQuestion } from './question.ts';
 
 /** How the leaf is divided. */
 export const STRUCTURE_QUESTIONS = {
@@ -14,6 +15,7 @@ export const STRUCTURE_QUESTIONS = {
       needles: 'Needles',
       scales: 'Scales that overlap',
     },
+    neighbors: [['unlobed', 'lobed']],
     clarity: 'obvious',
     getForms({ leaf, conifer }) {
       if (conifer) {
@@ -38,6 +40,7 @@ export const STRUCTURE_QUESTIONS = {
       palmate: 'Spread like a hand',
       notched: 'Either side of a notch',
     },
+    neighbors: [['pinnate', 'palmate']],
     clarity: 'obvious',
     getForms({ leaf }) {
       const forms = getStates(leaf, 'lobing').filter((lobing) => lobing !== 'none');
@@ -72,13 +75,21 @@ export const STRUCTURE_QUESTIONS = {
     clarity: 'obvious',
     getForms: ({ leaf }) => getStates(leaf, 'division').filter((division) => division !== 'simple'),
   }),
-  leafletCount: defineQuestion({
+  leafletCount: defineMeasuredQuestion({
     topic: 'Leaflet count',
     prompt: 'How many leaflets make one leaf?',
     answers: { few: 'Up to 7', several: '8 to 13', many: '14 or more' },
-    isOrdinal: true,
-    clarity: 'obvious',
-    getForms: ({ leaf }) =>
-      leaf?.leaflets ? findBins(leaf.leaflets.count, { few: 7, several: 13, many: Infinity }) : [],
+    upperBounds: [7.9, 13.9],
+    spread: 0.12,
+    getValue: ({ leaf }) => leaf?.leaflets?.count,
+  }),
+  lobeCount: defineMeasuredQuestion({
+    topic: 'Lobe count',
+    prompt: 'How many lobes are there in all?',
+    hint: 'Count both sides and the tip.',
+    answers: { three: 'Up to 4', five: '5 or 6', several: '7 to 10', many: '11 or more' },
+    upperBounds: [4.2, 6.4, 10.4],
+    spread: 0.17,
+    getValue: ({ leaf }) => leaf?.lobes?.count,
   }),
 };

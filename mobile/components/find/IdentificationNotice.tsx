@@ -6,7 +6,7 @@ import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
 import { RecognitionProgress } from '../identify/RecognitionProgress';
-import { UseLeafKeyButton } from '../identify/UseLeafKeyButton';
+import { UseTreeKeyButton } from '../identify/UseTreeKeyButton';
 
 /** The next steps for a Find that has no species. */
 export function IdentificationNotice({ find }: { find: Find }) {
@@ -24,13 +24,13 @@ export function IdentificationNotice({ find }: { find: Find }) {
       tone="neutral"
       icon="help-circle-outline"
       title={find.status === 'pending' && !hasCandidates ? 'No match for this photo' : 'Which tree is it?'}
-      message="The leaf key narrows it down in a few questions, and works without a signal."
+      message="The tree key narrows it down in a few questions, and works without a signal."
     >
       <Row>
         {hasCandidates && (
           <Button label="Review matches" compact onPress={() => navigation.navigate('Results', { findId })} />
         )}
-        <UseLeafKeyButton findId={findId} />
+        <UseTreeKeyButton findId={findId} />
       </Row>
     </Notice>
   );

@@ -67,10 +67,10 @@ export function CameraAccessCard({ reason, capture, onStartCamera }: CameraAcces
         onPress={capture.importFromGallery}
       />
       <Button
-        label="No photo? Use the leaf key"
+        label="No photo? Use the tree key"
         variant="plain"
         compact
-        onPress={() => navigation.navigate('LeafKey')}
+        onPress={() => navigation.navigate('TreeKey')}
       />
     </GlassCard>
   );

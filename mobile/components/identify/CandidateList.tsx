@@ -11,7 +11,7 @@ import { Fragment } from 'react';
 import { BelowFold } from '../base/BelowFold';
 import { Notice } from '../base/Notice';
 import { CandidateCard } from './CandidateCard';
-import { UseLeafKeyButton } from './UseLeafKeyButton';
+import { UseTreeKeyButton } from './UseTreeKeyButton';
 
 const IMMEDIATE_CARD_COUNT = 2;
 
@@ -42,7 +42,7 @@ export function CandidateList({ findId, candidates }: CandidateListProps) {
           title="Low confidence, try another leaf"
           message="Pick a whole, typical leaf, lay it flat on a plain background and fill the frame."
         >
-          <UseLeafKeyButton findId={findId} />
+          <UseTreeKeyButton findId={findId} />
         </Notice>
       )}
       {probableGenus && (

@@ -1,18 +1,1 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { radii, surfaces } from '../../styles/tokens';
-import { Button } from '../base/Button';
-import { IconButton } from '../base/IconButton';
-
-/** A header action. With large text it shows only its icon, to leave room for the title. */
-export function LeafKeyButton({ iconOnly = false }: { iconOnly?: boolean }) {
-  const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const openLeafKey = () => navigation.navigate('LeafKey');
-
-  if (iconOnly || fontScale > 1.2)
-    return <IconButton icon="key-outline" label="Leaf key" onPress={openLeafKey} />;
-  return <Button label="Leaf key" variant="plain" compact onPress={openLeafKey} style={styles.button} />;
-}
-
-const styles = StyleSheet.create({ button: { ...surfaces.tinted, borderRadius: radii.control } });
+export { TreeKeyButton as LeafKeyButton } from './TreeKeyButton';

@@ -7,7 +7,7 @@ import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Row } from '../base/Row';
 import { Text } from '../base/Text';
-import { UseLeafKeyButton } from './UseLeafKeyButton';
+import { UseTreeKeyButton } from './UseTreeKeyButton';
 
 const NOTICES = {
   offline: {
@@ -52,7 +52,7 @@ export function RecognitionProgress({ findId, status }: RecognitionProgressProps
           compact
           onPress={() => void dispatch(retryRecognition(findId)).catch(showSaveError)}
         />
-        <UseLeafKeyButton findId={findId} />
+        <UseTreeKeyButton findId={findId} />
       </Row>
     </Notice>
   );

@@ -12,7 +12,7 @@ export const ABOUT_SECTIONS: ArticleSection[] = [
       },
       {
         title: 'The text is model-written',
-        text: 'An AI language model wrote the descriptions and the leaf key’s facts, alongside the published data listed in Credits. No botanist has checked them, so there may be mistakes.',
+        text: 'An AI language model wrote the descriptions and the tree key’s facts, alongside the published data listed in Credits. No botanist has checked them, so there may be mistakes.',
       },
       {
         title: 'The plates are computer-drawn',

@@ -39,11 +39,11 @@ export const QUESTIONS = [
   {
     question: 'Does it work without signal?',
     answer:
-      'The guide, leaf key, games, collection and map pins all do. Naming a photo needs a connection, so it’s saved as a pending find and gets its matches when you’re back online.\n\nIn a browser, leave Leafmark open online for a few minutes the first time, so that it can save the pictures.',
+      'The guide, tree key, games, collection and map pins all do. Naming a photo needs a connection, so it’s saved as a pending find and gets its matches when you’re back online.\n\nIn a browser, leave Leafmark open online for a few minutes the first time, so that it can save the pictures.',
   },
   {
     question: 'What if none of the matches looks right?',
-    answer: `Try another leaf from the same tree, or use the leaf key. The guide has ${SPECIES.length} trees, so a rare garden tree may not be among them. “None match” keeps the find, and you can name it later.`,
+    answer: `Try another leaf from the same tree, or use the tree key. The guide has ${SPECIES.length} trees, so a rare garden tree may not be among them. “None match” keeps the find, and you can name it later.`,
   },
   {
     question: 'What does the percentage mean?',

@@ -1,27 +1,29 @@
-import { QUESTIONS, type QuestionId } from '@leafmark/domain/key';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { colors, diagramColors, radii, spacing } from '../../styles/tokens';
-import { Row } from '../base/Row';
+import { colors, radii, spacing } from '../../styles/tokens';
 import { SpringPressable } from '../base/SpringPressable';
 import { Text } from '../base/Text';
-import { drawDiagram } from './diagrams/drawDiagram';
+import { Diagram } from './Diagram';
+import type { Shape } from './diagrams/shapes';
 
 const MAX_COLUMN_COUNT = 5;
 const MIN_TILE_WIDTH = 96;
 const MAX_TILE_WIDTH = 200;
 const MAX_DIAGRAM_SIZE = 124;
 
-interface AnswerGridProps {
-  questionId: QuestionId;
-  onAnswer: (answerId: string) => void;
+interface AnswerGridProps<AnswerId extends string> {
+  answers: (readonly [answerId: AnswerId, label: string])[];
+  drawAnswer: (answerId: AnswerId) => Shape[];
+  onAnswer: (answerId: AnswerId) => void;
 }
 
-export function AnswerGrid({ questionId, onAnswer }: AnswerGridProps) {
-  const { contentWidth } = useScreenLayout();
+export function AnswerGrid<AnswerId extends string>({ answers, drawAnswer, onAnswer }: AnswerGridProps<AnswerId>) {
+  const screenLayout = useScreenLayout();
+  // Inside a card the grid is narrower than the screen's content.
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const contentWidth = measuredWidth || screenLayout.contentWidth;
   const { fontScale } = useWindowDimensions();
-  const answers = Object.entries(QUESTIONS[questionId].answers);
   const fittingColumnCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale * 0.85)));
   const maxColumnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   const columnCount = Math.ceil(answers.length / Math.ceil(answers.length / maxColumnCount));
@@ -32,7 +34,7 @@ export function AnswerGrid({ questionId, onAnswer }: AnswerGridProps) {
   const diagramSize = Math.min(MAX_DIAGRAM_SIZE, tileWidth - spacing.md);
 
   return (
-    <Row style={styles.grid}>
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
       {answers.map(([answerId, label]) => (
         <SpringPressable
           key={answerId}
@@ -41,33 +43,18 @@ export function AnswerGrid({ questionId, onAnswer }: AnswerGridProps) {
           onPress={() => onAnswer(answerId)}
           style={[styles.tile, { width: tileWidth }]}
         >
-          <Svg aria-hidden viewBox="0 0 100 100" width={diagramSize} height={diagramSize}>
-            {drawDiagram(questionId, answerId).map(
-              ({ path, fill, stroke, strokeWidth, transform }, index) => (
-                <Path
-                  key={index}
-                  d={path}
-                  fill={fill ? diagramColors[fill] : 'none'}
-                  stroke={stroke ? diagramColors[stroke] : 'none'}
-                  strokeWidth={strokeWidth}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                  transform={transform}
-                />
-              ),
-            )}
-          </Svg>
+          <Diagram shapes={drawAnswer(answerId)} size={diagramSize} />
           <Text variant="label" centered>
             {label}
           </Text>
         </SpringPressable>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { justifyContent: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   tile: {
     alignItems: 'center',
     gap: spacing.xs,

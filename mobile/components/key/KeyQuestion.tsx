@@ -1,32 +1,28 @@
-import { getAnswerLabel, NOT_APPLICABLE, QUESTIONS, type QuestionId } from '@leafmark/domain/key';
-import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../styles/tokens';
+import { getAnswerLabel, isUniversalQuestion, NOT_APPLICABLE, QUESTIONS, type QuestionId } from '@leafmark/domain/key';
 import { Button } from '../base/Button';
-import { Text } from '../base/Text';
 import { AnswerGrid } from './AnswerGrid';
+import { drawDiagram } from './diagrams/drawDiagram';
+import { KeyPrompt } from './KeyPrompt';
 
 interface KeyQuestionProps {
   questionId: QuestionId;
-  questionNumber: number;
+  eyebrow: string;
   onAnswer: (answerId: string) => void;
 }
 
-export function KeyQuestion({ questionId, questionNumber, onAnswer }: KeyQuestionProps) {
-  const { prompt, hint } = QUESTIONS[questionId];
-  useAnnouncement(prompt);
-
+/** One question with its diagrams. The caller offers "Not sure". */
+export function KeyQuestion({ questionId, eyebrow, onAnswer }: KeyQuestionProps) {
+  const { prompt, hint, answers } = QUESTIONS[questionId];
   return (
     <>
-      <View aria-live="polite" style={styles.heading}>
-        <Text variant="eyebrow">{`Question ${questionNumber}`}</Text>
-        <Text testID="key-prompt" role="heading" aria-level={2} variant="subtitle">
-          {prompt}
-        </Text>
-        {hint !== undefined && <Text variant="caption">{hint}</Text>}
-      </View>
-      <AnswerGrid key={questionId} questionId={questionId} onAnswer={onAnswer} />
-      {questionId !== 'kind' && (
+      <KeyPrompt eyebrow={eyebrow} prompt={prompt} hint={hint} />
+      <AnswerGrid
+        key={questionId}
+        answers={Object.entries(answers)}
+        drawAnswer={(answerId) => drawDiagram(questionId, answerId)}
+        onAnswer={onAnswer}
+      />
+      {!isUniversalQuestion(questionId) && (
         <Button
           label={getAnswerLabel(questionId, NOT_APPLICABLE)}
           variant="plain"
@@ -37,5 +33,3 @@ export function KeyQuestion({ questionId, questionNumber, onAnswer }: KeyQuestio
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { gap: spacing.xs, paddingHorizontal: spacing.xs } });

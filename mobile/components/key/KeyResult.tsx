@@ -1,11 +1,14 @@
 import { getGuideEntry } from '@leafmark/domain/guide';
 import { describeAnswer, getForms, type KeyMatch, type KeyState } from '@leafmark/domain/key';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/tokens';
+import { EmptyState } from '../base/EmptyState';
 import { Notice } from '../base/Notice';
 import { Text } from '../base/Text';
+import { PoisonMark } from '../guide/PoisonMark';
 import { MatchCard } from '../identify/MatchCard';
 
 function describeConflicts({ species, conflicts }: KeyMatch): string {
@@ -14,7 +17,7 @@ function describeConflicts({ species, conflicts }: KeyMatch): string {
       .slice(0, 1)
       .map((answerId) => describeAnswer(questionId, answerId)),
   );
-  if (conflicts.length === 0) return 'Fits all your answers too.';
+  if (conflicts.length === 0) return 'Close to all your answers.';
   return `${['Differs from your answers', ...usualForms].join('. ')}.`;
 }
 
@@ -22,15 +25,18 @@ interface KeyResultProps {
   state: KeyState;
   findId?: string;
   onOpenSpecies: (speciesId: string) => void;
+  /** Ways to refine the result, shown under the shortlist. */
+  children: ReactNode;
 }
 
 export function KeyResult({
   state: { shortlist, alternatives, isExact },
   findId,
   onOpenSpecies,
+  children,
 }: KeyResultProps) {
   const navigation = useNavigation();
-  const heading = shortlist.length === 1 ? 'Best match' : `${shortlist.length} best matches`;
+  const heading = ['Not enough to go on', 'Best match'][shortlist.length] ?? `${shortlist.length} best matches`;
   const rankedIds = [...shortlist, ...alternatives].map(({ species }) => species.id);
   useAnnouncement(heading);
 
@@ -52,7 +58,22 @@ export function KeyResult({
             ...(findId && { findId }),
           })
         }
-      />
+      >
+        <PoisonMark speciesId={species.id} />
+      </MatchCard>
+    );
+  }
+
+  if (shortlist.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="help-circle-outline"
+          title={heading}
+          message="Too many trees still fit. Another part of the same tree should narrow them down."
+        />
+        {children}
+      </>
     );
   }
 
@@ -62,7 +83,7 @@ export function KeyResult({
         <Notice
           tone="warning"
           title="No tree fits every answer"
-          message="These come closest. Check your answers on another leaf. The tree may also be one that isn’t in the guide."
+          message="These come closest. Check your answers on another branch. The tree may also be one that isn’t in the guide."
         />
       )}
       <View testID="key-shortlist" style={styles.group}>
@@ -72,10 +93,11 @@ export function KeyResult({
         {shortlist.map((match) =>
           renderMatch(
             match,
-            isExact ? getGuideEntry(match.species.id).fieldMarks[0] : describeConflicts(match),
+            match.conflicts.length === 0 ? getGuideEntry(match.species.id).fieldMarks[0] : describeConflicts(match),
           ),
         )}
       </View>
+      {children}
       <View testID="key-alternatives" style={styles.group}>
         <Text role="heading" aria-level={2} variant="subtitle">
           Also possible

@@ -74,7 +74,7 @@ export const mapColors = {
   userPosition: '#1A66D1',
 } as const;
 
-/** The leaf key's diagrams. */
+/** The tree key's diagrams. */
 export const diagramColors = {
   ink: '#1F4A26',
   green: '#8CC063',
@@ -87,6 +87,17 @@ export const diagramColors = {
   twig: '#7A5A3C',
   stalk: '#5E8F3E',
   highlight: '#D1491F',
+  red: '#C4372F',
+  orange: '#EC8A2A',
+  yellow: '#F0D04C',
+  pink: '#F4BCD0',
+  purple: '#9468B8',
+  brown: '#94704A',
+  tan: '#D6B27C',
+  cream: '#F3EBC4',
+  black: '#2A2630',
+  bloom: '#93A2C8',
+  barkGrey: '#A5A59C',
   card: '#DCE4EE',
   cardEdge: '#93A3B8',
 } as const;

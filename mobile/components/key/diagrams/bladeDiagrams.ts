@@ -1,5 +1,6 @@
 import type { AnswerId } from '@leafmark/domain/key';
-import { drawBankCard, drawLeaf, type LeafOptions } from './leaf';
+import { drawLeaf, type LeafOptions } from './leaf';
+import { drawBankCard } from './measures';
 import {
   drawArea,
   drawEllipse,
@@ -94,6 +95,20 @@ export const BLADE_DIAGRAMS = {
       ...drawBankCard([12, 93], 8.56 * UNITS_PER_CM),
       ...moveShapes(drawLeaf({ length, width: length * 0.56, petioleLength: 4 }), [42 + length * 0.28, 97]),
     ];
+  },
+  proportion: (proportion) => drawWholeLeaf({ width: 76 / { equal: 1, broad: 1.5, double: 2.1, narrow: 4 }[proportion] }),
+  veinCount(count) {
+    const pairCount = { few: 4, several: 7, many: 12, veryMany: 18 }[count];
+    return drawWholeLeaf({
+      length: 84,
+      width: 56,
+      petioleLength: 8,
+      veins: 'obscure',
+      drawMarks: (locate) =>
+        repeatShapes(pairCount, (fraction) =>
+          drawLine(formatPath([locate(0, 0.06 + 0.68 * fraction), locate(0.92, 0.2 + 0.66 * fraction)])),
+        ),
+    });
   },
   // Close views: the rest of the leaf lies outside the view box.
   base: (base) =>

@@ -1,5 +1,5 @@
 import type { AnswerId } from '@leafmark/domain/key';
-import { drawBankCard } from './leaf';
+import { drawBankCard } from './measures';
 import {
   addPoints,
   drawArea,

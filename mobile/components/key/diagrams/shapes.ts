@@ -71,3 +71,11 @@ export function repeatShapes(
 ): Shape[] {
   return Array.from({ length: count }, (_, index) => draw(index / Math.max(1, count - 1), index)).flat();
 }
+
+/** An outlined ellipse. */
+export function drawOval(center: Point, radiusX: number, fill: DiagramColor, radiusY = radiusX): Shape {
+  return { ...drawEllipse(center, radiusX, fill, radiusY), stroke: 'ink', strokeWidth: radiusX < 8 ? 0.8 : 1.2 };
+}
+
+/** Alternates between -1 (left) and 1 (right). */
+export const getSide = (index: number) => (index % 2 ? 1 : -1);

@@ -79,6 +79,20 @@ function drawPalmateLobes(): Shape[] {
   );
 }
 
+/** A leaf with `pairCount` pairs of lobes below the terminal one. */
+function drawCountedLobes(pairCount: number): Shape[] {
+  const step = 62 / pairCount;
+  const nodes = Array.from({ length: pairCount }, (_, index): Point[] => {
+    const halfWidth = 34 * Math.sin(Math.PI * (0.15 + (0.7 * (index + 0.5)) / pairCount));
+    return [
+      [halfWidth, -12 - step * (index + 0.5)],
+      [halfWidth * 0.42, -step * (index + 1) + step / 6 - 4],
+    ];
+  }).flat();
+  const blade = drawLobedLeaf([[5, -5], ...nodes, [0, -80]], 'rounded', ([x, y]) => [0, x === 0 ? 0 : y + Math.abs(x) * 0.5]);
+  return moveShapes([drawLine('M0 0V8', 'stalk', 2.4), ...blade], [50, 88]);
+}
+
 const drawLeaflet = (length: number, width: number) =>
   drawLeaf({ length, width, petioleLength: length / 10, veins: 'obscure' });
 
@@ -153,6 +167,7 @@ export const STRUCTURE_DIAGRAMS = {
   lobePattern: (pattern) => LOBE_PATTERNS[pattern](),
   lobeTips: (lobeTip) => drawPinnateLobes(lobeTip),
   lobeDepth: (depth) => drawPinnateLobes('rounded', { shallow: 0.2, medium: 0.5, deep: 0.86 }[depth]),
+  lobeCount: (count) => drawCountedLobes({ three: 1, five: 2, several: 4, many: 6 }[count]),
   leafletPattern: (pattern) => LEAFLET_PATTERNS[pattern](),
   leafletCount: (count) => moveShapes(drawPinnateLeaf({ few: 2, several: 5, many: 9 }[count]), [50, 97]),
 } satisfies Partial<Diagrams>;

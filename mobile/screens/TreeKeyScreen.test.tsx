@@ -3,7 +3,8 @@ import { pressControl, renderApp } from '../test/renderApp';
 
 it('reaches a result through the diagrams and opens Compare', async () => {
   await renderApp();
-  await pressControl('Leaf key');
+  await pressControl('Tree key');
+  await pressControl('Leaf or needles');
   await pressControl('Needles');
   await pressControl('Bundles of five');
   expect(screen.getByText('2 trees left')).toBeOnTheScreen();

@@ -1,26 +1,28 @@
-import { getAnswerLabel, getMatchingAnswers, QUESTION_IDS, QUESTIONS } from '@leafmark/domain/key';
+import { getAnswerLabel, getForms, NOT_APPLICABLE, QUESTION_IDS, QUESTIONS } from '@leafmark/domain/key';
 import type { Page } from '@playwright/test';
 import { openTab, pressButton, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
-/** Answers as a walker who holds a typical leaf, until the result shows. */
-async function answerQuestions(page: Page, speciesId: string) {
+/** Answers for a typical specimen until the result shows; without `speciesId`, with "Not sure". */
+async function answerQuestions(page: Page, speciesId?: string) {
   const prompt = page.getByTestId('key-prompt');
-  await prompt.waitFor();
+  await expect(page.getByText(/^Question \d+$/)).toBeVisible();
   while (await prompt.isVisible()) {
     const promptText = await prompt.innerText();
     const questionId = QUESTION_IDS.find((id) => QUESTIONS[id].prompt === promptText)!;
-    await pressButton(page, getAnswerLabel(questionId, getMatchingAnswers(speciesId, questionId)[0]));
+    const answerId = speciesId && (getForms(speciesId, questionId)[0] ?? NOT_APPLICABLE);
+    await pressButton(page, getAnswerLabel(questionId, answerId));
     await expect(page.getByText(promptText)).toHaveCount(0);
   }
 }
 
 test('the key narrows the trees, and allows "Not sure", going back and starting again', async ({ page }) => {
   await page.goto('/guide');
-  await pressButton(page, 'Leaf key');
-  await expect(page.getByText('156 trees left')).toBeVisible();
+  await pressButton(page, 'Tree key');
+  await expect(page.getByText('What have you got?')).toBeVisible();
   await expect(page.getByTestId('key-answer').locator('svg')).toHaveCount(5);
 
+  await pressButton(page, 'Leaf or needles');
   await pressButton(page, 'Needles');
   await expect(page.getByText('29 trees left')).toBeVisible();
   await pressButton(page, 'Not sure');
@@ -40,6 +42,7 @@ test('the key narrows the trees, and allows "Not sure", going back and starting 
 
 test('a wrong answer leaves the tree in the result, and can be taken back', async ({ page }) => {
   await page.goto('/key');
+  await pressButton(page, 'Leaf or needles');
   await pressButton(page, 'Needles');
   await pressButton(page, 'Bundles of five');
   await answerQuestions(page, 'pinus-sylvestris');
@@ -52,15 +55,46 @@ test('a wrong answer leaves the tree in the result, and can be taken back', asyn
   await expect(page.getByTestId('key-match').first()).toContainText('Scots pine');
 });
 
+test('"Not sure" throughout gives no matches, and another part then finds a poisonous tree', async ({ page }) => {
+  await page.goto('/key');
+  await pressButton(page, 'Bark');
+  await answerQuestions(page);
+  await expect(page.getByRole('heading', { name: 'Not enough to go on' })).toBeVisible();
+  await expect(page.getByTestId('key-match')).toHaveCount(0);
+
+  await pressButton(page, 'Add another part');
+  await pressButton(page, 'Fruit or cone');
+  await answerQuestions(page, 'taxus-baccata');
+  await expect(page.getByTestId('key-match').first()).toContainText('Taxus baccata');
+  await expect(page.getByTestId('key-match').first().getByText('Very poisonous', { exact: true })).toBeVisible();
+});
+
+test('leaving asks before it discards answers', async ({ page }) => {
+  await page.goto('/guide');
+  await pressButton(page, 'Tree key');
+  await pressButton(page, 'Winter twig');
+  await answerQuestions(page, 'fraxinus-excelsior');
+
+  await page.goBack();
+  await pressButton(page, 'Keep going');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByTestId('key-match').first()).toContainText('Fraxinus excelsior');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard answers');
+  await expect(page).toHaveURL('/guide');
+});
+
 test('with no signal, the key sets the species of a pending Find', async ({ page, context }) => {
   await page.goto('/guide');
   await expect(page.getByText('156 species')).toBeVisible();
   await openTab(page, 'Identify');
   await context.setOffline(true);
   await takePhoto(page);
-  await pressButton(page, 'Use the leaf key');
+  await pressButton(page, 'Use the tree key');
   await expect(page.getByRole('button', { name: /^Your photo/ })).toBeVisible();
 
+  await pressButton(page, 'Leaf or needles');
   await answerQuestions(page, 'carpinus-betulus');
   await pressButton(page, 'This is it: Hornbeam');
   await expect(page.getByText('Recorded as Hornbeam')).toBeVisible();

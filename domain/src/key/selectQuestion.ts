@@ -1,0 +1,71 @@
+import { SPECIES } from '../catalogue/index.ts';
+import { getInformationGain, getLikelihoods, getSum } from './likelihood.ts';
+import {
+  getAnswers,
+  getForms,
+  getQuestionIds,
+  QUESTIONS,
+  type KeyPart,
+  type KeyResponse,
+  type QuestionId,
+} from './questions.ts';
+
+/** A question must apply to at least this much of the probability. */
+const MIN_APPLICABILITY = 0.5;
+/** A rival has at least this fraction of the leader's probability, once one judgement is set aside. */
+const MIN_RIVAL_RATIO = 0.1;
+const MAX_RIVAL_COUNT = 4;
+/** Of the 1 bit that would decide between two species. */
+const MIN_DECIDING_GAIN_BITS = 0.2;
+
+/** Returns the questions about `parts` that are unasked and apply to the probable species. */
+export function getOpenQuestionIds(
+  parts: readonly KeyPart[],
+  responses: readonly KeyResponse[],
+  probabilities: readonly number[],
+): QuestionId[] {
+  const getApplicability = (questionId: QuestionId) =>
+    getSum(SPECIES.map(({ id }, index) => (getForms(id, questionId).length > 0 ? probabilities[index]! : 0)));
+  return [...new Set(parts.flatMap(getQuestionIds))]
+    .filter((id) => !responses.some(({ questionId }) => questionId === id))
+    .filter((id) => getApplicability(id) >= MIN_APPLICABILITY);
+}
+
+export function findMostInformative(
+  questionIds: readonly QuestionId[],
+  probabilities: readonly number[],
+  minGainBits: number,
+): QuestionId | undefined {
+  return questionIds
+    .map((id) => ({ id, gain: getInformationGain(id, probabilities) }))
+    .sort((first, second) => second.gain - first.gain)
+    .find(({ gain }) => gain >= minGainBits)?.id;
+}
+
+/** Returns an obvious question that separates the leader from a species which one judgement call keeps behind it. */
+export function findDecidingQuestion(
+  questionIds: readonly QuestionId[],
+  responses: readonly KeyResponse[],
+  probabilities: readonly number[],
+): QuestionId | undefined {
+  const isObvious = (id: QuestionId) => QUESTIONS[id].clarity === 'obvious';
+  const leaderIndex = probabilities.indexOf(Math.max(...probabilities));
+  const judgementColumns = getAnswers(responses)
+    .filter(({ questionId }) => !isObvious(questionId) || QUESTIONS[questionId].neighbors)
+    .map(({ questionId, answerId }) => getLikelihoods(questionId).get(answerId)!);
+  const rivals = probabilities
+    .map((probability, index) => {
+      const maxPenalty = Math.max(1, ...judgementColumns.map((column) => column[leaderIndex]! / column[index]!));
+      return { index, ratio: (probability * maxPenalty) / probabilities[leaderIndex]! };
+    })
+    .filter(({ index, ratio }) => index !== leaderIndex && ratio >= MIN_RIVAL_RATIO)
+    .sort((first, second) => second.ratio - first.ratio)
+    .slice(0, MAX_RIVAL_COUNT);
+
+  for (const rival of rivals) {
+    const pairProbabilities = probabilities.map((_, index) => (index === leaderIndex || index === rival.index ? 0.5 : 0));
+    const questionId = findMostInformative(questionIds.filter(isObvious), pairProbabilities, MIN_DECIDING_GAIN_BITS);
+    if (questionId) return questionId;
+  }
+  return undefined;
+}
