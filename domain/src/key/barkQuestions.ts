@@ -20,8 +20,8 @@ export const BARK_QUESTIONS = {
       ['banded', 'smooth', 'ridged', 'plated', 'patchwork'],
       ['ridged', 'fibrous', 'plated'],
     ],
-    getForms: ({ bark }) =>
-      mapState(bark.pattern, {
+    getForms: ({ bark }) => [
+      ...mapState(bark.pattern, {
         smooth: ['smooth'],
         fluted: ['smooth'],
         wrinkled: ['smooth'],
@@ -39,6 +39,7 @@ export const BARK_QUESTIONS = {
         shaggy: ['plated', 'fibrous'],
         fibrous: ['fibrous'],
       }),
+...(bark.ridges ? ['ridged' as const] : []), ...(bark.plates ?? bark.scales ? ['plated' as const] : [])],
   }),
   barkColor: defineColorQuestion({
     topic: 'Bark colour',
@@ -82,7 +83,7 @@ export const BARK_QUESTIONS = {
       if (!bark.lenticels) return [bark.blisters ? 'dots' : 'none'];
       return mapState(bark.lenticels.shape, {
         dot: ['dots', 'none'],
-        dash: ['lines', 'dots'],
+        dash: ['lines', 'dots', 'none'],
         band: ['lines'],
         diamond: ['diamonds'],
       });

@@ -112,7 +112,7 @@ export const BLADE_QUESTIONS = {
       auriculate: 'Two little ears',
       oblique: 'Lopsided',
     },
-    neighbors: [['cuneate', 'rounded', 'truncate', 'cordate', 'auriculate'], ['rounded', 'cordate', 'oblique', 'rounded']],
+    neighbors: [['cuneate', 'rounded', 'truncate', 'cordate', 'auriculate', 'cuneate'], ['rounded', 'cordate', 'oblique', 'rounded']],
     getForms: ({ leaf }) =>
       mapStates(getBaseStates(leaf), {
         attenuate: ['cuneate'],
@@ -120,7 +120,7 @@ export const BLADE_QUESTIONS = {
         obtuse: ['cuneate', 'rounded'],
         rounded: ['rounded'],
         truncate: ['truncate'],
-        subcordate: ['cordate'],
+        subcordate: ['cordate', 'rounded'],
         cordate: ['cordate'],
         auriculate: ['auriculate'],
         oblique: ['oblique'],
@@ -196,6 +196,19 @@ export const BLADE_QUESTIONS = {
     },
     clarity: 'subjective',
     getForms: ({ leaf }) => getStates(leaf, 'texture'),
+  }),
+  relief: defineQuestion({
+    topic: 'Between the veins',
+    prompt: 'Is the leaf flat between its veins?',
+    answers: { flat: 'Flat', wrinkled: 'Pleated or wrinkled' },
+    clarity: 'subjective',
+    getForms: ({ leaf }) =>
+      mapStates(hasBlade(leaf) ? [leaf.relief] : [], {
+        flat: ['flat'],
+        quilted: ['flat', 'wrinkled'],
+        pleated: ['wrinkled'],
+        wrinkled: ['wrinkled'],
+      }),
   }),
   gloss: defineQuestion({
     topic: 'Surface',

@@ -67,6 +67,23 @@ export const CONIFER_QUESTIONS = {
         cords: [],
       }),
   }),
+  needleSection: defineQuestion({
+    topic: 'Needle shape',
+    prompt: 'Is a needle flat?',
+    hint: 'A flat needle won’t roll between finger and thumb.',
+    answers: { flat: 'Flat', round: 'Round or angular' },
+    isOrdinal: true,
+    getForms: (traits) =>
+      getNeedleStates(traits, 'form').map((form) => (form === 'flat' || form === 'triangular' ? 'flat' : 'round')),
+  }),
+  needlePairing: defineQuestion({
+    topic: 'Along the shoot',
+    prompt: 'Do the needles face each other in exact pairs?',
+    answers: { alternate: 'Staggered', opposite: 'In facing pairs' },
+    isOrdinal: true,
+    getForms: (traits) =>
+      getSingleNeedleStates(traits, 'opposite').map((isOpposite) => (isOpposite ? 'opposite' : 'alternate')),
+  }),
   needleTip: defineQuestion({
     topic: 'Tip',
     prompt: 'What is the tip of a needle like?',

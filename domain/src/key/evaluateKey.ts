@@ -7,11 +7,11 @@ import { findDecidingQuestion, findMostInformative, getOpenQuestionIds } from '.
 
 export const SHORTLIST_SIZE = 5;
 const RESULT_SIZE = 10;
-/** Beyond this, only a deciding question is asked. */
+// Beyond any of these three limits, only a deciding question is asked.
 const MAX_ANSWERS_PER_PART = 10;
-/** The key ends after this many "Not sure" for each part, if there is no other answer. */
-const MAX_OPENING_SKIPS_PER_PART = 4;
+const MAX_CONSECUTIVE_SKIPS = 8;
 const CONFIDENT_PROBABILITY = 0.9;
+
 const MIN_GAIN_BITS = 0.05;
 /** For a question that the user asks for. */
 const MIN_OPTIONAL_GAIN_BITS = 0.005;
@@ -22,7 +22,7 @@ const MIN_REMAINING_RATIO = 0.08;
 /** A shortlisted species has at least this fraction of the leader's probability. */
 const MIN_SHORTLIST_RATIO = 0.03;
 /** With less probability than this in the first `SHORTLIST_SIZE` species, there is no shortlist. */
-const MIN_SHORTLIST_PROBABILITY = 0.5;
+const MIN_SHORTLIST_PROBABILITY = 0.35;
 
 export interface KeyInput {
   /** What the user has to look at. */
@@ -90,15 +90,18 @@ function selectNextQuestion(
   const openingId = parts.map((part) => getQuestionIds(part)[0]!).find((id) => openIds.includes(id));
   if (openingId) return { nextQuestionId: openingId, isComplete: false };
 
-  const isAbandoned = answers.length === 0 && responses.length >= MAX_OPENING_SKIPS_PER_PART * parts.length;
+  const lastPartIds = parts.slice(-1).flatMap(getQuestionIds);
+  const skipCount = responses
+    .slice(-MAX_CONSECUTIVE_SKIPS)
+    .filter(({ questionId, answerId }) => answerId === undefined && lastPartIds.includes(questionId)).length;
   const isSearching =
-    Math.max(...probabilities) < CONFIDENT_PROBABILITY && answers.length < MAX_ANSWERS_PER_PART * parts.length;
+    Math.max(...probabilities) < CONFIDENT_PROBABILITY && answers.length < MAX_ANSWERS_PER_PART * parts.length && skipCount < MAX_CONSECUTIVE_SKIPS;
   const requiredId =
     (isSearching ? findMostInformative(openIds, probabilities, MIN_GAIN_BITS) : undefined) ??
-    findDecidingQuestion(openIds, responses, probabilities);
+    (answers.length > 0 ? findDecidingQuestion(openIds, responses, probabilities) : undefined);
   return {
     nextQuestionId: requiredId ?? findMostInformative(openIds, probabilities, MIN_OPTIONAL_GAIN_BITS),
-    isComplete: isAbandoned || !requiredId,
+    isComplete: !requiredId,
   };
 }
 
@@ -107,7 +110,7 @@ export function evaluateKey(input: KeyInput): KeyState {
   const ranking = rankSpecies(input.responses, probabilities);
   const shortlist = getAnswers(input.responses).length > 0 ? getShortlist(ranking) : [];
   const minLikelihood = MIN_REMAINING_RATIO * Math.max(...ranking.map(({ likelihood }) => likelihood));
-  const remaining = ranking.filter((match, index) => index === 0 || match.likelihood >= minLikelihood);
+  const remaining = ranking.filter((match, index) => index < Math.max(1, shortlist.length) || match.likelihood >= minLikelihood);
   return {
     ranking,
     remaining,

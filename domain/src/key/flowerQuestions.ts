@@ -58,12 +58,12 @@ export const FLOWER_QUESTIONS = {
       purple: ['#a585cc', '#5c3058'],
       brown: ['#8a6540', '#a09888'],
     },
-    distanceScale: 9,
+    distanceScale: 11,
     getColors: (traits) => [
       traits.conifer?.pollenCone.color,
       traits.conifer?.youngCone.color,
       ...getInflorescences(traits).flatMap((inflorescence) => {
-        if (inflorescence.type === 'catkin') return [inflorescence.color, inflorescence.organColor];
+        if (inflorescence.type === 'catkin') return [inflorescence.color, inflorescence.organColor, inflorescence.bractTipColor];
         const { petals, corollaTube, stamens, calyx } = inflorescence.floret;
         if (inflorescence.bracts?.kind === 'petaloid') return [inflorescence.bracts.color];
         const corolla = petals ?? corollaTube;

@@ -143,8 +143,10 @@ export const FRUIT_QUESTIONS = {
         });
       }
       if (fruit.shape === 'pyriform') return ['pear'];
-      const form = fruit.lengthMm / fruit.widthMm > 1.2 ? 'oval' : 'round';
-      return fruit.shape === 'turbinate' ? [form, 'pear'] : [form];
+      if (fruit.shape === 'turbinate') return ['round', 'pear'];
+      const elongation = fruit.lengthMm / fruit.widthMm;
+      if (elongation < 1.1) return ['round'];
+      return elongation < 1.3 ? ['oval', 'round'] : ['oval'];
     },
   }),
   fruitEnd: defineQuestion({

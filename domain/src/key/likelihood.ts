@@ -9,11 +9,13 @@ import { getAnswerIds, getForms, QUESTIONS, type QuestionId } from './questions.
  */
 const ERROR_MODELS = {
   obvious: { stepRatio: 0.06, lapseRate: 0.02 },
-  ordinary: { stepRatio: 0.22, lapseRate: 0.06 },
+  ordinary: { stepRatio: 0.15, lapseRate: 0.06 },
   subjective: { stepRatio: 0.35, lapseRate: 0.2 },
 };
 /** Relative to each other form of the species. */
 const TYPICAL_FORM_WEIGHT = 2;
+/** The fraction of users who choose an answer although "None of these" is true. */
+const FORCED_CHOICE_RATE = 0.2;
 
 export const getSum = (values: readonly number[]) => values.reduce((sum, value) => sum + value, 0);
 
@@ -46,10 +48,11 @@ function createLikelihoods(questionId: QuestionId): Map<string, number[]> {
       return [formId, normalizeWeights(answerIds.map((id) => stepRatio ** (stepCounts.get(id) ?? Infinity)))];
     }),
   );
+  const inapplicableRow = answerIds.map((id) => (id === NOT_APPLICABLE ? 1 - FORCED_CHOICE_RATE : FORCED_CHOICE_RATE / (answerIds.length - 1)));
 
   function getAnswerWeights(speciesId: string): number[] {
     const [typicalForm, ...otherForms] = getForms(speciesId, questionId);
-    if (typicalForm === undefined) return confusionRows.get(NOT_APPLICABLE)!;
+    if (typicalForm === undefined) return inapplicableRow;
     if (question.getWeights) return [...question.getWeights(getSpeciesTraits(speciesId)), 0];
     return confusionRows
       .get(typicalForm)!

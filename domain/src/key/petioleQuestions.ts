@@ -1,4 +1,5 @@
 import type { SpeciesTraits } from '../traits/index.ts';
+import { defineColorQuestion } from './colorQuestion.ts';
 import { getStates, hasBlade } from './leafForms.ts';
 import { defineMeasuredQuestion } from './measuredQuestion.ts';
 import { defineQuestion } from './question.ts';
@@ -39,6 +40,14 @@ export const PETIOLE_QUESTIONS = {
       const [minMm, maxMm] = leaf.petiole.lengthMm;
       return [minMm / bladeLengthMm, maxMm / bladeLengthMm];
     },
+  }),
+  petioleColor: defineColorQuestion({
+    topic: 'Stalk colour',
+    prompt: 'What colour is the leaf stalk?',
+    answers: { green: 'Green or yellow', red: 'Reddish' },
+    clarity: 'subjective',
+    references: { green: ['#7f9a48', '#b5b060', '#a8b098'], red: ['#a03c34', '#8a5540'] },
+    getColors: ({ leaf }) => [hasBlade(leaf) ? leaf.petiole.color : undefined],
   }),
   petioleSection: defineQuestion({
     topic: 'Stalk shape',

@@ -1,5 +1,6 @@
 import { SPECIES } from '../catalogue/index.ts';
 import { getInformationGain, getLikelihoods, getSum } from './likelihood.ts';
+import { NOT_APPLICABLE } from './question.ts';
 import {
   getAnswers,
   getForms,
@@ -26,9 +27,13 @@ export function getOpenQuestionIds(
 ): QuestionId[] {
   const getApplicability = (questionId: QuestionId) =>
     getSum(SPECIES.map(({ id }, index) => (getForms(id, questionId).length > 0 ? probabilities[index]! : 0)));
+  // Questions with one topic measure one character, which must not count twice.
+  const answeredTopics = getAnswers(responses)
+    .filter(({ answerId }) => answerId !== NOT_APPLICABLE)
+    .map(({ questionId }) => QUESTIONS[questionId].topic);
   return [...new Set(parts.flatMap(getQuestionIds))]
     .filter((id) => !responses.some(({ questionId }) => questionId === id))
-    .filter((id) => getApplicability(id) >= MIN_APPLICABILITY);
+    .filter((id) => !answeredTopics.includes(QUESTIONS[id].topic) && getApplicability(id) >= MIN_APPLICABILITY);
 }
 
 export function findMostInformative(

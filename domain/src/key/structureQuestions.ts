@@ -52,7 +52,6 @@ export const STRUCTURE_QUESTIONS = {
     prompt: 'How do the lobes end?',
     answers: { rounded: 'Rounded', pointed: 'Pointed', bristle: 'In a fine whisker' },
     isOrdinal: true,
-    clarity: 'obvious',
     getForms: ({ leaf }) => (leaf?.lobes ? [leaf.lobes.tip] : []),
   }),
   lobeDepth: defineQuestion({

@@ -54,7 +54,8 @@ export const TWIG_QUESTIONS = {
       black: ['#221f1e'],
       grey: ['#8f8c80', '#d5d3c8'],
     },
-    getColors: ({ twig, conifer }) => [(twig ?? conifer?.shoot)?.bud?.color, twig?.bud.hairColor],
+    distanceScale: 8,
+    getColors: ({ twig, conifer }) => [(twig ?? conifer?.shoot)?.bud?.color, twig?.bud.marginColor, twig?.bud.hairColor],
   }),
   budShape: defineQuestion({
     topic: 'Bud shape',

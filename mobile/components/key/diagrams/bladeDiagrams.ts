@@ -145,6 +145,20 @@ export const BLADE_DIAGRAMS = {
       : []),
     ...drawWholeLeaf(TEXTURES[texture]),
   ],
+  relief: (relief) =>
+    drawWholeLeaf({
+      length: 84,
+      width: 58,
+      petioleLength: 8,
+      ...(relief === 'wrinkled' && {
+        veins: 'straight',
+        drawMarks: (locate) =>
+          [0.08, 0.22, 0.36, 0.5, 0.64].flatMap((along) => [
+            drawLine(formatPath([locate(0.1, along + 0.04), locate(0.85, along + 0.2)]), 'stalk', 3.4),
+            drawLine(formatPath([locate(0.25, along), locate(0.8, along + 0.12)]), 'glaucous', 1.8),
+          ]),
+      }),
+    }),
   gloss: (gloss) => [
     ...drawWholeLeaf({ fill: gloss === 'glossy' ? 'darkGreen' : 'stalk' }),
     ...(gloss === 'glossy' ? [drawLine('M43 23Q31 37 32 52m1 7v1M57 30q4 6 5 13', 'white', 3.2)] : []),

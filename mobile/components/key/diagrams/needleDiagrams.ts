@@ -72,6 +72,8 @@ const TIPS = {
 
 const drawCloseNeedle = (tip: keyof typeof TIPS) => drawArea(`M36 104${TIPS[tip]}V104`, 'stalk');
 
+const drawCutEnd = (path: string): Shape => ({ ...drawArea(path, 'glaucous', 2), stroke: 'highlight' });
+
 const ATTACHMENTS: Record<AnswerId<'needleBase'>, Shape> = {
   peg: drawArea('M-6 4L-4 -17H4L6 4', 'rust'),
   sucker: drawArea('M-3 -17V-7C-14 -6 -14 7 0 7C14 7 14 -6 3 -7V-17', 'green'),
@@ -101,6 +103,18 @@ export const NEEDLE_DIAGRAMS = {
     drawLine('M61 34L45 61', 'twig', 4),
     drawNeedles([45, 61], POSTURE_ANGLES[posture], 35, 'darkGreen', 3.4),
     drawEllipse([45, 61], 4.5, 'twig'),
+  ],
+  // A needle with its near end cut across.
+  needleSection: (section) =>
+    section === 'flat'
+      ? [drawArea('M33 84L38 28Q50 -6 62 28L67 84', 'stalk'), drawLine('M50 82V24', 'ink', 0.8), drawCutEnd('M33 84Q50 77 67 84Q50 90 33 84')]
+      : [drawArea('M40 82L44 30L50 8L56 30L60 82', 'stalk'), drawLine('M50 72V10', 'ink', 0.8), drawCutEnd('M40 82L50 72L60 82L50 92')],
+  needlePairing: (pairing) => [
+    ...repeatShapes(4, (fraction) => [
+      drawNeedles([50, 86 - 60 * fraction], [-72], 38, 'darkGreen', 5),
+      drawNeedles([50, (pairing === 'opposite' ? 86 : 76) - 60 * fraction], [72], 38, 'darkGreen', 5),
+    ]),
+    drawLine('M50 97V8', 'twig', 3.5),
   ],
   needleTip: (tip) => [drawCloseNeedle(tip), drawLine('M50 100V38', 'ink', 0.8)],
   needleUnderside: (pattern) => [

@@ -7,6 +7,7 @@ import {
   getSide,
   moveShapes,
   repeatShapes,
+  type DiagramColor,
   type Shape,
 } from './shapes';
 import type { Diagrams } from './types';
@@ -22,10 +23,10 @@ function drawTwigLeaf(y: number, side: number): Shape[] {
   );
 }
 
-function drawStalkedLeaf(length: number, petioleLength: number): Shape[] {
+function drawStalkedLeaf(length: number, petioleLength: number, color: DiagramColor = 'highlight'): Shape[] {
   return [
     ...moveShapes(drawLeaf({ length, width: length * 0.7, petioleLength }), [50, 90]),
-    drawLine(`M50 90v${-petioleLength}`, 'highlight', 3),
+    drawLine(`M50 90v${-petioleLength}`, color, 3),
     LEVEL_TWIG,
   ];
 }
@@ -50,6 +51,7 @@ export const PETIOLE_DIAGRAMS = {
     const petioleLength = { tiny: 3, short: 11, medium: 23, long: 38 }[size];
     return drawStalkedLeaf(86 - petioleLength, petioleLength);
   },
+  petioleColor: (color) => drawStalkedLeaf(48, 38, color),
   petioleSection(section) {
     const [radiusX, radiusY] = section === 'round' ? [7, 6] : [12, 2.2];
     return [
