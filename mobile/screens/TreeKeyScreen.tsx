@@ -15,14 +15,15 @@ import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useAppSelector } from '../hooks/useStore';
 import { useTreeKey } from '../hooks/useTreeKey';
 import type { StackScreenProps } from '../navigation/routes';
-import { selectFindById } from '../store';
+import { selectCandidates, selectFindById } from '../store';
 
 const PHOTO_HEIGHT = 120;
 
 export function TreeKeyScreen({ navigation, route: { params = {} } }: StackScreenProps<'TreeKey'>) {
   const { findId } = params;
   const find = useAppSelector((state) => (findId === undefined ? undefined : selectFindById(state, findId)));
-  const treeKey = useTreeKey(find?.candidates, parseResponse(params));
+  const candidates = useAppSelector((state) => find && selectCandidates(state, find.id));
+  const treeKey = useTreeKey(candidates, parseResponse(params));
   const { parts, responses, state, questionId, isChoosingPart, addStep } = treeKey;
   // "This is it" identifies the Find and then closes the key.
   const discardPrompt = useDiscardPrompt(treeKey.hasNewAnswers && find?.status !== 'identified');

@@ -34,6 +34,6 @@ export function defineQuestion<AnswerId extends string>(question: Question<Answe
 export function mapState<State extends string, const AnswerId extends string>(
   state: State | undefined,
   answersByState: Partial<Record<NoInfer<State>, readonly AnswerId[]>>,
-): readonly AnswerId[] {
+): readonly NoInfer<AnswerId>[] {
   return (state && answersByState[state]) || [];
 }
