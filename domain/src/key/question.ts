@@ -31,9 +31,9 @@ export function defineQuestion<AnswerId extends string>(question: Question<Answe
 }
 
 /** A state that lies between two answers maps to both. An undefined or unlisted state maps to none. */
-export function mapState<State extends string, const AnswerId extends string>(
+export function mapState<State extends string, ListedState extends State, const AnswerId extends string>(
   state: State | undefined,
-  answersByState: Partial<Record<NoInfer<State>, readonly AnswerId[]>>,
-): readonly NoInfer<AnswerId>[] {
-  return (state && answersByState[state]) || [];
+  answersByState: Record<ListedState, readonly AnswerId[]>,
+): readonly AnswerId[] {
+  return answersByState[state as ListedState] ?? [];
 }
