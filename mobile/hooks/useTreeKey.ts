@@ -1,4 +1,10 @@
-import { evaluateKey, getAnswers, type KeyPart, type KeyResponse, type QuestionId } from '@leafmark/domain/key';
+import {
+  evaluateKey,
+  getAnswers,
+  type KeyPart,
+  type KeyResponse,
+  type QuestionId,
+} from '@leafmark/domain/key';
 import type { Candidate } from '@leafmark/domain/recognition';
 import { useMemo, useState } from 'react';
 

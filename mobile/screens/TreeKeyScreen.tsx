@@ -55,7 +55,9 @@ export function TreeKeyScreen({ navigation, route: { params = {} } }: StackScree
       scrollRef={scrollRef}
     >
       {find?.photoLocalUri !== undefined && <PhotoHero find={find} height={PHOTO_HEIGHT} />}
-      {isChoosingPart && <PartQuestion chosenParts={parts} hasPhotoScores={treeKey.hasPhotoScores} onChoose={addStep} />}
+      {isChoosingPart && (
+        <PartQuestion chosenParts={parts} hasPhotoScores={treeKey.hasPhotoScores} onChoose={addStep} />
+      )}
       {questionId && (
         <>
           <KeyQuestion

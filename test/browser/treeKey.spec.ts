@@ -55,7 +55,9 @@ test('a wrong answer leaves the tree in the result, and can be taken back', asyn
   await expect(page.getByTestId('key-match').first()).toContainText('Scots pine');
 });
 
-test('"Not sure" throughout gives no matches, and another part then finds a poisonous tree', async ({ page }) => {
+test('"Not sure" throughout gives no matches, and another part then finds a poisonous tree', async ({
+  page,
+}) => {
   await page.goto('/key');
   await pressButton(page, 'Bark');
   await answerQuestions(page);
@@ -66,7 +68,9 @@ test('"Not sure" throughout gives no matches, and another part then finds a pois
   await pressButton(page, 'Fruit or cone');
   await answerQuestions(page, 'taxus-baccata');
   await expect(page.getByTestId('key-match').first()).toContainText('Taxus baccata');
-  await expect(page.getByTestId('key-match').first().getByText('Very poisonous', { exact: true })).toBeVisible();
+  await expect(
+    page.getByTestId('key-match').first().getByText('Very poisonous', { exact: true }),
+  ).toBeVisible();
 });
 
 test('leaving asks before it discards answers', async ({ page }) => {

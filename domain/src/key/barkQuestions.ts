@@ -39,7 +39,9 @@ export const BARK_QUESTIONS = {
         shaggy: ['plated', 'fibrous'],
         fibrous: ['fibrous'],
       }),
-...(bark.ridges ? ['ridged' as const] : []), ...(bark.plates ?? bark.scales ? ['plated' as const] : [])],
+      ...(bark.ridges ? ['ridged' as const] : []),
+      ...((bark.plates ?? bark.scales) ? ['plated' as const] : []),
+    ],
   }),
   barkColor: defineColorQuestion({
     topic: 'Bark colour',
@@ -59,7 +61,12 @@ export const BARK_QUESTIONS = {
   barkRidges: defineQuestion({
     topic: 'Ridges',
     prompt: 'How do the ridges run?',
-    answers: { blocks: 'Broken into blocks', straight: 'Up and down', network: 'Criss-cross', spiral: 'Twisting round' },
+    answers: {
+      blocks: 'Broken into blocks',
+      straight: 'Up and down',
+      network: 'Criss-cross',
+      spiral: 'Twisting round',
+    },
     clarity: 'subjective',
     isOrdinal: true,
     getForms: ({ bark }) =>

@@ -20,7 +20,21 @@ export const BLADE_QUESTIONS = {
       deltoid: 'Triangle',
       fan: 'Fan',
     },
-    neighbors: [['narrow', 'elliptic', 'ovate', 'cordate', 'orbicular', 'obovate', 'elliptic', 'orbicular', 'ovate', 'deltoid', 'cordate']],
+    neighbors: [
+      [
+        'narrow',
+        'elliptic',
+        'ovate',
+        'cordate',
+        'orbicular',
+        'obovate',
+        'elliptic',
+        'orbicular',
+        'ovate',
+        'deltoid',
+        'cordate',
+      ],
+    ],
     getForms: ({ leaf }) =>
       mapStates(getStates(leaf, 'lobing').includes('none') ? getStates(leaf, 'outline') : [], {
         linear: ['narrow'],
@@ -54,7 +68,10 @@ export const BLADE_QUESTIONS = {
       spinose: 'Prickly',
     },
     isOrdinal: true,
-    neighbors: [['entire', 'serrulate'], ['serrate', 'dentate', 'sinuate']],
+    neighbors: [
+      ['entire', 'serrulate'],
+      ['serrate', 'dentate', 'sinuate'],
+    ],
     getForms: ({ leaf }) =>
       mapStates(getStates(leaf, 'margin'), {
         entire: ['entire'],
@@ -112,7 +129,10 @@ export const BLADE_QUESTIONS = {
       auriculate: 'Two little ears',
       oblique: 'Lopsided',
     },
-    neighbors: [['cuneate', 'rounded', 'truncate', 'cordate', 'auriculate', 'cuneate'], ['rounded', 'cordate', 'oblique', 'rounded']],
+    neighbors: [
+      ['cuneate', 'rounded', 'truncate', 'cordate', 'auriculate', 'cuneate'],
+      ['rounded', 'cordate', 'oblique', 'rounded'],
+    ],
     getForms: ({ leaf }) =>
       mapStates(getBaseStates(leaf), {
         attenuate: ['cuneate'],
@@ -154,7 +174,10 @@ export const BLADE_QUESTIONS = {
       parallel: 'Fine and side by side',
       obscure: 'Hard to see',
     },
-    neighbors: [['palmate', 'straight', 'looped', 'arcuate'], ['looped', 'obscure', 'parallel']],
+    neighbors: [
+      ['palmate', 'straight', 'looped', 'arcuate'],
+      ['looped', 'obscure', 'parallel'],
+    ],
     getForms: ({ leaf }) =>
       getStates(leaf, 'venation').flatMap((venation) =>
         venation === 'fan' ? (['parallel', 'palmate'] as const) : [venation],

@@ -40,7 +40,9 @@ export function defineColorQuestion<AnswerId extends string>({
       .filter((hex) => hex !== undefined)
       .map((hex) => {
         const color = colord(hex).toLab();
-        const distances = labReferences.map((labs) => Math.min(...labs.map((lab) => getDistance(color, lab))));
+        const distances = labReferences.map((labs) =>
+          Math.min(...labs.map((lab) => getDistance(color, lab))),
+        );
         const minDistance = Math.min(...distances);
         return distances.map((distance) => Math.exp((minDistance - distance) / distanceScale));
       });

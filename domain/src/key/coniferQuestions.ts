@@ -74,7 +74,9 @@ export const CONIFER_QUESTIONS = {
     answers: { flat: 'Flat', round: 'Round or angular' },
     isOrdinal: true,
     getForms: (traits) =>
-      getNeedleStates(traits, 'form').map((form) => (form === 'flat' || form === 'triangular' ? 'flat' : 'round')),
+      getNeedleStates(traits, 'form').map((form) =>
+        form === 'flat' || form === 'triangular' ? 'flat' : 'round',
+      ),
   }),
   needlePairing: defineQuestion({
     topic: 'Along the shoot',

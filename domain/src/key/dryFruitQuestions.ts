@@ -31,7 +31,12 @@ export const DRY_FRUIT_QUESTIONS = {
   wingAngle: defineMeasuredQuestion({
     topic: 'Wing spread',
     prompt: 'How far apart do the two wings spread?',
-    answers: { narrow: 'Close together', square: 'About a right angle', wide: 'Wide apart', level: 'In a straight line' },
+    answers: {
+      narrow: 'Close together',
+      square: 'About a right angle',
+      wide: 'Wide apart',
+      level: 'In a straight line',
+    },
     clarity: 'ordinary',
     upperBounds: [65, 115, 165],
     spread: 0.22,
@@ -68,9 +73,15 @@ export const DRY_FRUIT_QUESTIONS = {
   podShape: defineQuestion({
     topic: 'Pod',
     prompt: 'What shape is the pod?',
-    answers: { twisted: 'Curved or twisted', flat: 'Flat', constricted: 'Pinched between seeds', cylindrical: 'Thin and round' },
+    answers: {
+      twisted: 'Curved or twisted',
+      flat: 'Flat',
+      constricted: 'Pinched between seeds',
+      cylindrical: 'Thin and round',
+    },
     isOrdinal: true,
-    getForms: ({ fruit }) => (fruit?.kind === 'pod' ? [fruit.form === 'curved' ? 'twisted' : fruit.form] : []),
+    getForms: ({ fruit }) =>
+      fruit?.kind === 'pod' ? [fruit.form === 'curved' ? 'twisted' : fruit.form] : [],
   }),
   coneShape: defineQuestion({
     topic: 'Cone shape',

@@ -84,7 +84,9 @@ function selectNextQuestion(
   probabilities: number[],
 ): Pick<KeyState, 'nextQuestionId' | 'isComplete'> {
   const answers = getAnswers(responses);
-  const isEvergreen = answers.some(({ questionId, answerId }) => questionId === 'winterFoliage' && answerId !== 'bare');
+  const isEvergreen = answers.some(
+    ({ questionId, answerId }) => questionId === 'winterFoliage' && answerId !== 'bare',
+  );
   const parts = [...new Set<KeyPart>(isEvergreen ? [...chosenParts, 'leaf'] : chosenParts)];
   const openIds = getOpenQuestionIds(parts, responses, probabilities);
   const openingId = parts.map((part) => getQuestionIds(part)[0]!).find((id) => openIds.includes(id));
@@ -95,7 +97,9 @@ function selectNextQuestion(
     .slice(-MAX_CONSECUTIVE_SKIPS)
     .filter(({ questionId, answerId }) => answerId === undefined && lastPartIds.includes(questionId)).length;
   const isSearching =
-    Math.max(...probabilities) < CONFIDENT_PROBABILITY && answers.length < MAX_ANSWERS_PER_PART * parts.length && skipCount < MAX_CONSECUTIVE_SKIPS;
+    Math.max(...probabilities) < CONFIDENT_PROBABILITY &&
+    answers.length < MAX_ANSWERS_PER_PART * parts.length &&
+    skipCount < MAX_CONSECUTIVE_SKIPS;
   const requiredId =
     (isSearching ? findMostInformative(openIds, probabilities, MIN_GAIN_BITS) : undefined) ??
     (answers.length > 0 ? findDecidingQuestion(openIds, responses, probabilities) : undefined);
@@ -110,7 +114,9 @@ export function evaluateKey(input: KeyInput): KeyState {
   const ranking = rankSpecies(input.responses, probabilities);
   const shortlist = getAnswers(input.responses).length > 0 ? getShortlist(ranking) : [];
   const minLikelihood = MIN_REMAINING_RATIO * Math.max(...ranking.map(({ likelihood }) => likelihood));
-  const remaining = ranking.filter((match, index) => index < Math.max(1, shortlist.length) || match.likelihood >= minLikelihood);
+  const remaining = ranking.filter(
+    (match, index) => index < Math.max(1, shortlist.length) || match.likelihood >= minLikelihood,
+  );
   return {
     ranking,
     remaining,

@@ -7,8 +7,10 @@ import { defineQuestion, mapState } from './question.ts';
 const MIN_SHOWY_PETAL_MM = 4;
 
 const getInflorescences = ({ flower }: SpeciesTraits) => flower?.inflorescences ?? [];
-const getCatkins = (traits: SpeciesTraits) => getInflorescences(traits).filter((item) => item.type === 'catkin');
-const getClusters = (traits: SpeciesTraits) => getInflorescences(traits).filter((item) => item.type !== 'catkin');
+const getCatkins = (traits: SpeciesTraits) =>
+  getInflorescences(traits).filter((item) => item.type === 'catkin');
+const getClusters = (traits: SpeciesTraits) =>
+  getInflorescences(traits).filter((item) => item.type !== 'catkin');
 
 /** Flowers, catkins, and a conifer's pollen cones. */
 export const FLOWER_QUESTIONS = {
@@ -26,7 +28,8 @@ export const FLOWER_QUESTIONS = {
     clarity: 'obvious',
     neighbors: [['pea', 'tube', 'open', 'tuft', 'catkin']],
     getForms(traits) {
-      if (traits.conifer) return ['cone', ...mapState(traits.conifer.pollenCone.position, { catkin: ['catkin'] })] as const;
+      if (traits.conifer)
+        return ['cone', ...mapState(traits.conifer.pollenCone.position, { catkin: ['catkin'] })] as const;
       return getInflorescences(traits).flatMap((inflorescence) => {
         if (inflorescence.type === 'catkin') return ['catkin'] as const;
         const { form, corollaTube, petals } = inflorescence.floret;
@@ -63,7 +66,8 @@ export const FLOWER_QUESTIONS = {
       traits.conifer?.pollenCone.color,
       traits.conifer?.youngCone.color,
       ...getInflorescences(traits).flatMap((inflorescence) => {
-        if (inflorescence.type === 'catkin') return [inflorescence.color, inflorescence.organColor, inflorescence.bractTipColor];
+        if (inflorescence.type === 'catkin')
+          return [inflorescence.color, inflorescence.organColor, inflorescence.bractTipColor];
         const { petals, corollaTube, stamens, calyx } = inflorescence.floret;
         if (inflorescence.bracts?.kind === 'petaloid') return [inflorescence.bracts.color];
         const corolla = petals ?? corollaTube;

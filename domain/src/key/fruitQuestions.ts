@@ -152,7 +152,11 @@ export const FRUIT_QUESTIONS = {
   fruitEnd: defineQuestion({
     topic: 'Fruit end',
     prompt: 'What is at the end away from the stalk?',
-    answers: { plain: 'Nothing, or a dot', crown: 'A dry crown, like an apple', open: 'A hole showing the seed' },
+    answers: {
+      plain: 'Nothing, or a dot',
+      crown: 'A dry crown, like an apple',
+      open: 'A hole showing the seed',
+    },
     neighbors: [['plain', 'crown']],
     clarity: 'obvious',
     getForms: (traits) =>

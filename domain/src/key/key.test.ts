@@ -15,7 +15,8 @@ import {
 
 const toResponses = (answers) =>
   Object.entries(answers).map(([questionId, answerId]) => ({ questionId, answerId }));
-const evaluateAnswers = (answers, parts = ['leaf']) => evaluateKey({ parts, responses: toResponses(answers) });
+const evaluateAnswers = (answers, parts = ['leaf']) =>
+  evaluateKey({ parts, responses: toResponses(answers) });
 const getIds = (matches) => matches.map(({ species }) => species.id);
 const getMatch = (speciesId, answers) =>
   evaluateAnswers(answers).ranking.find(({ species }) => species.id === speciesId);
@@ -58,7 +59,8 @@ it.each([
   ['gleditsia-triacanthos', 'thorns', ['present', 'absent']],
   ['fagus-sylvatica', 'length', ['small', 'medium']],
 ])('%s matches each of its forms of %s', (speciesId, questionId, answerIds) => {
-  for (const answerId of answerIds) expect(getMatch(speciesId, { [questionId]: answerId }).conflicts).toEqual([]);
+  for (const answerId of answerIds)
+    expect(getMatch(speciesId, { [questionId]: answerId }).conflicts).toEqual([]);
 });
 
 it.each([
@@ -66,7 +68,9 @@ it.each([
   ['buxus-sempervirens', 'length', ['small', 'medium', 'huge']],
   ['sorbus-aucuparia', 'fruitColor', ['red', 'orange', 'green']],
 ])('charges %s more for each more distant answer about %s', (speciesId, questionId, answerIds) => {
-  const [exact, neighboring, distant] = answerIds.map((answerId) => getMatch(speciesId, { [questionId]: answerId }));
+  const [exact, neighboring, distant] = answerIds.map((answerId) =>
+    getMatch(speciesId, { [questionId]: answerId }),
+  );
   expect(exact.likelihood).toBeGreaterThan(neighboring.likelihood);
   expect(neighboring.likelihood).toBeGreaterThan(distant.likelihood);
   expect(distant.conflicts).toEqual([questionId]);
@@ -117,7 +121,9 @@ it('gives the same probabilities for any answers, whatever their order', () => {
       const reversedState = evaluateKey({ parts: KEY_PARTS, responses: toResponses(answers).reverse() });
       expect(ranking.reduce((sum, { probability }) => sum + probability, 0)).toBeCloseTo(1);
       expect(reversedState.ranking[0].probability).toBeCloseTo(ranking[0].probability);
-      expect(getIds([...shortlist, ...alternatives])).toEqual(getIds(ranking.slice(0, shortlist.length && 10)));
+      expect(getIds([...shortlist, ...alternatives])).toEqual(
+        getIds(ranking.slice(0, shortlist.length && 10)),
+      );
     }),
     { seed: 6, numRuns: 30 },
   );

@@ -25,7 +25,10 @@ export function normalizeWeights(weights: readonly number[]): number[] {
 }
 
 /** Returns the count of steps through neighbours from `formId` to each answer that they reach. */
-function getStepCounts({ answers, isOrdinal, neighbors = [] }: Question, formId: string): Map<string, number> {
+function getStepCounts(
+  { answers, isOrdinal, neighbors = [] }: Question,
+  formId: string,
+): Map<string, number> {
   const chains = isOrdinal ? [Object.keys(answers), ...neighbors] : neighbors;
   const stepCounts = new Map([[formId, 0]]);
   // Breadth-first: the iterator also visits entries that the loop adds.
@@ -48,7 +51,9 @@ function createLikelihoods(questionId: QuestionId): Map<string, number[]> {
       return [formId, normalizeWeights(answerIds.map((id) => stepRatio ** (stepCounts.get(id) ?? Infinity)))];
     }),
   );
-  const inapplicableRow = answerIds.map((id) => (id === NOT_APPLICABLE ? 1 - FORCED_CHOICE_RATE : FORCED_CHOICE_RATE / (answerIds.length - 1)));
+  const inapplicableRow = answerIds.map((id) =>
+    id === NOT_APPLICABLE ? 1 - FORCED_CHOICE_RATE : FORCED_CHOICE_RATE / (answerIds.length - 1),
+  );
 
   function getAnswerWeights(speciesId: string): number[] {
     const [typicalForm, ...otherForms] = getForms(speciesId, questionId);
@@ -57,7 +62,10 @@ function createLikelihoods(questionId: QuestionId): Map<string, number[]> {
     return confusionRows
       .get(typicalForm)!
       .map((weight, index) =>
-        otherForms.reduce((sum, form) => sum + confusionRows.get(form)![index]!, TYPICAL_FORM_WEIGHT * weight),
+        otherForms.reduce(
+          (sum, form) => sum + confusionRows.get(form)![index]!,
+          TYPICAL_FORM_WEIGHT * weight,
+        ),
       );
   }
 

@@ -52,7 +52,9 @@ export function defineMeasuredQuestion<AnswerId extends string>({
       const cumulativeWeights = upperBounds.map(
         (bound) => 1 / (1 + Math.exp((LOGISTIC_SLOPE * (mean - Math.log(bound))) / deviation)),
       );
-      return answerIds.map((_, index) => (cumulativeWeights[index] ?? 1) - (cumulativeWeights[index - 1] ?? 0));
+      return answerIds.map(
+        (_, index) => (cumulativeWeights[index] ?? 1) - (cumulativeWeights[index - 1] ?? 0),
+      );
     },
   };
 }

@@ -32,7 +32,12 @@ export const PETIOLE_QUESTIONS = {
   petioleRatio: defineMeasuredQuestion({
     topic: 'Stalk',
     prompt: 'How long is the stalk, beside the rest of the leaf?',
-    answers: { tiny: 'Hardly any stalk', short: 'Short', medium: 'A quarter to a half', long: 'Over half as long' },
+    answers: {
+      tiny: 'Hardly any stalk',
+      short: 'Short',
+      medium: 'A quarter to a half',
+      long: 'Over half as long',
+    },
     upperBounds: [0.075, 0.23, 0.52],
     getValue({ leaf }) {
       if (!hasBlade(leaf)) return undefined;

@@ -26,7 +26,10 @@ interface PhotoContext {
  * Updates a photo's scores with `responses`, and sorts by them. Unlisted species keep their share of the
  * probability, so an answer that fits no candidate lowers every score.
  */
-export function rerankCandidates(candidates: readonly Candidate[], responses: readonly KeyResponse[]): Candidate[] {
+export function rerankCandidates(
+  candidates: readonly Candidate[],
+  responses: readonly KeyResponse[],
+): Candidate[] {
   const probabilities = getAnswers(responses).length > 0 ? getProbabilities(responses, candidates) : [];
   return candidates
     .map(({ speciesId, score }) => ({

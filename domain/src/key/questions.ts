@@ -55,7 +55,13 @@ export function getAnswers(responses: readonly KeyResponse[]): Required<KeyRespo
 }
 
 /** Returns undefined unless the ids, which may come from a URL, name a question and one of its answers. */
-export function parseResponse({ questionId, answerId = '' }: { questionId?: string; answerId?: string }): KeyResponse | undefined {
+export function parseResponse({
+  questionId,
+  answerId = '',
+}: {
+  questionId?: string;
+  answerId?: string;
+}): KeyResponse | undefined {
   const knownId = QUESTION_IDS.find((id) => id === questionId);
   return knownId && getAnswerIds(knownId).includes(answerId) ? { questionId: knownId, answerId } : undefined;
 }

@@ -33,7 +33,9 @@ export function getOpenQuestionIds(
     .map(({ questionId }) => QUESTIONS[questionId].topic);
   return [...new Set(parts.flatMap(getQuestionIds))]
     .filter((id) => !responses.some(({ questionId }) => questionId === id))
-    .filter((id) => !answeredTopics.includes(QUESTIONS[id].topic) && getApplicability(id) >= MIN_APPLICABILITY);
+    .filter(
+      (id) => !answeredTopics.includes(QUESTIONS[id].topic) && getApplicability(id) >= MIN_APPLICABILITY,
+    );
 }
 
 export function findMostInformative(
@@ -60,7 +62,10 @@ export function findDecidingQuestion(
     .map(({ questionId, answerId }) => getLikelihoods(questionId).get(answerId)!);
   const rivals = probabilities
     .map((probability, index) => {
-      const maxPenalty = Math.max(1, ...judgementColumns.map((column) => column[leaderIndex]! / column[index]!));
+      const maxPenalty = Math.max(
+        1,
+        ...judgementColumns.map((column) => column[leaderIndex]! / column[index]!),
+      );
       return { index, ratio: (probability * maxPenalty) / probabilities[leaderIndex]! };
     })
     .filter(({ index, ratio }) => index !== leaderIndex && ratio >= MIN_RIVAL_RATIO)
@@ -68,8 +73,14 @@ export function findDecidingQuestion(
     .slice(0, MAX_RIVAL_COUNT);
 
   for (const rival of rivals) {
-    const pairProbabilities = probabilities.map((_, index) => (index === leaderIndex || index === rival.index ? 0.5 : 0));
-    const questionId = findMostInformative(questionIds.filter(isObvious), pairProbabilities, MIN_DECIDING_GAIN_BITS);
+    const pairProbabilities = probabilities.map((_, index) =>
+      index === leaderIndex || index === rival.index ? 0.5 : 0,
+    );
+    const questionId = findMostInformative(
+      questionIds.filter(isObvious),
+      pairProbabilities,
+      MIN_DECIDING_GAIN_BITS,
+    );
     if (questionId) return questionId;
   }
   return undefined;

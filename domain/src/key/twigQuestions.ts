@@ -55,7 +55,11 @@ export const TWIG_QUESTIONS = {
       grey: ['#8f8c80', '#d5d3c8'],
     },
     distanceScale: 8,
-    getColors: ({ twig, conifer }) => [(twig ?? conifer?.shoot)?.bud?.color, twig?.bud.marginColor, twig?.bud.hairColor],
+    getColors: ({ twig, conifer }) => [
+      (twig ?? conifer?.shoot)?.bud?.color,
+      twig?.bud.marginColor,
+      twig?.bud.hairColor,
+    ],
   }),
   budShape: defineQuestion({
     topic: 'Bud shape',
@@ -164,7 +168,13 @@ export const TWIG_QUESTIONS = {
     topic: 'Twig colour',
     prompt: 'What colour is the twig?',
     hint: YOUNG_SHOOT_HINT,
-    answers: { green: 'Green', yellow: 'Yellow or orange', brown: 'Brown', red: 'Red or purple', grey: 'Grey' },
+    answers: {
+      green: 'Green',
+      yellow: 'Yellow or orange',
+      brown: 'Brown',
+      red: 'Red or purple',
+      grey: 'Grey',
+    },
     clarity: 'subjective',
     references: {
       green: ['#5f8a3c', '#7a8548'],

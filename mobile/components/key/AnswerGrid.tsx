@@ -18,7 +18,11 @@ interface AnswerGridProps<AnswerId extends string> {
   onAnswer: (answerId: AnswerId) => void;
 }
 
-export function AnswerGrid<AnswerId extends string>({ answers, drawAnswer, onAnswer }: AnswerGridProps<AnswerId>) {
+export function AnswerGrid<AnswerId extends string>({
+  answers,
+  drawAnswer,
+  onAnswer,
+}: AnswerGridProps<AnswerId>) {
   const screenLayout = useScreenLayout();
   // Inside a card the grid is narrower than the screen's content.
   const [measuredWidth, setMeasuredWidth] = useState(0);

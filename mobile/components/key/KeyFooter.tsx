@@ -25,9 +25,15 @@ export function KeyFooter({ treeKey, onOpenSpecies }: KeyFooterProps) {
         <Row>
           <FooterButton label="Previous" icon="undo" onPress={undoStep} />
           {questionId && (
-            <FooterButton label="Not sure" icon="help-circle-outline" onPress={() => addStep({ questionId })} />
+            <FooterButton
+              label="Not sure"
+              icon="help-circle-outline"
+              onPress={() => addStep({ questionId })}
+            />
           )}
-          {isShowingResult && state.nextQuestionId && <FooterButton label="Ask me another" onPress={requestQuestion} />}
+          {isShowingResult && state.nextQuestionId && (
+            <FooterButton label="Ask me another" onPress={requestQuestion} />
+          )}
         </Row>
       )}
     </>

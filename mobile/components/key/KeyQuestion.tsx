@@ -1,4 +1,10 @@
-import { getAnswerLabel, isUniversalQuestion, NOT_APPLICABLE, QUESTIONS, type QuestionId } from '@leafmark/domain/key';
+import {
+  getAnswerLabel,
+  isUniversalQuestion,
+  NOT_APPLICABLE,
+  QUESTIONS,
+  type QuestionId,
+} from '@leafmark/domain/key';
 import { Button } from '../base/Button';
 import { AnswerGrid } from './AnswerGrid';
 import { drawDiagram } from './diagrams/drawDiagram';

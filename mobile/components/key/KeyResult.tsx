@@ -36,7 +36,8 @@ export function KeyResult({
   children,
 }: KeyResultProps) {
   const navigation = useNavigation();
-  const heading = ['Not enough to go on', 'Best match'][shortlist.length] ?? `${shortlist.length} best matches`;
+  const heading =
+    ['Not enough to go on', 'Best match'][shortlist.length] ?? `${shortlist.length} best matches`;
   const rankedIds = [...shortlist, ...alternatives].map(({ species }) => species.id);
   useAnnouncement(heading);
 
@@ -93,7 +94,9 @@ export function KeyResult({
         {shortlist.map((match) =>
           renderMatch(
             match,
-            match.conflicts.length === 0 ? getGuideEntry(match.species.id).fieldMarks[0] : describeConflicts(match),
+            match.conflicts.length === 0
+              ? getGuideEntry(match.species.id).fieldMarks[0]
+              : describeConflicts(match),
           ),
         )}
       </View>

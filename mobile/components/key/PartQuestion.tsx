@@ -26,7 +26,10 @@ export function PartQuestion({ chosenParts, hasPhotoScores, onChoose }: PartQues
         />
       )}
       <AnswerGrid
-        answers={KEY_PARTS.filter((part) => !chosenParts.includes(part)).map((part) => [part, KEY_PART_LABELS[part]])}
+        answers={KEY_PARTS.filter((part) => !chosenParts.includes(part)).map((part) => [
+          part,
+          KEY_PART_LABELS[part],
+        ])}
         drawAnswer={drawPartDiagram}
         onAnswer={onChoose}
       />

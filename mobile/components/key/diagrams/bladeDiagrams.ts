@@ -96,7 +96,8 @@ export const BLADE_DIAGRAMS = {
       ...moveShapes(drawLeaf({ length, width: length * 0.56, petioleLength: 4 }), [42 + length * 0.28, 97]),
     ];
   },
-  proportion: (proportion) => drawWholeLeaf({ width: 76 / { equal: 1, broad: 1.5, double: 2.1, narrow: 4 }[proportion] }),
+  proportion: (proportion) =>
+    drawWholeLeaf({ width: 76 / { equal: 1, broad: 1.5, double: 2.1, narrow: 4 }[proportion] }),
   veinCount(count) {
     const pairCount = { few: 4, several: 7, many: 12, veryMany: 18 }[count];
     return drawWholeLeaf({

@@ -1,4 +1,13 @@
-import { drawLine, formatPath, getPolarPoint, addPoints, getSide, moveShapes, type Point, type Shape } from './shapes';
+import {
+  drawLine,
+  formatPath,
+  getPolarPoint,
+  addPoints,
+  getSide,
+  moveShapes,
+  type Point,
+  type Shape,
+} from './shapes';
 
 type Stalk = readonly [root: Point, tip: Point];
 

@@ -20,7 +20,11 @@ import type { Diagrams } from './types';
 /** Has a radius of 40 round the origin. */
 function drawFlower(color: DiagramColor = 'pink', petalCount = 5, strokeWidth = 1.2): Shape[] {
   const reach = 150 / petalCount;
-  const petal = drawArea(`M0 0C${-reach} -20 ${-reach / 2} -40 0 -40C${reach / 2} -40 ${reach} -20 0 0`, color, strokeWidth);
+  const petal = drawArea(
+    `M0 0C${-reach} -20 ${-reach / 2} -40 0 -40C${reach / 2} -40 ${reach} -20 0 0`,
+    color,
+    strokeWidth,
+  );
   return [
     ...repeatShapes(petalCount, (_, index) => moveShapes([petal], [0, 0], (360 * index) / petalCount)),
     drawOval([0, 0], 8, color === 'yellow' ? 'orange' : 'yellow'),
@@ -29,18 +33,25 @@ function drawFlower(color: DiagramColor = 'pink', petalCount = 5, strokeWidth = 
 
 export const drawOpenFlower = () => moveShapes(drawFlower(), [50, 52]);
 
-const drawStamen = (length: number) => [drawLine(`M0 0V${-length}`, 'stalk', 0.9), drawOval([0, -length], 1.9, 'yellow')];
+const drawStamen = (length: number) => [
+  drawLine(`M0 0V${-length}`, 'stalk', 0.9),
+  drawOval([0, -length], 1.9, 'yellow'),
+];
 
 /** Each rises 64 units from the origin. */
 const CATKINS: Record<AnswerId<'catkinKind'>, () => Shape[]> = {
   beaded: () => [
     drawLine('M0 0V-62', 'stalk', 1.2),
-    ...repeatShapes(8, (fraction, index) => drawOval([2 * getSide(index), -10 - 52 * fraction], 3.2, 'yellow')),
+    ...repeatShapes(8, (fraction, index) =>
+      drawOval([2 * getSide(index), -10 - 52 * fraction], 3.2, 'yellow'),
+    ),
   ],
   scaly: () => [
     drawLine('M0 0V-10', 'stalk', 1.6),
     drawArea('M-7 -12C-7 -4 7 -4 7 -12V-57C7 -67 -7 -67 -7 -57', 'yellow', 0.9),
-    ...repeatShapes(9, (fraction) => drawLine(`M-7 ${-13 - 44 * fraction}q3.5 -5 7 0q3.5 -5 7 0`, 'twig', 0.9)),
+    ...repeatShapes(9, (fraction) =>
+      drawLine(`M-7 ${-13 - 44 * fraction}q3.5 -5 7 0q3.5 -5 7 0`, 'twig', 0.9),
+    ),
   ],
   fluffy: () => [
     drawLine('M0 0V-14', 'stalk', 2),
@@ -53,7 +64,11 @@ const CATKINS: Record<AnswerId<'catkinKind'>, () => Shape[]> = {
     drawLine('M0 0V-54', 'stalk', 3),
     ...addReflection(
       repeatShapes(7, (fraction) =>
-        moveShapes([drawArea('M0 0C-7 -3 -2 -9 0 -15C2 -9 7 -3 0 0', 'green', 0.8)], [0, -52 + 42 * fraction], 22 + 40 * fraction ** 0.4),
+        moveShapes(
+          [drawArea('M0 0C-7 -3 -2 -9 0 -15C2 -9 7 -3 0 0', 'green', 0.8)],
+          [0, -52 + 42 * fraction],
+          22 + 40 * fraction ** 0.4,
+        ),
       ),
     ),
   ],
@@ -88,7 +103,10 @@ const KINDS: Record<AnswerId<'flowerKind'>, () => Shape[]> = {
     drawLine('M50 100V62', 'twig', 7),
     ...repeatShapes(15, (fraction, index) =>
       moveShapes(
-        [drawLine(`M0 0V${index % 2 ? -26 : -38}`, 'stalk', 1.2), drawOval([0, index % 2 ? -26 : -38], 3.2, 'red', 4.4)],
+        [
+          drawLine(`M0 0V${index % 2 ? -26 : -38}`, 'stalk', 1.2),
+          drawOval([0, index % 2 ? -26 : -38], 3.2, 'red', 4.4),
+        ],
         [50, 58],
         190 * fraction - 95,
       ),
@@ -123,7 +141,11 @@ export const FLOWER_DIAGRAMS = {
       drawLine('M50 100V14', 'twig', 4),
       ...repeatShapes(3, (fraction, index) => [
         ...(length > 0
-          ? moveShapes(drawLeaf({ length, width: length * 0.55, petioleLength: 4 }), [50, 86 - 50 * fraction], -55 * getSide(index))
+          ? moveShapes(
+              drawLeaf({ length, width: length * 0.55, petioleLength: 4 }),
+              [50, 86 - 50 * fraction],
+              -55 * getSide(index),
+            )
           : []),
         ...moveShapes(drawFlower('pink', 5, 2.4), [50 + 12 * getSide(index), 80 - 58 * fraction], 0, 0.33),
       ]),

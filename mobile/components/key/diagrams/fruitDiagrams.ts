@@ -27,7 +27,9 @@ const drawBerry = (color: DiagramColor = 'red') => [STALK, drawOval(CENTER, 30, 
 /** Spreads marks evenly over a disc round `CENTER`, the outermost first. */
 function scatterMarks(count: number, radius: number, drawMark: (point: Point) => Shape): Shape[] {
   return repeatShapes(count, (fraction, index) =>
-    drawMark(addPoints(CENTER, getPolarPoint(GOLDEN_ANGLE_DEGREES * index, radius * Math.sqrt(1 - fraction)))),
+    drawMark(
+      addPoints(CENTER, getPolarPoint(GOLDEN_ANGLE_DEGREES * index, radius * Math.sqrt(1 - fraction))),
+    ),
   );
 }
 
@@ -48,7 +50,11 @@ const KINDS: Record<AnswerId<'fruitKind'>, () => Shape[]> = {
     })),
     drawLine('M50 4V82', 'stalk', 2),
     ...repeatShapes(12, (fraction, index) =>
-      moveShapes([drawArea('M0 0C-8 -4 -2 -11 0 -17C2 -11 8 -4 0 0', 'green', 0.8)], [50, 14 + 66 * fraction], 125 * getSide(index)),
+      moveShapes(
+        [drawArea('M0 0C-8 -4 -2 -11 0 -17C2 -11 8 -4 0 0', 'green', 0.8)],
+        [50, 14 + 66 * fraction],
+        125 * getSide(index),
+      ),
     ),
   ],
   ball: () => [
@@ -66,19 +72,28 @@ const KINDS: Record<AnswerId<'fruitKind'>, () => Shape[]> = {
 };
 
 export function drawMixedFruit(): Shape[] {
-  return [...moveShapes(drawCone('ovoid'), [70, 94], 0, 0.95), ...moveShapes(KINDS.fleshy(), [-2, 4], 0, 0.66)];
+  return [
+    ...moveShapes(drawCone('ovoid'), [70, 94], 0, 0.95),
+    ...moveShapes(KINDS.fleshy(), [-2, 4], 0, 0.66),
+  ];
 }
 
 const SHAPES: Record<AnswerId<'fruitShape'>, () => Shape[]> = {
   round: drawBerry,
   oval: () => [STALK, drawOval(CENTER, 21, 'red', 34)],
-  pear: () => [STALK, drawArea('M50 22C36 22 40 42 30 54C14 76 32 94 50 92C68 94 86 76 70 54C60 42 64 22 50 22', 'red')],
+  pear: () => [
+    STALK,
+    drawArea('M50 22C36 22 40 42 30 54C14 76 32 94 50 92C68 94 86 76 70 54C60 42 64 22 50 22', 'red'),
+  ],
   compound: () => [STALK, ...scatterMarks(22, 23, (point) => drawOval(point, 7.5, 'red'))],
 };
 
 const ENDS: Record<AnswerId<'fruitEnd'>, () => Shape[]> = {
   plain: () => [drawEllipse([50, 72], 1.6, 'black')],
-  crown: () => repeatShapes(5, (_, index) => moveShapes([drawArea('M-4 -2L0 -13L4 -2', 'black', 0.6)], [50, 70], 72 * index)),
+  crown: () =>
+    repeatShapes(5, (_, index) =>
+      moveShapes([drawArea('M-4 -2L0 -13L4 -2', 'black', 0.6)], [50, 70], 72 * index),
+    ),
   open: () => [drawOval([50, 67], 15, 'black', 13), drawOval([50, 68], 8, 'stalk')],
 };
 
@@ -96,11 +111,19 @@ export const FRUIT_DIAGRAMS = {
   fruitLength(size) {
     const lengthMm = LENGTHS_MM[size];
     if (lengthMm > 40)
-      return [...drawBankCard([6, 93], 85.6 * 0.7), ...moveShapes(drawCone('long'), [72, 93], 0, (lengthMm * 0.7) / 86)];
-    return [...drawCoin([22, 62], 18 * 1.8), drawOval([70, 78 - lengthMm * 0.9], lengthMm * 0.8, 'red', lengthMm * 0.9)];
+      return [
+        ...drawBankCard([6, 93], 85.6 * 0.7),
+        ...moveShapes(drawCone('long'), [72, 93], 0, (lengthMm * 0.7) / 86),
+      ];
+    return [
+      ...drawCoin([22, 62], 18 * 1.8),
+      drawOval([70, 78 - lengthMm * 0.9], lengthMm * 0.8, 'red', lengthMm * 0.9),
+    ];
   },
   fruitGrouping: (grouping) =>
-    drawHangingBerries(({ single: 'solitary', bunch: 'bunch', cluster: 'flat', string: 'string' } as const)[grouping]),
+    drawHangingBerries(
+      ({ single: 'solitary', bunch: 'bunch', cluster: 'flat', string: 'string' } as const)[grouping],
+    ),
   fruitStalk(size) {
     const length = { none: 4, short: 20, long: 52 }[size];
     return [

@@ -93,4 +93,3 @@ export function drawLeaf(options: LeafOptions): Shape[] {
     ...moveShapes(blade, [0, -petioleLength]),
   ];
 }
-

@@ -107,8 +107,16 @@ export const NEEDLE_DIAGRAMS = {
   // A needle with its near end cut across.
   needleSection: (section) =>
     section === 'flat'
-      ? [drawArea('M33 84L38 28Q50 -6 62 28L67 84', 'stalk'), drawLine('M50 82V24', 'ink', 0.8), drawCutEnd('M33 84Q50 77 67 84Q50 90 33 84')]
-      : [drawArea('M40 82L44 30L50 8L56 30L60 82', 'stalk'), drawLine('M50 72V10', 'ink', 0.8), drawCutEnd('M40 82L50 72L60 82L50 92')],
+      ? [
+          drawArea('M33 84L38 28Q50 -6 62 28L67 84', 'stalk'),
+          drawLine('M50 82V24', 'ink', 0.8),
+          drawCutEnd('M33 84Q50 77 67 84Q50 90 33 84'),
+        ]
+      : [
+          drawArea('M40 82L44 30L50 8L56 30L60 82', 'stalk'),
+          drawLine('M50 72V10', 'ink', 0.8),
+          drawCutEnd('M40 82L50 72L60 82L50 92'),
+        ],
   needlePairing: (pairing) => [
     ...repeatShapes(4, (fraction) => [
       drawNeedles([50, 86 - 60 * fraction], [-72], 38, 'darkGreen', 5),

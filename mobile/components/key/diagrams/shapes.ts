@@ -74,7 +74,11 @@ export function repeatShapes(
 
 /** An outlined ellipse. */
 export function drawOval(center: Point, radiusX: number, fill: DiagramColor, radiusY = radiusX): Shape {
-  return { ...drawEllipse(center, radiusX, fill, radiusY), stroke: 'ink', strokeWidth: radiusX < 8 ? 0.8 : 1.2 };
+  return {
+    ...drawEllipse(center, radiusX, fill, radiusY),
+    stroke: 'ink',
+    strokeWidth: radiusX < 8 ? 0.8 : 1.2,
+  };
 }
 
 /** Alternates between -1 (left) and 1 (right). */

@@ -89,7 +89,10 @@ function drawCountedLobes(pairCount: number): Shape[] {
       [halfWidth * 0.42, -step * (index + 1) + step / 6 - 4],
     ];
   }).flat();
-  const blade = drawLobedLeaf([[5, -5], ...nodes, [0, -80]], 'rounded', ([x, y]) => [0, x === 0 ? 0 : y + Math.abs(x) * 0.5]);
+  const blade = drawLobedLeaf([[5, -5], ...nodes, [0, -80]], 'rounded', ([x, y]) => [
+    0,
+    x === 0 ? 0 : y + Math.abs(x) * 0.5,
+  ]);
   return moveShapes([drawLine('M0 0V8', 'stalk', 2.4), ...blade], [50, 88]);
 }
 

@@ -33,7 +33,8 @@ const BUD_DETAILS: Partial<Record<AnswerId<'budShape'>, string>> = {
   conical: 'M-13 -16Q-4 -14 5 0M10 -27Q1 -22 -4 -11',
   slender: 'M-7 -16L5 -2M7 -28L-3 -12M-7 -40L3 -22M4 -52L-3 -34',
   club: 'M-4 -16Q8 -34 2 -59',
-  naked: 'M-4 -4Q-12 -28 -12 -54M4 -4Q12 -28 12 -54M-8 -18l-9 -6M-10 -28l-9 -7M-11 -38l-6 -7M8 -18l9 -6M10 -28l9 -7M11 -38l6 -7',
+  naked:
+    'M-4 -4Q-12 -28 -12 -54M4 -4Q12 -28 12 -54M-8 -18l-9 -6M-10 -28l-9 -7M-11 -38l-6 -7M8 -18l9 -6M10 -28l9 -7M11 -38l6 -7',
 };
 
 /** Scale edges on the ovoid bud. */
@@ -89,7 +90,10 @@ const BUD_COATINGS: Record<AnswerId<'budSurface'>, () => Shape[]> = {
   ],
   hairy: () =>
     addReflection([
-      drawLine('M11 -5l6 -2M14 -11l6 -3M15 -17l6 -4M14 -23l6 -4M13 -29l5 -5M11 -34l4 -6M8 -39l3 -6M3 -44l2 -7', 'barkGrey'),
+      drawLine(
+        'M11 -5l6 -2M14 -11l6 -3M15 -17l6 -4M14 -23l6 -4M13 -29l5 -5M11 -34l4 -6M8 -39l3 -6M3 -44l2 -7',
+        'barkGrey',
+      ),
       drawLine('M3 -4l2 -5M9 -9l3 -4M2 -13l1 -5M7 -17l3 -5M3 -23l1 -5M8 -27l2 -4M2 -33l1 -6', 'white'),
     ]),
 };
@@ -102,7 +106,9 @@ const TWIG_COATINGS: Record<AnswerId<'twigSurface'>, () => Shape[]> = {
       drawLine(`M${50 + 3 * getSide(index)} ${8 + 90 * fraction}l${3 * getSide(index)} -6`, 'white', 1),
     ]),
   warty: () =>
-    repeatShapes(17, (fraction, index) => drawOval([40 + ((index * 13) % 21), 6 + 88 * fraction], 2.6, 'cream')),
+    repeatShapes(17, (fraction, index) =>
+      drawOval([40 + ((index * 13) % 21), 6 + 88 * fraction], 2.6, 'cream'),
+    ),
   corky: () =>
     moveShapes(
       addReflection([
@@ -123,7 +129,9 @@ export const TWIG_DIAGRAMS = {
     if (foliage === 'needles') return drawNeedleShoot('darkGreen');
     const leaf = drawLeaf({ length: 36, width: 20, petioleLength: 5, fill: 'stalk' });
     return [
-      ...repeatShapes(4, (fraction, index) => moveShapes(leaf, [50, 88 - 54 * fraction], 52 * getSide(index))),
+      ...repeatShapes(4, (fraction, index) =>
+        moveShapes(leaf, [50, 88 - 54 * fraction], 52 * getSide(index)),
+      ),
       drawLine('M50 100V30', 'twig', 4),
     ];
   },
@@ -145,7 +153,10 @@ export const TWIG_DIAGRAMS = {
   budShape(shape) {
     const details = BUD_DETAILS[shape];
     return drawBudTip(
-      [drawArea(BUD_OUTLINES[shape], shape === 'naked' ? 'tan' : 'rust'), ...(details ? [drawLine(details, 'ink', 0.7)] : [])],
+      [
+        drawArea(BUD_OUTLINES[shape], shape === 'naked' ? 'tan' : 'rust'),
+        ...(details ? [drawLine(details, 'ink', 0.7)] : []),
+      ],
       1.1,
     );
   },
@@ -182,7 +193,9 @@ export const TWIG_DIAGRAMS = {
   twigCourse(course) {
     if (course === 'straight') return drawWinterTwig(5);
     return [
-      ...repeatShapes(4, (fraction, index) => drawSideBud([50 + 8 * getSide(index), 82 - 60 * fraction], getSide(index))),
+      ...repeatShapes(4, (fraction, index) =>
+        drawSideBud([50 + 8 * getSide(index), 82 - 60 * fraction], getSide(index)),
+      ),
       drawLine('M54 102L42 82L58 62L42 42L58 23', 'twig', 5),
     ];
   },
