@@ -22,6 +22,8 @@ async function measureMainBar(artwork) {
 
 describe('selectScaleBar', () => {
   it.each([
+    [0.025, '5 m', 125],
+    [0.2, '50 cm', 100],
     [0.9, '10 cm', 90],
     [5, '2 cm', 100],
     [13, '1 cm', 130],

@@ -15,3 +15,17 @@ export function smoothstep(start: number, end: number, value: number): number {
 export function getMidpoint([min, max]: readonly [number, number]): number {
   return lerp(min, max, 0.5);
 }
+
+/** De Casteljau evaluation at `t` in [0, 1] of a Bézier curve of any degree and dimension. */
+export function evaluateBezier<Point extends readonly number[]>(
+  controlPoints: readonly Point[],
+  t: number,
+): Point {
+  return controlPoints[0]!.map((_, axis) => {
+    const values = controlPoints.map((point) => point[axis]!);
+    for (let count = values.length - 1; count > 0; count--) {
+      for (let index = 0; index < count; index++) values[index] = lerp(values[index]!, values[index + 1]!, t);
+    }
+    return values[0]!;
+  }) as readonly number[] as Point;
+}

@@ -4,11 +4,11 @@ import { getSpeciesParts, SPECIES, type Species } from '@leafmark/domain/catalog
 import { InvalidArgumentError, Option, program } from 'commander';
 import sharp from 'sharp';
 import { createIntegerParser, parseSpeciesList } from '../cliArguments.ts';
-import { generateAssetIndex } from './assetIndex.ts';
+import { generateAssetIndex, generateCutoutIndex } from './assetIndex.ts';
 import { composePlate } from './compose.ts';
 import { writeContactSheets, type SheetCell } from './contactSheet.ts';
 import { FULL_SIZE_PX } from './plate.ts';
-import { ASSET_DIRECTORY, writePlateFiles } from './plateFiles.ts';
+import { ASSET_DIRECTORY, writeCutoutFile, writePlateFiles } from './plateFiles.ts';
 import { findReferencePhotos, readReferencePhotos } from './referencePhotos.ts';
 import { renderArtwork } from './registry.ts';
 
@@ -62,6 +62,7 @@ for (const { species, part } of selection) {
     const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });
     const plate = await composePlate(artwork, options.size);
     if (outputDirectory) await writePlateFiles(plate, outputDirectory, species.id, part);
+    if (outputDirectory && artwork.cutoutPixels) await writeCutoutFile(artwork.cutoutPixels, outputDirectory, species.id);
     plateCount++;
     if (!options.sheet) continue;
     cells.push({ image: plate, caption: `${species.id} ${part}` });
@@ -78,6 +79,7 @@ for (const { species, part } of selection) {
 if (outputDirectory) {
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, 'index.ts'), generateAssetIndex());
+  await writeFile(path.join(outputDirectory, 'cutouts.ts'), generateCutoutIndex());
 }
 if (options.sheet) console.log((await writeContactSheets(cells, options.size, options.sheet)).join('\n'));
 const { user, system } = process.cpuUsage();

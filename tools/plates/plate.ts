@@ -20,6 +20,8 @@ export interface PlateArtwork {
   pixels: Uint8Array | Uint8ClampedArray;
   pxPerMm: number;
   insetScales?: InsetScale[];
+  /** The subject alone, as `CUTOUT_SIZE_PX` × `CUTOUT_SIZE_PX` RGBA bytes with straight alpha. */
+  cutoutPixels?: Uint8ClampedArray;
 }
 
 export type PlateRenderer = (request: PlateRequest) => PlateArtwork | Promise<PlateArtwork>;
@@ -27,3 +29,4 @@ export type PlateRenderer = (request: PlateRequest) => PlateArtwork | Promise<Pl
 export const PAPER_COLOR = '#FBFAF4';
 export const FULL_SIZE_PX = 1200;
 export const SMALL_SIZE_PX = 400;
+export const CUTOUT_SIZE_PX = 320;

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { SpeciesPart } from '@leafmark/domain/catalogue';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 export interface ReferencePhoto {
   file: string;
@@ -19,12 +19,13 @@ const PHOTO_PARTS: Record<SpeciesPart, string[]> = {
   petiole: ['bud'],
   seed: ['seed', 'fruit'],
   bark: ['bark'],
+  tree: ['habit'],
 };
 
 /** Reads `manifest.csv` (columns file, speciesId and part) from `datasetDirectory`. */
 export async function readReferencePhotos(datasetDirectory: string): Promise<ReferencePhoto[]> {
-  const manifest = await readFile(path.join(datasetDirectory, 'manifest.csv'));
-  return parse<ReferencePhoto>(manifest, { columns: true, bom: true }).map((photo) => ({
+  const manifest = await readFile(path.join(datasetDirectory, 'manifest.csv'), 'utf8');
+  return Papa.parse<ReferencePhoto>(manifest, { header: true, skipEmptyLines: true }).data.map((photo) => ({
     ...photo,
     file: path.join(datasetDirectory, photo.file),
   }));

@@ -4,6 +4,7 @@ import type { PlateArtwork, PlateRenderer, PlateRequest } from './plate.ts';
 type RendererLoader = () => Promise<PlateRenderer>;
 
 const loadBarkRenderer: RendererLoader = async () => (await import('./bark/index.ts')).renderBarkPlate;
+const loadTreeRenderer: RendererLoader = async () => (await import('./tree/index.ts')).renderTreePlate;
 
 // Imports are lazy so that rendering one part loads only that part's code and traits.
 const RENDERER_LOADERS: Record<Species['group'], Partial<Record<SpeciesPart, RendererLoader>>> = {
@@ -14,6 +15,7 @@ const RENDERER_LOADERS: Record<Species['group'], Partial<Record<SpeciesPart, Ren
     petiole: async () => (await import('./twig/index.ts')).renderTwigPlate,
     seed: async () => (await import('./seed/index.ts')).renderSeedPlate,
     bark: loadBarkRenderer,
+    tree: loadTreeRenderer,
   },
   conifer: {
     needle: async () => (await import('./conifer/index.ts')).renderNeedlePlate,
@@ -21,6 +23,7 @@ const RENDERER_LOADERS: Record<Species['group'], Partial<Record<SpeciesPart, Ren
     flower: async () => (await import('./conifer/index.ts')).renderConiferFlowerPlate,
     seed: async () => (await import('./conifer/index.ts')).renderConiferSeedPlate,
     bark: loadBarkRenderer,
+    tree: loadTreeRenderer,
   },
 };
 

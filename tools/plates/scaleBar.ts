@@ -2,7 +2,7 @@ import type { OverlayOptions } from 'sharp';
 import { INK_COLOR, renderLabel } from './label.ts';
 import { PAPER_COLOR } from './plate.ts';
 
-const LENGTHS_MM = [200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
+const LENGTHS_MM = [10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_LENGTH_MM = 0.1;
 
 export interface ScaleBar {
@@ -10,10 +10,15 @@ export interface ScaleBar {
   text: string;
 }
 
+function formatLength(lengthMm: number): string {
+  if (lengthMm >= 1000) return `${lengthMm / 1000} m`;
+  return lengthMm >= 10 ? `${lengthMm / 10} cm` : `${lengthMm} mm`;
+}
+
 /** Returns the longest round length that fits in `maxLengthPx`. */
 export function selectScaleBar(pxPerMm: number, maxLengthPx: number): ScaleBar {
   const lengthMm = LENGTHS_MM.find((candidate) => candidate * pxPerMm <= maxLengthPx) ?? MIN_LENGTH_MM;
-  return { lengthPx: lengthMm * pxPerMm, text: lengthMm >= 10 ? `${lengthMm / 10} cm` : `${lengthMm} mm` };
+  return { lengthPx: lengthMm * pxPerMm, text: formatLength(lengthMm) };
 }
 
 interface ScaleBarLayout {

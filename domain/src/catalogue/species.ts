@@ -1,7 +1,7 @@
 export const LEAF_TYPES = ['simpleBroad', 'compoundBroad', 'needle', 'scale'] as const;
 export type LeafType = (typeof LEAF_TYPES)[number];
 
-export type SpeciesPart = 'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark';
+export type SpeciesPart = 'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark' | 'tree';
 
 /**
  * In descending severity. `deadly` and `poisonous` make people ill as they are found. `harmful` needs a large
@@ -33,8 +33,8 @@ export interface Species {
 }
 
 const PARTS_BY_GROUP = {
-  broadleaf: ['leaf', 'flower', 'fruit', 'petiole', 'seed', 'bark'],
-  conifer: ['needle', 'cone', 'flower', 'seed', 'bark'],
+  broadleaf: ['leaf', 'tree', 'flower', 'fruit', 'petiole', 'seed', 'bark'],
+  conifer: ['needle', 'tree', 'cone', 'flower', 'seed', 'bark'],
 } as const;
 
 export function getSpeciesParts(species: Species): readonly SpeciesPart[] {

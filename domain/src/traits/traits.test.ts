@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import guide from '../../data/guide.json';
 import bark from '../../data/traits/bark.json';
 import conifer from '../../data/traits/conifer.json';
 import flower from '../../data/traits/flower.json';
 import fruit from '../../data/traits/fruit.json';
+import habit from '../../data/traits/habit.json';
 import leaf from '../../data/traits/leaf.json';
 import seed from '../../data/traits/seed.json';
 import twig from '../../data/traits/twig.json';
@@ -12,6 +14,8 @@ import { barkTraitsSchema } from './bark.ts';
 import { coniferTraitsSchema } from './conifer.ts';
 import { flowerTraitsSchema } from './flower.ts';
 import { fruitTraitsSchema } from './fruit.ts';
+import { getHabitTraits } from './habit/index.ts';
+import { habitTraitsSchema } from './habit/schema.ts';
 import { getPartTraits, getSpeciesTraits } from './index.ts';
 import { leafTraitsSchema } from './leaf.ts';
 import { seedTraitsSchema } from './seed.ts';
@@ -45,6 +49,21 @@ describe.each([
 
   it('is joined into the species record', () => {
     for (const { id } of SPECIES) expect(getSpeciesTraits(id)[part]).toEqual(records[id]);
+  });
+});
+
+describe('traits/habit.json', () => {
+  it('has a distinct, valid record for every species', () => {
+    expect(z.record(z.enum(SPECIES.map(({ id }) => id)), habitTraitsSchema).parse(habit)).toEqual(habit);
+    expect(new Set(Object.values(habit).map((record) => JSON.stringify(record))).size).toBe(SPECIES.length);
+  });
+
+  it('describes trees between half and all of the height that the guide gives', () => {
+    for (const { id } of SPECIES) {
+      const ratio = getHabitTraits(id).heightM / guide[id].maxHeightM;
+      expect(ratio, id).toBeGreaterThanOrEqual(0.5);
+      expect(ratio, id).toBeLessThanOrEqual(1);
+    }
   });
 });
 

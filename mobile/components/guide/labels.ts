@@ -10,6 +10,7 @@ export const PART_LABELS: Record<SpeciesPart, string> = {
   petiole: 'Twig',
   seed: 'Seed',
   bark: 'Bark',
+  tree: 'Tree',
 };
 
 export const LEAF_TYPE_LABELS: Record<LeafType, string> = {
