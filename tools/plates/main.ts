@@ -62,7 +62,8 @@ for (const { species, part } of selection) {
     const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });
     const plate = await composePlate(artwork, options.size);
     if (outputDirectory) await writePlateFiles(plate, outputDirectory, species.id, part);
-    if (outputDirectory && artwork.cutoutPixels) await writeCutoutFile(artwork.cutoutPixels, outputDirectory, species.id);
+    if (outputDirectory && artwork.cutoutPixels)
+      await writeCutoutFile(artwork.cutoutPixels, outputDirectory, species.id);
     plateCount++;
     if (!options.sheet) continue;
     cells.push({ image: plate, caption: `${species.id} ${part}` });

@@ -51,7 +51,11 @@ export async function writePlateFiles(
   );
 }
 
-export async function writeCutoutFile(pixels: Uint8ClampedArray, outputDirectory: string, speciesId: string): Promise<void> {
+export async function writeCutoutFile(
+  pixels: Uint8ClampedArray,
+  outputDirectory: string,
+  speciesId: string,
+): Promise<void> {
   await sharp(pixels, { raw: { width: CUTOUT_SIZE_PX, height: CUTOUT_SIZE_PX, channels: 4 } })
     .webp({ quality: 45, alphaQuality: 20 })
     .toFile(path.join(outputDirectory, getCutoutPath(speciesId)));

@@ -1,7 +1,8 @@
 export const LEAF_TYPES = ['simpleBroad', 'compoundBroad', 'needle', 'scale'] as const;
 export type LeafType = (typeof LEAF_TYPES)[number];
 
-export type SpeciesPart = 'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark' | 'tree';
+export type SpeciesPart =
+  'leaf' | 'flower' | 'fruit' | 'needle' | 'cone' | 'petiole' | 'seed' | 'bark' | 'tree';
 
 /**
  * In descending severity. `deadly` and `poisonous` make people ill as they are found. `harmful` needs a large

@@ -42,7 +42,11 @@ describe('guide data', () => {
 
     expect(wordCount).toBeGreaterThanOrEqual(80);
     expect(wordCount).toBeLessThanOrEqual(150);
-    expect(Object.keys(entry.partNotes).toSorted()).toEqual(getSpeciesParts(species).filter((part) => part !== 'tree').toSorted());
+    expect(Object.keys(entry.partNotes).toSorted()).toEqual(
+      getSpeciesParts(species)
+        .filter((part) => part !== 'tree')
+        .toSorted(),
+    );
     expect(entry.fieldMarks[0]).toMatch(/leaf|leaves|needle|spray|shoot/i);
     for (const months of [entry.floweringMonths, entry.fruitingMonths, entry.persistentFruitMonths ?? []]) {
       expect(months).toEqual([...new Set(months)].toSorted((left, right) => left - right));

@@ -12,6 +12,7 @@ const partSchema = z.enum([
   'petiole',
   'seed',
   'bark',
+  'tree',
 ] satisfies SpeciesPart[]);
 
 export const guideEntrySchema = z.strictObject({

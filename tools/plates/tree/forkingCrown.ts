@@ -4,7 +4,13 @@ import { createNoise } from '../noise.ts';
 import type { Random } from '../random.ts';
 import { add, toRadians, type Vec3 } from '../scene/vector.ts';
 import { getAxisX, getCrownRadius, getTreeSize } from './crown.ts';
-import { sampleDirection, type BranchShape, type Skeleton, type TreeNode, type TwigSite } from './skeleton.ts';
+import {
+  sampleDirection,
+  type BranchShape,
+  type Skeleton,
+  type TreeNode,
+  type TwigSite,
+} from './skeleton.ts';
 
 const MASS_CANDIDATE_COUNT = 2500;
 /** Least cost of a metre along a limb. Without it, branches near 90° would chain from mass to mass. */
@@ -91,7 +97,10 @@ function connectTargets(
     }
     const limbStartM = origin.node.pathLengthM - origin.limbLengthM;
     branches[targetIndex] = skeleton.addBranch(origin.node, target, shape);
-    newCandidates = branches[targetIndex].map((node) => ({ node, limbLengthM: node.pathLengthM - limbStartM }));
+    newCandidates = branches[targetIndex].map((node) => ({
+      node,
+      limbLengthM: node.pathLengthM - limbStartM,
+    }));
     clearances[targetIndex] = -1;
   }
   return branches;
@@ -126,7 +135,11 @@ export function growForkingCrown(skeleton: Skeleton, stems: TreeNode[], form: Tr
       const [x, y, z] = sampleDirection(random);
       const distanceM = radiusM * random.range(0.6, 1.05);
       // A mass is domed above and flatter below.
-      return add(center, [x * distanceM, y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1), z * distanceM]);
+      return add(center, [
+        x * distanceM,
+        y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1),
+        z * distanceM,
+      ]);
     });
     return connectTargets(skeleton, origins, targets, shootShape).flatMap((shoot) =>
       shoot.slice(-3).map((node) => ({ node, massCenter: center })),
