@@ -5,10 +5,11 @@ import { GameCard } from '../components/games/GameCard';
 import { PoolChooser } from '../components/games/PoolChooser';
 import { useFoundSpeciesIds } from '../hooks/useFoundSpeciesIds';
 import { useAppSelector } from '../hooks/useStore';
+import { selectBestScores } from '../store';
 import { sizes } from '../styles/tokens';
 
 export function GamesScreen() {
-  const lastPoolId = useAppSelector((state) => getLastPoolId(state.games.bestScores));
+  const lastPoolId = getLastPoolId(useAppSelector(selectBestScores));
   const [poolId = lastPoolId, setPoolId] = useState<PoolId>();
   const foundCount = useFoundSpeciesIds().size;
 

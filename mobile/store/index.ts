@@ -9,7 +9,7 @@ export { deleteFind, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './find
 export { attachPosition, confirmSpecies, editFind, markUnidentified, replacePhoto } from './finds/editing';
 export { openPhoto } from './finds/photos';
 export * from './finds/selectors';
-export { selectBestScore, selectMissCounts } from './games/gameProgress';
+export { selectBestScore, selectBestScores, selectMissCounts } from './games/gameProgress';
 export { recordGameAnswer, recordGameScore } from './games/gameResults';
 export { captureFind, type Capture } from './recognition/capture';
 export { retryRecognition } from './recognition/recognitionJobs';

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { defineDocument } from '../storage/document';
 
 const gameProgressSchema = z.object({
-  /** By gameId. */
+  /** By the result of `getScoreKey`. */
   bestScores: z.record(z.string(), z.object({ best: z.int(), playedAt: z.string() })),
   /** By speciesId: wrong answers that right ones have not yet cancelled. */
   missCounts: z.record(z.string(), z.int()),
@@ -19,5 +19,7 @@ export interface GamesState {
   games: z.infer<typeof gameProgressSchema>;
 }
 
-export const selectBestScore = (state: GamesState, gameId: string) => state.games.bestScores[gameId]?.best;
+export const selectBestScores = (state: GamesState) => state.games.bestScores;
+export const selectBestScore = (state: GamesState, scoreKey: string) =>
+  state.games.bestScores[scoreKey]?.best;
 export const selectMissCounts = (state: GamesState) => state.games.missCounts;
