@@ -98,6 +98,14 @@ it.each(KEY_PARTS)('"Not sure" throughout "%s" ends soon, with no matches', (par
   expect(state).toMatchObject({ shortlist: [], alternatives: [], remaining: { length: 156 } });
 });
 
+it('asks an easy question while one judgement call holds back a rival to a clear leader', () => {
+  const answers = { kind: 'lobed', lobePattern: 'pinnate', lobeTips: 'rounded', lobeDepth: 'shallow', lobeCount: 'many', margin: 'entire', base: 'cuneate' };
+  expect(evaluateAnswers(answers).ranking[0].probability).toBeGreaterThan(0.9);
+  for (let state = evaluateAnswers(answers); !state.isComplete; state = evaluateAnswers(answers))
+    answers[state.nextQuestionId] = undefined;
+  expect(Object.keys(answers).map((questionId) => QUESTIONS[questionId].topic)).toContain('Stalk');
+});
+
 it('asks about one character only once', () => {
   const answers = { kind: 'unlobed', petioleRatio: 'short' };
   for (let state = evaluateAnswers(answers); state.nextQuestionId; state = evaluateAnswers(answers))
