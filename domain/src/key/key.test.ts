@@ -99,7 +99,15 @@ it.each(KEY_PARTS)('"Not sure" throughout "%s" ends soon, with no matches', (par
 });
 
 it('asks an easy question while one judgement call holds back a rival to a clear leader', () => {
-  const answers = { kind: 'lobed', lobePattern: 'pinnate', lobeTips: 'rounded', lobeDepth: 'shallow', lobeCount: 'many', margin: 'entire', base: 'cuneate' };
+  const answers = {
+    kind: 'lobed',
+    lobePattern: 'pinnate',
+    lobeTips: 'rounded',
+    lobeDepth: 'shallow',
+    lobeCount: 'many',
+    margin: 'entire',
+    base: 'cuneate',
+  };
   expect(evaluateAnswers(answers).ranking[0].probability).toBeGreaterThan(0.9);
   for (let state = evaluateAnswers(answers); !state.isComplete; state = evaluateAnswers(answers))
     answers[state.nextQuestionId] = undefined;
