@@ -32,6 +32,7 @@ export function serializeFindRow(ownerId: string, find: Partial<RemoteFind>): st
   const row: Record<string, unknown> = { owner_id: ownerId };
   for (const { field, column } of COLUMNS) {
     const value = find[field];
+    if (value === undefined) continue;
     // PostgreSQL's JSON parser refuses a lone surrogate, which encoding as UTF-8 replaces.
     row[column] = typeof value === 'string' ? Buffer.from(value).toString() : value;
   }
