@@ -1,0 +1,3 @@
+export * from './detailLabels.ts';
+export * from './measurements.ts';
+export * from './trees.ts';
