@@ -3,12 +3,12 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.leafmark.guide';
 const BRAND_BACKGROUND = '#1B4D25';
-const DESCRIPTION = 'Name UK trees from a photo of a leaf, and keep a map of your finds.';
+const DESCRIPTION = 'Name UK trees from a photo, and keep a map of your finds.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
-const cameraPermission = 'Leafmark uses the camera to photograph a leaf and name its tree.';
+const cameraPermission = 'Leafmark uses the camera to photograph part of a tree and name it.';
 
 const config: ExpoConfig = {
   name: 'Leafmark',
@@ -60,7 +60,7 @@ const config: ExpoConfig = {
       {
         cameraPermission,
         microphonePermission: false,
-        photosPermission: 'Leafmark opens the leaf photo that you choose, to name its tree.',
+        photosPermission: 'Leafmark opens the photos that you choose, to name the trees in them.',
       },
     ],
     [

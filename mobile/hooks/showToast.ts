@@ -2,9 +2,17 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { describeError, UNDO_WINDOW_MS } from '../store';
 
-const VISIBILITY_MS = { success: 3000, error: 6000, undo: UNDO_WINDOW_MS };
+const VISIBILITY_MS = { success: 3000, error: 6000, action: 6000, undo: UNDO_WINDOW_MS };
+
+export interface ActionToastContent {
+  title: string;
+  message: string;
+  actionLabel: string;
+  onAction: () => void;
+}
 
 type ToastContent =
+  | ({ type: 'action' } & ActionToastContent)
   | { type: 'success' | 'error'; title: string; message?: string }
   | { type: 'undo'; title: string; onUndo: () => void };
 
@@ -13,8 +21,10 @@ export type StackedToast = ToastContent & { key: number };
 /** The library shows one toast at a time, so open undo offers, and messages that arrive meanwhile, share one. */
 let stackedToasts: StackedToast[] = [];
 let nextKey = 0;
+let removeActionToast: (() => void) | undefined;
 
 function setStackedToasts(toasts: StackedToast[]): void {
+  if (stackedToasts.length === 0) removeActionToast = undefined;
   stackedToasts = toasts;
   if (toasts.length === 0) Toast.hide();
   else
@@ -34,10 +44,39 @@ function addStackedToast(content: ToastContent): () => void {
   return removeToast;
 }
 
+/** Good news goes at the bottom, clear of the photo that heads most screens. */
 export function showToast(type: 'success' | 'error', title: string, message?: string): void {
-  if (stackedToasts.length > 0) addStackedToast({ type, title, message });
-  else Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
+  if (stackedToasts.length > 0) {
+    addStackedToast({ type, title, message });
+  } else {
+    removeActionToast = undefined;
+    const position = type === 'success' ? 'bottom' : 'top';
+    Toast.show({ type, position, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
+  }
   AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`);
+}
+
+export function hideActionToast(): void {
+  removeActionToast?.();
+  removeActionToast = undefined;
+}
+
+/** Appears at the top, clear of the shutter, unless an undo offer is open. */
+export function showActionToast(content: ActionToastContent): void {
+  const props = {
+    ...content,
+    onAction() {
+      hideActionToast();
+      content.onAction();
+    },
+  };
+  if (stackedToasts.length > 0) {
+    removeActionToast = addStackedToast({ type: 'action', ...props });
+  } else {
+    Toast.show({ type: 'action', props, visibilityTime: VISIBILITY_MS.action });
+    removeActionToast = () => Toast.hide();
+  }
+  AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.message}`);
 }
 
 export function showUndoToast(title: string, onUndo: () => void): void {

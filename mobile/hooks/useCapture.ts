@@ -1,73 +1,77 @@
-import { getCaptureTime, type Viewfinder } from '@leafmark/domain/photo';
+import { getCaptureTime } from '@leafmark/domain/photo';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import { GalleryError, type GalleryPhoto } from '../services/photos/gallery';
-import { UnreadableImageError } from '../services/photos/preparePhoto';
-import { attachPosition, captureFind } from '../store';
-import { showSaveError, showToast } from './showToast';
+import { useCallback, useEffect, useState } from 'react';
+import type { GalleryPhoto } from '../services/photos/gallery';
+import { captureFind } from '../store';
+import {
+  describeCaptureError,
+  showCaptureError,
+  takePictureWithTimeout,
+  type CaptureControls,
+} from './captureControls';
+import { showToast } from './showToast';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useServices } from './useServices';
+import { useShutterPosition } from './useShutterPosition';
 import { useAppDispatch } from './useStore';
 
-function showCaptureError(error: unknown): void {
-  if (error instanceof UnreadableImageError) {
-    showToast(
-      'error',
-      'That file isn’t a photo Leafmark can open',
-      'Choose a JPEG, HEIC, PNG or WebP picture.',
-    );
-  } else if (error instanceof GalleryError) {
-    showToast('error', 'Couldn’t open that photo', 'If it is stored in the cloud, it needs a connection.');
-  } else {
-    showSaveError(error);
-  }
-}
-
-/** Turns a camera or gallery photo into a pending Find and opens its Results. */
-export function useCapture() {
-  const { gallery, location, preparePhoto } = useServices();
+/** Turns each camera or gallery photo into a pending Find. One opens its Results, and several the collection. */
+export function useCapture(): CaptureControls {
+  const { gallery, preparePhoto } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const requestPosition = useShutterPosition();
   const { runAction, isRunning } = useExclusiveAction(showCaptureError);
+  const [progressLabel, setProgressLabel] = useState<string>();
 
-  const importPhoto = useCallback(
-    async ([galleryPhoto]: GalleryPhoto[]) => {
-      if (!galleryPhoto) return;
-      const { uri, captureTime, position } = galleryPhoto;
-      const findId = await dispatch(
-        captureFind({ ...captureTime, photo: await preparePhoto(uri), position }),
-      );
-      navigation.navigate('Results', { findId, isNewCapture: true });
+  const importPhotos = useCallback(
+    async (photos: GalleryPhoto[]) => {
+      const isInBatch = photos.length > 1;
+      const importPhoto = async ({ uri, captureTime, position }: GalleryPhoto) =>
+        dispatch(captureFind({ ...captureTime, photo: await preparePhoto(uri), position, isInBatch }));
+      if (!photos[0]) return;
+      if (!isInBatch)
+        return navigation.navigate('Results', { findId: await importPhoto(photos[0]), isNewCapture: true });
+
+      const errors: unknown[] = [];
+      // One at a time: a decoded original takes about 50 MB.
+      for (const [index, photo] of photos.entries()) {
+        setProgressLabel(`Importing photo ${index + 1} of ${photos.length}…`);
+        await importPhoto(photo).catch((error: unknown) => errors.push(error));
+      }
+      setProgressLabel(undefined);
+
+      const importedCount = photos.length - errors.length;
+      if (importedCount > 0 && navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Collection' });
+      if (errors.length === 0)
+        return showToast(
+          'success',
+          `${importedCount} photos imported`,
+          'Open each one to review its matches.',
+        );
+      const [cause, advice] = describeCaptureError(errors[0]);
+      showToast('error', `${importedCount} of ${photos.length} photos imported`, `${cause}. ${advice}`);
     },
     [dispatch, navigation, preparePhoto],
   );
 
   useEffect(() => {
-    gallery.recoverPhotos().then(importPhoto).catch(showCaptureError);
-  }, [gallery, importPhoto]);
+    gallery.recoverPhotos().then(importPhotos).catch(showCaptureError);
+  }, [gallery, importPhotos]);
 
-  /** `takePicture` resolves to the photo's URI. */
-  function captureFromCamera(takePicture: () => Promise<string | undefined>, viewfinder: Viewfinder): void {
-    runAction(async () => {
-      const time = getCaptureTime(new Date());
-      const pendingPosition = location.getCurrentPosition();
-      const uri = await takePicture().catch(() => undefined);
-      if (uri === undefined)
-        return showToast('error', 'The camera didn’t take the photo', 'Wait a moment, then try again.');
-
-      const findId = await dispatch(captureFind({ ...time, photo: await preparePhoto(uri, viewfinder) }));
-      navigation.navigate('Results', { findId, isNewCapture: true });
-      // Not awaited: a fix under trees can take many seconds.
-      pendingPosition
-        .then((position) => position && dispatch(attachPosition(findId, position)))
-        .catch(showSaveError);
-    });
-  }
-
-  const importFromGallery = () =>
-    runAction(async () => importPhoto(await gallery.pickPhotos({ allowsMultipleSelection: false })));
-
-  return { captureFromCamera, importFromGallery, isBusy: isRunning };
+  return {
+    captureFromCamera: (takePicture, viewfinder) =>
+      runAction(async () => {
+        const time = getCaptureTime(new Date());
+        const attachPositionTo = requestPosition();
+        const photo = await preparePhoto(await takePictureWithTimeout(takePicture), viewfinder);
+        const findId = await dispatch(captureFind({ ...time, photo }));
+        attachPositionTo(findId);
+        navigation.navigate('Results', { findId, isNewCapture: true });
+      }),
+    importFromGallery: () =>
+      runAction(async () => importPhotos(await gallery.pickPhotos({ allowsMultipleSelection: true }))),
+    isBusy: isRunning,
+    progressLabel,
+  };
 }
-
-export type Capture = ReturnType<typeof useCapture>;

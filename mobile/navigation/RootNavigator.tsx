@@ -17,6 +17,7 @@ const FindDetailScreen = deferScreen('FindDetailScreen');
 const otherScreens = (
   [
     'Results',
+    'AddPhoto',
     'SpeciesDetail',
     'Game',
     'TreeKey',

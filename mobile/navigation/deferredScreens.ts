@@ -16,6 +16,8 @@ export const SCREEN_LOADERS = {
   SpeciesDetailScreen: () =>
     (require('../screens/SpeciesDetailScreen') as typeof import('../screens/SpeciesDetailScreen'))
       .SpeciesDetailScreen,
+  AddPhotoScreen: () =>
+    (require('../screens/AddPhotoScreen') as typeof import('../screens/AddPhotoScreen')).AddPhotoScreen,
   MapScreen: () => (require('../screens/MapScreen') as typeof import('../screens/MapScreen')).MapScreen,
   GamesScreen: () =>
     (require('../screens/GamesScreen') as typeof import('../screens/GamesScreen')).GamesScreen,

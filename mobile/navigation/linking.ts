@@ -11,6 +11,7 @@ export const linking: LinkingOptions<StackParamList> = {
         screens: { Identify: '', Guide: 'guide', Collection: 'collection', Map: 'map', Games: 'games' },
       },
       Results: { path: 'results/:findId', parse: { isNewCapture: (value) => value === 'true' } },
+      AddPhoto: 'add-photo/:findId/:part',
       SpeciesDetail: 'species/:speciesId',
       FindDetail: 'find/:findId',
       Game: 'play/:gameId',

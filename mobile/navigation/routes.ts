@@ -1,3 +1,4 @@
+import type { KeyPart } from '@leafmark/domain/key';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -13,8 +14,9 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Results: { findId: string; isNewCapture?: boolean };
+  AddPhoto: { findId: string; part: KeyPart };
   SpeciesDetail: { speciesId: string; part?: string; findId?: string };
-  FindDetail: { findId: string };
+  FindDetail: { findId: string; isPlacingPin?: boolean };
   Game: { gameId: string; poolId?: string };
   /** `questionId` and `answerId` carry over an answer given on Results. */
   TreeKey: { findId?: string; questionId?: string; answerId?: string } | undefined;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { MissingFindScreen } from '../components/find/MissingFindScreen';
 import { FindEditor } from '../components/find/FindEditor';
 import { getFindName } from '../components/find/labels';
+import { AddPinSheet } from '../components/identify/AddPinSheet';
 import { useDeleteFind } from '../hooks/useDeleteFind';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { useGoBack } from '../hooks/useGoBack';
@@ -10,7 +11,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
 import { selectFindById } from '../store';
 
-export function FindDetailScreen({ route }: StackScreenProps<'FindDetail'>) {
+export function FindDetailScreen({ navigation, route }: StackScreenProps<'FindDetail'>) {
   const goBack = useGoBack();
   const deleteFind = useDeleteFind();
   const { runAction } = useExclusiveAction();
@@ -27,11 +28,16 @@ export function FindDetailScreen({ route }: StackScreenProps<'FindDetail'>) {
   };
 
   return (
-    <FindEditor
-      key={find.id}
-      find={find}
-      isDeleting={deletedFind !== undefined}
-      onDelete={() => runAction(deleteAndLeave)}
-    />
+    <>
+      <FindEditor
+        key={find.id}
+        find={find}
+        isDeleting={deletedFind !== undefined}
+        onDelete={() => runAction(deleteAndLeave)}
+      />
+      {route.params.isPlacingPin && (
+        <AddPinSheet find={find} onClose={() => navigation.setParams({ isPlacingPin: undefined })} />
+      )}
+    </>
   );
 }

@@ -1,13 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { decodeRecords, parseFindKey } from '../store/finds/storedRecords';
 import { createFakeServices, pressControl, renderApp } from '../test/renderApp';
+
+const mockCamera = { isBusy: false, takePictureAsync: jest.fn() };
+
+beforeEach(() => {
+  mockCamera.isBusy = false;
+  mockCamera.takePictureAsync.mockResolvedValue({ uri: 'file:///cache/leaf.jpg' });
+});
+afterEach(() => jest.useRealTimers());
 
 jest.mock('expo-camera', () => {
   const { createElement, useEffect, useImperativeHandle } = require('react');
   return {
     CameraView({ ref, onCameraReady, ...props }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///cache/leaf.jpg' }) }));
-      useEffect(() => onCameraReady(), [onCameraReady]);
+      useImperativeHandle(ref, () => mockCamera);
+      useEffect(() => {
+        if (!mockCamera.isBusy) onCameraReady();
+      }, [onCameraReady]);
       return createElement(require('react-native').View, props);
     },
   };
@@ -15,7 +26,8 @@ jest.mock('expo-camera', () => {
 
 async function readStoredFinds(services) {
   const entries = [...(await services.store.keyValueStorage.readAll())];
-  return entries.flatMap(([, value]) => JSON.parse(value).find ?? []);
+  const records = entries.flatMap(([key, text]) => decodeRecords(parseFindKey(key) ?? '', text) ?? []);
+  return records.flatMap(({ find }) => find ?? []);
 }
 
 it('saves one Find with the shutter-time position after double taps', async () => {
@@ -47,6 +59,55 @@ it('opens Results while the position request is still pending', async () => {
 
   await screen.findByText('Saved to your collection');
   expect(await readStoredFinds(services)).toMatchObject([{ status: 'unidentified' }]);
+});
+
+it('offers a pin when the fix fails after the Find was named', async () => {
+  const services = createFakeServices();
+  let failFix = () => {};
+  services.location.getCurrentPosition.mockReturnValue(new Promise<void>((resolve) => (failFix = resolve)));
+  await renderApp(services);
+  await pressControl('Take photo');
+  await pressControl('This is it: English oak');
+  await screen.findByText('Saved to your collection');
+
+  await act(async () => failFix());
+  await screen.findByText('Couldn’t find your position');
+  fireEvent.press(screen.getAllByLabelText('Add a pin').at(-1));
+  expect(await screen.findByText('Place the pin')).toBeOnTheScreen();
+});
+
+it('says that the permission is approximate without waiting for a fix', async () => {
+  const services = createFakeServices();
+  services.location.getAccess.mockResolvedValue('approximate');
+  services.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  await renderApp(services);
+  await pressControl('Take photo');
+  expect(await screen.findByText('Your position is approximate')).toBeOnTheScreen();
+});
+
+it('releases the shutter when the camera never returns a photo', async () => {
+  mockCamera.takePictureAsync.mockReturnValue(new Promise(() => {}));
+  await renderApp();
+  const shutter = await screen.findByLabelText('Take photo');
+  jest.useFakeTimers();
+  fireEvent.press(shutter);
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText('The camera didn’t take the photo')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Take photo')).toBeEnabled();
+});
+
+it('offers the gallery and a retry when the camera never becomes ready', async () => {
+  mockCamera.isBusy = true;
+  const services = createFakeServices();
+  services.cameraPermission.state = 'undetermined';
+  await renderApp(services);
+  const continueButton = await screen.findByLabelText('Continue');
+  services.cameraPermission.state = 'granted';
+  jest.useFakeTimers();
+  await act(async () => fireEvent.press(continueButton));
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Try the camera again')).toBeOnTheScreen();
 });
 
 it('mounts the camera only while its tab is focused, and toggles the flash', async () => {

@@ -1,81 +1,26 @@
-import { StyleSheet } from 'react-native';
-import { Button } from '../components/base/Button';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { MissingFindScreen } from '../components/find/MissingFindScreen';
-import { Row } from '../components/base/Row';
-import { ScrollScreen } from '../components/base/ScrollScreen';
-import { CandidateList } from '../components/identify/CandidateList';
-import { PhotoHero } from '../components/identify/PhotoHero';
-import { RecognitionProgress } from '../components/identify/RecognitionProgress';
-import { showSaveError } from '../hooks/showToast';
+import { FindResults } from '../components/identify/FindResults';
 import { useGoBack } from '../hooks/useGoBack';
-import { useResolveFind } from '../hooks/useResolveFind';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { useAppSelector } from '../hooks/useStore';
 import type { StackScreenProps } from '../navigation/routes';
-import { discardCapture, selectCandidates, selectFindById, selectRecognitionStatus } from '../store';
-
-const PHOTO_HEIGHT = 220;
+import { selectFindById } from '../store';
 
 export function ResultsScreen({ route }: StackScreenProps<'Results'>) {
-  const { findId, isNewCapture } = route.params;
-  const dispatch = useAppDispatch();
+  const { findId, isNewCapture = false } = route.params;
   const goBack = useGoBack();
-  const find = useAppSelector((state) => selectFindById(state, findId));
-  const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
-  const candidates = useAppSelector((state) => selectCandidates(state, findId));
-  const { chooseNoMatch } = useResolveFind(findId);
+  const isFocused = useIsFocused();
+  const storedFind = useAppSelector((state) => selectFindById(state, findId));
+  // A Find that is deleted here, or on its detail above this screen, stays on display while the screen closes.
+  const [find, setFind] = useState(storedFind);
+  if (storedFind && storedFind !== find) setFind(storedFind);
 
-  if (!find || !status) return <MissingFindScreen />;
+  const isDeleted = !storedFind && find?.id === findId;
+  useEffect(() => {
+    if (isDeleted && isFocused) goBack();
+  }, [isDeleted, isFocused, goBack]);
 
-  function retakePhoto(): void {
-    goBack();
-    dispatch(discardCapture(findId)).catch(showSaveError);
-  }
-
-  const footer = (
-    <Row>
-      {isNewCapture && find.status === 'pending' && (
-        <Button
-          label="Retake"
-          icon="camera-retake-outline"
-          variant="secondary"
-          compact
-          onPress={retakePhoto}
-          style={styles.action}
-        />
-      )}
-      {status === 'ready' ? (
-        <Button
-          label="None match"
-          icon="help-circle-outline"
-          variant="secondary"
-          compact
-          onPress={chooseNoMatch}
-          style={styles.action}
-        />
-      ) : (
-        <Button
-          key="later"
-          label="Keep for later"
-          icon="clock-outline"
-          variant="secondary"
-          compact
-          onPress={goBack}
-          style={styles.action}
-        />
-      )}
-    </Row>
-  );
-
-  return (
-    <ScrollScreen title="Results" footer={footer}>
-      <PhotoHero find={find} height={PHOTO_HEIGHT} />
-      {status === 'ready' ? (
-        <CandidateList findId={findId} candidates={candidates} />
-      ) : (
-        <RecognitionProgress findId={findId} status={status} />
-      )}
-    </ScrollScreen>
-  );
+  if (find?.id !== findId) return <MissingFindScreen />;
+  return <FindResults key={findId} find={find} isNewCapture={isNewCapture} />;
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

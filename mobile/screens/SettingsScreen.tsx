@@ -2,6 +2,7 @@ import { ScrollScreen } from '../components/base/ScrollScreen';
 import { AccountSection } from '../components/settings/AccountSection';
 import { DeleteAllButton } from '../components/settings/DeleteAllButton';
 import { PageRow } from '../components/settings/PageRow';
+import { RecognitionSettings } from '../components/settings/RecognitionSettings';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SharingSettings } from '../components/settings/SharingSettings';
 import { SupportRow } from '../components/settings/SupportRow';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
     <ScrollScreen title="Settings" footer={hasOutstandingRemoval && <OutstandingNotice />}>
       <AccountSection />
       <SharingSettings />
+      <RecognitionSettings />
       <TransferSettings />
       <SettingsGroup title="About and support">
         <PageRow page="Help" />

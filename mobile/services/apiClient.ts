@@ -108,19 +108,18 @@ export function createApiClient(apiUrl: string): ApiClient {
   }
 
   return {
-    async identify(photo) {
+    identify(photo) {
       const species = SPECIES.map(({ id, commonName, scientificName }) => ({
         id,
         commonName,
         scientificName,
       }));
-      const { candidates } = await sendRequest({
+      return sendRequest({
         method: 'POST',
         path: '/identify',
         form: createPhotoForm(photo, { species: JSON.stringify(species) }),
         readReply: createJsonReader(identifyReplySchema),
       });
-      return candidates;
     },
     requestCode: (email) =>
       sendRequest({ method: 'POST', path: '/auth/email', json: { email }, readReply: expectNoContent }),

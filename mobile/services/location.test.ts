@@ -38,3 +38,13 @@ it('requests no fix without permission', async () => {
   expect(await location.getCurrentPosition()).toBeUndefined();
   expect(getCurrentPositionAsync).not.toHaveBeenCalled();
 });
+
+it.each([
+  [{ granted: true, android: { accuracy: 'fine' } }, 'precise'],
+  [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
+  [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
+  [{ granted: false }, 'denied'],
+])('reads the permission %j as %s', async (response, expected) => {
+  getForegroundPermissionsAsync.mockResolvedValue(response);
+  expect(await location.getAccess()).toBe(expected);
+});

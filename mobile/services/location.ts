@@ -9,6 +9,8 @@ import { createPermission, type Permission } from './permission';
 
 export interface LocationService {
   permission: Permission;
+  /** Never prompts or rejects. Phones let the user grant only a position within a few kilometres. */
+  getAccess(): Promise<'precise' | 'approximate' | 'denied'>;
   /** Never prompts or rejects. Resolves to undefined without permission or a fresh fix in time. */
   getCurrentPosition(): Promise<Position | undefined>;
 }
@@ -33,6 +35,13 @@ async function requestFreshFix(): Promise<Position | undefined> {
 
 export const location: LocationService = {
   permission,
+  async getAccess() {
+    const response = await getForegroundPermissionsAsync().catch(() => undefined);
+    if (!response?.granted) return 'denied';
+    return response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced'
+      ? 'approximate'
+      : 'precise';
+  },
   getCurrentPosition: () =>
     new Promise((resolve) => {
       const timer = setTimeout(() => resolve(undefined), MAX_FIX_INTERVAL_MS);

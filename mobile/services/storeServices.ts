@@ -2,6 +2,7 @@ import type {
   AccountSettings,
   AccountSettingsChange,
   ChangePage,
+  IdentifyReply,
   PhotoReply,
   RemoteFind,
   SharedFind,
@@ -10,7 +11,6 @@ import type {
   WithdrawalReason,
 } from '@leafmark/domain/api';
 import type { ByteSource, PhotoBytes } from '@leafmark/domain/backup';
-import type { Candidate } from '@leafmark/domain/recognition';
 import type { Recognizer } from './recognizer/types';
 
 type Unsubscribe = () => void;
@@ -56,7 +56,7 @@ export interface PhotoStorage {
 
 /** Every method rejects with ApiError, and a write with a stale `baseRevision` with ConflictError. */
 export interface ApiClient {
-  identify(photo: Blob): Promise<Candidate[]>;
+  identify(photo: Blob): Promise<IdentifyReply>;
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<VerifyReply>;
   logOut(token: string): Promise<void>;

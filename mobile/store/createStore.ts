@@ -5,7 +5,9 @@ import { createBackoff } from './core/backoff';
 import { connectivityChanged } from './core/connectivitySlice';
 import { startJobQueue } from './core/jobQueue';
 import type { FindsContext } from './finds/types';
-import { listRecognitionJobs } from './recognition/recognitionJobs';
+import { listPhotoCleanupJobs } from './recognition/extraPhotos';
+import { listDeviceRecognitionJobs, listServerRecognitionJobs } from './recognition/recognitionJobs';
+import { deviceStatusChanged } from './recognition/recognitionSlice';
 import { rootReducer } from './rootReducer';
 import { listSyncJobs } from './sharing/syncJobs';
 import { createErasableStorage } from './storage/erasableStorage';
@@ -13,7 +15,7 @@ import { reloadKeys } from './storage/hydration';
 
 /** The store is empty and its queues are idle until `startApp()` is dispatched. */
 export function createStore(services: StoreServices) {
-  const { connectivity, keyValueStorage, logError } = services;
+  const { connectivity, keyValueStorage, logError, recognizer } = services;
   const context: FindsContext = {
     ...services,
     storage: createErasableStorage(keyValueStorage),
@@ -31,7 +33,9 @@ export function createStore(services: StoreServices) {
       }),
   });
 
-  startJobQueue(store, context, listRecognitionJobs);
+  startJobQueue(store, context, listDeviceRecognitionJobs);
+  startJobQueue(store, context, listServerRecognitionJobs);
+  startJobQueue(store, context, listPhotoCleanupJobs);
   startJobQueue(store, context, listSyncJobs);
   const retryJobs = () => {
     context.backoff.resetAll();
@@ -45,6 +49,9 @@ export function createStore(services: StoreServices) {
     if (isOnline) retryJobs();
   });
   connectivity.onForeground(retryJobs);
+  const reportDeviceStatus = () => store.dispatch(deviceStatusChanged(recognizer.getStatus()));
+  reportDeviceStatus();
+  recognizer.subscribe(reportDeviceStatus);
   keyValueStorage.subscribe((keys) => void store.dispatch(reloadKeys(keys)).catch(logError));
 
   return store;

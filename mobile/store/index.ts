@@ -6,13 +6,22 @@ export { describeError, StoreError } from './core/errors';
 export { createStore, type AppDispatch } from './createStore';
 export { addManualFind } from './finds/creation';
 export { deleteFind, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
-export { attachPosition, confirmSpecies, editFind, markUnidentified, replacePhoto } from './finds/editing';
+export { attachPosition, editFind, markUnidentified, replacePhoto } from './finds/editing';
 export { openPhoto } from './finds/photos';
 export * from './finds/selectors';
 export { selectBestScore, selectBestScores, selectMissCounts } from './games/gameProgress';
 export { recordGameAnswer, recordGameScore } from './games/gameResults';
-export { captureFind, type Capture } from './recognition/capture';
+export { captureFind } from './recognition/capture';
+export { confirmSpecies } from './recognition/confirmation';
+export { addRecognitionPhoto, keepRecognitionPhoto, removeRecognitionPhoto } from './recognition/extraPhotos';
 export { retryRecognition } from './recognition/recognitionJobs';
+export { setDeviceOnlyRecognition } from './recognition/recognitionSettings';
+export {
+  displayedResultChanged,
+  displayedResultClosed,
+  positionRequestChanged,
+  type PositionRequestStatus,
+} from './recognition/recognitionSlice';
 export * from './recognition/selectors';
 export type { RootState } from './rootReducer';
 export { dismissUnconfirmedDeletion } from './sharing/deleteAllData';

@@ -3,6 +3,7 @@ import { profileDocument } from './account/profile';
 import { isOnlineReducer } from './core/connectivitySlice';
 import { findsReducer } from './finds/findsSlice';
 import { gamesDocument } from './games/gameProgress';
+import { recognitionSettingsDocument } from './recognition/recognitionSettings';
 import { recognitionReducer } from './recognition/recognitionSlice';
 import { sharingReducer } from './sharing/sharingSlice';
 import { hydrationReducer } from './storage/hydration';
@@ -14,7 +15,8 @@ export const rootReducer = combineReducers({
   isOnline: isOnlineReducer,
   profile: profileDocument.reducer,
   finds: findsReducer,
-  recognizingFindIds: recognitionReducer,
+  recognition: recognitionReducer,
+  recognitionSettings: recognitionSettingsDocument.reducer,
   sharing: sharingReducer,
   games: gamesDocument.reducer,
   transfer: transferReducer,

@@ -21,6 +21,7 @@ export function createFakeServices() {
     preparePhoto: jest.fn(async (uri: string) => ({ uri, thumbnailUri: uri })),
     location: {
       permission: createFakePermission('granted'),
+      getAccess: jest.fn().mockResolvedValue('precise'),
       getCurrentPosition: jest.fn().mockResolvedValue(undefined),
     },
     encyclopedia: { getPhotos: jest.fn().mockResolvedValue([]) },

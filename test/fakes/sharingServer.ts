@@ -77,7 +77,7 @@ export function createFakeSharingServer() {
       ...args: Parameters<ApiClient[M]>
     ) => ReturnType<ApiClient[M]> | Awaited<ReturnType<ApiClient[M]>>;
   } = {
-    identify: () => server.candidates,
+    identify: () => ({ candidates: server.candidates }),
     requestCode() {},
     verifyCode(email, code) {
       if (code !== FAKE_SIGN_IN_CODE) throw createError('invalid_code');

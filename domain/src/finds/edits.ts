@@ -141,6 +141,6 @@ export function applyPositionFix(find: Find, position: Position, nowMs: number):
   return reviseFind(find, getPositionFields(position), nowMs);
 }
 
-export function applyNewPhoto(find: Find, photoId: string, nowMs: number): Find {
+export function applyNewPhoto(find: Find, photoId: string | undefined, nowMs: number): Find {
   return reviseFind(find, { photoId, photoLocalUri: getPhotoName(find.id, photoId) }, nowMs);
 }

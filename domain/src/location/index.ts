@@ -19,3 +19,10 @@ function roundDegrees(degrees: number): number {
 export function applyPrecision({ lat, lng }: Coordinates, precision: LocationPrecision): Coordinates {
   return precision === 'km1' ? { lat: roundDegrees(lat), lng: roundDegrees(lng) } : { lat, lng };
 }
+
+/** A fix with a larger error would not lead anyone back to the tree. */
+const MAX_PRECISE_ACCURACY_M = 250;
+
+export function isApproximateFix({ accuracyM = 0 }: Partial<Position>): boolean {
+  return accuracyM > MAX_PRECISE_ACCURACY_M;
+}

@@ -5,6 +5,7 @@ import {
   getFieldChecksum,
   getPhotoName,
   isSameField,
+  omitRecognitionPhotos,
   recognitionSchema,
   type Field,
   type FieldHistory,
@@ -37,7 +38,7 @@ export function toBackupRecord({ find, recognition, sync }: FindRecord): BackupR
     ownerId: sync.unverified?.ownerId ?? sync.ownerId,
     edits: uniteHistories(sync.unverified?.edits, sync.edits),
   };
-  return find && { find, recognition, sharing };
+  return find && { find, recognition: recognition && omitRecognitionPhotos(recognition), sharing };
 }
 
 function compareHistories(ours: Find, theirs: Find, field: Field): ChangedSide {

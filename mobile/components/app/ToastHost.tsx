@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import type { StackedToast } from '../../hooks/showToast';
+import type { ActionToastContent, StackedToast } from '../../hooks/showToast';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { sizes, spacing, type Tone } from '../../styles/tokens';
 import { Notice } from '../base/Notice';
+import { ActionToast } from './ActionToast';
 import { UndoToast } from './UndoToast';
 
 function createMessageRenderer(tone: Tone): ToastConfig[string] {
@@ -19,16 +20,28 @@ function createMessageRenderer(tone: Tone): ToastConfig[string] {
   };
 }
 
+function renderAction({ isVisible, props }: ToastConfigParams<ActionToastContent>) {
+  return (
+    isVisible && (
+      <View role="alert" style={styles.toast}>
+        <ActionToast {...props} />
+      </View>
+    )
+  );
+}
+
+function renderStackedContent({ key: _key, ...toast }: StackedToast) {
+  if (toast.type === 'undo') return <UndoToast {...toast} />;
+  if (toast.type === 'action') return <ActionToast {...toast} />;
+  return <Notice tone={toast.type} title={toast.title} message={toast.message} />;
+}
+
 function renderStack({ isVisible, props }: ToastConfigParams<{ toasts: StackedToast[] }>) {
   return (
     isVisible &&
     props.toasts.map((toast) => (
       <View key={toast.key} role="alert" style={[styles.toast, styles.stacked]}>
-        {toast.type === 'undo' ? (
-          <UndoToast title={toast.title} onUndo={toast.onUndo} />
-        ) : (
-          <Notice tone={toast.type} title={toast.title} message={toast.message} />
-        )}
+        {renderStackedContent(toast)}
       </View>
     ))
   );
@@ -36,6 +49,7 @@ function renderStack({ isVisible, props }: ToastConfigParams<{ toasts: StackedTo
 
 const config: ToastConfig = {
   stack: renderStack,
+  action: renderAction,
   success: createMessageRenderer('success'),
   error: createMessageRenderer('error'),
 };

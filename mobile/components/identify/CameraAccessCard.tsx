@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import type { Capture } from '../../hooks/useCapture';
+import type { CaptureControls } from '../../hooks/captureControls';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../base/Button';
 import { GlassCard } from '../base/GlassCard';
@@ -9,14 +9,14 @@ import { Text } from '../base/Text';
 
 const EXPLANATIONS = {
   undetermined: {
-    title: 'Name a tree from its leaf',
+    title: 'Name a tree from a photo',
     message:
-      'Photograph one leaf and Leafmark suggests which tree it came from. Allow location too, and each find is pinned on your own map.',
+      'Photograph a leaf, flower, fruit, twig or bark, and Leafmark suggests which tree it is. It asks for the camera, then for your location to pin each find on your own map.',
   },
   denied: {
     title: 'Camera access is off',
     message:
-      'Leafmark needs the camera to photograph a leaf. You can still identify a photo that you already have.',
+      'Leafmark needs the camera to photograph a tree. You can still identify a photo that you already have.',
   },
   unavailable: {
     title: 'The camera didn’t start',
@@ -26,11 +26,12 @@ const EXPLANATIONS = {
 
 interface CameraAccessCardProps {
   reason: keyof typeof EXPLANATIONS;
-  capture: Capture;
+  controls: CaptureControls;
+  findId: string | undefined;
   onStartCamera: () => void;
 }
 
-export function CameraAccessCard({ reason, capture, onStartCamera }: CameraAccessCardProps) {
+export function CameraAccessCard({ reason, controls, findId, onStartCamera }: CameraAccessCardProps) {
   const { openSystemSettings } = useServices();
   const navigation = useNavigation();
   const { title, message } = EXPLANATIONS[reason];
@@ -54,23 +55,23 @@ export function CameraAccessCard({ reason, capture, onStartCamera }: CameraAcces
       {/* Android reports an expired "Only this time" grant as denied, and can prompt again. */}
       {(reason !== 'denied' || Platform.OS !== 'ios') && (
         <Button
-          label={isFirstUse ? 'Use the camera' : 'Try the camera again'}
-          icon="camera-outline"
+          label={isFirstUse ? 'Continue' : 'Try the camera again'}
+          icon={isFirstUse ? undefined : 'camera-outline'}
           onPress={onStartCamera}
         />
       )}
       <Button
-        label="Choose a photo"
+        label={controls.progressLabel ?? 'Choose a photo'}
         icon="image-multiple-outline"
         variant="secondary"
-        loading={capture.isBusy}
-        onPress={capture.importFromGallery}
+        loading={controls.isBusy}
+        onPress={controls.importFromGallery}
       />
       <Button
         label="No photo? Use the tree key"
         variant="plain"
         compact
-        onPress={() => navigation.navigate('TreeKey')}
+        onPress={() => navigation.navigate('TreeKey', findId === undefined ? undefined : { findId })}
       />
     </GlassCard>
   );

@@ -1,6 +1,6 @@
-import { getSpecies } from '@leafmark/domain/catalogue';
+import { getSpecies, isPoisonous } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
-import type { Candidate } from '@leafmark/domain/recognition';
+import { formatScore, type Candidate } from '@leafmark/domain/recognition';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { ProgressBar } from '../base/ProgressBar';
@@ -13,14 +13,14 @@ interface CandidateCardProps extends Pick<MatchCardProps, 'isBestMatch' | 'findI
 
 export function CandidateCard({ candidate: { speciesId, score }, ...cardProps }: CandidateCardProps) {
   const species = getSpecies(speciesId);
-  const percentage = `${Math.round(score * 100)}%`;
+  const percentage = formatScore(score);
   return (
     <MatchCard
       {...cardProps}
       testID="candidate"
       species={species}
       note={getGuideEntry(speciesId).fieldMarks[0]}
-      accessibilityLabel={`${species.commonName}, ${species.scientificName}, ${percentage} match`}
+      accessibilityLabel={`${species.commonName}, ${species.scientificName}, ${percentage} match${isPoisonous(species) ? ', poisonous' : ''}`}
     >
       <View style={styles.score}>
         <View style={styles.bar}>

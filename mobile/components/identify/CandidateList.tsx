@@ -1,82 +1,102 @@
-import { findDifference, getGuideEntry } from '@leafmark/domain/guide';
-import { getSpecies } from '@leafmark/domain/catalogue';
-import {
-  findProbableGenus,
-  isLowConfidence,
-  type Candidate,
-  type ProbableGenus,
-} from '@leafmark/domain/recognition';
+import { selectQuestionForScores } from '@leafmark/domain/key';
+import { getPhotographedPart } from '@leafmark/domain/nextPhoto';
+import { assessScores, isLowConfidence } from '@leafmark/domain/recognition';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { useMemo, useState } from 'react';
+import type { DisplayedResult } from '../../hooks/useDisplayedResult';
+import type { RecognitionResult } from '../../store';
 import { BelowFold } from '../base/BelowFold';
-import { Notice } from '../base/Notice';
+import { Button } from '../base/Button';
+import { SettingsGroup } from '../settings/SettingsGroup';
 import { CandidateCard } from './CandidateCard';
-import { UseTreeKeyButton } from './UseTreeKeyButton';
+import { NextSteps } from './NextSteps';
+import { OneQuestion } from './OneQuestion';
+import { NoPlantNotice, ResultNotices } from './ResultNotices';
 
-const IMMEDIATE_CARD_COUNT = 2;
+const LEADING_CARD_COUNT = 2;
 
-function describeFeatureToCheck({ speciesIds }: ProbableGenus): string {
-  return (
-    findDifference(...speciesIds) ??
-    speciesIds
-      .map((speciesId) => `${getSpecies(speciesId).commonName}: ${getGuideEntry(speciesId).fieldMarks[0]}`)
-      .join('\n')
-  );
-}
-
-interface CandidateListProps {
+interface CandidateListProps extends Pick<DisplayedResult, 'candidates' | 'keyResponse'> {
   findId: string;
-  candidates: readonly Candidate[];
+  result: RecognitionResult;
+  onRespond: (response: DisplayedResult['keyResponse']) => void;
+  onRetake: (() => void) | undefined;
 }
 
-export function CandidateList({ findId, candidates }: CandidateListProps) {
+export function CandidateList({
+  findId,
+  result,
+  candidates,
+  keyResponse,
+  onRespond,
+  onRetake,
+}: CandidateListProps) {
   const navigation = useNavigation();
-  const isUncertain = isLowConfidence(candidates);
-  const probableGenus = findProbableGenus(candidates);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { hasNoPlant, isOutsideGuide, credibleCount } = assessScores({ ...result, candidates });
+  const suggestedQuestionId = useMemo(
+    () =>
+      selectQuestionForScores(result.candidates, {
+        part: getPhotographedPart(result.subject),
+        month: new Date().getMonth() + 1,
+      }),
+    [result],
+  );
+  const questionId = hasNoPlant ? undefined : (keyResponse?.questionId ?? suggestedQuestionId);
+
+  const cards = candidates.map((candidate, index) => {
+    const { speciesId } = candidate;
+    const secondSpeciesId = candidates[index === 0 ? 1 : 0]?.speciesId;
+    return (
+      <CandidateCard
+        key={speciesId}
+        candidate={candidate}
+        isBestMatch={index === 0 && !isLowConfidence(candidates) && !isOutsideGuide}
+        onOpen={() => navigation.navigate('SpeciesDetail', { speciesId, findId })}
+        onCompare={
+          secondSpeciesId === undefined
+            ? undefined
+            : () => navigation.navigate('Compare', { firstSpeciesId: speciesId, secondSpeciesId, findId })
+        }
+        findId={findId}
+      />
+    );
+  });
+  const credibleCards = cards.slice(0, credibleCount);
+  const foldedCards = cards.slice(credibleCount);
+  const foldedLabel =
+    foldedCards.length === 1 ? '1 unlikely match' : `${foldedCards.length} unlikely matches`;
 
   return (
     <>
-      {isUncertain && (
-        <Notice
-          tone="warning"
-          title="Low confidence, try another leaf"
-          message="Pick a whole, typical leaf, lay it flat on a plain background and fill the frame."
-        >
-          <UseTreeKeyButton findId={findId} />
-        </Notice>
-      )}
-      {probableGenus && (
-        <Notice
-          tone="success"
-          icon="magnify"
-          title={`Probably ${probableGenus.name}`}
-          message={describeFeatureToCheck(probableGenus)}
+      {hasNoPlant ? (
+        <NoPlantNotice onRetake={onRetake} />
+      ) : (
+        <ResultNotices
+          candidates={candidates}
+          isOutsideGuide={isOutsideGuide}
+          hasQuestion={questionId !== undefined}
         />
       )}
-      {candidates.map((candidate, index) => {
-        const { speciesId } = candidate;
-        const bestAlternative = candidates[index === 0 ? 1 : 0];
-        const Wrapper = index < IMMEDIATE_CARD_COUNT ? Fragment : BelowFold;
-        return (
-          <Wrapper key={speciesId}>
-            <CandidateCard
-              candidate={candidate}
-              isBestMatch={index === 0 && !isUncertain}
-              onOpen={() => navigation.navigate('SpeciesDetail', { speciesId, findId })}
-              onCompare={
-                bestAlternative &&
-                (() =>
-                  navigation.navigate('Compare', {
-                    firstSpeciesId: speciesId,
-                    secondSpeciesId: bestAlternative.speciesId,
-                    findId,
-                  }))
-              }
-              findId={findId}
-            />
-          </Wrapper>
-        );
-      })}
+      {questionId && (
+        <OneQuestion questionId={questionId} answerId={keyResponse?.answerId} onRespond={onRespond} />
+      )}
+      {credibleCards.slice(0, LEADING_CARD_COUNT)}
+      <BelowFold>
+        {!hasNoPlant && <NextSteps findId={findId} candidates={candidates} keyResponse={keyResponse} />}
+        {credibleCount > LEADING_CARD_COUNT && (
+          <SettingsGroup title="Other matches">{credibleCards.slice(LEADING_CARD_COUNT)}</SettingsGroup>
+        )}
+        {foldedCards.length > 0 && (
+          <Button
+            label={`${isUnfolded ? 'Hide' : 'Show'} ${foldedLabel}`}
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            variant="plain"
+            compact
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        )}
+        {isUnfolded && foldedCards}
+      </BelowFold>
     </>
   );
 }

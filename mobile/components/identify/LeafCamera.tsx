@@ -1,8 +1,8 @@
 import type { Size } from '@leafmark/domain/photo';
 import { CameraView } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Capture } from '../../hooks/useCapture';
+import type { CaptureControls } from '../../hooks/captureControls';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
@@ -13,6 +13,8 @@ import { PlacementFrame } from './PlacementFrame';
 const SHUTTER_SIZE = 76;
 const MIN_FRAME_EDGE = 120;
 const MAX_FRAME_ASPECT = 4 / 3;
+/** While another app holds the camera, Android reports neither readiness nor an error. */
+const START_TIMEOUT_MS = 15_000;
 const IS_WEB = Platform.OS === 'web';
 
 /** The largest centred frame that clears `controlsHeight` at the bottom of the preview. */
@@ -23,11 +25,12 @@ function getFrameSize(preview: Size, controlsHeight: number): Size {
 }
 
 interface LeafCameraProps {
-  capture: Capture;
+  controls: CaptureControls;
+  frameHint: string;
   onMountError: () => void;
 }
 
-export function LeafCamera({ capture, onMountError }: LeafCameraProps) {
+export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProps) {
   const cameraRef = useRef<CameraView>(null);
   const windowSize = useWindowDimensions();
   const [preview, setPreview] = useState<Size>(windowSize);
@@ -35,6 +38,12 @@ export function LeafCamera({ capture, onMountError }: LeafCameraProps) {
   const [isFlashOn, setIsFlashOn] = useState(false);
   const { paddingBottom } = useScreenLayout().contentPadding;
   const frame = getFrameSize(preview, paddingBottom + SHUTTER_SIZE + spacing.md);
+
+  useEffect(() => {
+    if (isReady) return undefined;
+    const timer = setTimeout(onMountError, START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, onMountError]);
 
   async function takePicture(): Promise<string | undefined> {
     const picture = await cameraRef.current?.takePictureAsync({ quality: 0.95, imageType: 'jpg' });
@@ -54,25 +63,25 @@ export function LeafCamera({ capture, onMountError }: LeafCameraProps) {
         onMountError={onMountError}
         style={StyleSheet.absoluteFill}
       />
-      <PlacementFrame size={frame} />
+      <PlacementFrame size={frame} hint={controls.progressLabel ?? frameHint} />
       <View style={[styles.controls, { bottom: paddingBottom }]}>
         <IconButton
           icon="image-multiple-outline"
           label="Choose a photo"
           variant="dark"
-          disabled={capture.isBusy}
-          onPress={capture.importFromGallery}
+          disabled={controls.isBusy}
+          onPress={controls.importFromGallery}
         />
         <SpringPressable
           aria-label="Take photo"
-          disabled={!isReady || capture.isBusy}
+          disabled={!isReady || controls.isBusy}
           onPress={() =>
-            capture.captureFromCamera(takePicture, { preview, frame, rotatesWithDevice: !IS_WEB })
+            controls.captureFromCamera(takePicture, { preview, frame, rotatesWithDevice: !IS_WEB })
           }
           style={styles.shutter}
         >
           <View style={styles.shutterFace}>
-            {isReady && !capture.isBusy ? (
+            {isReady && !controls.isBusy ? (
               <Icon name="leaf" size={30} />
             ) : (
               <ActivityIndicator aria-hidden color={colors.primary} />

@@ -6,6 +6,7 @@ import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Row } from '../base/Row';
 import { Text } from '../base/Text';
+import { PoisonMark } from '../guide/PoisonMark';
 import { SpeciesImage } from '../guide/SpeciesImage';
 import { ChooseSpeciesButton } from './ChooseSpeciesButton';
 
@@ -46,6 +47,7 @@ export function MatchCard({
         <View style={styles.text}>
           <Text variant="rowTitle">{species.commonName}</Text>
           <Text variant="scientific">{species.scientificName}</Text>
+          <PoisonMark speciesId={species.id} />
           {children}
         </View>
         <Icon name="chevron-right" color={colors.eyebrow} />

@@ -2,6 +2,7 @@ import type { Size } from '@leafmark/domain/photo';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Text } from '../base/Text';
+import { OfflineReadyBadge } from './OfflineReadyBadge';
 
 const SCRIM_WIDTH = 1600;
 const CORNER_STYLES = [
@@ -12,17 +13,18 @@ const CORNER_STYLES = [
 ];
 
 /** Dims the preview around a centred frame of `size`. */
-export function PlacementFrame({ size }: { size: Size }) {
+export function PlacementFrame({ size, hint }: { size: Size; hint: string }) {
   return (
     <View style={styles.overlay}>
       <View testID="placement-frame" style={[styles.frame, size]}>
         {CORNER_STYLES.map((cornerStyle, index) => (
           <View key={index} style={[styles.corner, cornerStyle]} />
         ))}
+        <OfflineReadyBadge />
       </View>
-      <View style={[styles.hint, { marginBottom: size.height / 2 + spacing.ms }]}>
+      <View aria-live="polite" style={[styles.hint, { marginBottom: size.height / 2 + spacing.ms }]}>
         <Text variant="label" color="onDark" centered maxFontSizeMultiplier={1.3}>
-          Place one leaf inside the frame on a plain background
+          {hint}
         </Text>
       </View>
     </View>

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { showSaveError } from '../../hooks/showToast';
-import { useAppDispatch } from '../../hooks/useStore';
-import { retryRecognition } from '../../store';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { retryRecognition, selectDeviceRecognizerStatus, selectServerRecognitionStatus } from '../../store';
 import { colors, spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
@@ -13,7 +12,7 @@ const NOTICES = {
   offline: {
     icon: 'cloud-off-outline',
     title: 'Saved as pending',
-    message: 'There’s no connection here. Leafmark will identify this leaf when you’re back online.',
+    message: 'There’s no connection here. Leafmark will identify this photo when you’re back online.',
   },
   retrying: {
     icon: 'clock-outline',
@@ -27,6 +26,13 @@ const NOTICES = {
   },
 } as const;
 
+const DEVICE_ONLY_NOTICE = {
+  icon: 'cellphone-lock',
+  title: 'Saved as pending',
+  message:
+    'This device couldn’t identify the photo, and it wasn’t sent anywhere. To let Leafmark’s server try, turn off “Identify on this device only” in Settings.',
+} as const;
+
 interface RecognitionProgressProps {
   findId: string;
   status: 'recognizing' | keyof typeof NOTICES;
@@ -34,23 +40,30 @@ interface RecognitionProgressProps {
 
 export function RecognitionProgress({ findId, status }: RecognitionProgressProps) {
   const dispatch = useAppDispatch();
+  const serverStatus = useAppSelector((state) => selectServerRecognitionStatus(state, findId));
+  const isModelLoading = useAppSelector(selectDeviceRecognizerStatus) === 'loading';
 
   if (status === 'recognizing') {
     return (
       <View aria-live="polite" style={styles.progress}>
         <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-        <Text variant="rowTitle">Looking at your leaf…</Text>
+        <Text variant="rowTitle">Looking at your photo…</Text>
+        {isModelLoading && serverStatus !== 'recognizing' && (
+          <Text variant="caption" centered>
+            The first photo takes a little longer. It’s saved, so you needn’t wait.
+          </Text>
+        )}
       </View>
     );
   }
   return (
-    <Notice tone="warning" {...NOTICES[status]}>
+    <Notice tone="warning" {...(serverStatus === 'disabled' ? DEVICE_ONLY_NOTICE : NOTICES[status])}>
       <Row>
         <Button
           label="Retry"
           icon="refresh"
           compact
-          onPress={() => void dispatch(retryRecognition(findId)).catch(showSaveError)}
+          onPress={() => void dispatch(retryRecognition(findId))}
         />
         <UseTreeKeyButton findId={findId} />
       </Row>

@@ -39,21 +39,31 @@ export const QUESTIONS = [
   {
     question: 'Does it work without signal?',
     answer:
-      'The guide, tree key, games, collection and map pins all do. Naming a photo needs a connection, so it’s saved as a pending find and gets its matches when you’re back online.\n\nIn a browser, leave Leafmark open online for a few minutes the first time, so that it can save the pictures.',
+      'Yes. Photos are identified on your device, and the guide, tree key, games, collection and map pins all work too.\n\nIn a browser, leave Leafmark open online for a few minutes the first time, so that it can save the model and the pictures. Settings says when it’s ready to identify offline.',
+  },
+  {
+    question: 'What is a second opinion?',
+    answer:
+      'When there’s a connection, a stronger model on Leafmark’s server also looks at each pending find. Its answer appears under your photo, and “Show” brings in its matches. It never changes a species you’ve chosen.\n\nTo send no photos for this, turn on “Identify on this device only” in Settings.',
+  },
+  {
+    question: 'Does it have to be a leaf?',
+    answer:
+      'No. Flowers, fruit, cones, buds and bark work too, though bark or a whole tree is often not enough alone. “Add another photo” combines up to three photos of one tree, and suggests which part would help most. Your find keeps the one you tick.',
   },
   {
     question: 'What if none of the matches looks right?',
-    answer: `Try another leaf from the same tree, or use the tree key. The guide has ${SPECIES.length} trees, so a rare garden tree may not be among them. “None match” keeps the find, and you can name it later.`,
+    answer: `Add another photo of the same tree, answer the question if one is offered, or use the tree key. If you know the tree, use “Choose another tree”. The guide has ${SPECIES.length} trees, so a rare garden tree may not be among them. “None match” keeps the find, and you can name it later.`,
   },
   {
     question: 'What does the percentage mean?',
     answer:
-      'It’s how strongly the model favours that tree for your photo. A high score can still be wrong, especially between close relatives. Open the match and check “How to be sure”.',
+      'It’s how strongly the model favours that tree, given your photos and any answer. A high score can still be wrong, especially between close relatives. Open the match and check “How to be sure”.',
   },
   {
     question: 'Can I identify a tree in winter?',
     answer:
-      'Evergreens work all year. For bare trees, try a whole fallen leaf, then compare the bark, buds and fruit in the guide. A fallen leaf may have blown from another tree.',
+      'Evergreens work all year. For a bare tree, photograph the tip of a twig with its buds, then add the bark or any old fruit. The tree key works from twigs too. A fallen leaf helps, but may have blown from another tree.',
   },
   {
     question: 'Why is a find missing from the map?',
@@ -63,7 +73,7 @@ export const QUESTIONS = [
   {
     question: 'Why hasn’t my find been shared?',
     answer:
-      'A find is sent once sharing is on for it, it has a species, you’re signed in and there’s a connection. Open the find: its Sharing section says what it’s waiting for.',
+      'A find is sent once sharing is on for it, it has a species and a date, you’re signed in and there’s a connection. Open the find: its Sharing section says what it’s waiting for.',
   },
   {
     question: 'How do I move to a new phone?',

@@ -12,6 +12,10 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
           text: 'Finds, photos, exact positions, scores and settings are stored here. Your phone’s own backup may include them, if you use one.',
         },
         {
+          title: 'Extra photos',
+          text: 'A find keeps one photo. Any others that you add to identify it are deleted when you name it, choose “None match” or delete it.',
+        },
+        {
           title: 'Camera, photos and location',
           text: 'All three are optional. Leafmark opens only the photos you choose. It uses your location to pin a find or show you on the map, and never in the background.',
         },
@@ -22,8 +26,8 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
       icon: 'cloud-upload-outline',
       entries: [
         {
-          title: 'When you identify a leaf',
-          text: 'The photo goes to Leafmark’s server, without your position, your account or the details that cameras hide in photos. The server looks at it and keeps nothing.',
+          title: 'When you identify a tree',
+          text: 'Your device identifies each photo itself. For a second opinion, the photos of a pending find also go to Leafmark’s server, at once or when you’re back online. They go without your position, your account or the details that cameras hide in photos, and the server keeps nothing.',
         },
         {
           title: 'When you sign in',
@@ -46,7 +50,7 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         {
           title: 'Leafmark’s server',
           badge: serverUrl,
-          text: 'For identifying, signing in and sharing, and to deliver the web app. It counts requests from your internet address to stop misuse, and doesn’t write that address in its logs.',
+          text: 'For second opinions, signing in and sharing, and to deliver the web app. It counts requests from your internet address to stop misuse, and doesn’t write that address in its logs.',
         },
         {
           title: 'Encyclopedia of Life',
@@ -64,6 +68,10 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
       title: 'Your choices',
       icon: 'tune-variant',
       entries: [
+        {
+          title: 'Keep identifying on this device',
+          text: 'Turn on “Identify on this device only” in Settings, and no photo is sent to the server unless you share its find.',
+        },
         {
           title: 'Stop sharing',
           text: 'Turn sharing off for a find, or delete it, and its record and photo are removed from the server. Copies that others have already downloaded can’t be recalled.',

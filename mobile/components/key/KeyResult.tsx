@@ -8,7 +8,6 @@ import { spacing } from '../../styles/tokens';
 import { EmptyState } from '../base/EmptyState';
 import { Notice } from '../base/Notice';
 import { Text } from '../base/Text';
-import { PoisonMark } from '../guide/PoisonMark';
 import { MatchCard } from '../identify/MatchCard';
 
 function describeConflicts({ species, conflicts }: KeyMatch): string {
@@ -59,9 +58,7 @@ export function KeyResult({
             ...(findId && { findId }),
           })
         }
-      >
-        <PoisonMark speciesId={species.id} />
-      </MatchCard>
+      />
     );
   }
 

@@ -5,6 +5,7 @@ import {
   getPhotoName,
   type Find,
   type FindEdit,
+  type Recognition,
 } from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
 import { applyLocalChange, type FindRecord } from '@leafmark/domain/sync';
@@ -34,22 +35,21 @@ function reviseFind(
   };
 }
 
-/** Saves the fields that are present in `edit` and leaves the others as stored. */
-export function editFind(findId: string, edit: FindEdit): FindsThunk {
+/**
+ * Saves the fields that are present in `edit` and leaves the others as stored. A new species takes its score from
+ * `displayed`, or else from the stored recognition.
+ */
+export function editFind(findId: string, edit: FindEdit, displayed?: Recognition): FindsThunk {
   return async (dispatch) => {
     const isFound = await dispatch(
       reviseFind(
         findId,
-        (find, nowMs, { recognition }) => applyFindEdit(find, edit, nowMs, recognition),
+        (find, nowMs, { recognition }) => applyFindEdit(find, edit, nowMs, displayed ?? recognition),
         edit.shared,
       ),
     );
     if (!isFound) throw new StoreError('findMissing');
   };
-}
-
-export function confirmSpecies(findId: string, speciesId: string): FindsThunk {
-  return editFind(findId, { speciesId });
 }
 
 export function markUnidentified(findId: string): FindsThunk {

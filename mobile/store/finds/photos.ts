@@ -1,11 +1,11 @@
-import { parsePhotoName } from '@leafmark/domain/finds';
+import { listRecordPhotoNames, parsePhotoName } from '@leafmark/domain/finds';
 import type { PhotoHandle, PhotoSize } from '../../services/storeServices';
 import { flushUnsavedValues } from '../storage/storageLock';
 import { decodeRecords, getFindKey, type StoredRecords } from './storedRecords';
 import type { FindsThunk } from './types';
 
 function listPhotoNames(records: StoredRecords = []): string[] {
-  return records.flatMap(({ find }) => find?.photoLocalUri ?? []);
+  return records.flatMap(listRecordPhotoNames);
 }
 
 function removeUnusedPhotos(namesByFindId: readonly (readonly [string, string[]])[]): FindsThunk {

@@ -4,16 +4,18 @@ import type { TemporaryPhoto } from '../../services/storeServices';
 import { throwStorageError } from '../core/errors';
 import { addFind } from '../finds/creation';
 import { runWithPhotoLock } from '../finds/photos';
-import { recognizeNow } from './recognitionJobs';
-import { recognitionEnded, recognitionStarted, type RecognitionThunk } from './recognitionSlice';
+import { recognizeNow, runAsRecognition } from './recognitionJobs';
+import type { RecognitionThunk } from './recognitionSlice';
 
-export interface Capture {
+interface CapturedPhoto {
   photo: TemporaryPhoto;
   /** ISO 8601. Absent if the photo has no date. */
   capturedAt?: string;
   /** Minutes east of UTC at `capturedAt`. */
   utcOffsetMinutes?: number;
   position?: Position;
+  /** Leaves the upload to the queue, which sends the photos of a batch one at a time. */
+  isInBatch?: boolean;
 }
 
 /** Saves a pending Find with its own copy of the photo, starts recognition and returns the Find's id. */
@@ -22,7 +24,8 @@ export function captureFind({
   capturedAt,
   utcOffsetMinutes = 0,
   position,
-}: Capture): RecognitionThunk<string> {
+  isInBatch,
+}: CapturedPhoto): RecognitionThunk<string> {
   return async (dispatch, _getState, { clock, createId, photoStorage }) => {
     const id = createId();
     const find = createCapturedFind(
@@ -34,14 +37,13 @@ export function captureFind({
       await dispatch(addFind(find, INITIAL_RECOGNITION));
     };
     // Marked before the Find exists, so that the queue does not take it as a retry.
-    dispatch(recognitionStarted(id));
-    try {
-      await dispatch(runWithPhotoLock(id, saveCapture, getPhotoName(id)));
-    } catch (error) {
-      dispatch(recognitionEnded(id));
-      throw error;
-    }
-    void dispatch(recognizeNow(id));
+    await dispatch(
+      runAsRecognition(id, 'server', async () => {
+        await dispatch(runWithPhotoLock(id, saveCapture, getPhotoName(id)));
+        void dispatch(recognizeNow(id, 'device'));
+        if (!isInBatch) void dispatch(recognizeNow(id, 'server'));
+      }),
+    );
     return id;
   };
 }

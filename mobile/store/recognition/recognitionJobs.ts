@@ -2,89 +2,143 @@ import {
   applyRecognitionReply,
   canRetryAutomatically,
   countFailedRetry,
-  isAwaitingRecognition,
+  findUnscoredPhoto,
+  getPhotoName,
+  type PhotoId,
+  type RecognitionSource,
 } from '@leafmark/domain/finds';
-import { isRefusal } from '../../services/apiError';
+import type { FindRecord } from '@leafmark/domain/sync';
+import { ApiError, isRefusal, isServerReply } from '../../services/apiError';
 import { runJob, type Job } from '../core/jobQueue';
 import { getRecord } from '../finds/findsSlice';
 import type { FindsContext } from '../finds/types';
 import { reloadRecord, updateRecords } from '../finds/updateRecords';
 import {
+  isRecognizing,
   recognitionEnded,
   recognitionStarted,
   type RecognitionState,
   type RecognitionThunk,
 } from './recognitionSlice';
 
-function getJobKey(findId: string): string {
-  return `recognition:${findId}`;
+type RecognitionJob = Job<RecognitionState, FindsContext>;
+
+/** A network can start to carry data without the radio reporting a change. */
+const MAX_SERVER_DELAY_MS = 30_000;
+
+function getJobKey(findId: string, source: RecognitionSource): string {
+  return `recognition:${source}:${findId}`;
 }
 
-function requestCandidates(findId: string, photoName: string | undefined): RecognitionThunk {
-  return async (dispatch, _getState, { api, photoStorage }) => {
-    const photo = photoName !== undefined && (await photoStorage.read(photoName, 'full'));
-    if (!photo) throw new Error(`The photo of Find ${findId} is missing`);
-    const candidates = await api.identify(photo).catch((error: unknown) => {
-      if (isRefusal(error)) return [];
+function* listPendingFindIds({ finds }: RecognitionState, isIncluded: (record: FindRecord) => unknown) {
+  for (const { id, status } of finds.items) {
+    const record = status === 'pending' && getRecord(finds, id);
+    if (record && isIncluded(record)) yield id;
+  }
+}
+
+function scorePhoto(findId: string, photoId: PhotoId, source: RecognitionSource): RecognitionThunk {
+  return async (dispatch, _getState, { api, photoStorage, recognizer }) => {
+    const name = getPhotoName(findId, photoId);
+    const photo = await photoStorage.read(name, 'full');
+    if (!photo) throw new Error(`Photo ${name} is missing`);
+    const reply = await (source === 'device' ? recognizer : api).identify(photo).catch((error: unknown) => {
+      if (isRefusal(error)) return { candidates: [] };
       throw error;
     });
-    await dispatch(updateRecords([findId], (record) => applyRecognitionReply(record, candidates)));
+    await dispatch(
+      updateRecords([findId], (record) => applyRecognitionReply(record, photoId, reply, source)),
+    );
   };
 }
 
-function recognizeFind(findId: string, isAutomaticRetry: boolean): RecognitionThunk {
-  return (dispatch, _getState, { connectivity, locks }) =>
-    locks.runExclusive(getJobKey(findId), async () => {
-      // Another tab may have received the reply while this one waited for the lock.
+/** An attempt counts only if our server answered it. */
+function recordServerFailure(findId: string, error: unknown, isAutomatic: boolean): RecognitionThunk {
+  return async (dispatch, getState, { backoff }) => {
+    if (error instanceof ApiError && !isServerReply(error)) {
+      // The other uploads would fail too. Their shorter delay makes one of them the next attempt.
+      for (const otherId of listPendingFindIds(getState(), canRetryAutomatically)) {
+        if (otherId !== findId)
+          backoff.recordFailure(getJobKey(otherId, 'server'), error, MAX_SERVER_DELAY_MS / 2);
+      }
+    } else if (isAutomatic) {
+      await dispatch(updateRecords([findId], countFailedRetry));
+    }
+  };
+}
+
+function scorePhotos(findId: string, source: RecognitionSource, isAutomatic: boolean): RecognitionThunk {
+  return async (dispatch, getState) => {
+    const isAllowed = (record: FindRecord) =>
+      source === 'device' ||
+      (!getState().recognitionSettings.isDeviceOnly && (!isAutomatic || canRetryAutomatically(record)));
+    for (;;) {
+      // Another tab may have stored a reply, or the user may have added a photo.
       const record = await dispatch(reloadRecord(findId));
-      if (!(isAutomaticRetry ? canRetryAutomatically(record) : isAwaitingRecognition(record))) return;
-      const isCounted = isAutomaticRetry && connectivity.isOnline();
+      const photo = findUnscoredPhoto(record, source);
+      if (!photo || !isAllowed(record)) return;
       try {
-        await dispatch(requestCandidates(findId, record.find?.photoLocalUri));
+        await dispatch(scorePhoto(findId, photo.photoId, source));
       } catch (error) {
-        if (isCounted && connectivity.isOnline()) await dispatch(updateRecords([findId], countFailedRetry));
+        if (source === 'server') await dispatch(recordServerFailure(findId, error, isAutomatic));
         throw error;
       }
-    });
+    }
+  };
 }
 
-function retryAutomatically(findId: string): RecognitionThunk {
+/** While `task` runs, the Find shows as being recognized and the queue of `source` skips it. */
+export function runAsRecognition(
+  findId: string,
+  source: RecognitionSource,
+  task: () => Promise<void>,
+): RecognitionThunk {
   return (dispatch) => {
-    dispatch(recognitionStarted(findId));
-    return dispatch(recognizeFind(findId, true)).finally(() => dispatch(recognitionEnded(findId)));
+    dispatch(recognitionStarted({ findId, source }));
+    return task().finally(() => dispatch(recognitionEnded({ findId, source })));
   };
 }
 
-/** Sends at once, outside the queue and its retry limit. The caller has dispatched `recognitionStarted`. */
-export function recognizeNow(findId: string): RecognitionThunk {
-  return async (dispatch) => {
-    await dispatch(runJob({ key: getJobKey(findId), task: recognizeFind(findId, false) }));
-    dispatch(recognitionEnded(findId));
-  };
+function createJob(findId: string, source: RecognitionSource, isAutomatic: boolean): RecognitionJob {
+  const key = getJobKey(findId, source);
+  const task: RecognitionThunk = (dispatch, _getState, { locks }) =>
+    dispatch(
+      runAsRecognition(findId, source, () =>
+        locks.runExclusive(key, () => dispatch(scorePhotos(findId, source, isAutomatic))),
+      ),
+    );
+  return { key, task, maxDelayMs: source === 'server' ? MAX_SERVER_DELAY_MS : undefined };
 }
 
-/** Sends even if the device appears to be offline. Never rejects: the outcome is in the state. */
+/** Runs outside the queue and its retry limit. Never rejects: the outcome is in the state. */
+export function recognizeNow(findId: string, source: RecognitionSource): RecognitionThunk {
+  // Also covers the recording of a failure, before which the queue would find the job due.
+  return (dispatch) =>
+    dispatch(runAsRecognition(findId, source, () => dispatch(runJob(createJob(findId, source, false)))));
+}
+
+/** Tries the device, and the server even if it appears to be unreachable. */
 export function retryRecognition(findId: string): RecognitionThunk {
   return async (dispatch, getState) => {
-    const { recognizingFindIds, finds } = getState();
-    const record = getRecord(finds, findId);
-    if (!record || !isAwaitingRecognition(record) || recognizingFindIds.includes(findId)) return;
-    dispatch(recognitionStarted(findId));
-    await dispatch(recognizeNow(findId));
+    const idleSources = (['device', 'server'] as const).filter(
+      (source) => !isRecognizing(getState(), findId, source),
+    );
+    await Promise.all(idleSources.map((source) => dispatch(recognizeNow(findId, source))));
   };
 }
 
-export function* listRecognitionJobs({
-  recognizingFindIds,
-  finds,
-}: RecognitionState): Generator<Job<RecognitionState, FindsContext>> {
-  for (const find of finds.items) {
-    if (
-      find.status === 'pending' &&
-      canRetryAutomatically(getRecord(finds, find.id) ?? {}) &&
-      !recognizingFindIds.includes(find.id)
-    ) {
-      yield { key: getJobKey(find.id), task: retryAutomatically(find.id) };
-    }
+export function* listServerRecognitionJobs(state: RecognitionState): Generator<RecognitionJob> {
+  if (state.recognitionSettings.isDeviceOnly) return;
+  for (const findId of listPendingFindIds(state, canRetryAutomatically)) {
+    if (!isRecognizing(state, findId, 'server')) yield createJob(findId, 'server', true);
+  }
+}
+
+/** Takes the photos that have no answer yet, after a restart or once the runtime has recovered. */
+export function* listDeviceRecognitionJobs(state: RecognitionState): Generator<RecognitionJob> {
+  const { deviceStatus } = state.recognition;
+  if (deviceStatus === 'loading' || deviceStatus === 'unavailable') return;
+  for (const findId of listPendingFindIds(state, (record) => findUnscoredPhoto(record, 'device'))) {
+    if (!isRecognizing(state, findId, 'device')) yield createJob(findId, 'device', true);
   }
 }

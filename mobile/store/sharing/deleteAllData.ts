@@ -7,6 +7,7 @@ import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
 import { decodeRecords, parseFindKey, type StoredRecords } from '../finds/storedRecords';
 import { updateStoredRecords } from '../finds/updateRecords';
+import { DEVICE_KEY_PREFIX } from '../storage/document';
 import { valuesLoaded } from '../storage/hydration';
 import { flushUnsavedValues, runWithStorage } from '../storage/storageLock';
 import { accountDeleted, type SharingThunk } from './sharingSlice';
@@ -36,7 +37,7 @@ function eraseRecords(records: StoredRecords, userId: string | undefined): Store
   return others.length === records.length ? records : others;
 }
 
-/** Removes every value except the profile and readable Finds, and returns the ids of those. */
+/** Removes every value except the profile, device settings and readable Finds, and returns the ids of those. */
 function removeOtherValues(): SharingThunk<string[]> {
   return (dispatch) =>
     dispatch(
@@ -46,7 +47,8 @@ function removeOtherValues(): SharingThunk<string[]> {
         for (const [key, text] of await storage.readAll()) {
           const findId = parseFindKey(key);
           if (findId !== undefined && decodeRecords(findId, text)) findIds.push(findId);
-          else if (key !== profileDocument.key) removals.set(key, undefined);
+          else if (key !== profileDocument.key && !key.startsWith(DEVICE_KEY_PREFIX))
+            removals.set(key, undefined);
         }
         await storage.write(removals);
         dispatch(valuesLoaded(removals));

@@ -4,6 +4,9 @@ import { decodeValue, encodeValue, getCorruptCopyKey, type StoredFormat } from '
 import { valuesLoaded } from './hydration';
 import { runWithStorage, type StorageThunk } from './storageLock';
 
+/** Starts the key of a setting that says nothing about the user, and that "Delete all my data" keeps. */
+export const DEVICE_KEY_PREFIX = 'device:';
+
 /** A small state slice that is stored whole under one key. */
 interface StoredDocument<T> extends StoredFormat<T> {
   key: string;

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectDeviceRecognizerStatus } from '../../store';
+import { colors, radii, spacing, surfaces } from '../../styles/tokens';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+
+/** Sits on the lower edge of the placement frame. */
+export function OfflineReadyBadge() {
+  if (useAppSelector(selectDeviceRecognizerStatus) !== 'readyOffline') return null;
+  return (
+    <View style={styles.badge}>
+      <Icon name="cellphone-check" size={14} color={colors.onDark} />
+      <Text variant="badge" color="onDark" maxFontSizeMultiplier={1.3}>
+        Works without signal
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    ...surfaces.glassDark,
+    position: 'absolute',
+    bottom: -spacing.sm,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+  },
+});
