@@ -69,7 +69,7 @@ export function TreeKeyScreen({ navigation, route: { params = {} } }: StackScree
         </>
       )}
       {!isChoosingPart && !questionId && (
-        <KeyResult state={state} findId={find?.id} onOpenSpecies={openSpecies}>
+        <KeyResult state={state} part={parts[0]!} findId={find?.id} onOpenSpecies={openSpecies}>
           {addPartButton}
         </KeyResult>
       )}

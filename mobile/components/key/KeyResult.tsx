@@ -1,5 +1,6 @@
+import type { SpeciesPart } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
-import { describeAnswer, getForms, type KeyMatch, type KeyState } from '@leafmark/domain/key';
+import { describeAnswer, getForms, type KeyMatch, type KeyPart, type KeyState } from '@leafmark/domain/key';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,20 @@ import { EmptyState } from '../base/EmptyState';
 import { Notice } from '../base/Notice';
 import { Text } from '../base/Text';
 import { MatchCard } from '../identify/MatchCard';
+
+const GUIDE_PARTS: Record<KeyPart, SpeciesPart[]> = {
+  leaf: [],
+  twig: ['petiole'],
+  flower: ['flower'],
+  fruit: ['fruit', 'cone'],
+  bark: ['bark'],
+};
+
+/** Returns the guide's note on `part`, or else the first field mark, which is about foliage. */
+function describePart(speciesId: string, part: KeyPart): string | undefined {
+  const { partNotes, fieldMarks } = getGuideEntry(speciesId);
+  return GUIDE_PARTS[part].map((guidePart) => partNotes[guidePart]).find(Boolean) ?? fieldMarks[0];
+}
 
 function describeConflicts({ species, conflicts }: KeyMatch): string {
   const usualForms = conflicts.flatMap((questionId) =>
@@ -22,6 +37,8 @@ function describeConflicts({ species, conflicts }: KeyMatch): string {
 
 interface KeyResultProps {
   state: KeyState;
+  /** The part that the user started with. */
+  part: KeyPart;
   findId?: string;
   onOpenSpecies: (speciesId: string) => void;
   /** Ways to refine the result, shown under the shortlist. */
@@ -30,6 +47,7 @@ interface KeyResultProps {
 
 export function KeyResult({
   state: { shortlist, alternatives, isExact },
+  part,
   findId,
   onOpenSpecies,
   children,
@@ -91,9 +109,7 @@ export function KeyResult({
         {shortlist.map((match) =>
           renderMatch(
             match,
-            match.conflicts.length === 0
-              ? getGuideEntry(match.species.id).fieldMarks[0]
-              : describeConflicts(match),
+            match.conflicts.length === 0 ? describePart(match.species.id, part) : describeConflicts(match),
           ),
         )}
       </View>
