@@ -37,6 +37,8 @@ describe('formatCsv', () => {
   it.each<[Partial<Find>, string, string]>([
     [{ lat: 54.597, lng: -5.93 }, 'J33837405', 'OSIE'],
     [{ lat: 51.49, lng: -0.12, positionSource: 'rounded' }, 'TQ3078', 'OSGB'],
+    [{ lat: 51.49, lng: -0.12, positionSource: 'rounded', accuracyM: 400 }, 'TQ37', 'OSGB'],
+    [{ lat: 49.185, lng: -2.105, accuracyM: 500 }, 'WV6548', 'utm30ed50'],
     [{ lat: -33.87, lng: 151.2 }, '33.87S 151.2E', '4326'],
     [NO_POSITION, '', ''],
   ])('gives the spatial reference of %o', (overrides, reference, system) => {

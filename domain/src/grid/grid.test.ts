@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { findEnclosingSquare, parsePosition, toGridReference } from './index.ts';
+import { parsePosition, toGridReference } from './index.ts';
 
 describe('toGridReference', () => {
   // Ordnance Survey's OSTN15 test points.
@@ -42,7 +42,11 @@ describe('toGridReference', () => {
     ['Unst', 60.84, -0.88, 'OSGB'],
     ['Dungeness', 50.91, 0.98, 'OSGB'],
     ['Calais', 50.95, 1.85, undefined],
-    ['Jersey', 49.2, -2.13, undefined],
+    ['Jersey', 49.2, -2.13, 'utm30ed50'],
+    ['Lihou', 49.46, -2.67, 'utm30ed50'],
+    ['Alderney', 49.73, -2.16, 'utm30ed50'],
+    ['Cap de la Hague', 49.72, -1.94, undefined],
+    ['Carteret', 49.37, -1.8, undefined],
     ['Sydney', -33.87, 151.2, undefined],
   ])('chooses the grid for %s', (_name, lat, lng, system) => {
     expect(toGridReference({ lat, lng })?.system).toBe(system);
@@ -58,16 +62,6 @@ describe('toGridReference', () => {
   it('never narrows a typed 2 km square to one of its 1 km squares', () => {
     expect(toGridReference(parsePosition('TQ37E').position!)?.text).toBe('TQ 3 7');
   });
-});
-
-// The center is TG 51409 13177.
-it.each([
-  [5, 'TG 514 131'],
-  [12, 'TG 51 13'],
-  [758, 'TG 5 1'],
-  [1500, undefined],
-])('finds the square that encloses a radius of %i m', (radiusM, expectedSquare) => {
-  expect(findEnclosingSquare({ lat: 52.65798, lng: 1.71605 }, radiusM)).toBe(expectedSquare);
 });
 
 describe('parsePosition', () => {
@@ -111,9 +105,65 @@ describe('parsePosition', () => {
     ['SW 342 252', 'SW 342 252', 71],
     ['j338740', 'J 338 740', 71],
     ['IJ 338 740', 'J 338 740', 71],
+    ['WV 65 48', 'WV 65 48', 708],
+    ['wa574074', 'WA 574 074', 71],
   ])('reads %j as the center of %s', (text, expectedText, accuracyM) => {
     const { position } = parsePosition(text);
     expect([toGridReference(position!)?.text, position?.accuracyM]).toEqual([expectedText, accuracyM]);
+  });
+
+  it.each([
+    ['St Helier', 'WV 65 48', 49.185, -2.105],
+    ['St Peter Port', 'WV 33 78', 49.456, -2.539],
+    ['St Anne', 'WA 57 07', 49.714, -2.203],
+  ])('puts %s in %s', (_name, text, lat, lng) => {
+    expect(toGridReference({ lat, lng }, 2)?.text).toBe(text);
+  });
+
+  it.each([
+    ['526600, 179000', 'TQ 26600 79000'],
+    ['526600 179000', 'TQ 26600 79000'],
+    ['526600,179000', 'TQ 26600 79000'],
+    ['526600179000', 'TQ 26600 79000'],
+    ['526,600 179,000', 'TQ 26600 79000'],
+    ['526600.42\t179000.9', 'TQ 26600 79000'],
+    ['526600mE 179000mN', 'TQ 26600 79000'],
+    ['E526600 N179000', 'TQ 26600 79000'],
+    ['Easting: 526600, Northing: 179000', 'TQ 26600 79000'],
+    ['X=526600 Y=179000', 'TQ 26600 79000'],
+    ['182500, 44800', 'SW 82500 44800'],
+    ['447500, 1141300', 'HU 47500 41300'],
+    ['243568, 416824', 'C 43568 16824'],
+    ['565200, 5448600', 'WV 65200 48600'],
+  ])('reads the easting and northing %j as %s', (text, expectedText) => {
+    const { position, warning } = parsePosition(text);
+    expect([toGridReference(position!, 5)?.text, warning]).toEqual([expectedText, undefined]);
+  });
+
+  it.each([
+    ['TQ27NE', 'TQ 27 77'],
+    ['tq27 sw', 'TQ 22 72'],
+    ['TQ27/NW', 'TQ 22 77'],
+    ['TQ 27 south-east', 'TQ 27 72'],
+  ])('reads the 5 km quadrant %j, whose center is in %s', (text, expectedText) => {
+    const { position } = parsePosition(text);
+    expect([toGridReference(position!, 2)?.text, position?.accuracyM]).toEqual([expectedText, 3536]);
+  });
+
+  it.each([
+    ['SW19', /not a postcode/],
+    ['n16', /not a postcode/],
+    ['IG10', /not a postcode/],
+    ['SE1 9SE', /not a postcode/],
+    ['333835, 374054', /on the OS grid/],
+    ['91492, 11318', /on the OS grid/],
+    ['SW 150 950', /at sea/],
+    ['54.5, 1.5', /at sea/],
+  ])('asks for a check of %j', (text, expectedWarning) => {
+    expect(parsePosition(text)).toEqual({
+      position: expect.anything(),
+      warning: expect.stringMatching(expectedWarning),
+    });
   });
 
   it('reads a tetrad', () => {
@@ -134,7 +184,12 @@ describe('parsePosition', () => {
     ['TQ30678', /two equal groups/],
     ['TQ 3062 78', /two equal groups/],
     ['ZZ306783', /ZZ is not a grid square/],
-    ['530624, 178388', /its letters/],
+    ['30624 38388', /its letters/],
+    ['306,783', /its letters/],
+    ['926600, 179000', /outside Britain/],
+    ['SW19 5AE', /can’t look up postcodes/],
+    ['ec1a 1bb', /can’t look up postcodes/],
+    ['BS8', /can’t look up postcodes/],
     ['30 78', /its letters/],
     ['91.5, 0.1', /latitude must/],
     ['51.5, 181', /longitude must/],

@@ -1,8 +1,9 @@
-import type { Coordinates, Position } from '../location/index.ts';
+import type { Position } from '../location/index.ts';
 import { findGrid, GRIDS, type Grid } from './grids.ts';
 
 const SQUARE_SIZE_M = 100_000;
 const MAX_AXIS_DIGITS = 5;
+const QUADRANT_SIZE_M = 5000;
 const TETRAD_SIZE_M = 2000;
 /** The 2 km squares of a 10 km square, in columns from the south-west (the "DINTY" system). */
 const TETRAD_LETTERS = 'ABCDEFGHIJKLMNPQRSTUVWXYZ';
@@ -36,7 +37,7 @@ export function formatGridReference(
   return `${letters} ${formatAxis(easting)} ${formatAxis(northing)}`;
 }
 
-/** Returns the Irish Grid reference in Ireland, the National Grid one in Britain, and otherwise `undefined`. */
+/** Returns `undefined` outside Britain, Ireland and the Channel Islands, each of which has its own grid. */
 export function toGridReference(
   position: Position,
   axisDigitCount = getAxisDigitCount(position.accuracyM),
@@ -48,18 +49,17 @@ export function toGridReference(
   return text === undefined ? undefined : { system: grid.system, name: grid.name, text };
 }
 
-/** Returns the smallest square, from 10 m to 10 km, that contains every point within `radiusM` of `center`. */
-export function findEnclosingSquare(center: Coordinates, radiusM: number): string | undefined {
-  const grid = findGrid(center);
-  if (!grid) return undefined;
-  const { x: easting, y: northing } = grid.projection.forward({ x: center.lng, y: center.lat });
-  const axisDigitCount = [4, 3, 2, 1].find((digitCount) => {
-    const sizeM = SQUARE_SIZE_M / 10 ** digitCount;
-    return [easting, northing].every(
-      (meters) => Math.abs((meters % sizeM) - sizeM / 2) + radiusM <= sizeM / 2,
-    );
-  });
-  return axisDigitCount ? formatGridReference(grid, easting, northing, axisDigitCount) : undefined;
+function unprojectPoint({ projection }: Grid, easting: number, northing: number): Position {
+  const { x: lng, y: lat } = projection.inverse({ x: easting, y: northing });
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
+}
+
+/** Locates a tetrad, such as "J", or a quadrant, such as "NE", within its 10 km square. */
+function getSubsquare(suffix: string) {
+  if (suffix.length === 2)
+    return { sizeM: QUADRANT_SIZE_M, column: Number(suffix[1] === 'E'), row: Number(suffix[0] === 'N') };
+  const tetradIndex = TETRAD_LETTERS.indexOf(suffix);
+  return { sizeM: TETRAD_SIZE_M, column: Math.floor(tetradIndex / 5), row: tetradIndex % 5 };
 }
 
 /** Returns the center of a square, or `undefined` if `letters` names none. The digit strings have equal length. */
@@ -67,27 +67,32 @@ export function getSquareCenter(
   letters: string,
   eastingDigits: string,
   northingDigits: string,
-  tetradLetter?: string,
+  suffix?: string,
 ): Position | undefined {
-  for (const { squares, projection } of GRIDS) {
-    const rowIndex = squares.findIndex((row) => row.includes(letters));
-    const columnIndex = squares[rowIndex]?.indexOf(letters);
+  for (const grid of GRIDS) {
+    const rowIndex = grid.squares.findIndex((row) => row.includes(letters));
+    const columnIndex = grid.squares[rowIndex]?.indexOf(letters);
     if (columnIndex === undefined) continue;
 
     const digitSizeM = SQUARE_SIZE_M / 10 ** eastingDigits.length;
-    const tetradIndex = tetradLetter ? TETRAD_LETTERS.indexOf(tetradLetter) : 0;
-    const sizeM = tetradLetter ? TETRAD_SIZE_M : digitSizeM;
-    const getAxisMeters = (squareIndex: number, digits: string, tetradOffset: number) =>
-      squareIndex * SQUARE_SIZE_M + Number(digits) * digitSizeM + tetradOffset * TETRAD_SIZE_M + sizeM / 2;
-    const { x: lng, y: lat } = projection.inverse({
-      x: getAxisMeters(columnIndex, eastingDigits, Math.floor(tetradIndex / 5)),
-      y: getAxisMeters(rowIndex, northingDigits, tetradIndex % 5),
-    });
-    return {
-      lat: Number(lat.toFixed(6)),
-      lng: Number(lng.toFixed(6)),
-      accuracyM: Math.ceil(sizeM / Math.SQRT2),
-    };
+    const { sizeM, column, row } = suffix ? getSubsquare(suffix) : { sizeM: digitSizeM, column: 0, row: 0 };
+    const getAxisMeters = (squareIndex: number, digits: string, subsquareIndex: number) =>
+      squareIndex * SQUARE_SIZE_M + Number(digits) * digitSizeM + (subsquareIndex + 0.5) * sizeM;
+    const easting = getAxisMeters(columnIndex, eastingDigits, column);
+    const northing = getAxisMeters(rowIndex, northingDigits, row);
+    return { ...unprojectPoint(grid, easting, northing), accuracyM: Math.ceil(sizeM / Math.SQRT2) };
   }
   return undefined;
+}
+
+/** An all-figure reference names no grid. Returns its position in each grid whose area holds it. */
+export function listAllFigureReadings(easting: number, northing: number) {
+  return GRIDS.map((grid) => ({
+    grid,
+    position: unprojectPoint(
+      grid,
+      easting - grid.origin.easting + 0.5,
+      northing - grid.origin.northing + 0.5,
+    ),
+  })).filter(({ grid, position }) => findGrid(position) === grid);
 }

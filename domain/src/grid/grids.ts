@@ -5,11 +5,13 @@ type LngLat = readonly [lng: number, lat: number];
 
 export interface Grid {
   /** iRecord's name for the spatial reference system. */
-  system: 'OSGB' | 'OSIE';
+  system: 'OSGB' | 'OSIE' | 'utm30ed50';
   name: string;
   projection: Converter;
   /** The letters of the 100 km squares: rows from the south, columns from the west. */
   squares: string[][];
+  /** The all-figure easting and northing of the south-west corner of `squares`, where `projection` gives 0, 0. */
+  origin: { easting: number; northing: number };
   /** A convex, counterclockwise polygon whose edges lie at sea. */
   boundary: readonly LngLat[];
 }
@@ -26,6 +28,7 @@ const IRISH_GRID: Grid = {
       '+towgs84=482.53,-130.596,564.557,-1.042,-0.214,-0.631,8.15 +units=m',
   ),
   squares: parseSquares(['A B C D', 'F G H J', 'L M N O', 'Q R S T', 'V W X Y']),
+  origin: { easting: 0, northing: 0 },
   // prettier-ignore
   boundary: [[-11, 51], [-6.4, 51], [-5.2, 53.5], [-5.25, 54.6], [-5.95, 55.27], [-6.3, 55.45], [-7, 55.55], [-11, 55.55]],
 };
@@ -52,12 +55,26 @@ const NATIONAL_GRID: Grid = {
     'SQ SR SS ST SU TQ TR',
     'SV SW SX SY SZ TV TW',
   ]),
+  origin: { easting: 0, northing: 0 },
   // prettier-ignore
   boundary: [[-9, 49.8], [-1, 49.9], [1.3, 50.8], [2.2, 51.9], [2.2, 53], [0, 61.1], [-4, 61.1], [-9, 58.5]],
 };
 
+/** UTM zone 30 on the ED50 datum, with the datum shift that iRecord applies. */
+const CHANNEL_ISLANDS_GRID: Grid = {
+  system: 'utm30ed50',
+  name: 'Channel Islands grid',
+  projection: proj4(
+    '+proj=tmerc +lat_0=0 +lon_0=-3 +k=0.9996 +x_0=0 +y_0=-5400000 +ellps=intl +towgs84=-87,-98,-121 +units=m',
+  ),
+  squares: parseSquares(['WA', 'WV']),
+  origin: { easting: 500_000, northing: 5_400_000 },
+  // prettier-ignore
+  boundary: [[-2.3, 48.88], [-1.95, 48.88], [-1.85, 49.3], [-2.08, 49.8], [-2.5, 49.8], [-2.9, 49.45]],
+};
+
 /** Ireland comes first because it also has in-range National Grid coordinates. */
-export const GRIDS = [IRISH_GRID, NATIONAL_GRID];
+export const GRIDS = [IRISH_GRID, NATIONAL_GRID, CHANNEL_ISLANDS_GRID];
 
 export function findGrid({ lat, lng }: Coordinates): Grid | undefined {
   return GRIDS.find(({ boundary }) =>

@@ -1,3 +1,3 @@
-export { findEnclosingSquare, toGridReference, type GridReference } from './gridReference.ts';
+export { toGridReference, type GridReference } from './gridReference.ts';
 export { getGridSquares, type GridSquare } from './gridSquares.ts';
 export { parsePosition } from './parsePosition.ts';

@@ -9,8 +9,8 @@ export interface Bounds {
 
 export const UK_BOUNDS: Bounds = { south: 49.9, west: -8.2, north: 60.8, east: 1.8 };
 
-/** About 30 m. Anything wider splits into several markers at the closest zoom level. */
-const MAX_COINCIDENT_SPAN_DEGREES = 0.0003;
+/** About 20 m. Anything wider splits into several markers at the closest zoom level. */
+const MAX_COINCIDENT_SPAN_DEGREES = 0.0002;
 /** About 2 km. */
 const VICINITY_RADIUS_DEGREES = 0.02;
 

@@ -1,1 +1,2 @@
 export * from './bounds.ts';
+export * from './scale.ts';

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { Position } from '../location/index.ts';
+import { coordinatesSchema } from '../observation/index.ts';
 
 /** EXIF or XMP tags by name, with GPS coordinates in decimal degrees or as XMP's text. */
 export type ExifTags = Readonly<Record<string, unknown>>;
@@ -73,20 +74,19 @@ export function parseExifTime(tags: ExifTags, now: Date): CaptureTime | undefine
 }
 
 /** iOS reports unsigned degrees and Android signed ones; both give the hemisphere in `reference`. */
-function parseDegrees(value: unknown, reference: unknown, limit: number): number | undefined {
+function parseDegrees(value: unknown, reference: unknown): number {
   const [, degrees, minutes = 0, seconds = 0, hemisphere = reference] =
     matchTag(value, COORDINATE_PATTERN) ?? [];
   const angle =
     typeof value === 'number' ? value : Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
-  if (!(Math.abs(angle) <= limit)) return undefined;
   return matchTag(hemisphere, /^\s*[SW]/i) ? 0 - Math.abs(angle) : angle;
 }
 
 export function parseExifPosition(tags: ExifTags): Position | undefined {
-  const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef, 90);
-  const lng = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef, 180);
+  const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef);
+  const lng = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef);
   // (0, 0) is written by a camera with no fix, and by Android when it redacts the position.
-  if (lat === undefined || lng === undefined || (lat === 0 && lng === 0)) return undefined;
+  if (!coordinatesSchema.safeParse({ lat, lng }).success || (lat === 0 && lng === 0)) return undefined;
 
   const accuracyM = tags.GPSHPositioningError;
   return typeof accuracyM === 'number' && accuracyM > 0 && Number.isFinite(accuracyM)

@@ -1,8 +1,8 @@
 import { parsePosition } from '@leafmark/domain/grid';
 import type { Position } from '@leafmark/domain/location';
-import { getViewBounds } from '@leafmark/domain/map';
+import { getStreetBounds, getViewBounds } from '@leafmark/domain/map';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { radii, spacing, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
@@ -16,6 +16,8 @@ import { Fact } from './Fact';
 import { describePosition } from './labels';
 
 const NO_PIN_TEXT = { title: 'No pin yet', detail: 'Zoom in, then tap where the tree stands.' };
+/** Wide enough to show a town or the coast beside a doubtful position. */
+const WARNING_VIEW_RADIUS_M = 60_000;
 
 interface PinEditorSheetProps {
   initialPosition?: Position;
@@ -29,13 +31,13 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
   const [bounds, setBounds] = useState(() => getViewBounds(initialPosition ? [initialPosition] : []));
   const [movedPosition, setMovedPosition] = useState<Position>();
   const [entry, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
-  const [locationError, setLocationError] = useState<string>();
+  const [alertText, setAlertText] = useState<string>();
   const position = movedPosition ?? initialPosition;
 
   function movePin(nextPosition: Position): void {
     setMovedPosition(nextPosition);
     setEntry({ text: '' });
-    setLocationError(undefined);
+    setAlertText(undefined);
   }
 
   function movePinAndMap(nextPosition: Position): void {
@@ -43,13 +45,21 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
     setBounds(getViewBounds([nextPosition]));
   }
 
-  const { isLocating, locateUser, cancelLocating } = useLocateUser(movePinAndMap, setLocationError);
+  const { isLocating, locateUser, cancelLocating } = useLocateUser(movePinAndMap, setAlertText);
 
+  /** Returns the position if it can be used without the user checking it. */
   function applyTypedPosition(): Position | undefined {
-    const parsed = parsePosition(entry.text);
-    if (parsed.position) movePinAndMap(parsed.position);
-    else setEntry({ ...entry, error: parsed.error });
-    return parsed.position;
+    const { position: typedPosition, warning, error } = parsePosition(entry.text);
+    if (!typedPosition) {
+      setEntry({ ...entry, error });
+      return undefined;
+    }
+    movePinAndMap(typedPosition);
+    if (warning === undefined) return typedPosition;
+    Keyboard.dismiss();
+    setAlertText(warning);
+    setBounds(getStreetBounds({ ...typedPosition, accuracyM: WARNING_VIEW_RADIUS_M }));
+    return undefined;
   }
 
   function confirmPosition(): void {
@@ -81,9 +91,9 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
         <View aria-live="polite">
           <Fact icon="map-marker-outline" {...(position ? describePosition(position) : NO_PIN_TEXT)} />
         </View>
-        {locationError !== undefined && (
+        {alertText !== undefined && (
           <Text role="alert" variant="caption" color="error">
-            {locationError}
+            {alertText}
           </Text>
         )}
         <TextField

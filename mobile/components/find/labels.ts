@@ -1,8 +1,7 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import type { Find, LocatedFind } from '@leafmark/domain/finds';
+import type { Find } from '@leafmark/domain/finds';
 import { toGridReference } from '@leafmark/domain/grid';
-
-const ROUNDED_DIGIT_COUNT = 2;
+import { KM1_DECIMAL_COUNT, toReportedPosition, type SourcedPosition } from '@leafmark/domain/location';
 
 export const UNKNOWN_DATE_LABEL = 'Date unknown';
 
@@ -20,19 +19,21 @@ export function formatFindCount(count: number): string {
   return count === 1 ? '1 find' : `${count} finds`;
 }
 
+function formatAccuracy(accuracyM: number): string {
+  return accuracyM >= 5000 ? `±${Math.ceil(accuracyM / 1000)}\u00a0km` : `±${Math.ceil(accuracyM)}\u00a0m`;
+}
+
 /** `title` is the grid reference, or the coordinates outside Britain and Ireland. */
-export function describePosition(
-  position: Pick<LocatedFind, 'lat' | 'lng' | 'accuracyM' | 'positionSource'>,
-) {
+export function describePosition(position: SourcedPosition) {
   const { lat, lng, accuracyM, positionSource } = position;
   const isRounded = positionSource === 'rounded';
-  const gridReference = toGridReference(position, isRounded ? ROUNDED_DIGIT_COUNT : undefined);
+  const gridReference = toGridReference(toReportedPosition(position));
   const coordinates = [lat, lng]
-    .map((degrees) => degrees.toFixed(isRounded ? ROUNDED_DIGIT_COUNT : 5))
+    .map((degrees) => degrees.toFixed(isRounded ? KM1_DECIMAL_COUNT : 5))
     .join(', ');
 
   const details = gridReference ? [gridReference.name, coordinates] : ['Latitude, longitude'];
   if (isRounded) details.push('approximate');
-  else if (accuracyM !== undefined) details.push(`±${Math.ceil(accuracyM)}\u00a0m`);
+  else if (accuracyM !== undefined) details.push(formatAccuracy(accuracyM));
   return { title: gridReference?.text ?? coordinates, detail: details.join(' · ') };
 }

@@ -1,9 +1,10 @@
 import { KM1_ACCURACY_STEP_M } from '@leafmark/domain/api';
+import { KM1_DECIMAL_COUNT } from '@leafmark/domain/location';
 import type { OccurrenceRow } from '../db/occurrences.ts';
 
 /** The longest degree on the WGS 84 ellipsoid, so the radius is never understated. */
 const MAX_METERS_PER_DEGREE = 111_700;
-const MAX_ROUNDING_ERROR_DEGREES = 0.005;
+const MAX_ROUNDING_ERROR_DEGREES = 0.5 / 10 ** KM1_DECIMAL_COUNT;
 /** Darwin Core's suggested radius for a GPS fix with no recorded accuracy. */
 const DEFAULT_ACCURACY_M = 30;
 
