@@ -84,6 +84,18 @@ describe('two accounts on one device', () => {
       [{ id: sharedId }],
     ]);
   });
+
+  it('still sends the removal of a pin after the Finds were removed at sign-out', async () => {
+    const app = await launchSignedInApp();
+    const findId = await app.shareFind();
+    app.device.setOnline(false);
+    await app.runAndSync(editFind(findId, { position: null }));
+    await app.runAndSync(signOut({ keepFinds: false }));
+    expect(app.getFinds()).toEqual([]);
+    app.device.setOnline(true);
+    await app.signIn();
+    expect(app.server.getFinds(EMAIL).map(({ lat }) => lat)).toEqual([undefined]);
+  });
 });
 
 describe('a restored backup', () => {

@@ -1,4 +1,4 @@
-import { removeLocalCopy, setRecord } from '@leafmark/domain/sync';
+import { hasOutdatedPosition, removeLocalCopy, setRecord } from '@leafmark/domain/sync';
 import { updateProfile } from '../account/profileUpdates';
 import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
@@ -31,7 +31,8 @@ export function signOut({ keepFinds }: { keepFinds: boolean }): SharingThunk {
     await dispatch(
       updateStoredRecords([...getState().finds.storedRecords.keys()], (records) => {
         const owned = records.find(({ sync }) => sync.ownerId === userId);
-        return owned ? setRecord(records, removeLocalCopy(owned)) : records;
+        // A changed pin can only be sent with its Find, which stays hidden until then.
+        return owned && !hasOutdatedPosition(owned) ? setRecord(records, removeLocalCopy(owned)) : records;
       }),
     );
     await dispatch(removeOrphanPhotos());
