@@ -12,6 +12,7 @@ import {
 import { SPECIES } from '@leafmark/domain/catalogue';
 import * as z from 'zod/mini';
 import { ApiError, ConflictError } from './apiError';
+import { getRetryAfterMs } from './getRetryAfterMs';
 import { runWithTimeout, TimeoutError } from './runWithTimeout';
 import type { ApiClient } from './storeServices';
 
@@ -64,7 +65,7 @@ async function readError(response: Response): Promise<ApiError> {
   const { status } = response;
   const reply = await parseReply(response, z.union([conflictReplySchema, errorReplySchema]));
   if (reply && 'current' in reply) return new ConflictError(reply.current);
-  const retryAfterMs = Number(response.headers.get('retry-after')) * 1000 || undefined;
+  const retryAfterMs = getRetryAfterMs(response);
   return new ApiError(reply?.error.code ?? 'invalid_reply', reply?.error.message ?? `HTTP status ${status}`, {
     status,
     retryAfterMs,

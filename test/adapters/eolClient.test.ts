@@ -1,5 +1,5 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createEolClient } from '../../mobile/services/encyclopedia/eolClient.ts';
 import { createEolImage, startEolServer } from '../fakes/eolServer.ts';
 
@@ -57,8 +57,20 @@ it('searches with a plain name for a hybrid that has no page id', async () => {
   expect(server.state.queries).toEqual(['Tilia europaea']);
 });
 
-it('rejects on a 503 with an HTML body', async () => {
+it('decodes HTML entities in a credit', async () => {
+  const images = [createEolImage({ rightsHolder: '<a href="#">Parks &amp; Gardens Caf&eacute;</a>' })];
+  const { client } = await startClient([{ id: 1, name: 'Quercus robur', images }]);
+  expect(await client.getPhotos(oak)).toMatchObject([{ credit: 'Parks & Gardens Café' }]);
+});
+
+it('rejects on a 503, and sends nothing more until its Retry-After has passed', async () => {
   const { server, client } = await startClient([createPage(1, 'Quercus robur')]);
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
   server.state.isUnavailable = true;
-  await expect(client.getPhotos(oak)).rejects.toThrow('status 503');
+  await expect(client.getPhotos(oak)).rejects.toThrow(/pages.*status 503/);
+  server.state.isUnavailable = false;
+  await expect(client.getPhotos(oak)).rejects.toThrow('Retry-After');
+  vi.advanceTimersByTime(5000);
+  expect(await client.getPhotos(oak)).toHaveLength(1);
 });

@@ -164,7 +164,7 @@ test('encyclopedia photographs appear with their credit, and a failure is silent
   await expect(page.getByRole('dialog').locator('img').first()).toHaveJSProperty('naturalWidth', 580);
 
   eol.state.isUnavailable = true;
-  await Promise.all([page.waitForResponse(/api\/search/), page.reload()]);
+  await Promise.all([page.waitForResponse(/api\/pages/), page.reload()]);
   await expect(page.getByText('How to be sure')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Photographs' })).toBeHidden();
   await expect(page.getByRole('alert')).toBeHidden();

@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { runWithTimeout } from '../runWithTimeout';
 import type { Encyclopedia, SpeciesPhoto } from './types';
 
 const MAX_CACHED_SPECIES = 60;
+const DOWNLOAD_TIMEOUT_MS = 20_000;
 
 const getCacheRoot = () => new Directory(Paths.cache, 'encyclopedia-v1');
 const getManifest = (directory: Directory) => new File(directory, 'photos.json');
@@ -31,7 +33,7 @@ async function writePhotos(directory: Directory, photos: SpeciesPhoto[]): Promis
   const downloads = await Promise.allSettled(
     photos.map(async (photo, index) => {
       const fileName = `${index}.jpg`;
-      await File.downloadFileAsync(photo.uri, new File(directory, fileName), { idempotent: true });
+      await runWithTimeout(DOWNLOAD_TIMEOUT_MS, () => File.downloadFileAsync(photo.uri, new File(directory, fileName), { idempotent: true }));
       return { ...photo, uri: fileName };
     }),
   );

@@ -1,10 +1,15 @@
 import type { Species } from '@leafmark/domain/catalogue';
 import { splitSearchWords } from '@leafmark/domain/text';
+import { getRetryAfterMs } from '../getRetryAfterMs';
 import { runWithTimeout } from '../runWithTimeout';
 import { pageReplySchema, parsePhoto, searchReplySchema } from './eolReplies';
 import type { Encyclopedia, SpeciesPhoto } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** A browser hides `Retry-After` from other origins. */
+const DEFAULT_RETRY_AFTER_MS = 5000;
+/** Single pages fail with status 500 while the rest of the API works. */
+const ABSENT_PAGE_STATUSES = [404, 500];
 const MAX_PHOTO_COUNT = 6;
 const MAX_SEARCH_PAGE_COUNT = 3;
 // The `licenses` parameter is broken on the server, so spare images are requested and filtered here.
@@ -22,18 +27,24 @@ function isNameOf(species: Species, nameWords: string[]): boolean {
 
 /** A client of the Encyclopedia of Life's classic API. */
 export function createEolClient(baseUrl: string): Encyclopedia {
-  function fetchJson(path: string): Promise<unknown> {
+  let retryTimeMs = 0;
+
+  /** Gives `undefined` for a status in `absentStatuses`. Sends nothing until the last `Retry-After` has passed. */
+  function fetchJson(path: string, absentStatuses: readonly number[] = []): Promise<unknown> {
     return runWithTimeout<unknown>(REQUEST_TIMEOUT_MS, async (signal) => {
+      if (Date.now() < retryTimeMs) throw new Error(`GET ${path} was not sent before Retry-After`);
       const response = await fetch(baseUrl + path, { signal });
-      if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
-      return response.json();
+      if (response.ok) return response.json();
+      if (absentStatuses.includes(response.status)) return undefined;
+      retryTimeMs = Date.now() + (getRetryAfterMs(response) ?? DEFAULT_RETRY_AFTER_MS);
+      throw new Error(`GET ${path} returned status ${response.status}`);
     });
   }
 
   async function fetchPagePhotos(species: Species, pageId: number): Promise<SpeciesPhoto[]> {
-    const { taxonConcept } = pageReplySchema.parse(
-      await fetchJson(`/api/pages/1.0/${pageId}.json?${PAGE_QUERY}`),
-    );
+    const reply = await fetchJson(`/api/pages/1.0/${pageId}.json?${PAGE_QUERY}`, ABSENT_PAGE_STATUSES);
+    if (reply === undefined) return [];
+    const { taxonConcept } = pageReplySchema.parse(reply);
     // Page ids get reassigned. The words after the binomial are its author.
     if (!isNameOf(species, splitSearchWords(taxonConcept.scientificName).slice(0, 2))) return [];
     return (taxonConcept.dataObjects ?? [])
@@ -43,8 +54,7 @@ export function createEolClient(baseUrl: string): Encyclopedia {
 
   async function fetchFirstPhotos(species: Species, pageIds: number[]): Promise<SpeciesPhoto[]> {
     for (const pageId of pageIds) {
-      // Single pages fail with status 500 while the rest of the API works.
-      const photos = await fetchPagePhotos(species, pageId).catch(() => []);
+      const photos = await fetchPagePhotos(species, pageId);
       if (photos.length > 0) return photos;
     }
     return [];

@@ -1,3 +1,4 @@
+import { decode as decodeEntities } from 'html-entities';
 import * as z from 'zod/mini';
 import type { SpeciesPhoto } from './types';
 
@@ -35,7 +36,7 @@ function getCredit({ rightsHolder, agents }: DataObject): string | undefined {
   const agentNames = CREDITED_ROLES.map((role) => agents?.find((agent) => agent.role === role)?.full_name);
   // An unknown rights holder is sent as a phrase that ends in "without owner". Names can hold HTML links.
   return [rightsHolder, ...agentNames]
-    .map((name) => name?.replace(/<[^>]*>/g, '').trim())
+    .map((name) => decodeEntities(name?.replace(/<[^>]*>/g, '')).trim())
     .find((name) => name && !name.includes('without owner'));
 }
 
