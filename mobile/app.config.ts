@@ -46,6 +46,8 @@ const config: ExpoConfig = {
     themeColor: BRAND_BACKGROUND,
   },
   plugins: [
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

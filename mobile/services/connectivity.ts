@@ -5,6 +5,8 @@ import type { Connectivity } from './storeServices';
 export function createConnectivity(): Connectivity {
   // The default probe polls a Google host. Our own requests show whether the server is reachable.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no network change that happens while the app is in the background.
+  onForeground(() => void NetInfo.refresh());
   let isOnline = true;
 
   return {
