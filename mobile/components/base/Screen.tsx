@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import woodland from '../../assets/brand/woodland.webp';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { colors, sizes } from '../../styles/tokens';
@@ -24,14 +24,18 @@ function FocusedStatusBar({ style }: { style: 'light' | 'dark' }) {
 export function Screen({ title, headerActions, background = 'plain', children }: ScreenProps) {
   const isLight = background === 'plain' || background === 'map';
   const { headerTop } = useScreenLayout();
+  const { height } = useWindowDimensions();
+  const backgroundStyle = isLight ? styles.light : styles.dark;
   return (
-    <View role="main" style={[styles.fill, isLight ? styles.light : styles.dark]}>
+    <View role="main" style={[styles.fill, backgroundStyle]}>
       <FocusedStatusBar style={isLight ? 'dark' : 'light'} />
       {background === 'woodland' && (
         <Image source={woodland} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
-      {background === 'plain' && (
-        <View style={[styles.statusBarCover, styles.light, { height: headerTop + sizes.header / 2 }]} />
+      {(background === 'plain' || background === 'woodland') && (
+        <View style={[styles.statusBarCover, backgroundStyle, { height: headerTop + sizes.header / 2 }]}>
+          {background === 'woodland' && <Image source={woodland} accessibilityLabel="" style={{ height }} />}
+        </View>
       )}
       <Header title={title} actions={headerActions} />
       <View style={styles.fill}>{children}</View>
@@ -41,7 +45,7 @@ export function Screen({ title, headerActions, background = 'plain', children }:
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  statusBarCover: { position: 'absolute', zIndex: 1, width: '100%' },
+  statusBarCover: { position: 'absolute', zIndex: 1, width: '100%', overflow: 'hidden' },
   light: { backgroundColor: colors.background },
   dark: { backgroundColor: colors.backgroundDark },
 });
