@@ -6,6 +6,7 @@ import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { RecognizerHost } from './components/app/RecognizerHost';
 import { StartupGate } from './components/app/StartupGate';
 import { ToastHost } from './components/app/ToastHost';
+import { SecondTapBlocker } from './components/base/SecondTapBlocker';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
@@ -28,6 +29,7 @@ export function createApp(services: Services): ComponentType {
               </ErrorBoundary>
               <RecognizerHost />
             </StartupGate>
+            <SecondTapBlocker />
           </SafeAreaProvider>
         </Provider>
       </ServicesContext>

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface FilterChipProps {

@@ -10,14 +10,24 @@ interface IconButtonProps {
   /** `glass` floats over a map or picture, `dark` over the camera. */
   variant?: 'tinted' | 'plain' | 'glass' | 'dark';
   disabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'tinted', disabled, style }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'tinted',
+  disabled,
+  isRepeatable,
+  style,
+}: IconButtonProps) {
   return (
     <SpringPressable
       aria-label={label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
     >

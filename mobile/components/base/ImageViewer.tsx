@@ -7,6 +7,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { colors, sizes, spacing } from '../../styles/tokens';
 import { GlassCard } from './GlassCard';
 import { IconButton } from './IconButton';
+import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 const MAX_SCALE = 4;
@@ -57,6 +58,7 @@ export function ImageViewer({ source, title, onClose, children }: ImageViewerPro
           {children}
         </GlassCard>
       </GestureHandlerRootView>
+      <SecondTapBlocker />
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, surfaces } from '../../styles/tokens';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 
 interface ListRowProps extends Omit<PressableProps, 'style' | 'children'> {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
+import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -52,6 +54,7 @@ export function Sheet({ title, onClose, layout = 'scroll', children }: SheetProp
           )}
         </View>
       </KeyboardAvoidingView>
+      <SecondTapBlocker />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Animated, Pressable } from 'react-native';
+import { Animated } from 'react-native';
+import { Pressable } from './Pressable';
 import { PRESSED_SCALE, type SpringPressableProps } from './springPressableProps';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);

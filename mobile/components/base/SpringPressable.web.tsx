@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Pressable } from './Pressable';
 import { PRESSED_SCALE, type SpringPressableProps } from './springPressableProps';
 
 /** On web, Animated would render through React on every frame; a CSS transition runs on the compositor. */

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface SwitchRowProps {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { PressableProps } from './Pressable';
 
 export const PRESSED_SCALE = 0.96;
 

@@ -24,9 +24,14 @@ export function SpeciesPhotos({ species }: { species: Species }) {
     // A photograph is added once it has loaded, so that one that hangs leaves no empty box.
     async function addPhoto(photo: SpeciesPhoto): Promise<void> {
       if (photo.uri.startsWith('file:') || (await Image.prefetch(photo.uri)))
-        setPhotos((current) => (current.some(({ uri }) => uri === photo.uri) ? current : [...current, photo]));
+        setPhotos((current) =>
+          current.some(({ uri }) => uri === photo.uri) ? current : [...current, photo],
+        );
     }
-    encyclopedia.getPhotos(species).then((found) => Promise.all(found.map(addPhoto))).catch(() => {});
+    encyclopedia
+      .getPhotos(species)
+      .then((found) => Promise.all(found.map(addPhoto)))
+      .catch(() => {});
   }, [encyclopedia, species]);
 
   if (photos.length === 0) return null;

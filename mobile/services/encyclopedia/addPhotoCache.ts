@@ -33,7 +33,9 @@ async function writePhotos(directory: Directory, photos: SpeciesPhoto[]): Promis
   const downloads = await Promise.allSettled(
     photos.map(async (photo, index) => {
       const fileName = `${index}.jpg`;
-      await runWithTimeout(DOWNLOAD_TIMEOUT_MS, () => File.downloadFileAsync(photo.uri, new File(directory, fileName), { idempotent: true }));
+      await runWithTimeout(DOWNLOAD_TIMEOUT_MS, () =>
+        File.downloadFileAsync(photo.uri, new File(directory, fileName), { idempotent: true }),
+      );
       return { ...photo, uri: fileName };
     }),
   );

@@ -1,0 +1,48 @@
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const BLOCK_DURATION_MS = 400;
+const BLOCK_SIZE = 48;
+
+type TapPoint = { pageX: number; pageY: number };
+
+let blockedPoint: TapPoint | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+const listeners = new Set<() => void>();
+
+function setBlockedPoint(point: TapPoint | undefined): void {
+  blockedPoint = point;
+  listeners.forEach((listener) => listener());
+}
+
+function addListener(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Stops the second tap of a double tap from acting on whatever the first has put under the finger. */
+export function blockSecondTap({ pageX, pageY }: Partial<TapPoint> = {}): void {
+  // A press by keyboard or screen reader has no position.
+  if (!pageX || !pageY) return;
+  clearTimeout(timer);
+  timer = setTimeout(() => setBlockedPoint(undefined), BLOCK_DURATION_MS);
+  setBlockedPoint({ pageX, pageY });
+}
+
+/** Must be the last child of the app's root and of each Modal, which is a separate layer. */
+export function SecondTapBlocker() {
+  const point = useSyncExternalStore(addListener, () => blockedPoint);
+  return (
+    point && <View collapsable={false} style={[styles.blocker, { left: point.pageX, top: point.pageY }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  blocker: {
+    position: 'absolute',
+    zIndex: 10_000,
+    width: BLOCK_SIZE,
+    height: BLOCK_SIZE,
+    margin: -BLOCK_SIZE / 2,
+  },
+});
