@@ -23,6 +23,7 @@ const otherScreens = (
     'TreeKey',
     'Compare',
     'MonthlyTrees',
+    'Album',
     'Settings',
     'SignIn',
     'About',

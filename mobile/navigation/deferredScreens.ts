@@ -29,6 +29,8 @@ export const SCREEN_LOADERS = {
   MonthlyTreesScreen: () =>
     (require('../screens/MonthlyTreesScreen') as typeof import('../screens/MonthlyTreesScreen'))
       .MonthlyTreesScreen,
+  AlbumScreen: () =>
+    (require('../screens/AlbumScreen') as typeof import('../screens/AlbumScreen')).AlbumScreen,
   SettingsScreen: () =>
     (require('../screens/SettingsScreen') as typeof import('../screens/SettingsScreen')).SettingsScreen,
   SignInScreen: () =>

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<StackParamList> = {
       TreeKey: 'key',
       Compare: 'compare/:firstSpeciesId/:secondSpeciesId',
       MonthlyTrees: 'this-month',
+      Album: 'album',
       Settings: 'settings',
       SignIn: 'sign-in',
       About: 'about',

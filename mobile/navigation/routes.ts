@@ -22,6 +22,7 @@ export type StackParamList = {
   TreeKey: { findId?: string; questionId?: string; answerId?: string } | undefined;
   Compare: { firstSpeciesId: string; secondSpeciesId: string; findId?: string };
   MonthlyTrees: undefined;
+  Album: undefined;
   Settings: undefined;
   SignIn: undefined;
   About: undefined;

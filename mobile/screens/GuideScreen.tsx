@@ -16,13 +16,13 @@ import { PART_LABELS } from '../components/guide/labels';
 import { MonthlyTreesLink } from '../components/guide/MonthlyTreesLink';
 import { getTileColumnCount } from '../components/guide/SpeciesGrid';
 import { SpeciesList } from '../components/guide/SpeciesList';
-import { LeafKeyButton } from '../components/identify/LeafKeyButton';
+import { TreeKeyButton } from '../components/identify/TreeKeyButton';
 import { useFoundSpeciesIds } from '../hooks/useFoundSpeciesIds';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useStagedMatches } from '../hooks/useStagedMatches';
 import { spacing } from '../styles/tokens';
 
-const headerActions = <LeafKeyButton />;
+const headerActions = <TreeKeyButton />;
 const PART_OPTIONS = BROADLEAF_PARTS.map((value) => ({ value, label: PART_LABELS[value] }));
 
 export function GuideScreen() {

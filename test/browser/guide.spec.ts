@@ -1,4 +1,5 @@
 import { createEolImage, startEolServer } from '../fakes/eolServer.ts';
+import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { dragFingers, openTab, pressButton } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -128,6 +129,22 @@ test('"Look for this month" names a feature of the month, and drops a tree once 
   await page.goto('/this-month');
   await expect(trees).toHaveCount(4);
   await expect(trees.filter({ hasText: 'Hazel' })).toHaveCount(0);
+});
+
+test('the species count opens an album of found trees in colour and the rest as outlines', async ({
+  page,
+}) => {
+  await seedBrowserFinds(page, [{ speciesId: 'taxus-baccata' }, { speciesId: 'quercus-robur' }]);
+  await page.goto('/collection');
+  await pressButton(page, /^2 of 156 species/);
+
+  const tiles = page.getByTestId('species-tile');
+  await expect(tiles.nth(0)).toHaveAccessibleName('Found: English oak');
+  await expect(tiles.nth(1).locator('img')).toHaveCSS('filter', 'none');
+  await expect(tiles.nth(2)).toHaveAccessibleName('Not found yet: Alder');
+  await expect(tiles.nth(2).locator('img')).toHaveCSS('filter', /^url/);
+  await tiles.nth(2).click();
+  await expect(page.locator('img[src*="alnus-glutinosa/tree."]')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a search with no match offers the whole guide again', async ({ page }) => {

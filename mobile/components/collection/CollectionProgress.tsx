@@ -1,20 +1,24 @@
 import { SPECIES } from '@leafmark/domain/catalogue';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUnreadableFindCount } from '../../store';
 import { radii, spacing, surfaces } from '../../styles/tokens';
 import { BackupReminder } from '../backup/BackupReminder';
+import { Icon } from '../base/Icon';
 import { Notice } from '../base/Notice';
 import { ProgressBar } from '../base/ProgressBar';
 import { Row } from '../base/Row';
+import { SpringPressable } from '../base/SpringPressable';
 import { Text } from '../base/Text';
 import { formatFindCount } from '../find/labels';
 
 export function CollectionProgress({ speciesCount, findCount }: { speciesCount: number; findCount: number }) {
+  const navigation = useNavigation();
   const unreadableCount = useAppSelector(selectUnreadableFindCount);
   return (
     <>
-      <View accessible style={styles.card}>
+      <SpringPressable onPress={() => navigation.navigate('Album')} style={styles.card}>
         <Row style={styles.totals}>
           <Text variant="subtitle">{`${speciesCount} of ${SPECIES.length} species`}</Text>
           <Text variant="label" color="textMuted">
@@ -22,7 +26,13 @@ export function CollectionProgress({ speciesCount, findCount }: { speciesCount: 
           </Text>
         </Row>
         <ProgressBar fraction={speciesCount / SPECIES.length} />
-      </View>
+        <View style={styles.link}>
+          <Text variant="chip" color="primaryDark">
+            Open your album
+          </Text>
+          <Icon name="chevron-right" size={16} />
+        </View>
+      </SpringPressable>
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
@@ -40,8 +50,9 @@ const styles = StyleSheet.create({
     ...surfaces.tinted,
     gap: spacing.sm,
     padding: spacing.md,
-    paddingTop: spacing.ms,
+    paddingVertical: spacing.ms,
     borderRadius: radii.card,
   },
+  link: { flexDirection: 'row', alignItems: 'center' },
   totals: { alignItems: 'baseline', justifyContent: 'space-between' },
 });

@@ -28,6 +28,7 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
   const slideSize = { width, height: Math.min(width, sizes.sheetWidth) };
+  const note = getGuideEntry(species.id).partNotes[part];
 
   const openViewer = () => setIsViewerOpen(true);
   const describePlate = (platePart: SpeciesPart) =>
@@ -76,7 +77,7 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
       <View style={styles.captionRow}>
         <View aria-live="polite" style={styles.caption}>
           {part === 'petiole' && <Text variant="label">Winter twig, buds and leaf stalk</Text>}
-          <Text variant="note">{getGuideEntry(species.id).partNotes[part]}</Text>
+          {note !== undefined && <Text variant="note">{note}</Text>}
           <Text variant="caption" color="eyebrow">
             {PLATE_CREDIT}
           </Text>

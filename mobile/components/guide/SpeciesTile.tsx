@@ -1,7 +1,8 @@
 import { getEquivalentPart, type Species } from '@leafmark/domain/catalogue';
 import { memo, type ComponentProps, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
+import { Pressable } from '../base/Pressable';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
 import { PoisonMark } from './PoisonMark';

@@ -1,1 +1,0 @@
-export { TreeKeyButton as LeafKeyButton } from './TreeKeyButton';
