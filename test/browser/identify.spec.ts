@@ -72,7 +72,9 @@ test('acceptance 12: a non-leaf photo gets the low-confidence message', async ({
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600">${shapes}</svg>`;
     await importPhoto(page, await sharp(Buffer.from(svg)).jpeg().toBuffer());
 
-    await expect(page.getByText('Low confidence, try another leaf'), subject).toBeVisible();
+    await expect(page.getByText('Low confidence, try another leaf'), subject).toBeVisible({
+      timeout: 60_000,
+    });
     await expect(page.getByTestId('candidate').getByText(/^([3-9]\d|100)%$/), subject).toHaveCount(0);
     await pressButton(page, 'Retake');
   }

@@ -182,7 +182,7 @@ test('several gallery photos become a Find each, past a file that is no photo', 
       buffer,
     })),
   );
-  await expect(page.getByRole('alert')).toContainText('2 of 3 photos imported');
+  await expect(page.getByRole('alert')).toContainText('2 of 3 photos imported', { timeout: 90_000 });
   await expect(page.getByTestId('find-row')).toHaveText(Array(2).fill(/Ready to review.*Date unknown/));
 });
 

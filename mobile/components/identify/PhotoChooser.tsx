@@ -8,7 +8,6 @@ import { keepRecognitionPhoto, removeRecognitionPhoto, selectRecognitionPhotos }
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
-import { TapGuard } from '../base/TapGuard';
 import { Text } from '../base/Text';
 
 interface PhotoOptionProps {
@@ -60,14 +59,11 @@ export function PhotoChooser({ find }: { find: Find }) {
             />
           ))}
         </View>
-        {/* A double tap would otherwise remove two photos. */}
-        <TapGuard key={photos.length}>
-          <IconButton
-            icon="trash-can-outline"
-            label="Remove the ticked photo"
-            onPress={() => runAction(() => dispatch(removeRecognitionPhoto(find.id, find.photoId)))}
-          />
-        </TapGuard>
+        <IconButton
+          icon="trash-can-outline"
+          label="Remove the ticked photo"
+          onPress={() => runAction(() => dispatch(removeRecognitionPhoto(find.id, find.photoId)))}
+        />
       </View>
       <Text variant="caption">Every photo counts towards the match. Your find keeps the ticked one.</Text>
     </View>
