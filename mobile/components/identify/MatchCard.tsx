@@ -1,9 +1,10 @@
 import type { Species } from '@leafmark/domain/catalogue';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
+import { Pressable } from '../base/Pressable';
 import { Row } from '../base/Row';
 import { Text } from '../base/Text';
 import { PoisonMark } from '../guide/PoisonMark';

@@ -1,6 +1,6 @@
 import { getPhotoName, type Find, type PhotoId } from '@leafmark/domain/finds';
 import { Image } from 'expo-image';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFindPhotoUri } from '../../hooks/useFindPhotoUri';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -8,6 +8,7 @@ import { keepRecognitionPhoto, removeRecognitionPhoto, selectRecognitionPhotos }
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
+import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
 
 interface PhotoOptionProps {

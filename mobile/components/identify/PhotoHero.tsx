@@ -1,11 +1,12 @@
 import type { Find } from '@leafmark/domain/finds';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFindPhotoUri } from '../../hooks/useFindPhotoUri';
 import { radii, surfaces } from '../../styles/tokens';
 import { ImageLabel } from '../base/ImageLabel';
 import { ImageViewer } from '../base/ImageViewer';
+import { Pressable } from '../base/Pressable';
 
 /** A Find's whole photo over a blurred copy of itself. A tap opens it full screen. */
 export function PhotoHero({ find, height }: { find: Find; height: number }) {
