@@ -49,5 +49,5 @@ it('keeps text that is typed while a save is in progress', async () => {
     await saving;
   });
 
-  expect(result.current).toMatchObject({ label: 'Gatepost', isDirty: true });
+  expect(result.current).toMatchObject({ texts: { label: 'Gatepost' }, isDirty: true });
 });

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { selectFindById, type RootState } from '../store';
 import { hideActionToast, showActionToast } from './showToast';
-import { useDeleteFind } from './useDeleteFind';
+import { useDeleteFinds } from './useDeleteFinds';
 
 /**
  * When Back leaves a new capture pending, says so and offers to discard it.
@@ -12,7 +12,7 @@ import { useDeleteFind } from './useDeleteFind';
 export function useKeptCaptureToast(findId: string, isNewCapture: boolean): () => void {
   const navigation = useNavigation();
   const store = useStore<RootState>();
-  const deleteFind = useDeleteFind();
+  const deleteFinds = useDeleteFinds();
   const isSuppressedRef = useRef(false);
 
   useEffect(() => {
@@ -25,10 +25,10 @@ export function useKeptCaptureToast(findId: string, isNewCapture: boolean): () =
         title: 'Kept for later',
         message: 'The photo is in your collection as a pending find.',
         actionLabel: 'Discard',
-        onAction: () => void deleteFind(findId, find.label ?? 'Pending'),
+        onAction: () => void deleteFinds([findId], `“${find.label ?? 'Pending'}”`),
       });
     });
-  }, [navigation, store, deleteFind, findId, isNewCapture]);
+  }, [navigation, store, deleteFinds, findId, isNewCapture]);
 
   return () => void (isSuppressedRef.current = true);
 }

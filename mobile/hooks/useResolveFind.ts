@@ -39,6 +39,12 @@ export function useResolveFind(findId: string) {
         openFindDetail();
         showToast('success', 'Saved to your collection', `Recorded as ${getSpecies(speciesId).commonName}.`);
       }),
+    chooseOtherName: (otherName: string) =>
+      runAction(async () => {
+        await dispatch(markUnidentified(findId, otherName));
+        openFindDetail();
+        showToast('success', 'Saved to your collection', `Recorded as “${otherName.trim()}”.`);
+      }),
     chooseNoMatch: () =>
       runAction(async () => {
         await dispatch(markUnidentified(findId));

@@ -19,6 +19,7 @@ const otherScreens = (
     'Results',
     'AddPhoto',
     'SpeciesDetail',
+    'FindPhoto',
     'Game',
     'TreeKey',
     'Compare',

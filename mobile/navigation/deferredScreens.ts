@@ -31,6 +31,8 @@ export const SCREEN_LOADERS = {
       .MonthlyTreesScreen,
   AlbumScreen: () =>
     (require('../screens/AlbumScreen') as typeof import('../screens/AlbumScreen')).AlbumScreen,
+  FindPhotoScreen: () =>
+    (require('../screens/FindPhotoScreen') as typeof import('../screens/FindPhotoScreen')).FindPhotoScreen,
   SettingsScreen: () =>
     (require('../screens/SettingsScreen') as typeof import('../screens/SettingsScreen')).SettingsScreen,
   SignInScreen: () =>

@@ -14,6 +14,7 @@ export const linking: LinkingOptions<StackParamList> = {
       AddPhoto: 'add-photo/:findId/:part',
       SpeciesDetail: 'species/:speciesId',
       FindDetail: 'find/:findId',
+      FindPhoto: 'photo/:findId',
       Game: 'play/:gameId',
       TreeKey: 'key',
       Compare: 'compare/:firstSpeciesId/:secondSpeciesId',

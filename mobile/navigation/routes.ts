@@ -17,6 +17,7 @@ export type StackParamList = {
   AddPhoto: { findId: string; part: KeyPart };
   SpeciesDetail: { speciesId: string; part?: string; findId?: string };
   FindDetail: { findId: string; isPlacingPin?: boolean };
+  FindPhoto: { findId: string };
   Game: { gameId: string; poolId?: string };
   /** `questionId` and `answerId` carry over an answer given on Results. */
   TreeKey: { findId?: string; questionId?: string; answerId?: string } | undefined;

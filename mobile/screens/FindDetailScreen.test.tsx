@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../test/renderApp';
 import { renderWithFinds } from '../test/renderWithFinds';
 
@@ -31,6 +31,8 @@ it('shares only after the notice is accepted, and without a pin that was just re
 
   await pressControl('Share for science');
   await pressControl('Agree and share');
+  await screen.findByText('Share this find?');
+  await act(async () => fireEvent.press(screen.getAllByLabelText('Share anyway').at(-1)));
   await screen.findByText('It will be shared once you’re signed in.');
   expect(readStoredRecords()).toMatchObject([{ sync: { shared: true } }]);
   expect(readStoredRecords()[0]).not.toHaveProperty('lat');

@@ -4,7 +4,7 @@ import { MissingFindScreen } from '../components/find/MissingFindScreen';
 import { FindEditor } from '../components/find/FindEditor';
 import { getFindName } from '../components/find/labels';
 import { AddPinSheet } from '../components/identify/AddPinSheet';
-import { useDeleteFind } from '../hooks/useDeleteFind';
+import { useDeleteFinds } from '../hooks/useDeleteFinds';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { useGoBack } from '../hooks/useGoBack';
 import { useAppSelector } from '../hooks/useStore';
@@ -13,7 +13,7 @@ import { selectFindById } from '../store';
 
 export function FindDetailScreen({ navigation, route }: StackScreenProps<'FindDetail'>) {
   const goBack = useGoBack();
-  const deleteFind = useDeleteFind();
+  const deleteFinds = useDeleteFinds();
   const { runAction } = useExclusiveAction();
   // Stays on display while the screen slides away.
   const [deletedFind, setDeletedFind] = useState<Find>();
@@ -23,7 +23,7 @@ export function FindDetailScreen({ navigation, route }: StackScreenProps<'FindDe
 
   const deleteAndLeave = async () => {
     setDeletedFind(find);
-    if (await deleteFind(find.id, getFindName(find))) goBack();
+    if (await deleteFinds([find.id], `“${getFindName(find)}”`)) goBack();
     else setDeletedFind(undefined);
   };
 

@@ -9,6 +9,7 @@ import { listPhotoCleanupJobs } from './recognition/extraPhotos';
 import { listDeviceRecognitionJobs, listServerRecognitionJobs } from './recognition/recognitionJobs';
 import { deviceStatusChanged } from './recognition/recognitionSlice';
 import { rootReducer } from './rootReducer';
+import { listDoubtCheckJobs } from './sharing/doubtChecks';
 import { listSyncJobs } from './sharing/syncJobs';
 import { createErasableStorage } from './storage/erasableStorage';
 import { reloadKeys } from './storage/hydration';
@@ -36,6 +37,7 @@ export function createStore(services: StoreServices) {
   startJobQueue(store, context, listDeviceRecognitionJobs);
   startJobQueue(store, context, listServerRecognitionJobs);
   startJobQueue(store, context, listPhotoCleanupJobs);
+  startJobQueue(store, context, listDoubtCheckJobs);
   startJobQueue(store, context, listSyncJobs);
   const retryJobs = () => {
     context.backoff.resetAll();

@@ -4,9 +4,9 @@ export { selectAccount, selectExpiredEmail, selectSettings } from './account/sel
 export { deleteAllData, exportBackup, restoreBackup } from './backups';
 export { describeError, StoreError } from './core/errors';
 export { createStore, type AppDispatch } from './createStore';
-export { addManualFind } from './finds/creation';
-export { deleteFind, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
-export { attachPosition, editFind, markUnidentified, replacePhoto } from './finds/editing';
+export { addManualFind, addSimilarTree, addVisit } from './finds/creation';
+export { deleteFind, deleteFinds, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
+export { attachPosition, editFind, editFinds, markUnidentified, replacePhoto, separateTree } from './finds/editing';
 export { openPhoto } from './finds/photos';
 export * from './finds/selectors';
 export { selectBestScore, selectBestScores, selectMissCounts } from './games/gameProgress';
@@ -25,6 +25,7 @@ export {
 export * from './recognition/selectors';
 export type { RootState } from './rootReducer';
 export { dismissUnconfirmedDeletion } from './sharing/deleteAllData';
+export { checkHeldFinds } from './sharing/doubtChecks';
 export { moveHiddenFinds } from './sharing/otherAccounts';
 export { refreshFinds, retrySharing } from './sharing/retry';
 export * from './sharing/selectors';

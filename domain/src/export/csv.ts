@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { Find } from '../finds/index.ts';
 import { toPercentage } from '../recognition/index.ts';
+import { getChoiceLabel, getTreeId } from '../trees/index.ts';
 import { toExportRecord, type ExportRecord } from './exportRecord.ts';
 
 /** Excel reads a CSV as UTF-8 only if it starts with this. */
@@ -16,8 +17,8 @@ function formatSpatialReference({ gridReference, position }: ExportRecord): stri
 }
 
 /** Columns that iRecord imports have its captions. Numbers stay numbers, so that they are not escaped. */
-const COLUMNS: Record<string, (record: ExportRecord) => string | number | undefined> = {
-  'Species or taxon name': ({ species }) => species?.uksiName ?? species?.scientificName,
+const COLUMNS: Record<string, (record: ExportRecord, recorderName?: string) => string | number | undefined> = {
+  'Species or taxon name': ({ find, species }) => species?.uksiName ?? species?.scientificName ?? find.otherName,
   'Common name': ({ species }) => species?.commonName,
   'Taxon Version Key': ({ species }) => species?.uksiTvk,
   Date: ({ date }) => date,
@@ -33,13 +34,20 @@ const COLUMNS: Record<string, (record: ExportRecord) => string | number | undefi
   Status: ({ find }) => find.status,
   'Confidence (%)': ({ find }) => find.confidence && toPercentage(find.confidence),
   'External record ID': ({ find }) => find.id,
-  // iRecord asks for both. The app holds neither, so the user fills them in.
-  'Site name': () => undefined,
-  Recorder: () => undefined,
+  'Site name': ({ find }) => find.site,
+  Recorder: (_record, recorderName) => recorderName,
+  'Scientific name in Leafmark': ({ species }) => species?.scientificName,
+  'Tree ID': ({ find }) => getTreeId(find),
+  'Girth (cm)': ({ find }) => find.girthCm,
+  'Height (m)': ({ find }) => find.heightM,
+  Condition: ({ find }) => getChoiceLabel(find, 'condition'),
+  Stage: ({ find }) => getChoiceLabel(find, 'stage'),
+  'Planted or wild': ({ find }) => getChoiceLabel(find, 'origin'),
+  Certainty: ({ find }) => getChoiceLabel(find, 'certainty'),
 };
 
-export function formatCsv(finds: readonly Find[]): string {
+export function formatCsv(finds: readonly Find[], recorderName?: string): string {
   const getters = Object.values(COLUMNS);
-  const rows = finds.map(toExportRecord).map((record) => getters.map((getValue) => getValue(record)));
+  const rows = finds.map(toExportRecord).map((record) => getters.map((getValue) => getValue(record, recorderName)));
   return `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PREFIX })}\r\n`;
 }

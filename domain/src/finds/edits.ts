@@ -16,6 +16,9 @@ import type { Recognition } from './recognitionState.ts';
 /** `null` clears a detail. */
 type TreeDetailsEdit = { [Key in keyof TreeDetails]: TreeDetails[Key] | null };
 
+/** `unlessDoubtful` holds the Find back until it is identified and has no doubts. `true` shares it despite any. */
+export type ShareChoice = boolean | 'unlessDoubtful';
+
 /** An omitted field is unchanged. */
 export interface FindEdit extends TreeDetailsEdit {
   /** `null` marks the Find unidentified. */
@@ -31,7 +34,7 @@ export interface FindEdit extends TreeDetailsEdit {
   date?: Pick<Find, 'createdAt' | 'utcOffsetMinutes'>;
   /** `null` removes the pin. */
   position?: Position | null;
-  shared?: boolean;
+  shared?: ShareChoice;
 }
 
 /** Messages for the user, by field. */

@@ -119,6 +119,9 @@ export function createCapturedFind(fields: NewFind, nowMs: number): Find {
   return { ...createFind(fields, nowMs), photoLocalUri: getPhotoName(fields.id) };
 }
 
-export function createManualFind(fields: NewFind, speciesId: string, nowMs: number): Find {
-  return { ...createFind(fields, nowMs), status: 'identified', speciesId, identificationMethod: 'manual' };
+/** An undefined `speciesId` gives an unidentified Find. */
+export function createManualFind(fields: NewFind, speciesId: string | undefined, nowMs: number): Find {
+  const find = createFind(fields, nowMs);
+  if (speciesId === undefined) return { ...find, status: 'unidentified' };
+  return { ...find, status: 'identified', speciesId, identificationMethod: 'manual' };
 }

@@ -7,6 +7,10 @@ const ORIGINS = ['planted', 'wild'] as const;
 const CERTAINTIES = ['certain', 'likely', 'uncertain'] as const;
 const IDENTIFICATION_METHODS = ['recognition', 'key', 'manual'] as const;
 
+/** Reasons to distrust a record. The region is Britain, Ireland, the Isle of Man and the Channel Islands. */
+export const DOUBTS = ['noPosition', 'atSea', 'outsideRegion', 'unsupportedByPhoto'] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
 export const scoreSchema = z.number().check(z.gte(0), z.lte(1));
 
 export const coordinatesSchema = z.object({

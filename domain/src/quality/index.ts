@@ -1,9 +1,9 @@
 import { toSharedPosition } from '../api/finds.ts';
 import type { Position } from '../location/index.ts';
+import type { Doubt } from '../observation/index.ts';
 import { classifyPosition } from './classifyPosition.ts';
 
-/** The region is Britain, Ireland, the Isle of Man and the Channel Islands. */
-export type Doubt = 'noPosition' | 'atSea' | 'outsideRegion' | 'unsupportedByPhoto';
+export type { Doubt };
 
 interface Observation extends Partial<Position> {
   /** The model's score for the chosen species: 0 if it was no candidate, absent without recognition. */

@@ -1,5 +1,6 @@
-import { extendHistory, type Find } from '../finds/index.ts';
+import { extendHistory, isSameField, type Find, type ShareChoice } from '../finds/index.ts';
 import type { LocationPrecision } from '../location/index.ts';
+import type { Doubt } from '../observation/index.ts';
 import { createEmptyRecord, getSyncState, isShareable, type FindRecord, type SyncRefusal } from './record.ts';
 
 function mayBePublished(record: FindRecord): boolean {
@@ -7,14 +8,37 @@ function mayBePublished(record: FindRecord): boolean {
   return Boolean(confirmed ?? (shared && unverified)) || getSyncState(record) !== 'local';
 }
 
+function getHeldDoubts(record: FindRecord, find: Find, choice: ShareChoice | undefined): Doubt[] | undefined {
+  const { find: previous, sync } = record;
+  if (typeof choice === 'boolean') return undefined;
+  if (choice && !sync.shared) return [];
+  if (!sync.heldDoubts) return undefined;
+  const isCheckValid =
+    previous && isSameField(previous, find, 'position') && isSameField(previous, find, 'identification');
+  return isCheckValid ? sync.heldDoubts : [];
+}
+
 /** Records the user's change to a Find or its share switch. Returns `record` itself if there is none. */
-export function applyLocalChange(record: FindRecord, find: Find, shared = record.sync.shared): FindRecord {
+export function applyLocalChange(record: FindRecord, find: Find, choice?: ShareChoice): FindRecord {
   const { sync } = record;
-  if (find === record.find && shared === sync.shared) return record;
+  const shared = Boolean(choice ?? sync.shared);
+  const heldDoubts = getHeldDoubts(record, find, choice);
+  if (find === record.find && shared === sync.shared && heldDoubts === sync.heldDoubts) return record;
   const edits = record.find && extendHistory(sync.edits, record.find, find);
-  const next = { ...record, find, sync: { ...sync, shared, edits, refusal: undefined } };
+  const next = { ...record, find, sync: { ...sync, shared, heldDoubts, edits, refusal: undefined } };
   if (mayBePublished(record) && !isShareable(next)) next.sync.withdrawal ??= 'unshared';
   return next;
+}
+
+export function needsDoubtCheck({ find, sync }: FindRecord): boolean {
+  return sync.heldDoubts?.length === 0 && find?.status === 'identified';
+}
+
+/** Releases a held Find that has no doubts. `listDoubts` is a parameter so that callers can load it lazily. */
+export function applyDoubtCheck(record: FindRecord, listDoubts: (find: Find) => Doubt[]): FindRecord {
+  if (!record.find || !needsDoubtCheck(record)) return record;
+  const doubts = listDoubts(record.find);
+  return { ...record, sync: { ...record.sync, heldDoubts: doubts.length > 0 ? doubts : undefined } };
 }
 
 /** Keeps no content: only what the server must be told. */
@@ -41,10 +65,8 @@ export function applyUndo(record: FindRecord, deleted: FindRecord): FindRecord {
   const mayHaveBeenSent = sync.ownerId !== undefined && (sync.withdrawal ?? sync.revision) !== undefined;
   if (!mayHaveBeenSent || sync.ownerId !== deleted.sync.ownerId) return deleted;
   const withdrawal = sync.withdrawal && 'unshared';
-  return {
-    ...deleted,
-    sync: { ...sync, lineage: deleted.sync.lineage, edits: deleted.sync.edits, withdrawal },
-  };
+  const { lineage, edits, heldDoubts } = deleted.sync;
+  return { ...deleted, sync: { ...sync, lineage, edits, heldDoubts, withdrawal } };
 }
 
 export function setChosenPrecision(record: FindRecord, chosenPrecision: LocationPrecision): FindRecord {

@@ -8,6 +8,7 @@ import {
   recognitionSchema,
 } from '../finds/index.ts';
 import { LOCATION_PRECISIONS } from '../location/index.ts';
+import { DOUBTS } from '../observation/index.ts';
 
 /** What a backup says about a Find that was shared when the backup was made. */
 export const backupSharingSchema = z.object({
@@ -20,6 +21,8 @@ const syncSchema = z.object({
   ownerId: z.optional(z.string()),
   /** The user's choice. */
   shared: z.boolean(),
+  /** Present while `shared` awaits a check, or the user's answer to these doubts. Empty until it is checked. */
+  heldDoubts: z.optional(z.array(z.enum(DOUBTS))),
   /** The setting at the user's last change. Learning later that the account is `exact` does not override `km1`. */
   chosenPrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
   /** The revision of the last record or tombstone that the server sent for this Find. */
@@ -61,7 +64,7 @@ export function isEmptyRecord({ find, sync }: FindRecord): boolean {
 }
 
 export function isShareable({ find, sync }: FindRecord): boolean {
-  return sync.shared && find?.status === 'identified' && !find.isDateUnknown;
+  return sync.shared && !sync.heldDoubts && find?.status === 'identified' && !find.isDateUnknown;
 }
 
 export function needsRecordUpload({ sync }: FindRecord): boolean {

@@ -69,6 +69,7 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
     ownerId: sync.ownerId,
     chosenPrecision: sync.chosenPrecision,
     shared: !withdrawal || (sync.shared && find !== undefined),
+    heldDoubts: withdrawal && sync.heldDoubts,
     revision,
     lineage: { revision, skippedRevisions },
     confirmed: {
@@ -135,7 +136,7 @@ export function confirmUpload(record: FindRecord, sent: Find, remote: RemoteFind
     { ...record, sync: { ...sync, edits, revision: remote.revision, confirmed: {} } },
     remote,
   );
-  return { ...next, sync: { ...next.sync, shared: sync.shared } };
+  return { ...next, sync: { ...next.sync, shared: sync.shared, heldDoubts: sync.heldDoubts } };
 }
 
 export function confirmPhoto(record: FindRecord, { photoRemoteKey, revision }: PhotoReply): FindRecord {

@@ -47,6 +47,7 @@ export function migrateVersion1Find(value: unknown) {
     sync: {
       ownerId,
       shared,
+      heldDoubts: shared && find.status !== 'identified' ? [] : undefined,
       confirmed: remotePrecision && {
         photoRemoteKey,
         locationPrecision: hasPosition(find) ? remotePrecision : undefined,

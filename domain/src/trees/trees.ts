@@ -1,4 +1,4 @@
-import { hasPosition, type Find, type LocatedFind } from '../finds/index.ts';
+import { hasPosition, pickField, type Find, type LocatedFind } from '../finds/index.ts';
 import type { Coordinates } from '../location/index.ts';
 
 const METERS_PER_DEGREE = 111_200;
@@ -26,6 +26,13 @@ export function listTreePins(finds: readonly Find[]): LocatedFind[] {
       pins.set(getTreeId(find), find);
   }
   return [...pins.values()];
+}
+
+/** The fields, apart from the species, that a return visit takes from `visit`. */
+export function getVisitFields(visit: Find): Partial<Find> {
+  const { otherName, site, label, origin, certainty } = visit;
+  const position = hasPosition(visit) && pickField(visit, 'position');
+  return { ...position, treeId: getTreeId(visit), otherName, site, label, origin, certainty };
 }
 
 /** Equirectangular, which is enough over metres. */

@@ -12,6 +12,8 @@ interface FindListProps extends Pick<
   finds: readonly Find[];
   /** Needs a GestureHandlerRootView above the list. */
   isSwipeable?: boolean;
+  /** Makes the rows checkboxes. */
+  selectedIds?: ReadonlySet<string>;
   /** Must be stable, or every row renders again. */
   onOpen: (find: Find) => void;
   ref?: Ref<FlatList<Find>>;
@@ -19,15 +21,12 @@ interface FindListProps extends Pick<
 
 const RowGap = () => <View style={styles.gap} />;
 
-export function FindList({ finds, isSwipeable, onOpen, ...listProps }: FindListProps) {
+export function FindList({ finds, isSwipeable, selectedIds, onOpen, ...listProps }: FindListProps) {
+  const RowComponent = isSwipeable ? SwipeableFindRow : FindRow;
   const renderRow = useCallback(
     ({ item }: { item: Find }) =>
-      isSwipeable ? (
-        <SwipeableFindRow find={item} onOpen={onOpen} />
-      ) : (
-        <FindRow find={item} onOpen={onOpen} />
-      ),
-    [isSwipeable, onOpen],
+      <RowComponent find={item} isSelected={selectedIds?.has(item.id)} onOpen={onOpen} />,
+    [RowComponent, selectedIds, onOpen],
   );
   return (
     <FlatList

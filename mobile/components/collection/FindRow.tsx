@@ -1,9 +1,11 @@
 import { formatFindDate, type Find } from '@leafmark/domain/finds';
+import { formatGirth } from '@leafmark/domain/trees';
 import { memo } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsReadyToReview, selectRecognitionStatus, type RecognitionStatus } from '../../store';
 import { spacing, type Tone } from '../../styles/tokens';
+import { Icon } from '../base/Icon';
 import { ListRow } from '../base/ListRow';
 import { Row } from '../base/Row';
 import { StatusChip } from '../base/StatusChip';
@@ -28,27 +30,40 @@ function RecognitionChip({ find }: { find: Find }) {
   return status && <StatusChip {...RECOGNITION_CHIPS[status]} />;
 }
 
-interface FindRowProps extends Pick<
+export interface FindRowProps extends Pick<
   PressableProps,
   'disabled' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   find: Find;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
   onOpen: (find: Find) => void;
 }
 
-export const FindRow = memo(function FindRow({ find, onOpen, ...pressableProps }: FindRowProps) {
+export const FindRow = memo(function FindRow({ find, isSelected, onOpen, ...pressableProps }: FindRowProps) {
+  const details = [find.site, find.girthCm && `Girth ${formatGirth(find.girthCm)}`].filter(Boolean);
   return (
     <ListRow
       testID="find-row"
       title={getFindTitle(find)}
       leading={<FindThumbnail find={find} />}
       onPress={() => onOpen(find)}
+      {...(isSelected !== undefined && {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        trailing: <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={26} />,
+      })}
       {...pressableProps}
     >
       <PoisonMark speciesId={find.speciesId} />
       {find.label !== undefined && (
         <Text variant="note" numberOfLines={2}>
           {find.label}
+        </Text>
+      )}
+      {details.length > 0 && (
+        <Text variant="caption" numberOfLines={2}>
+          {details.join(' · ')}
         </Text>
       )}
       {find.status === 'pending' && (

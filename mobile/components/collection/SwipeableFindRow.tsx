@@ -1,15 +1,14 @@
-import type { Find } from '@leafmark/domain/finds';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useDeleteFind } from '../../hooks/useDeleteFind';
+import { useDeleteFinds } from '../../hooks/useDeleteFinds';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { getFindName } from '../find/labels';
-import { FindRow } from './FindRow';
+import { FindRow, type FindRowProps } from './FindRow';
 
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 110;
@@ -18,14 +17,10 @@ const FLICK_SECONDS = 0.05;
 const TIMING = { duration: 160 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-interface SwipeableFindRowProps {
-  find: Find;
-  onOpen: (find: Find) => void;
-}
-
 /** Swiping left deletes the Find. One gesture mounts much faster than the library's Swipeable. */
-export const SwipeableFindRow = memo(function SwipeableFindRow({ find, onOpen }: SwipeableFindRowProps) {
-  const deleteFind = useDeleteFind();
+export const SwipeableFindRow = memo(function SwipeableFindRow(rowProps: FindRowProps) {
+  const { find, isSelected } = rowProps;
+  const deleteFinds = useDeleteFinds();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
@@ -34,13 +29,14 @@ export const SwipeableFindRow = memo(function SwipeableFindRow({ find, onOpen }:
   async function finishSwipe(shouldDelete: boolean): Promise<void> {
     if (shouldDelete) {
       offset.set(withTiming(-width, TIMING));
-      await deleteFind(find.id, getFindName(find));
+      await deleteFinds([find.id], `“${getFindName(find)}”`);
     }
     // A deleted row has unmounted by now, unless its screen was hidden meanwhile.
     offset.set(withTiming(0, TIMING, (isFinished) => isFinished && scheduleOnRN(setIsSwiping, false)));
   }
 
   const swipe = Gesture.Pan()
+    .enabled(isSelected === undefined)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
@@ -62,8 +58,7 @@ export const SwipeableFindRow = memo(function SwipeableFindRow({ find, onOpen }:
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={offsetStyle}>
           <FindRow
-            find={find}
-            onOpen={onOpen}
+            {...rowProps}
             // A mouse drag ends in a click.
             disabled={isSwiping}
             accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,7 +1,7 @@
-import { getSavedTextLength, type Find } from '@leafmark/domain/finds';
+import { getSavedTextLength, type Find, type FindEditErrors } from '@leafmark/domain/finds';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '@leafmark/domain/limits';
-import { useRef } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { showToast } from '../../hooks/showToast';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -10,8 +10,15 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { BelowFold } from '../base/BelowFold';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
+import { Row } from '../base/Row';
 import { ScrollScreen } from '../base/ScrollScreen';
 import { TextField } from '../base/TextField';
+import { DoubtNotice } from '../sharing/DoubtPrompts';
+import { NearbyTreeNotice } from '../tree/NearbyTreeNotice';
+import { SimilarTreeButton } from '../tree/SimilarTreeButton';
+import { TreeDetailsSection } from '../tree/TreeDetailsSection';
+import { VisitAgainButton } from '../tree/VisitAgainButton';
+import { VisitsSection } from '../tree/VisitsSection';
 import { DisplacedNotes } from './DisplacedNotes';
 import { FindPicture } from './FindPicture';
 import { FindSummary } from './FindSummary';
@@ -27,15 +34,21 @@ interface FindEditorProps {
 
 export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   const goBack = useGoBack();
-  const { label, notes, preview, errors, isDirty, updateDraft, saveDraft } = useFindDraft(find);
+  const { texts, preview, choices, errors, isDirty, updateDraft, saveDraft } = useFindDraft(find);
+  const { label, notes } = texts;
   const discardPrompt = useDiscardPrompt(isDirty && !isDeleting);
   const { runAction } = useExclusiveAction();
-  const labelRef = useRef<TextInput>(null);
-  const notesRef = useRef<TextInput>(null);
+  const [isRefused, setIsRefused] = useState(false);
+  const inputsByField = useRef<Record<string, TextInput | null>>({});
+  const getInputRef = (field: keyof FindEditErrors) => (input: TextInput | null) => {
+    inputsByField.current[field] = input;
+  };
+  const [invalidField] = Object.keys(errors);
+  if (isRefused && invalidField === undefined) setIsRefused(false);
 
   async function saveEdits(): Promise<void> {
-    if (errors.label) labelRef.current?.focus();
-    else if (errors.notes) notesRef.current?.focus();
+    setIsRefused(invalidField !== undefined);
+    if (invalidField !== undefined) inputsByField.current[invalidField]?.focus();
     // Rejects an invalid draft, which also reports an error that the keyboard may be covering.
     await saveDraft();
     Keyboard.dismiss();
@@ -45,16 +58,21 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   const footer = isDirty ? (
     <Button label="Save" icon="check" compact onPress={() => runAction(saveEdits)} />
   ) : (
-    <Button label="Done" variant="secondary" compact onPress={goBack} />
+    <Row>
+      {(find.speciesId ?? find.otherName) !== undefined && <SimilarTreeButton find={find} />}
+      <Button label="Done" variant="secondary" compact onPress={goBack} style={styles.doneButton} />
+    </Row>
   );
 
   return (
     <ScrollScreen title="Your find" footer={footer}>
       <FindPicture find={preview} />
       <IdentificationNotice find={preview} />
+      <DoubtNotice findId={find.id} onShare={() => saveDraft({ shared: true })} />
+      <NearbyTreeNotice find={find} />
       <FindSummary find={preview} onEdit={updateDraft} />
       <TextField
-        ref={labelRef}
+        ref={getInputRef('label')}
         label="Label"
         placeholder="The big one by the gate"
         value={label}
@@ -65,9 +83,9 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
       />
       <BelowFold>
         <TextField
-          ref={notesRef}
+          ref={getInputRef('notes')}
           label="Notes"
-          placeholder="Size, health, wildlife, how to find it again…"
+          placeholder="Wildlife, history, how to find it again…"
           multiline
           value={notes}
           counter={`${getSavedTextLength(notes)}/${MAX_NOTES_LENGTH}`}
@@ -75,8 +93,20 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
           onChangeText={(text) => updateDraft({ notes: text })}
         />
         <DisplacedNotes find={find} />
+        <TreeDetailsSection
+          texts={texts}
+          choices={choices}
+          errors={errors}
+          isRefused={isRefused}
+          // A new visit, or the next tree of a survey, is about to be measured.
+          isInitiallyExpanded={find.treeId !== undefined && !find.history?.treeId && find.girthCm === undefined}
+          onEdit={updateDraft}
+          getInputRef={getInputRef}
+        />
+        <VisitsSection find={find} />
+        {find.status !== 'pending' && <VisitAgainButton findId={find.id} saveDraft={saveDraft} />}
         <PinSection find={preview} onEdit={updateDraft} />
-        <SharingSection find={find} onShare={() => saveDraft({ shared: true })} />
+        <SharingSection find={find} onShare={(shared) => saveDraft({ shared })} />
         <Button
           label="Delete find"
           icon="trash-can-outline"
@@ -99,3 +129,5 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ doneButton: { flexGrow: 1 } });

@@ -8,14 +8,14 @@ import { Row } from '../base/Row';
 import { RecognitionProgress } from '../identify/RecognitionProgress';
 import { UseTreeKeyButton } from '../identify/UseTreeKeyButton';
 
-/** The next steps for a Find that has no species. */
+/** The next steps for a Find that has no name. */
 export function IdentificationNotice({ find }: { find: Find }) {
   const navigation = useNavigation();
   const findId = find.id;
   const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
   const hasCandidates = useAppSelector((state) => selectCandidates(state, findId).length > 0);
 
-  if (find.status === 'identified') return null;
+  if (find.status === 'identified' || find.otherName !== undefined) return null;
   if (find.status === 'pending' && status && status !== 'ready') {
     return <RecognitionProgress findId={findId} status={status} />;
   }

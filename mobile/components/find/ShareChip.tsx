@@ -1,15 +1,16 @@
 import type { Find } from '@leafmark/domain/finds';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectShareStatus, type ShareStatus } from '../../store';
+import { useShareStatus, type DisplayedShareStatus } from '../../hooks/useShareStatus';
 import type { Tone } from '../../styles/tokens';
 import { StatusChip } from '../base/StatusChip';
 
-const SHARE_CHIPS: Record<ShareStatus, { label: string; tone: Tone }> = {
+const SHARE_CHIPS: Record<DisplayedShareStatus, { label: string; tone: Tone }> = {
   private: { label: 'Private', tone: 'neutral' },
   withdrawing: { label: 'Unsharing', tone: 'warning' },
   unverified: { label: 'Restored', tone: 'neutral' },
   needsSpecies: { label: 'Needs a species', tone: 'warning' },
   needsDate: { label: 'Needs a date', tone: 'warning' },
+  locating: { label: 'Finding position', tone: 'neutral' },
+  needsCheck: { label: 'Needs a check', tone: 'warning' },
   needsSignIn: { label: 'Sign in to share', tone: 'warning' },
   queued: { label: 'Waiting to share', tone: 'warning' },
   synced: { label: 'Shared', tone: 'success' },
@@ -17,6 +18,6 @@ const SHARE_CHIPS: Record<ShareStatus, { label: string; tone: Tone }> = {
 };
 
 export function ShareChip({ find }: { find: Find }) {
-  const status = useAppSelector((state) => selectShareStatus(state, find.id));
+  const status = useShareStatus(find.id);
   return <StatusChip {...SHARE_CHIPS[status]} />;
 }

@@ -5,9 +5,9 @@ import { KM1_DECIMAL_COUNT, toReportedPosition, type SourcedPosition } from '@le
 
 export const UNKNOWN_DATE_LABEL = 'Date unknown';
 
-export function getFindTitle({ speciesId, status }: Find): string {
+export function getFindTitle({ speciesId, otherName, status }: Find): string {
   if (speciesId !== undefined) return getSpecies(speciesId).commonName;
-  return status === 'pending' ? 'Pending' : 'Unidentified';
+  return otherName ?? (status === 'pending' ? 'Pending' : 'Unidentified');
 }
 
 /** The user's own label, if there is one. */

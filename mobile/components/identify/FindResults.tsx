@@ -1,7 +1,7 @@
 import type { Find } from '@leafmark/domain/finds';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDeleteFind } from '../../hooks/useDeleteFind';
+import { useDeleteFinds } from '../../hooks/useDeleteFinds';
 import { useDisplayedResult } from '../../hooks/useDisplayedResult';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -33,7 +33,7 @@ export function FindResults({ find, isNewCapture }: { find: Find; isNewCapture: 
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const deleteFind = useDeleteFind();
+  const deleteFinds = useDeleteFinds();
   const { runAction } = useExclusiveAction();
   const suppressKeptToast = useKeptCaptureToast(findId, isNewCapture);
   const status = useAppSelector((state) => selectRecognitionStatus(state, findId));
@@ -43,7 +43,7 @@ export function FindResults({ find, isNewCapture }: { find: Find; isNewCapture: 
   const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
   const isPending = find.status === 'pending';
 
-  const deleteWithUndo = () => runAction(() => deleteFind(findId, getFindName(find)));
+  const deleteWithUndo = () => runAction(() => deleteFinds([findId], `“${getFindName(find)}”`));
 
   function retakePhoto(): void {
     // An undo offer covers the shutter, so it is made only if more than one photo would be lost.

@@ -15,7 +15,7 @@ interface ResultsFooterProps {
 
 /** The same before and after an answer arrives, so that no button changes under a finger. */
 export function ResultsFooter({ findId, exits }: ResultsFooterProps) {
-  const { chooseSpecies, chooseNoMatch } = useResolveFind(findId);
+  const { chooseSpecies, chooseOtherName, chooseNoMatch } = useResolveFind(findId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -48,6 +48,7 @@ export function ResultsFooter({ findId, exits }: ResultsFooterProps) {
           title="Choose another tree"
           badges={NO_BADGES}
           onSelect={(speciesId) => speciesId !== undefined && chooseSpecies(speciesId, 'manual')}
+          onTypeName={chooseOtherName}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

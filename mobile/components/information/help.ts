@@ -66,6 +66,21 @@ export const QUESTIONS = [
       'Evergreens work all year. For a bare tree, photograph the tip of a twig with its buds, then add the bark or any old fruit. The tree key works from twigs too. A fallen leaf helps, but may have blown from another tree.',
   },
   {
+    question: 'Can I record a tree that isn’t in the guide?',
+    answer:
+      'Yes. In the list of species, choose “Not listed? Type a name”. A genus will do. The find goes in your own exports, but can’t be shared for science.',
+  },
+  {
+    question: 'How do I measure a tree and follow it over time?',
+    answer:
+      'Run a tape around the trunk 1.5 m above the ground. Open the find’s “Tree details” and type the girth in metres, centimetres, or feet and inches.\n\nNext time, choose “Visit again”. The tree keeps one pin, and shows the photo from each visit and how its girth has changed.',
+  },
+  {
+    question: 'How do I record a whole street or wood?',
+    answer:
+      'Give the first tree a site in “Tree details”. At the next tree of that species, choose “Another of these”.\n\nIn Collection, “Sort and filter” shows one site or day, and “Select” lets you export, share, move or delete many finds at once.',
+  },
+  {
     question: 'Why is a find missing from the map?',
     answer:
       'It has no pin. Location may have been off, or a photo from your gallery may not have recorded where it was taken. Open the find and choose “Add a pin”.',
@@ -73,7 +88,7 @@ export const QUESTIONS = [
   {
     question: 'Why hasn’t my find been shared?',
     answer:
-      'A find is sent once sharing is on for it, it has a species and a date, you’re signed in and there’s a connection. Open the find: its Sharing section says what it’s waiting for.',
+      'A find is sent once sharing is on for it, it has a species and a date, you’re signed in and there’s a connection. Open the find: its Sharing section says what it’s waiting for.\n\nLeafmark asks you first if a find has no pin, is in the sea or outside Britain and Ireland, or has a species that wasn’t recognised in its photo.',
   },
   {
     question: 'How do I move to a new phone?',
@@ -88,6 +103,6 @@ export const QUESTIONS = [
   {
     question: 'Can I send my records to iRecord?',
     answer:
-      'Choose “Export as CSV” in Settings. The file has the species, date and grid reference columns that iRecord’s import asks for. Remove any rows without a species or a position first.',
+      'Add your name under “Recorder’s name”, then choose “Export as CSV”, in Settings or from Collection. The file has the species, date, grid reference, site and recorder columns that iRecord’s import asks for. Remove any rows without a species or a position first.',
   },
 ];

@@ -35,11 +35,19 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         },
         {
           title: 'When you share a find',
-          text: 'Its species, match score, photo, date and time, position, label and notes are kept in your account. The position is rounded to about 1 km before it leaves this device, unless you choose exact positions in Settings.',
+          text: 'Its species, match score, photo, date and time, position, tree details, site, label and notes are kept in your account. The position is rounded to about 1 km before it leaves this device, unless you choose exact positions in Settings.',
         },
         {
           title: 'What researchers get',
-          text: 'The species, score, photo, day and position of shared finds. Anyone may reuse these under the CC BY 4.0 licence, with credit to an anonymous contributor. Researchers never get your email address, labels or notes.',
+          text: 'The species, photo, day and position of shared finds; how each was named, with its score, the model’s version and how sure you were; its girth, height, condition and stage, and whether it was planted; and which finds are visits to one tree. Anyone may reuse these under the CC BY 4.0 licence. Researchers never get your email address, site names, labels or notes.',
+        },
+        {
+          title: 'Your name',
+          text: 'Shared finds are credited to an anonymous contributor. A recorder’s name stays on this device and in your own exports, unless you turn on “Name me on shared finds”. It’s then published with all of them, until you turn that off.',
+        },
+        {
+          title: 'Improving recognition',
+          text: 'The photos of shared finds may be used to train and test Leafmark’s recognition. No other photo is.',
         },
       ],
     },

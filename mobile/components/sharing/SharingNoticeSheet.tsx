@@ -35,7 +35,9 @@ interface SharingNoticeSheetProps {
 /** Asks for consent before the first share. */
 export function SharingNoticeSheet({ onAccept, onClose }: SharingNoticeSheetProps) {
   const dispatch = useAppDispatch();
-  const { locationPrecision } = useAppSelector(selectSettings);
+  const { locationPrecision, recorderName, isRecorderNameShared } = useAppSelector(selectSettings);
+  const credit =
+    (isRecorderNameShared && recorderName) || 'an anonymous Leafmark contributor, unless you ask in Settings to be named';
   const { runAction, isRunning } = useExclusiveAction();
 
   async function acceptNotice(): Promise<void> {
@@ -49,17 +51,17 @@ export function SharingNoticeSheet({ onAccept, onClose }: SharingNoticeSheetProp
       <NoticeItem
         icon="cloud-upload-outline"
         title="What is sent"
-        text={`A shared find’s species, match score, photo, date and time, label and notes go to your Leafmark account, with ${POSITION_PHRASES[locationPrecision]}`}
+        text={`A shared find’s species, match score, photo, date and time, tree details, site, label and notes go to your Leafmark account, with ${POSITION_PHRASES[locationPrecision]}`}
       />
       <NoticeItem
         icon="account-search-outline"
         title="Who sees it"
-        text="Researchers get the species, score, photo, day and position, and may publish them in public wildlife databases. They never get your email address, label or notes."
+        text="Researchers get the species, how it was named and how sure you are, the score, photo, day and position, the tree’s size, condition, stage and origin, and which visits are to one tree. They may publish these in public wildlife databases. They never get your email address, site, label or notes."
       />
       <NoticeItem
         icon="creative-commons"
         title="The licence"
-        text="The record and photo are released under CC BY 4.0. Anyone may reuse them, even commercially, with credit to an anonymous Leafmark contributor."
+        text={`The record and photo are released under CC BY 4.0. Anyone may reuse them, even commercially, with credit to ${credit}. Shared photos may also be used to improve Leafmark’s recognition.`}
       />
       <NoticeItem
         icon="undo-variant"

@@ -3,11 +3,11 @@ import { applySettingsEdit, DEFAULT_SETTINGS } from '@leafmark/domain/sync';
 import * as z from 'zod/mini';
 import { getAddressChecksum } from './addressChecksum';
 
+/** Omits `hasAcceptedSharingNotice`: that notice covered fewer fields and uses than the current one. */
 const version1Schema = z.object({
   defaultShare: z.boolean(),
   locationPrecision: z.enum(LOCATION_PRECISIONS),
   hasChosenPrecision: z.boolean(),
-  hasAcceptedSharingNotice: z.boolean(),
   /** In order of their last sign-in. */
   accounts: z.array(
     z.object({

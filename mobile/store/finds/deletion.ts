@@ -1,7 +1,7 @@
 import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
 import { StoreError } from '../core/errors';
 import { getFind } from './findsSlice';
-import { runWithPhotoLock } from './photos';
+import { runWithPhotoLock, runWithPhotoLocks } from './photos';
 import type { FindsThunk, UndoWindow } from './types';
 import { changeRecords, updateRecords } from './updateRecords';
 
@@ -9,30 +9,37 @@ export const UNDO_WINDOW_MS = 5000;
 /** Accepts a tap on "Undo" while the toast, which appeared after the window opened, is still leaving. */
 const UNDO_GRACE_PERIOD_MS = 1000;
 
-function removeFind(findId: string): FindsThunk<FindRecord | undefined> {
+function removeFinds(findIds: readonly string[]): FindsThunk<Map<string, FindRecord>> {
   return async (dispatch) => {
-    let removed: FindRecord | undefined;
-    await dispatch(updateRecords([findId], (record) => applyDeletion((removed = record))));
-    return removed?.find && removed;
+    const removed = new Map<string, FindRecord>();
+    await dispatch(
+      updateRecords(findIds, (record, _profile, findId) => {
+        if (record.find) removed.set(findId, record);
+        return applyDeletion(record);
+      }),
+    );
+    return removed;
   };
 }
 
-/** Resolves once the deletion is persisted. The photo is kept until the undo window closes. */
-export function deleteFind(findId: string): FindsThunk {
+/** Resolves once the deletions are persisted. The photos are kept until their one undo window closes. */
+export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
   return async (dispatch, _getState, { clock, undoWindows }) => {
-    const openWindow = undoWindows.get(findId);
-    if (openWindow) return void (await openWindow.deletion);
+    const findIds = requestedIds.filter((findId) => !undoWindows.has(findId));
+    if (findIds.length === 0)
+      return void (await Promise.all(requestedIds.map((findId) => undoWindows.get(findId)!.deletion)));
 
     let cancelTimer: (() => void) | undefined;
-    let releasePhoto: () => void;
-    const closed = new Promise<void>((resolve) => (releasePhoto = resolve));
+    let releasePhotos: () => void;
+    const closed = new Promise<void>((resolve) => (releasePhotos = resolve));
     const undoWindow: UndoWindow = {
       deletion: new Promise((resolve, reject) => {
         const removeAndWait = async () => {
-          resolve(await dispatch(removeFind(findId)));
+          resolve(await dispatch(removeFinds(findIds)));
           await closed;
         };
-        dispatch(runWithPhotoLock(findId, removeAndWait)).catch(reject);
+        const addedNames = new Map(findIds.map((findId) => [findId, undefined]));
+        dispatch(runWithPhotoLocks(addedNames, removeAndWait)).catch(reject);
       }),
       restartTimer() {
         cancelTimer?.();
@@ -41,11 +48,11 @@ export function deleteFind(findId: string): FindsThunk {
       stopTimer: () => cancelTimer?.(),
       close() {
         cancelTimer?.();
-        if (undoWindows.get(findId) === undoWindow) undoWindows.delete(findId);
-        releasePhoto();
+        for (const findId of findIds) if (undoWindows.get(findId) === undoWindow) undoWindows.delete(findId);
+        releasePhotos();
       },
     };
-    undoWindows.set(findId, undoWindow);
+    for (const findId of findIds) undoWindows.set(findId, undoWindow);
 
     try {
       await undoWindow.deletion;
@@ -57,19 +64,26 @@ export function deleteFind(findId: string): FindsThunk {
   };
 }
 
-/** Rejects if the undo window has closed. After a failed write the window starts again. */
+export function deleteFind(findId: string): FindsThunk {
+  return deleteFinds([findId]);
+}
+
+/**
+ * Restores `findId` and the Finds that were deleted with it. Rejects if the undo window has closed. After a failed
+ * write the window starts again.
+ */
 export function undoDeletion(findId: string): FindsThunk {
   return async (dispatch, getState, { undoWindows }) => {
     const undoWindow = undoWindows.get(findId);
     const deleted = await undoWindow?.deletion;
-    if (!undoWindow || !deleted) {
+    if (!undoWindow || !deleted?.size) {
       if (getFind(getState().finds, findId)) return;
       throw new StoreError('findMissing');
     }
 
     undoWindow.stopTimer();
     try {
-      await dispatch(changeRecords([findId], (record) => applyUndo(record, deleted)));
+      await dispatch(changeRecords([...deleted.keys()], (record, _profile, id) => applyUndo(record, deleted.get(id)!)));
       undoWindow.close();
     } catch (error) {
       undoWindow.restartTimer();
@@ -81,7 +95,7 @@ export function undoDeletion(findId: string): FindsThunk {
 /** Deletes a Find and its photo, with no undo. */
 export function discardCapture(findId: string): FindsThunk {
   return async (dispatch) => {
-    await dispatch(runWithPhotoLock(findId, () => dispatch(removeFind(findId))));
+    await dispatch(runWithPhotoLock(findId, () => dispatch(removeFinds([findId]))));
   };
 }
 

@@ -19,7 +19,7 @@ import { changeRecords } from './updateRecords';
 function reviseFind(
   findId: string,
   revise: (find: Find, nowMs: number, record: FindRecord) => Find,
-  shared?: boolean,
+  shared?: FindEdit['shared'],
 ): FindsThunk<boolean> {
   return async (dispatch, _getState, { clock }) => {
     let isFound = false;
@@ -52,8 +52,27 @@ export function editFind(findId: string, edit: FindEdit, displayed?: Recognition
   };
 }
 
-export function markUnidentified(findId: string): FindsThunk {
-  return editFind(findId, { speciesId: null });
+/** Like `editFind`, in batches. Skips the Finds that are gone. */
+export function editFinds(findIds: readonly string[], getEdit: (findId: string) => FindEdit): FindsThunk {
+  return (dispatch, _getState, { clock }) =>
+    dispatch(
+      changeRecords(findIds, (record, _profile, findId) => {
+        if (!record.find) return record;
+        const edit = getEdit(findId);
+        const find = applyFindEdit(record.find, edit, clock.getTimeMs(), record.recognition);
+        return applyLocalChange(record, find, edit.shared);
+      }),
+    );
+}
+
+/** `otherName` names a tree outside the guide. */
+export function markUnidentified(findId: string, otherName?: string): FindsThunk {
+  return editFind(findId, { speciesId: null, otherName });
+}
+
+/** Makes a Find a tree of its own. Its own id would not do, because other visits may have that as their `treeId`. */
+export function separateTree(findId: string): FindsThunk {
+  return (dispatch, _getState, { createId }) => dispatch(editFind(findId, { treeId: createId() }));
 }
 
 /** Does nothing if the Find is gone, has a position, or had its pin removed by the user. */

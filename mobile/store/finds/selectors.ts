@@ -1,3 +1,4 @@
+import { filterFinds, type FindFilter } from '@leafmark/domain/collection';
 import { countFindsBySpecies } from '@leafmark/domain/finds';
 import { createSelector } from '@reduxjs/toolkit';
 import { getFind, getRecord } from './findsSlice';
@@ -5,6 +6,10 @@ import type { FindsState } from './types';
 
 /** Newest first. */
 export const selectFinds = (state: FindsState) => state.finds.items;
+export const selectFilteredFinds = createSelector(
+  [(state: FindsState) => state.finds, (_state: FindsState, filter: FindFilter) => filter],
+  (finds, filter) => filterFinds(finds.items, filter, (findId) => getRecord(finds, findId)),
+);
 export const selectFindById = (state: FindsState, findId: string) => getFind(state.finds, findId);
 export const selectRecord = (state: FindsState, findId: string) => getRecord(state.finds, findId);
 export const selectFindCountsBySpecies = createSelector([selectFinds], countFindsBySpecies);

@@ -5,8 +5,8 @@ import type { StorageContext } from '../storage/storageLock';
 import type { FindsSlice } from './findsSlice';
 
 export interface UndoWindow {
-  /** Resolves to the deleted record once the deletion is persisted. */
-  deletion: Promise<FindRecord | undefined>;
+  /** Resolves to the deleted records, by Find id, once the deletion is persisted. */
+  deletion: Promise<ReadonlyMap<string, FindRecord>>;
   restartTimer(): void;
   stopTimer(): void;
   close(): void;
@@ -17,7 +17,7 @@ export interface FindsState extends AccountState {
 }
 
 export interface FindsContext extends StorageContext {
-  /** By Find id. */
+  /** By Find id. Finds that were deleted together share a window. */
   undoWindows: Map<string, UndoWindow>;
 }
 

@@ -17,6 +17,7 @@ export type ShareStatus =
   | 'unverified'
   | 'needsSpecies'
   | 'needsDate'
+  | 'needsCheck'
   | 'needsSignIn'
   | 'queued'
   | 'synced'
@@ -38,6 +39,7 @@ export function selectShareStatus({ finds, profile, sharing }: SharingState, fin
   if (!sync.shared) return sync.unverified && !sync.withdrawal ? 'unverified' : 'private';
   if (find.status !== 'identified') return 'needsSpecies';
   if (find.isDateUnknown) return 'needsDate';
+  if (sync.heldDoubts?.length) return 'needsCheck';
   const syncState = getSyncState(record);
   if (syncState === 'synced') return syncState;
   if (!getActiveSession(profile)) return 'needsSignIn';

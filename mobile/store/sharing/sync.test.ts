@@ -62,12 +62,11 @@ describe('uploads', () => {
     expect(app.server.countRequests('uploadPhoto')).toBe(2);
   });
 
-  it('shares a manual Find by default with no photo, and rounds a fix that arrives mid-upload', async () => {
+  it('shares a manual Find with no photo, and rounds a fix that arrives mid-upload', async () => {
     const app = await launchSignedInApp();
-    await app.dispatch(updateSettings({ defaultShare: true }));
     const resume = app.server.pauseNext('putFind');
     const findId = await app.dispatch(addManualFind({ speciesId: 'fagus-sylvatica' }));
-    await app.advance(0);
+    await app.runAndSync(editFind(findId, { shared: true }));
     await app.dispatch(attachPosition(findId, EXACT_POSITION));
     resume();
     await app.advance(0);

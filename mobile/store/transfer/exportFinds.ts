@@ -1,11 +1,15 @@
 // Not exported from the store's index, which would put the grid projections in the first screen's bundle.
 import { formatCsv, formatGeoJson } from '@leafmark/domain/export';
+import type { Find } from '@leafmark/domain/finds';
+import { selectSettings } from '../account/selectors';
 import type { FindsThunk } from '../finds/types';
 import { saveFile } from './saveFile';
 
-export function exportFinds(format: 'csv' | 'geojson'): FindsThunk {
+/** `finds` defaults to the whole collection. */
+export function exportFinds(format: 'csv' | 'geojson', finds?: readonly Find[]): FindsThunk {
   return async (dispatch, getState) => {
-    const text = (format === 'csv' ? formatCsv : formatGeoJson)(getState().finds.items);
+    const formatFinds = format === 'csv' ? formatCsv : formatGeoJson;
+    const text = formatFinds(finds ?? getState().finds.items, selectSettings(getState()).recorderName);
     await dispatch(saveFile('leafmark-finds', format, (write) => write(new TextEncoder().encode(text))));
   };
 }

@@ -1,22 +1,25 @@
 import type { Viewfinder } from '@leafmark/domain/photo';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { addRecognitionPhoto } from '../store';
+import type { addRecognitionPhoto, replacePhoto } from '../store';
 import { showCaptureError, takePictureWithTimeout, type CaptureControls } from './captureControls';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
-/** Adds a camera or gallery photo to the pending Find `findId`, and returns to its Results. */
-export function useExtraPhotoCapture(findId: string): CaptureControls {
+/** Gives the Find `findId` a camera or gallery photo with `savePhoto`, and returns to its `returnRoute`. */
+export function useSinglePhotoCapture(
+  findId: string,
+  savePhoto: typeof addRecognitionPhoto | typeof replacePhoto,
+  returnRoute: 'Results' | 'FindDetail',
+): CaptureControls {
   const { gallery, preparePhoto } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { runAction, isRunning } = useExclusiveAction(showCaptureError);
 
   async function addPhoto(uri: string, viewfinder?: Viewfinder): Promise<void> {
-    await dispatch(addRecognitionPhoto(findId, await preparePhoto(uri, viewfinder)));
-    if (navigation.isFocused())
-      navigation.dispatch(StackActions.popTo('Results', { findId }, { merge: true }));
+    await dispatch(savePhoto(findId, await preparePhoto(uri, viewfinder)));
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo(returnRoute, { findId }, { merge: true }));
   }
 
   return {

@@ -1,0 +1,3 @@
+export * from './filterFinds.ts';
+export * from './sites.ts';
+export * from './sortFinds.ts';
