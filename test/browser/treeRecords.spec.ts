@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
+import { PHONE_CONTEXT_OPTIONS } from '../support/browser.ts';
 import { loadLeafPlate } from '../support/leafPhotos.ts';
 import { readBrowserFinds } from '../support/readBrowserFinds.ts';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
@@ -14,6 +15,9 @@ const getField = (page: Page, name: string) => page.getByRole('textbox', { name,
 const getRows = (page: Page) => page.getByTestId('find-row');
 const chooseOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const pressInDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
+
+/** An emulated fix keeps the time at which it was set, and the app ignores a stale one. */
+const refreshFix = (page: Page) => page.context().setGeolocation(PHONE_CONTEXT_OPTIONS.geolocation);
 
 async function saveEdits(page: Page) {
   await pressButton(page, 'Save');
@@ -48,6 +52,7 @@ test('a tree is measured, visited again with a photo, and followed by another in
   await importPhoto(page, await loadLeafPlate('quercus-robur').jpeg().toBuffer());
   await expect.poll(async () => (await readVisit()).photoId).not.toBe(photoId);
 
+  await refreshFix(page);
   await pressButton(page, 'Another of these');
   await pressButton(page, 'Yes, pin it here');
   await expect(page.getByText(/51\.47871, -0\.29563/)).toBeVisible();
@@ -66,6 +71,7 @@ test('a new Find beside a known tree can join its visits, and old search text do
   await page.goto('/collection');
   await page.getByRole('searchbox').fill('gate');
   await openTab(page, 'Identify');
+  await refreshFix(page);
   await takePhoto(page);
   await confirmFirstCandidate(page);
   await expect(page.getByText('You recorded “Gate” 4 m from here on 1 May 2020.')).toBeVisible();
@@ -171,6 +177,7 @@ test('"Share new finds" waits for a late fix without asking, and asks about a ph
   await page.getByRole('switch', { name: 'Share new finds' }).click();
   await pressButton(page, 'Agree and share');
   await pressButton(page, 'Back');
+  await refreshFix(page);
   await takePhoto(page);
   await confirmFirstCandidate(page);
   await expectShareStatus(page, 'Finding position');

@@ -1,4 +1,6 @@
 import { formatFindDate, formatFindTime, hasPosition, type Find } from '@leafmark/domain/finds';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPositionRequestStatus } from '../../store';
 import { Button } from '../base/Button';
 import { Fact } from './Fact';
 import { describePosition, UNKNOWN_DATE_LABEL } from './labels';
@@ -11,6 +13,7 @@ function describeWeekday(find: Find): string {
 
 /** When and where a Find was made. */
 export function FindFacts({ find, onEditDate }: { find: Find; onEditDate?: () => void }) {
+  const isLocating = useAppSelector((state) => selectPositionRequestStatus(state, find.id) === 'locating');
   return (
     <>
       <Fact
@@ -30,6 +33,9 @@ export function FindFacts({ find, onEditDate }: { find: Find; onEditDate?: () =>
         }
       />
       {hasPosition(find) && <Fact icon="map-marker-outline" {...describePosition(find)} />}
+      {isLocating && !hasPosition(find) && (
+        <Fact icon="crosshairs-gps" title="Finding your position…" detail="Stay by the tree for a moment" />
+      )}
     </>
   );
 }

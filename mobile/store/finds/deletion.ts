@@ -1,7 +1,7 @@
 import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
 import { StoreError } from '../core/errors';
 import { getFind } from './findsSlice';
-import { runWithPhotoLock, runWithPhotoLocks } from './photos';
+import { runWithPhotoLock, runWithRetainedPhotos } from './photos';
 import type { FindsThunk, UndoWindow } from './types';
 import { changeRecords, updateRecords } from './updateRecords';
 
@@ -38,8 +38,7 @@ export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
           resolve(await dispatch(removeFinds(findIds)));
           await closed;
         };
-        const addedNames = new Map(findIds.map((findId) => [findId, undefined]));
-        dispatch(runWithPhotoLocks(addedNames, removeAndWait)).catch(reject);
+        dispatch(runWithRetainedPhotos(findIds, removeAndWait)).catch(reject);
       }),
       restartTimer() {
         cancelTimer?.();

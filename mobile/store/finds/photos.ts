@@ -4,6 +4,10 @@ import { flushUnsavedValues } from '../storage/storageLock';
 import { decodeRecords, getFindKey, type StoredRecords } from './storedRecords';
 import type { FindsThunk } from './types';
 
+/** Thousands of Web Locks take many seconds to acquire. */
+const MAX_HELD_LOCK_COUNT = 200;
+const ORPHAN_REMOVAL_LOCK = 'orphanRemoval';
+
 function listPhotoNames(records: StoredRecords = []): string[] {
   return records.flatMap(listRecordPhotoNames);
 }
@@ -56,16 +60,25 @@ export function runWithPhotoLock<T>(
 }
 
 export function removeOrphanPhotos(): FindsThunk {
-  return async (dispatch, getState, { photoStorage }) => {
+  return async (dispatch, getState, { locks, photoStorage }) => {
     const names = await photoStorage.listNames();
     const usedNames = new Set(
       [...getState().finds.storedRecords.values()].flatMap((records) => listPhotoNames(records)),
     );
     for (const name of names) {
       const findId = usedNames.has(name) ? undefined : parsePhotoName(name);
-      if (findId !== undefined) await dispatch(runWithPhotoLock(findId, () => Promise.resolve(), name));
+      if (findId === undefined) continue;
+      await locks.runExclusive(ORPHAN_REMOVAL_LOCK, () => dispatch(runWithPhotoLock(findId, () => Promise.resolve(), name)));
     }
   };
+}
+
+/** Keeps the photos of `findIds` while `task` runs, even if it deletes their records. Then removes the unused ones. */
+export function runWithRetainedPhotos(findIds: readonly string[], task: () => Promise<void>): FindsThunk {
+  if (findIds.length <= MAX_HELD_LOCK_COUNT)
+    return runWithPhotoLocks(new Map(findIds.map((findId) => [findId, undefined])), task);
+  return (dispatch, _getState, { locks, logError }) =>
+    locks.runExclusive(ORPHAN_REMOVAL_LOCK, task).finally(() => void dispatch(removeOrphanPhotos()).catch(logError));
 }
 
 /** Gives `undefined` if the photo is missing or unreadable. The caller must release the handle. */
