@@ -25,7 +25,9 @@ export function useCollectionView(onNewFind: () => void) {
       const newCount = countNewFinds(selectFinds(state));
       if (newCount > 0) {
         setQuery('');
-        setFilter((current) => (countNewFinds(selectFilteredFinds(state, current)) < newCount ? {} : current));
+        setFilter((current) =>
+          countNewFinds(selectFilteredFinds(state, current)) < newCount ? {} : current,
+        );
         onNewFind();
       }
       return () => {

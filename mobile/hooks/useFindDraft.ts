@@ -26,7 +26,10 @@ function omitSavedFields(draft: FindDraft, saved: FindDraft): FindDraft {
   );
 }
 
-function parseDraft({ girthText, heightText, ...fields }: FindDraft): { edit: FindEdit; errors: FindEditErrors } {
+function parseDraft({ girthText, heightText, ...fields }: FindDraft): {
+  edit: FindEdit;
+  errors: FindEditErrors;
+} {
   const girth = girthText === undefined ? undefined : parseGirth(girthText);
   const height = heightText === undefined ? undefined : parseHeight(heightText);
   const edit = { ...fields, girthCm: girth?.value, heightM: height?.value };

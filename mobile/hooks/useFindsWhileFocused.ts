@@ -7,7 +7,10 @@ import { useAppSelector } from './useStore';
 const ignoreChange = () => true;
 
 function hasSameItems(first: readonly Find[], second: readonly Find[]): boolean {
-  return first === second || (first.length === second.length && first.every((find, index) => find === second[index]));
+  return (
+    first === second ||
+    (first.length === second.length && first.every((find, index) => find === second[index]))
+  );
 }
 
 /** The Finds that match `filter`, newest first. A hidden screen keeps its last value, so that no save renders it. */

@@ -19,7 +19,8 @@ export function useSinglePhotoCapture(
 
   async function addPhoto(uri: string, viewfinder?: Viewfinder): Promise<void> {
     await dispatch(savePhoto(findId, await preparePhoto(uri, viewfinder)));
-    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo(returnRoute, { findId }, { merge: true }));
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.popTo(returnRoute, { findId }, { merge: true }));
   }
 
   return {

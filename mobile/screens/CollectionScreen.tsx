@@ -46,7 +46,9 @@ export function CollectionScreen() {
   const [selectionBarHeight, setSelectionBarHeight] = useState(0);
   const [openSheet, setOpenSheet] = useState<'filter' | 'export'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const choiceCount = [filter.site !== undefined, filter.status, filter.dayRange, order !== 'newest'].filter(Boolean).length;
+  const choiceCount = [filter.site !== undefined, filter.status, filter.dayRange, order !== 'newest'].filter(
+    Boolean,
+  ).length;
 
   function clearSearch(): void {
     setQuery('');
@@ -72,10 +74,20 @@ export function CollectionScreen() {
             <View style={styles.search}>
               <SearchField label="Search your finds" value={query} onChangeText={setQuery} />
             </View>
-            <IconButton icon="tray-arrow-down" label="Export finds" disabled={matches.length === 0} onPress={() => setOpenSheet('export')} style={styles.exportButton} />
+            <IconButton
+              icon="tray-arrow-down"
+              label="Export finds"
+              disabled={matches.length === 0}
+              onPress={() => setOpenSheet('export')}
+              style={styles.exportButton}
+            />
           </View>
           <Row>
-            <SpeciesFilter finds={finds} speciesId={filter.speciesId} onChange={(speciesId) => setFilter({ ...filter, speciesId })} />
+            <SpeciesFilter
+              finds={finds}
+              speciesId={filter.speciesId}
+              onChange={(speciesId) => setFilter({ ...filter, speciesId })}
+            />
             <FilterChip
               role="button"
               icon="tune-variant"
@@ -123,7 +135,10 @@ export function CollectionScreen() {
           {...refreshProps}
           selectedIds={selectedIds}
           onOpen={selectedIds ? toggleItem : openFind}
-          contentContainerStyle={[contentPadding, selectedIds && { paddingBottom: contentPadding.paddingBottom + selectionBarHeight }]}
+          contentContainerStyle={[
+            contentPadding,
+            selectedIds && { paddingBottom: contentPadding.paddingBottom + selectionBarHeight },
+          ]}
           ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
         />
@@ -137,7 +152,9 @@ export function CollectionScreen() {
           onFinish={endSelection}
         />
       )}
-      {openSheet === 'export' && <ExportSheet finds={selectedFinds?.length ? selectedFinds : matches} onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <ExportSheet finds={selectedFinds?.length ? selectedFinds : matches} onClose={closeSheet} />
+      )}
       {openSheet === 'filter' && (
         <FilterSheet
           finds={finds}

@@ -12,5 +12,12 @@ export function FindPhotoScreen({ route }: StackScreenProps<'FindPhoto'>) {
   const hasFind = useAppSelector((state) => selectFindById(state, findId) !== undefined);
 
   if (!hasFind) return <MissingFindScreen />;
-  return <CaptureView title="Photo of your find" frameHint="The whole tree, or any part" controls={controls} findId={findId} />;
+  return (
+    <CaptureView
+      title="Photo of your find"
+      frameHint="The whole tree, or any part"
+      controls={controls}
+      findId={findId}
+    />
+  );
 }

@@ -6,7 +6,14 @@ export { describeError, StoreError } from './core/errors';
 export { createStore, type AppDispatch } from './createStore';
 export { addManualFind, addSimilarTree, addVisit } from './finds/creation';
 export { deleteFind, deleteFinds, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
-export { attachPosition, editFind, editFinds, markUnidentified, replacePhoto, separateTree } from './finds/editing';
+export {
+  attachPosition,
+  editFind,
+  editFinds,
+  markUnidentified,
+  replacePhoto,
+  separateTree,
+} from './finds/editing';
 export { openPhoto } from './finds/photos';
 export * from './finds/selectors';
 export { selectBestScore, selectBestScores, selectMissCounts } from './games/gameProgress';

@@ -14,7 +14,8 @@ const NO_POSITION = { lat: undefined, lng: undefined, accuracyM: undefined };
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getRows = (page: Page) => page.getByTestId('find-row');
 const chooseOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-const pressInDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
+const pressInDialog = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name }).click();
 
 /** An emulated fix keeps the time at which it was set, and the app ignores a stale one. */
 const refreshFix = (page: Page) => page.context().setGeolocation(PHONE_CONTEXT_OPTIONS.geolocation);
@@ -24,7 +25,9 @@ async function saveEdits(page: Page) {
   await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
 }
 
-test('a tree is measured, visited again with a photo, and followed by another in two taps', async ({ page }) => {
+test('a tree is measured, visited again with a photo, and followed by another in two taps', async ({
+  page,
+}) => {
   const [tree] = await seedBrowserFinds(page, [{ createdAt: '2020-05-01T10:00:00.000Z' }]);
   await page.goto(`/find/${tree.id}`);
   await pressButton(page, 'Tree details');
@@ -43,7 +46,9 @@ test('a tree is measured, visited again with a photo, and followed by another in
   await getField(page, 'Girth').fill('7 ft 10');
   await saveEdits(page);
   await expect(page.getByRole('heading', { name: '2 visits to this tree' })).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Girth: 2.39 m on .*, 2.3 m on 1 May 2020/ })).toContainText('Up 9 cm');
+  await expect(page.getByRole('img', { name: /^Girth: 2.39 m on .*, 2.3 m on 1 May 2020/ })).toContainText(
+    'Up 9 cm',
+  );
 
   const readVisit = async () => (await readBrowserFinds(page)).find(({ treeId }) => treeId === tree.id)!;
   const { photoId } = await readVisit();
@@ -56,7 +61,9 @@ test('a tree is measured, visited again with a photo, and followed by another in
   await pressButton(page, 'Another of these');
   await pressButton(page, 'Yes, pin it here');
   await expect(page.getByText(/51\.47871, -0\.29563/)).toBeVisible();
-  const finds = (await readBrowserFinds(page)).sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  const finds = (await readBrowserFinds(page)).sort((first, second) =>
+    first.createdAt.localeCompare(second.createdAt),
+  );
   expect(finds).toMatchObject([
     { girthCm: 230, heightM: 18.29, stage: 'flower', site: 'Mill Lane' },
     { girthCm: 239, site: 'Mill Lane', lat: tree.lat },
@@ -64,7 +71,9 @@ test('a tree is measured, visited again with a photo, and followed by another in
   ]);
 });
 
-test('a new Find beside a known tree can join its visits, and old search text does not hide it', async ({ page }) => {
+test('a new Find beside a known tree can join its visits, and old search text does not hide it', async ({
+  page,
+}) => {
   await seedBrowserFinds(page, [
     { label: 'Gate', lat: 51.47875, lng: -0.295634, createdAt: '2020-05-01T10:00:00.000Z' },
   ]);
@@ -87,7 +96,9 @@ test('a new Find beside a known tree can join its visits, and old search text do
   await expect(getRows(page)).toHaveCount(2);
 });
 
-test('a tree outside the guide is saved by name, and exported from Collection with its recorder', async ({ page }) => {
+test('a tree outside the guide is saved by name, and exported from Collection with its recorder', async ({
+  page,
+}) => {
   await seedBrowserFinds(page, [{}]);
   await page.goto('/');
   await takePhoto(page);
@@ -109,13 +120,20 @@ test('a tree outside the guide is saved by name, and exported from Collection wi
   await getField(page, 'Your name').fill(' A. Walker ');
   await pressButton(page, 'Save');
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export as CSV/)]);
-  const { data } = Papa.parse(await readFile(await download.path(), 'utf8'), { header: true, skipEmptyLines: true });
+  const { data } = Papa.parse(await readFile(await download.path(), 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  });
   expect(data).toMatchObject([{ 'Species or taxon name': 'Wollemi pine', Recorder: 'A. Walker' }]);
 });
 
 test('several Finds are moved to a site, filtered, sorted and deleted with one undo', async ({ page }) => {
   await page.clock.install();
-  await seedBrowserFinds(page, [{ label: 'Gate', girthCm: 300 }, { label: 'Pond', girthCm: 90 }, { label: 'Stile' }]);
+  await seedBrowserFinds(page, [
+    { label: 'Gate', girthCm: 300 },
+    { label: 'Pond', girthCm: 90 },
+    { label: 'Stile' },
+  ]);
   await page.goto('/collection');
   await pressButton(page, 'Select');
   await pressButton(page, 'Select all');
@@ -144,15 +162,22 @@ test('several Finds are moved to a site, filtered, sorted and deleted with one u
 });
 
 test('sharing a selection or one Find asks about the doubtful ones', async ({ page, server }) => {
-  const pollLabels = () => expect.poll(() => server.database.queryRows('select label from finds order by label'));
-  await seedBrowserFinds(page, [{ label: 'Gate' }, { label: 'Sea', lat: 55, lng: 1 }, { label: 'Bark', confidence: 0, ...NO_POSITION }]);
+  const pollLabels = () =>
+    expect.poll(() => server.database.queryRows('select label from finds order by label'));
+  await seedBrowserFinds(page, [
+    { label: 'Gate' },
+    { label: 'Sea', lat: 55, lng: 1 },
+    { label: 'Bark', confidence: 0, ...NO_POSITION },
+  ]);
   await page.goto('/collection');
   await pressButton(page, 'Settings');
   await signIn(page, server);
   await pressButton(page, 'Back');
   for (const name of ['Select', 'Select all', 'Share selected finds', 'Share 3 finds', 'Agree and share'])
     await pressButton(page, name);
-  await expect(page.getByRole('dialog', { name: 'Check 2 finds before sharing' })).toContainText('Pin in the sea: 1');
+  await expect(page.getByRole('dialog', { name: 'Check 2 finds before sharing' })).toContainText(
+    'Pin in the sea: 1',
+  );
   await pressInDialog(page, 'Keep private');
   await pollLabels().toEqual([{ label: 'Gate' }]);
 
@@ -163,14 +188,19 @@ test('sharing a selection or one Find asks about the doubtful ones', async ({ pa
   await pollLabels().toEqual([{ label: 'Bark' }, { label: 'Gate' }]);
 });
 
-test('"Share new finds" waits for a late fix without asking, and asks about a photo with no position', async ({ page, server }) => {
+test('"Share new finds" waits for a late fix without asking, and asks about a photo with no position', async ({
+  page,
+  server,
+}) => {
   await page.addInitScript(() => {
     const { geolocation } = navigator;
     const getCurrentPosition = geolocation.getCurrentPosition.bind(geolocation);
-    geolocation.getCurrentPosition = (onFix) => getCurrentPosition((fix) => (window.deliverFix = () => onFix(fix)));
+    geolocation.getCurrentPosition = (onFix) =>
+      getCurrentPosition((fix) => (window.deliverFix = () => onFix(fix)));
     // A slow machine must not reach the 30 s limit for a fix.
     const setTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs, ...args) => setTimer(callback, delayMs === 30_000 ? 300_000 : delayMs, ...args);
+    window.setTimeout = (callback, delayMs, ...args) =>
+      setTimer(callback, delayMs === 30_000 ? 300_000 : delayMs, ...args);
   });
   await page.goto('/settings');
   await signIn(page, server);
@@ -186,7 +216,9 @@ test('"Share new finds" waits for a late fix without asking, and asks about a ph
   await expectShareStatus(page, 'Shared');
   await pressButton(page, 'Done');
 
-  const photo = loadLeafPlate('quercus-robur').withExif({ IFD2: { DateTimeOriginal: '2024:06:15 10:00:00' } });
+  const photo = loadLeafPlate('quercus-robur').withExif({
+    IFD2: { DateTimeOriginal: '2024:06:15 10:00:00' },
+  });
   await importPhoto(page, await photo.jpeg().toBuffer());
   await confirmFirstCandidate(page);
   await expect(page.getByText('Check before sharing')).toBeInViewport();

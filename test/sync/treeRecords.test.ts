@@ -116,7 +116,9 @@ it('copies no measurement, score or photo to a visit, and no position to a simil
 
 it('shares a visit by default only if the earlier one is shared', async () => {
   const app = await launchSignedInApp();
-  const privateId = await app.dispatch(addManualFind({ speciesId: 'taxus-baccata', position: EXACT_POSITION }));
+  const privateId = await app.dispatch(
+    addManualFind({ speciesId: 'taxus-baccata', position: EXACT_POSITION }),
+  );
   const sharedId = await app.shareFind();
   await app.dispatch(updateSettings({ defaultShare: true }));
   const visitIds = [await app.dispatch(addVisit(privateId)), await app.dispatch(addVisit(sharedId))];
@@ -127,7 +129,8 @@ it('shares a visit by default only if the earlier one is shared', async () => {
 it('edits, deletes and restores hundreds of Finds in batches, with one undo', async () => {
   const app = await launchApp();
   const findIds = [await app.capture()];
-  while (findIds.length < 250) findIds.push(await app.dispatch(addManualFind({ speciesId: 'quercus-robur' })));
+  while (findIds.length < 250)
+    findIds.push(await app.dispatch(addManualFind({ speciesId: 'quercus-robur' })));
   await app.advance(HOUR_MS);
   const write = vi.spyOn(app.device.keyValueStorage, 'write');
 

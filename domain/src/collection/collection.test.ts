@@ -6,7 +6,12 @@ import { filterFinds, listSites, sortFinds, type FindFilter, type SortOrder } fr
 const UNIDENTIFIED = { status: 'unidentified', speciesId: undefined } as const;
 const OVERRIDES: SampleOverrides[] = [
   { ...UNIDENTIFIED, isDateUnknown: true, site: 'Plot 10' },
-  { speciesId: 'taxus-baccata', site: 'St Mary’s', girthCm: 90, sync: { shared: true, heldDoubts: ['atSea'] } },
+  {
+    speciesId: 'taxus-baccata',
+    site: 'St Mary’s',
+    girthCm: 90,
+    sync: { shared: true, heldDoubts: ['atSea'] },
+  },
   { createdAt: '2026-06-14T22:30:00.000Z', site: "st  mary's", girthCm: 410 },
   { ...UNIDENTIFIED, otherName: 'antarctic beech', createdAt: '2026-01-01T10:00:00.000Z', site: 'Plot 9' },
   { createdAt: '2025-01-01T10:00:00.000Z', lat: undefined, lng: undefined },

@@ -17,37 +17,41 @@ function formatSpatialReference({ gridReference, position }: ExportRecord): stri
 }
 
 /** Columns that iRecord imports have its captions. Numbers stay numbers, so that they are not escaped. */
-const COLUMNS: Record<string, (record: ExportRecord, recorderName?: string) => string | number | undefined> = {
-  'Species or taxon name': ({ find, species }) => species?.uksiName ?? species?.scientificName ?? find.otherName,
-  'Common name': ({ species }) => species?.commonName,
-  'Taxon Version Key': ({ species }) => species?.uksiTvk,
-  Date: ({ date }) => date,
-  Time: ({ time }) => time,
-  'Grid ref or other spatial ref': formatSpatialReference,
-  'Spatial reference system': ({ gridReference, position }) =>
-    gridReference?.system ?? (position && WGS84_SYSTEM),
-  Latitude: ({ position }) => position?.lat,
-  Longitude: ({ position }) => position?.lng,
-  'Accuracy (m)': ({ position }) => position?.accuracyM,
-  Label: ({ find }) => find.label,
-  'Occurrence comment': ({ find }) => find.notes,
-  Status: ({ find }) => find.status,
-  'Confidence (%)': ({ find }) => find.confidence && toPercentage(find.confidence),
-  'External record ID': ({ find }) => find.id,
-  'Site name': ({ find }) => find.site,
-  Recorder: (_record, recorderName) => recorderName,
-  'Scientific name in Leafmark': ({ species }) => species?.scientificName,
-  'Tree ID': ({ find }) => getTreeId(find),
-  'Girth (cm)': ({ find }) => find.girthCm,
-  'Height (m)': ({ find }) => find.heightM,
-  Condition: ({ find }) => getChoiceLabel(find, 'condition'),
-  Stage: ({ find }) => getChoiceLabel(find, 'stage'),
-  'Planted or wild': ({ find }) => getChoiceLabel(find, 'origin'),
-  Certainty: ({ find }) => getChoiceLabel(find, 'certainty'),
-};
+const COLUMNS: Record<string, (record: ExportRecord, recorderName?: string) => string | number | undefined> =
+  {
+    'Species or taxon name': ({ find, species }) =>
+      species?.uksiName ?? species?.scientificName ?? find.otherName,
+    'Common name': ({ species }) => species?.commonName,
+    'Taxon Version Key': ({ species }) => species?.uksiTvk,
+    Date: ({ date }) => date,
+    Time: ({ time }) => time,
+    'Grid ref or other spatial ref': formatSpatialReference,
+    'Spatial reference system': ({ gridReference, position }) =>
+      gridReference?.system ?? (position && WGS84_SYSTEM),
+    Latitude: ({ position }) => position?.lat,
+    Longitude: ({ position }) => position?.lng,
+    'Accuracy (m)': ({ position }) => position?.accuracyM,
+    Label: ({ find }) => find.label,
+    'Occurrence comment': ({ find }) => find.notes,
+    Status: ({ find }) => find.status,
+    'Confidence (%)': ({ find }) => find.confidence && toPercentage(find.confidence),
+    'External record ID': ({ find }) => find.id,
+    'Site name': ({ find }) => find.site,
+    Recorder: (_record, recorderName) => recorderName,
+    'Scientific name in Leafmark': ({ species }) => species?.scientificName,
+    'Tree ID': ({ find }) => getTreeId(find),
+    'Girth (cm)': ({ find }) => find.girthCm,
+    'Height (m)': ({ find }) => find.heightM,
+    Condition: ({ find }) => getChoiceLabel(find, 'condition'),
+    Stage: ({ find }) => getChoiceLabel(find, 'stage'),
+    'Planted or wild': ({ find }) => getChoiceLabel(find, 'origin'),
+    Certainty: ({ find }) => getChoiceLabel(find, 'certainty'),
+  };
 
 export function formatCsv(finds: readonly Find[], recorderName?: string): string {
   const getters = Object.values(COLUMNS);
-  const rows = finds.map(toExportRecord).map((record) => getters.map((getValue) => getValue(record, recorderName)));
+  const rows = finds
+    .map(toExportRecord)
+    .map((record) => getters.map((getValue) => getValue(record, recorderName)));
   return `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PREFIX })}\r\n`;
 }

@@ -13,7 +13,12 @@ interface ChoiceChipsProps<Value extends string> {
 }
 
 /** At most one choice among a few. */
-export function ChoiceChips<Value extends string>({ label, labelsByValue, value, onChange }: ChoiceChipsProps<Value>) {
+export function ChoiceChips<Value extends string>({
+  label,
+  labelsByValue,
+  value,
+  onChange,
+}: ChoiceChipsProps<Value>) {
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>

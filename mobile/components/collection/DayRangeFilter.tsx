@@ -31,7 +31,8 @@ interface DayRangeFilterProps {
 export function DayRangeFilter({ dayRange, onChange }: DayRangeFilterProps) {
   const [ranges] = useState(getPeriodRanges);
   const [period, setPeriod] = useState<Period | undefined>(
-    () => (Object.keys(ranges) as Period[]).find((key) => ranges[key].join() === dayRange?.join()) ?? 'custom',
+    () =>
+      (Object.keys(ranges) as Period[]).find((key) => ranges[key].join() === dayRange?.join()) ?? 'custom',
   );
 
   return (

@@ -47,13 +47,25 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-export function FilterSheet({ finds, matchCount, filter, order, onFilterChange, onOrderChange, onClose }: FilterSheetProps) {
+export function FilterSheet({
+  finds,
+  matchCount,
+  filter,
+  order,
+  onFilterChange,
+  onOrderChange,
+  onClose,
+}: FilterSheetProps) {
   const [isEverySiteShown, setIsEverySiteShown] = useState(false);
   const sites = useMemo(
     () => listSites(sortFinds(finds, isEverySiteShown ? 'site' : 'newest')),
     [finds, isEverySiteShown],
   );
-  const shownSites = [...sites.slice(0, isEverySiteShown ? undefined : RECENT_SITE_COUNT), filter.site ?? '', ''];
+  const shownSites = [
+    ...sites.slice(0, isEverySiteShown ? undefined : RECENT_SITE_COUNT),
+    filter.site ?? '',
+    '',
+  ];
 
   function resetChoices(): void {
     onFilterChange({});
@@ -75,7 +87,10 @@ export function FilterSheet({ finds, matchCount, filter, order, onFilterChange, 
           value={filter.status}
           onChange={(status) => onFilterChange({ ...filter, status })}
         />
-        <DayRangeFilter dayRange={filter.dayRange} onChange={(dayRange) => onFilterChange({ ...filter, dayRange })} />
+        <DayRangeFilter
+          dayRange={filter.dayRange}
+          onChange={(dayRange) => onFilterChange({ ...filter, dayRange })}
+        />
         {(sites.length > 0 || filter.site !== undefined) && (
           <ChoiceChips
             label="Site"
@@ -85,12 +100,22 @@ export function FilterSheet({ finds, matchCount, filter, order, onFilterChange, 
           />
         )}
         {sites.length > RECENT_SITE_COUNT && !isEverySiteShown && (
-          <Button label={`Show all ${sites.length} sites`} variant="plain" compact onPress={() => setIsEverySiteShown(true)} />
+          <Button
+            label={`Show all ${sites.length} sites`}
+            variant="plain"
+            compact
+            onPress={() => setIsEverySiteShown(true)}
+          />
         )}
       </ScrollView>
       <Row style={styles.actions}>
         <Button label="Reset" variant="secondary" compact onPress={resetChoices} />
-        <Button label={`Show ${formatFindCount(matchCount)}`} compact onPress={onClose} style={styles.mainAction} />
+        <Button
+          label={`Show ${formatFindCount(matchCount)}`}
+          compact
+          onPress={onClose}
+          style={styles.mainAction}
+        />
       </Row>
     </Sheet>
   );

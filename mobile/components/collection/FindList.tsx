@@ -24,8 +24,9 @@ const RowGap = () => <View style={styles.gap} />;
 export function FindList({ finds, isSwipeable, selectedIds, onOpen, ...listProps }: FindListProps) {
   const RowComponent = isSwipeable ? SwipeableFindRow : FindRow;
   const renderRow = useCallback(
-    ({ item }: { item: Find }) =>
-      <RowComponent find={item} isSelected={selectedIds?.has(item.id)} onOpen={onOpen} />,
+    ({ item }: { item: Find }) => (
+      <RowComponent find={item} isSelected={selectedIds?.has(item.id)} onOpen={onOpen} />
+    ),
     [RowComponent, selectedIds, onOpen],
   );
   return (

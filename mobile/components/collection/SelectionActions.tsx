@@ -6,7 +6,14 @@ import { useDeleteFinds } from '../../hooks/useDeleteFinds';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { selectDisplayedShareStatus } from '../../hooks/useShareStatus';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { checkHeldFinds, editFinds, selectAccount, selectRecord, selectSettings, type RootState } from '../../store';
+import {
+  checkHeldFinds,
+  editFinds,
+  selectAccount,
+  selectRecord,
+  selectSettings,
+  type RootState,
+} from '../../store';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
 import { Sheet } from '../base/Sheet';
@@ -21,7 +28,10 @@ import { SelectionBar, type SelectionAction, type SelectionBarProps } from './Se
 /** Above this count, a five-second undo is too little protection against a stray tap. */
 const MAX_UNCONFIRMED_DELETIONS = 10;
 
-interface SelectionActionsProps extends Pick<SelectionBarProps, 'isAllSelected' | 'onToggleAll' | 'onLayout'> {
+interface SelectionActionsProps extends Pick<
+  SelectionBarProps,
+  'isAllSelected' | 'onToggleAll' | 'onLayout'
+> {
   finds: readonly Find[];
   /** Called once `finds` have been changed. */
   onFinish: () => void;
@@ -63,7 +73,8 @@ export function SelectionActions({ finds, onFinish, ...barProps }: SelectionActi
     const state = store.getState();
     const sharedCount = requestedIds.filter((findId) => selectRecord(state, findId)?.sync.shared).length;
     onFinish();
-    if (sharedCount === 0) return showToast('success', `Sharing is off for ${formatFindCount(requestedIds.length)}`);
+    if (sharedCount === 0)
+      return showToast('success', `Sharing is off for ${formatFindCount(requestedIds.length)}`);
     const advice = selectAccount(state) ? undefined : 'Nothing is sent until you sign in, in Settings.';
     showToast('success', `Sharing is on for ${formatFindCount(sharedCount)}`, advice);
   }
@@ -71,7 +82,9 @@ export function SelectionActions({ finds, onFinish, ...barProps }: SelectionActi
   async function shareSelection(shared: ShareChoice): Promise<void> {
     await dispatch(editFinds(findIds, () => ({ shared })));
     if (shared) await dispatch(checkHeldFinds());
-    const doubtfulIds = findIds.filter((findId) => selectDisplayedShareStatus(store.getState(), findId) === 'needsCheck');
+    const doubtfulIds = findIds.filter(
+      (findId) => selectDisplayedShareStatus(store.getState(), findId) === 'needsCheck',
+    );
     if (doubtfulIds.length > 0) setQuestion({ findIds, doubtfulIds });
     else reportSharing(findIds);
   }
@@ -85,12 +98,18 @@ export function SelectionActions({ finds, onFinish, ...barProps }: SelectionActi
         selectedCount={finds.length}
         isBusy={isRunning}
         onAction={(action) =>
-          action === 'delete' && finds.length <= MAX_UNCONFIRMED_DELETIONS ? runAction(deleteSelection) : setOpenSheet(action)
+          action === 'delete' && finds.length <= MAX_UNCONFIRMED_DELETIONS
+            ? runAction(deleteSelection)
+            : setOpenSheet(action)
         }
       />
       {openSheet === 'export' && <ExportSheet finds={finds} onClose={closeSheet} />}
       {openSheet === 'move' && (
-        <MoveToSiteSheet findCount={finds.length} onMove={(site) => closeAndRun(() => moveSelection(site))} onClose={closeSheet} />
+        <MoveToSiteSheet
+          findCount={finds.length}
+          onMove={(site) => closeAndRun(() => moveSelection(site))}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
@@ -107,8 +126,15 @@ export function SelectionActions({ finds, onFinish, ...barProps }: SelectionActi
           <Text>
             {`Each find is sent with ${locationPrecision === 'exact' ? 'its exact position' : 'its position rounded to about 1 km'}, once it has a date and a species from the guide.`}
           </Text>
-          <Button label={`Share ${subject}`} onPress={hasAcceptedSharingNotice ? startSharing : () => setOpenSheet('notice')} />
-          <Button label="Make private" variant="secondary" onPress={() => closeAndRun(() => shareSelection(false))} />
+          <Button
+            label={`Share ${subject}`}
+            onPress={hasAcceptedSharingNotice ? startSharing : () => setOpenSheet('notice')}
+          />
+          <Button
+            label="Make private"
+            variant="secondary"
+            onPress={() => closeAndRun(() => shareSelection(false))}
+          />
         </Sheet>
       )}
       {openSheet === 'notice' && <SharingNoticeSheet onAccept={startSharing} onClose={closeSheet} />}

@@ -25,20 +25,36 @@ export interface SelectionBarProps {
 }
 
 /** Floats above the tab bar. */
-export function SelectionBar({ selectedCount, isAllSelected, isBusy, onToggleAll, onAction, onLayout }: SelectionBarProps) {
+export function SelectionBar({
+  selectedCount,
+  isAllSelected,
+  isBusy,
+  onToggleAll,
+  onAction,
+  onLayout,
+}: SelectionBarProps) {
   const { paddingBottom, paddingHorizontal } = useScreenLayout(sizes.sheetWidth).contentPadding;
   const isDisabled = selectedCount === 0 || isBusy;
   return (
     <View
       onLayout={onLayout}
-      style={[styles.bar, { bottom: paddingBottom - spacing.sm, left: paddingHorizontal, right: paddingHorizontal }]}
+      style={[
+        styles.bar,
+        { bottom: paddingBottom - spacing.sm, left: paddingHorizontal, right: paddingHorizontal },
+      ]}
     >
       <View style={styles.row}>
         <Text aria-live="polite" variant="rowTitle" maxFontSizeMultiplier={1.4} style={styles.count}>
           {isBusy ? 'Working…' : `${selectedCount} selected`}
         </Text>
         {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
-        <Button label={isAllSelected ? 'Select none' : 'Select all'} variant="plain" compact disabled={isBusy} onPress={onToggleAll} />
+        <Button
+          label={isAllSelected ? 'Select none' : 'Select all'}
+          variant="plain"
+          compact
+          disabled={isBusy}
+          onPress={onToggleAll}
+        />
       </View>
       <View style={styles.row}>
         {ACTIONS.map(({ action, label, icon, color }) => (
@@ -61,7 +77,13 @@ export function SelectionBar({ selectedCount, isAllSelected, isBusy, onToggleAll
 }
 
 const styles = StyleSheet.create({
-  bar: { ...surfaces.glassBar, position: 'absolute', padding: spacing.sm, paddingTop: 0, borderRadius: radii.card },
+  bar: {
+    ...surfaces.glassBar,
+    position: 'absolute',
+    padding: spacing.sm,
+    paddingTop: 0,
+    borderRadius: radii.card,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   count: { flex: 1, paddingLeft: spacing.sm },
   action: {

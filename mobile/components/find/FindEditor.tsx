@@ -99,7 +99,9 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
           errors={errors}
           isRefused={isRefused}
           // A new visit, or the next tree of a survey, is about to be measured.
-          isInitiallyExpanded={find.treeId !== undefined && !find.history?.treeId && find.girthCm === undefined}
+          isInitiallyExpanded={
+            find.treeId !== undefined && !find.history?.treeId && find.girthCm === undefined
+          }
           onEdit={updateDraft}
           getInputRef={getInputRef}
         />

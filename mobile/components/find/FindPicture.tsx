@@ -48,7 +48,9 @@ export const FindPicture = memo(function FindPicture({ find }: { find: Find }) {
     );
   }
 
-  const addButton = <Button label="Add a photo" icon="camera-outline" variant="secondary" compact onPress={openCamera} />;
+  const addButton = (
+    <Button label="Add a photo" icon="camera-outline" variant="secondary" compact onPress={openCamera} />
+  );
   if (find.speciesId === undefined) return addButton;
   return (
     <View style={styles.frame}>

@@ -50,7 +50,9 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
     <View style={styles.panel}>
       <View style={styles.heading}>
         <View style={styles.names}>
-          <Text variant="eyebrow">{species?.family ?? (find.otherName === undefined ? 'Not named yet' : 'Named by you')}</Text>
+          <Text variant="eyebrow">
+            {species?.family ?? (find.otherName === undefined ? 'Not named yet' : 'Named by you')}
+          </Text>
           <Text role="heading" aria-level={2} variant="panelTitle">
             {getFindTitle(find)}
           </Text>
@@ -95,7 +97,11 @@ export const FindSummary = memo(function FindSummary({ find, onEdit }: FindSumma
         <SpeciesPickerSheet
           title="Choose a species"
           badges={new Map(candidates.map(({ speciesId, score }) => [speciesId, formatMatch(score)]))}
-          clearLabel={find.status === 'unidentified' && find.otherName === undefined ? undefined : 'Mark as unidentified'}
+          clearLabel={
+            find.status === 'unidentified' && find.otherName === undefined
+              ? undefined
+              : 'Mark as unidentified'
+          }
           onSelect={(speciesId) => onEdit({ speciesId: speciesId ?? null, otherName: '' })}
           typedName={find.otherName}
           onTypeName={(otherName) => onEdit({ speciesId: null, otherName })}

@@ -26,8 +26,16 @@ export function NewFindSheet({ title, message, addFind, onClose }: NewFindSheetP
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>{message}</Text>
-      <Button label="Yes, pin it here" icon="crosshairs-gps" onPress={() => runAction(() => submitAnswer(true))} />
-      <Button label="No, add without a pin" variant="secondary" onPress={() => runAction(() => submitAnswer(false))} />
+      <Button
+        label="Yes, pin it here"
+        icon="crosshairs-gps"
+        onPress={() => runAction(() => submitAnswer(true))}
+      />
+      <Button
+        label="No, add without a pin"
+        variant="secondary"
+        onPress={() => runAction(() => submitAnswer(false))}
+      />
     </Sheet>
   );
 }

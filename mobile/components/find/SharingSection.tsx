@@ -6,12 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useShareStatus, type DisplayedShareStatus } from '../../hooks/useShareStatus';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  editFind,
-  retrySharing,
-  selectRecord,
-  selectSettings,
-} from '../../store';
+import { editFind, retrySharing, selectRecord, selectSettings } from '../../store';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
@@ -39,7 +34,11 @@ const EXPLANATIONS: Record<Exclude<DisplayedShareStatus, 'synced'> | SyncRefusal
   refused: 'The server didn’t accept this find. It’s safe on this device.',
 };
 
-function explainShareStatus(status: DisplayedShareStatus, find: Find, record: FindRecord | undefined): string {
+function explainShareStatus(
+  status: DisplayedShareStatus,
+  find: Find,
+  record: FindRecord | undefined,
+): string {
   const { confirmed, refusal, unverified } = record?.sync ?? {};
   if (record && hasOutdatedPosition(record))
     return 'The old position is still published. Leafmark keeps trying to change that while you’re signed in.';
@@ -108,7 +107,9 @@ export function SharingSection({ find, onShare }: SharingSectionProps) {
       {status === 'needsDate' && (
         <Button label="Add the date" compact onPress={() => setIsDateEditorOpen(true)} />
       )}
-      {status === 'needsCheck' && <Button label="Check it now" compact onPress={() => setIsAwaitingCheck(true)} />}
+      {status === 'needsCheck' && (
+        <Button label="Check it now" compact onPress={() => setIsAwaitingCheck(true)} />
+      )}
       {status === 'needsSignIn' && (
         <Button label="Sign in" compact onPress={() => navigation.navigate('SignIn')} />
       )}

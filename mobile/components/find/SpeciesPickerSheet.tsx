@@ -69,7 +69,13 @@ export function SpeciesPickerSheet({
         <Button label={clearLabel} variant="secondary" compact onPress={selectSpecies} />
       )}
       {onTypeName && (
-        <Button label="Not listed? Type a name" icon="pencil-outline" variant="secondary" compact onPress={() => setIsTypingName(true)} />
+        <Button
+          label="Not listed? Type a name"
+          icon="pencil-outline"
+          variant="secondary"
+          compact
+          onPress={() => setIsTypingName(true)}
+        />
       )}
       <SpeciesList
         species={[...new Set([...suggestions, ...matches])]}

@@ -23,7 +23,9 @@ function RecorderSheet({ onClose }: { onClose: () => void }) {
 
   async function saveName(): Promise<void> {
     const recorderName = normalizeText(name) || undefined;
-    await dispatch(updateSettings({ recorderName, isRecorderNameShared: isShared && recorderName !== undefined }));
+    await dispatch(
+      updateSettings({ recorderName, isRecorderNameShared: isShared && recorderName !== undefined }),
+    );
     onClose();
   }
 
@@ -45,8 +47,16 @@ function RecorderSheet({ onClose }: { onClose: () => void }) {
         value={isShared}
         onChange={setIsShared}
       />
-      {saveError !== undefined && <Notice tone="error" title="That wasn’t saved" message={describeError(saveError)} />}
-      <Button label="Save" icon="check" disabled={isTooLong} loading={isRunning} onPress={() => runAction(saveName)} />
+      {saveError !== undefined && (
+        <Notice tone="error" title="That wasn’t saved" message={describeError(saveError)} />
+      )}
+      <Button
+        label="Save"
+        icon="check"
+        disabled={isTooLong}
+        loading={isRunning}
+        onPress={() => runAction(saveName)}
+      />
     </Sheet>
   );
 }
@@ -60,7 +70,9 @@ export function RecorderRow() {
       <SettingsRow
         icon="account-circle-outline"
         title="Recorder’s name"
-        description={recorderName === undefined ? 'Add your name to your records' : `${recorderName}, ${scope}`}
+        description={
+          recorderName === undefined ? 'Add your name to your records' : `${recorderName}, ${scope}`
+        }
         trailingIcon="chevron-right"
         onPress={() => setIsSheetOpen(true)}
       />

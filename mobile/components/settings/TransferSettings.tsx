@@ -7,7 +7,10 @@ export function TransferSettings() {
   return (
     <>
       <BackupSettings />
-      <SettingsGroup title="Export" footnote="Exports and backups include exact positions, sites, labels and notes.">
+      <SettingsGroup
+        title="Export"
+        footnote="Exports and backups include exact positions, sites, labels and notes."
+      >
         <RecorderRow />
         <ExportRows />
       </SettingsGroup>

@@ -37,7 +37,8 @@ export function SharingNoticeSheet({ onAccept, onClose }: SharingNoticeSheetProp
   const dispatch = useAppDispatch();
   const { locationPrecision, recorderName, isRecorderNameShared } = useAppSelector(selectSettings);
   const credit =
-    (isRecorderNameShared && recorderName) || 'an anonymous Leafmark contributor, unless you ask in Settings to be named';
+    (isRecorderNameShared && recorderName) ||
+    'an anonymous Leafmark contributor, unless you ask in Settings to be named';
   const { runAction, isRunning } = useExclusiveAction();
 
   async function acceptNotice(): Promise<void> {

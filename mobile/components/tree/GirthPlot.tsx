@@ -12,7 +12,8 @@ const PLOT_INSET = typography.caption.lineHeight / 2;
 
 /** Maps `min` to `PLOT_INSET` and `max` to that far before `length`. An empty range maps to the middle. */
 function createScale(min: number, max: number, length: number): (value: number) => number {
-  return (value) => PLOT_INSET + (max === min ? 0.5 : (value - min) / (max - min)) * (length - 2 * PLOT_INSET);
+  return (value) =>
+    PLOT_INSET + (max === min ? 0.5 : (value - min) / (max - min)) * (length - 2 * PLOT_INSET);
 }
 
 function describeChange(changeCm: number): string {
@@ -55,7 +56,14 @@ export function GirthPlot({ visits }: { visits: readonly Find[] }) {
         <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           <Svg width="100%" height={PLOT_HEIGHT}>
             {ticks.map((girthCm) => (
-              <Line key={girthCm} x1={0} x2={width} y1={toY(girthCm)} y2={toY(girthCm)} stroke={colors.border} />
+              <Line
+                key={girthCm}
+                x1={0}
+                x2={width}
+                y1={toY(girthCm)}
+                y2={toY(girthCm)}
+                stroke={colors.border}
+              />
             ))}
             {width > 0 && (
               <>

@@ -49,7 +49,13 @@ export function MeasurementField({
       {options && (
         <Row>
           {options.map((option) => (
-            <FilterChip key={option} role="button" label={option} selected={false} onPress={() => onChangeText(option)} />
+            <FilterChip
+              key={option}
+              role="button"
+              label={option}
+              selected={false}
+              onPress={() => onChangeText(option)}
+            />
           ))}
         </Row>
       )}

@@ -35,7 +35,10 @@ export const NearbyTreeNotice = memo(function NearbyTreeNotice({ find }: { find:
   return (
     <Notice tone="neutral" icon="history" title="Is this the same tree?">
       <View style={styles.visit}>
-        <Text variant="note" style={styles.text}>{`You recorded “${getFindName(visit)}” ${place}${day}.`}</Text>
+        <Text
+          variant="note"
+          style={styles.text}
+        >{`You recorded “${getFindName(visit)}” ${place}${day}.`}</Text>
         {visit.photoLocalUri !== undefined && <FindThumbnail find={visit} size={56} />}
       </View>
       <Row>

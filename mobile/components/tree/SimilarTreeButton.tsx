@@ -24,7 +24,13 @@ export function SimilarTreeButton({ find }: { find: Find }) {
 
   return (
     <>
-      <Button label="Another of these" icon="plus" variant="plain" compact onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label="Another of these"
+        icon="plus"
+        variant="plain"
+        compact
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <NewFindSheet
           title="Are you at the next tree?"

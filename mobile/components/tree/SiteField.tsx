@@ -36,7 +36,13 @@ export function SiteField({ site, onChange, ...fieldProps }: SiteFieldProps) {
       {suggestions.length > 0 && (
         <Row>
           {suggestions.map((other) => (
-            <FilterChip key={other} role="button" label={other} selected={false} onPress={() => onChange(other)} />
+            <FilterChip
+              key={other}
+              role="button"
+              label={other}
+              selected={false}
+              onPress={() => onChange(other)}
+            />
           ))}
         </Row>
       )}

@@ -101,7 +101,12 @@ export function TreeDetailsSection({
             isErrorForced={isRefused}
             onChangeText={(heightText) => onEdit({ heightText })}
           />
-          <SiteField ref={getInputRef('site')} site={texts.site} error={errors.site} onChange={(site) => onEdit({ site })} />
+          <SiteField
+            ref={getInputRef('site')}
+            site={texts.site}
+            error={errors.site}
+            onChange={(site) => onEdit({ site })}
+          />
           {CHOICE_TITLES.map(([field, title]) => (
             <ChoiceChips<string>
               key={field}

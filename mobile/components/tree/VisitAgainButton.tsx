@@ -31,12 +31,26 @@ export function VisitAgainButton({ findId: sourceId, saveDraft }: VisitAgainButt
 
   return (
     <>
-      <Button label="Visit again" icon="history" variant="secondary" compact onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label="Visit again"
+        icon="history"
+        variant="secondary"
+        compact
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet title="Back at this tree?" onClose={() => setIsSheetOpen(false)}>
           <Text>Add today’s visit to see how the tree changes. It keeps its name, site and pin.</Text>
-          <Button label="Add with a photo" icon="camera-outline" onPress={() => runAction(() => startVisit(true))} />
-          <Button label="Add without a photo" variant="secondary" onPress={() => runAction(() => startVisit(false))} />
+          <Button
+            label="Add with a photo"
+            icon="camera-outline"
+            onPress={() => runAction(() => startVisit(true))}
+          />
+          <Button
+            label="Add without a photo"
+            variant="secondary"
+            onPress={() => runAction(() => startVisit(false))}
+          />
         </Sheet>
       )}
     </>

@@ -50,7 +50,13 @@ export function VisitTimeline({ visits, currentId }: { visits: readonly Find[]; 
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  card: { ...surfaces.outlined, flexGrow: 1, padding: spacing.xs, borderRadius: radii.control, borderWidth: 2 },
+  card: {
+    ...surfaces.outlined,
+    flexGrow: 1,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 2,
+  },
   current: { borderColor: colors.primary },
   pressed: { backgroundColor: colors.track },
   text: { paddingHorizontal: spacing.xs },

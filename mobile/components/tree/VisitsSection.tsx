@@ -25,7 +25,12 @@ export const VisitsSection = memo(function VisitsSection({ find }: { find: Find 
     <InfoSection title={`${visits.length} visits to this tree`} icon="history">
       <VisitTimeline visits={visits} currentId={find.id} />
       <GirthPlot visits={visits} />
-      <Button label="This visit is another tree" variant="plain" compact onPress={() => setIsConfirming(true)} />
+      <Button
+        label="This visit is another tree"
+        variant="plain"
+        compact
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title="Make this a separate tree?"

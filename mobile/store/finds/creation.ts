@@ -11,7 +11,11 @@ import { changeRecords } from './updateRecords';
 /** `isPrivate` overrides the "Share new finds" setting. */
 export function addFind(find: Find, recognition?: Recognition, isPrivate = false): FindsThunk {
   return changeRecords([find.id], (record, profile) =>
-    applyLocalChange({ ...record, recognition }, find, !isPrivate && getSettings(profile).defaultShare && 'unlessDoubtful'),
+    applyLocalChange(
+      { ...record, recognition },
+      find,
+      !isPrivate && getSettings(profile).defaultShare && 'unlessDoubtful',
+    ),
   );
 }
 
@@ -28,7 +32,9 @@ export function addManualFind({ speciesId, position, details, isPrivate }: Manua
     const id = createId();
     const nowMs = clock.getTimeMs();
     const fields = { id, createdAt: nowMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(), position };
-    await dispatch(addFind({ ...createManualFind(fields, speciesId, nowMs), ...details }, undefined, isPrivate));
+    await dispatch(
+      addFind({ ...createManualFind(fields, speciesId, nowMs), ...details }, undefined, isPrivate),
+    );
     return id;
   };
 }
@@ -44,7 +50,9 @@ export function addVisit(sourceId: string): FindsThunk<string> {
   return async (dispatch, getState) => {
     const source = getSourceRecord(getState(), sourceId);
     const { speciesId } = source.find;
-    return dispatch(addManualFind({ speciesId, details: getVisitFields(source.find), isPrivate: !isShareable(source) }));
+    return dispatch(
+      addManualFind({ speciesId, details: getVisitFields(source.find), isPrivate: !isShareable(source) }),
+    );
   };
 }
 

@@ -82,7 +82,9 @@ export function undoDeletion(findId: string): FindsThunk {
 
     undoWindow.stopTimer();
     try {
-      await dispatch(changeRecords([...deleted.keys()], (record, _profile, id) => applyUndo(record, deleted.get(id)!)));
+      await dispatch(
+        changeRecords([...deleted.keys()], (record, _profile, id) => applyUndo(record, deleted.get(id)!)),
+      );
       undoWindow.close();
     } catch (error) {
       undoWindow.restartTimer();

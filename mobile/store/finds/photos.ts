@@ -68,7 +68,9 @@ export function removeOrphanPhotos(): FindsThunk {
     for (const name of names) {
       const findId = usedNames.has(name) ? undefined : parsePhotoName(name);
       if (findId === undefined) continue;
-      await locks.runExclusive(ORPHAN_REMOVAL_LOCK, () => dispatch(runWithPhotoLock(findId, () => Promise.resolve(), name)));
+      await locks.runExclusive(ORPHAN_REMOVAL_LOCK, () =>
+        dispatch(runWithPhotoLock(findId, () => Promise.resolve(), name)),
+      );
     }
   };
 }
@@ -78,7 +80,9 @@ export function runWithRetainedPhotos(findIds: readonly string[], task: () => Pr
   if (findIds.length <= MAX_HELD_LOCK_COUNT)
     return runWithPhotoLocks(new Map(findIds.map((findId) => [findId, undefined])), task);
   return (dispatch, _getState, { locks, logError }) =>
-    locks.runExclusive(ORPHAN_REMOVAL_LOCK, task).finally(() => void dispatch(removeOrphanPhotos()).catch(logError));
+    locks
+      .runExclusive(ORPHAN_REMOVAL_LOCK, task)
+      .finally(() => void dispatch(removeOrphanPhotos()).catch(logError));
 }
 
 /** Gives `undefined` if the photo is missing or unreadable. The caller must release the handle. */

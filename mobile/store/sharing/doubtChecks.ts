@@ -14,7 +14,9 @@ export function checkHeldFinds(): FindsThunk {
   return async (dispatch, getState) => {
     // The app's only import of the land mask: a static one would put it in the first screen's bundle.
     const { listDoubts } = await import('@leafmark/domain/quality');
-    await dispatch(changeRecords(selectUncheckedIds(getState()), (record) => applyDoubtCheck(record, listDoubts)));
+    await dispatch(
+      changeRecords(selectUncheckedIds(getState()), (record) => applyDoubtCheck(record, listDoubts)),
+    );
   };
 }
 
