@@ -24,9 +24,19 @@ export async function readTags(readBytes: ReadBytes, domParser?: XmlParser): Pro
   }
 }
 
+/** libvips writes a PNG's XMP to a zTXt chunk, which ExifReader returns as text. */
+async function parsePngXmp({ png }: ExpandedTags, domParser?: XmlParser): Promise<ExpandedTags['xmp']> {
+  const text = (png as Record<string, { value: string }> | undefined)?.['XML:com.adobe.xmp']?.value;
+  if (!text) return undefined;
+  const sidecar = new TextEncoder().encode(`<?xpacket begin=""?>${text}`);
+  return (await readTags(() => Promise.resolve(sidecar.buffer), domParser)).xmp;
+}
+
 /** Returns the file's EXIF tags, then its XMP tags. */
 export async function readTagSets(readBytes: ReadBytes, domParser?: XmlParser): Promise<ExifTags[]> {
-  const { exif = {}, xmp, gps } = await readTags(readBytes, domParser);
+  const tags = await readTags(readBytes, domParser);
+  const { exif = {}, gps } = tags;
+  const xmp = tags.xmp ?? (await parsePngXmp(tags, domParser));
   const xmpTags = Object.fromEntries(Object.entries(xmp ?? {}).map(([name, tag]) => [name, tag.value]));
   const exifTags = {
     DateTimeOriginal: exif.DateTimeOriginal?.description,
