@@ -50,11 +50,11 @@ const PICTURES: Record<string, (context: SKRSContext2D) => void> = {
     fillPicture(context, '#2B3218');
     context.filter = 'drop-shadow(0 2px 4px rgba(0, 0, 0, 0.6))';
     for (let index = 0; index < LITTER_LEAF_COUNT; index += 1) {
-      placeLeaf(context, random.pick([oak, maple, chestnut, beech]), {
+      placeLeaf(context, random.pickItem([oak, maple, chestnut, beech]), {
         x: random.next(),
         y: random.next(),
-        scale: random.range(0.3, 0.55),
-        angle: random.jitter(Math.PI),
+        scale: random.sampleRange(0.3, 0.55),
+        angle: random.sampleJitter(Math.PI),
       });
     }
     placeLeaf(context, oak, { scale: 0.75 });

@@ -37,6 +37,7 @@ describe('plates CLI', () => {
       path.join(outputDirectory, 'sheet.png'),
     );
     expect(await readdir(outputDirectory)).toEqual([
+      'captions.json',
       'cutouts.ts',
       'index.ts',
       'larix-decidua',

@@ -8,7 +8,7 @@ import { generateAssetIndex, generateCutoutIndex } from './assetIndex.ts';
 import { composePlate } from './compose.ts';
 import { writeContactSheets, type SheetCell } from './contactSheet.ts';
 import { FULL_SIZE_PX } from './plate.ts';
-import { ASSET_DIRECTORY, writeCutoutFile, writePlateFiles } from './plateFiles.ts';
+import { ASSET_DIRECTORY, writeCaption, writeCutoutFile, writePlateFiles } from './plateFiles.ts';
 import { findReferencePhotos, readReferencePhotos } from './referencePhotos.ts';
 import { renderArtwork } from './registry.ts';
 
@@ -61,9 +61,11 @@ for (const { species, part } of selection) {
   try {
     const artwork = await renderArtwork(part, { species, seed: options.seed, sizePx: options.size });
     const plate = await composePlate(artwork, options.size);
-    if (outputDirectory) await writePlateFiles(plate, outputDirectory, species.id, part);
-    if (outputDirectory && artwork.cutoutPixels)
-      await writeCutoutFile(artwork.cutoutPixels, outputDirectory, species.id);
+    if (outputDirectory) {
+      await writePlateFiles(plate, outputDirectory, species.id, part);
+      await writeCaption(artwork.caption, outputDirectory, species.id, part);
+      if (artwork.cutoutPixels) await writeCutoutFile(artwork.cutoutPixels, outputDirectory, species.id);
+    }
     plateCount++;
     if (!options.sheet) continue;
     cells.push({ image: plate, caption: `${species.id} ${part}` });

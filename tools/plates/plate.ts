@@ -24,7 +24,12 @@ export interface PlateArtwork {
   cutoutPixels?: Uint8ClampedArray;
 }
 
-export type PlateRenderer = (request: PlateRequest) => PlateArtwork | Promise<PlateArtwork>;
+export interface CaptionedArtwork extends PlateArtwork {
+  /** Tells the app's user what each figure shows. */
+  caption: string;
+}
+
+export type PlateRenderer = (request: PlateRequest) => CaptionedArtwork | Promise<CaptionedArtwork>;
 
 export const PAPER_COLOR = '#FBFAF4';
 export const FULL_SIZE_PX = 1200;

@@ -13,7 +13,7 @@ export function encodePhoto(context: SKRSContext2D, dappling: number, random: Ra
   const { data } = context.getImageData(0, 0, width, height);
   const noise = createNoise(random);
   const exposure = 1.1 - 0.4 * random.next() ** 2 + dappling * 0.6;
-  const vignette = random.range(0, 0.5);
+  const vignette = random.sampleRange(0, 0.5);
   const illumination = sampleField({ width, height }, 8, (x, y) => {
     const falloff = vignette * ((x / width - 0.5) ** 2 + (y / height - 0.5) ** 2);
     return (
@@ -24,14 +24,14 @@ export function encodePhoto(context: SKRSContext2D, dappling: number, random: Ra
         dappling * noise.sampleFractal2D(x / 110, y / 110, 3))
     );
   });
-  const temperature = random.jitter(0.07) * random.next();
-  const gains = [1 + temperature, 1 + random.jitter(0.02), 1 - temperature * 1.4];
-  const saturation = random.range(0.65, 1.05);
-  const noiseAmplitude = random.range(0.5, 5);
+  const temperature = random.sampleJitter(0.07) * random.next();
+  const gains = [1 + temperature, 1 + random.sampleJitter(0.02), 1 - temperature * 1.4];
+  const saturation = random.sampleRange(0.65, 1.05);
+  const noiseAmplitude = random.sampleRange(0.5, 5);
   illumination.forEach((level, index) => {
     const offset = index * 4;
     const luma = 0.3 * data[offset]! + 0.59 * data[offset + 1]! + 0.11 * data[offset + 2]!;
-    const grain = random.jitter(noiseAmplitude);
+    const grain = random.sampleJitter(noiseAmplitude);
     for (let channel = 0; channel < 3; channel++) {
       data[offset + channel] =
         (luma + (data[offset + channel]! - luma) * saturation) * level * gains[channel]! + grain;
@@ -40,6 +40,6 @@ export function encodePhoto(context: SKRSContext2D, dappling: number, random: Ra
   return sharp(data, { raw: { width, height, channels: 4 } })
     .removeAlpha()
     .blur(0.3 + 0.7 * random.next() ** 3)
-    .jpeg({ quality: random.integer(72, 92) })
+    .jpeg({ quality: random.sampleInteger(72, 92) })
     .toBuffer();
 }

@@ -21,7 +21,7 @@ export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas
 
   const { stem, placements } = arrangeShoot(
     specimen,
-    traits.leaflets ? 3 : random.integer(5, 8) + Math.round(0.8 / traits.widthRatio),
+    traits.leaflets ? 3 : random.sampleInteger(5, 8) + Math.round(0.8 / traits.widthRatio),
   );
   const reachMm = 1.25 * (getMidpoint(traits.lengthMm) + getMidpoint(traits.petiole.lengthMm));
   const bounds = getBounds([
@@ -40,16 +40,16 @@ export function renderBroadleafSpray(specimen: Specimen, sizePx: number): Canvas
     context.save();
     applyPlacement(context, placement);
     context.transform(
-      random.pick([-1, 1]) * random.range(0.6, 1),
-      random.jitter(0.25),
+      random.pickItem([-1, 1]) * random.sampleRange(0.6, 1),
+      random.sampleJitter(0.25),
       0,
-      -random.range(0.8, 1.05),
+      -random.sampleRange(0.8, 1.05),
       0,
       0,
     );
     context.scale(mmPerPx, mmPerPx);
     context.drawImage(
-      tintCanvas(leaf.canvas, random.range(-0.35, 0.2)),
+      tintCanvas(leaf.canvas, random.sampleRange(-0.35, 0.2)),
       -leaf.attachment.x,
       -leaf.attachment.y,
     );
@@ -80,9 +80,9 @@ export function drawSpray(
   const { width, height } = context.canvas;
   const scale = (relativeSize * Math.max(width, height)) / spray.height;
   context.save();
-  context.translate(width * (0.5 + random.jitter(scatter)), height * (0.5 + random.jitter(scatter)));
-  context.rotate(random.jitter(Math.PI));
-  context.scale(scale * random.pick([-1, 1]) * random.range(0.8, 1), scale);
+  context.translate(width * (0.5 + random.sampleJitter(scatter)), height * (0.5 + random.sampleJitter(scatter)));
+  context.rotate(random.sampleJitter(Math.PI));
+  context.scale(scale * random.pickItem([-1, 1]) * random.sampleRange(0.8, 1), scale);
   context.drawImage(spray, -spray.width / 2, -spray.height / 2);
   context.restore();
 }
@@ -92,26 +92,26 @@ export function drawFoliageScene(context: SKRSContext2D, spray: Canvas, random: 
   const { width, height } = context.canvas;
   const backdrop = createCanvas(width / 2, height / 2);
   const backdropContext = backdrop.getContext('2d');
-  const gradient = backdropContext.createLinearGradient(0, 0, random.jitter(width / 2), height / 2);
-  for (const offset of [0, 0.5, 1]) gradient.addColorStop(offset, random.pick(BACKDROP_COLORS));
+  const gradient = backdropContext.createLinearGradient(0, 0, random.sampleJitter(width / 2), height / 2);
+  for (const offset of [0, 0.5, 1]) gradient.addColorStop(offset, random.pickItem(BACKDROP_COLORS));
   backdropContext.fillStyle = gradient;
   backdropContext.fillRect(0, 0, width, height);
   for (const exposure of [-0.65, 0.25, -0.35]) {
-    const layer = tintCanvas(spray, exposure + random.jitter(0.1));
-    for (let count = random.integer(4, 12); count > 0; count--)
-      drawSpray(backdropContext, layer, random.range(0.5, 0.95), 0.55, random);
+    const layer = tintCanvas(spray, exposure + random.sampleJitter(0.1));
+    for (let count = random.sampleInteger(4, 12); count > 0; count--)
+      drawSpray(backdropContext, layer, random.sampleRange(0.5, 0.95), 0.55, random);
   }
   context.drawImage(backdrop, 0, 0, width, height);
-  context.filter = `blur(${random.range(0.8, 4).toFixed(1)}px)`;
+  context.filter = `blur(${random.sampleRange(0.8, 4).toFixed(1)}px)`;
   context.drawImage(backdrop, 0, 0, width, height);
   context.filter = 'none';
 
-  const size = random.range(1, 1.6);
+  const size = random.sampleRange(1, 1.6);
   const shaded = tintCanvas(spray, -0.2);
-  for (let count = random.integer(1, 4); count > 0; count--)
+  for (let count = random.sampleInteger(1, 4); count > 0; count--)
     drawSpray(context, shaded, size * 0.85, 0.55, random);
   context.shadowColor = 'rgba(0,8,0,0.6)';
   context.shadowBlur = 10;
   context.shadowOffsetY = 5;
-  drawSpray(context, tintCanvas(spray, random.range(0, 0.2)), size, 0.1, random);
+  drawSpray(context, tintCanvas(spray, random.sampleRange(0, 0.2)), size, 0.1, random);
 }

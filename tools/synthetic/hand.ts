@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
-import { parseHexColor, scaleColor } from '../plates/color.ts';
-import { formatColor, strokePolylines } from '../plates/leaf/canvasPaths.ts';
+import { formatColor, parseHexColor, scaleColor } from '../plates/color.ts';
+import { strokePolylines } from '../plates/leaf/canvasPaths.ts';
 import { blurField } from '../plates/leaf/field.ts';
 import { getPoseAt, movePoint, sampleArc } from '../plates/leaf/polyline.ts';
 import type { Random } from '../plates/random.ts';
@@ -20,9 +20,9 @@ const DIGITS = [
 export function drawHand(target: SKRSContext2D, sizePx: number, random: Random): void {
   const canvas = createCanvas(SIZE_PX, SIZE_PX);
   const context = canvas.getContext('2d');
-  const color = parseHexColor(random.pick(SKIN_COLORS));
+  const color = parseHexColor(random.pickItem(SKIN_COLORS));
   const digits = DIGITS.map((digit) =>
-    sampleArc(digit, digit.heading + random.jitter(0.05), digit.length, random.jitter(0.12)),
+    sampleArc(digit, digit.heading + random.sampleJitter(0.05), digit.length, random.sampleJitter(0.12)),
   );
   context.lineCap = 'round';
   strokePolylines(context, digits, 21, formatColor(color));
@@ -44,7 +44,7 @@ export function drawHand(target: SKRSContext2D, sizePx: number, random: Random):
   const image = context.getImageData(0, 0, SIZE_PX, SIZE_PX);
   const mask = new Float32Array(SIZE_PX * SIZE_PX).map((_, index) => image.data[index * 4 + 3]! / 255);
   blurField(mask, canvas, 6).forEach((thickness, index) => {
-    const tone = 0.3 + 0.72 * thickness + 2.5 * (thickness - (mask[index - 1] ?? 0)) + random.jitter(0.025);
+    const tone = 0.3 + 0.72 * thickness + 2.5 * (thickness - (mask[index - 1] ?? 0)) + random.sampleJitter(0.025);
     // Light scattered under the skin keeps its shadows red.
     image.data[index * 4]! *= 0.25 + 0.75 * tone;
     image.data[index * 4 + 1]! *= tone;

@@ -16,7 +16,7 @@ const WINTER_COLORS = ['#3b352b', '#6b6150', '#8c8a74', '#5c6644', '#b9c4cf'];
 
 function renderWinterTwig({ species, sizePx }: PlateRequest, random: Random): PlateArtwork {
   const context = createTwigContext(new Scene(), species.id, random);
-  addWinterTwig(context, [random.jitter(0.5), 1, 0]);
+  addWinterTwig(context, [random.sampleJitter(0.5), 1, 0]);
   return renderPlate(context.scene, sizePx);
 }
 
@@ -26,7 +26,7 @@ export async function renderPartSubject(
   sizePx: number,
   random: Random,
 ): Promise<Canvas> {
-  const request = { species, sizePx, seed: random.integer(0, 2 ** 30) };
+  const request = { species, sizePx, seed: random.sampleInteger(0, 2 ** 30) };
   const artwork = part === 'bud' ? renderWinterTwig(request, random) : await renderArtwork(part, request);
   return createArtworkCanvas(artwork, sizePx);
 }
@@ -46,22 +46,22 @@ export function drawPartScene(
   for (let count = 0; count < 60; count++) {
     backdrop.fillStyle = colors[Math.floor(colors.length * random.next() ** 1.5)]!;
     backdrop.beginPath();
-    backdrop.arc(random.next() * width, random.next() * height, random.range(8, 50), 0, 2 * Math.PI);
+    backdrop.arc(random.next() * width, random.next() * height, random.sampleRange(8, 50), 0, 2 * Math.PI);
     backdrop.fill();
   }
   const shaded = tintCanvas(subject, -0.25);
-  for (let count = random.integer(2, 7); count > 0; count--)
-    drawSpray(backdrop, shaded, random.range(0.5, 0.8), 0.55, random);
+  for (let count = random.sampleInteger(2, 7); count > 0; count--)
+    drawSpray(backdrop, shaded, random.sampleRange(0.5, 0.8), 0.55, random);
   context.drawImage(backdrop.canvas, 0, 0);
-  context.filter = `blur(${random.range(4, part === 'bud' ? 16 : 9).toFixed(1)}px)`;
+  context.filter = `blur(${random.sampleRange(4, part === 'bud' ? 16 : 9).toFixed(1)}px)`;
   context.drawImage(backdrop.canvas, 0, 0);
   context.filter = 'none';
 
-  const sidePx = Math.min(width, height) * random.range(1.1, 1.35);
+  const sidePx = Math.min(width, height) * random.sampleRange(1.1, 1.35);
   context.save();
   context.translate(width / 2, height / 2 + (part === 'bud' ? (sidePx - Math.min(width, height)) / 2 : 0));
-  context.rotate(random.jitter(0.3));
-  context.scale(random.pick([-1, 1]), 1);
+  context.rotate(random.sampleJitter(0.3));
+  context.scale(random.pickItem([-1, 1]), 1);
   context.drawImage(subject, -sidePx / 2, -sidePx / 2, sidePx, sidePx);
   context.restore();
 }

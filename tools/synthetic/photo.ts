@@ -64,7 +64,7 @@ export async function renderSyntheticPhoto(
   if (setting === 'flower' || setting === 'fruit' || setting === 'bud') {
     const part = species.group === 'conifer' && setting !== 'flower' ? 'cone' : setting;
     drawPartScene(context, await renderPartSubject(species, part, LONG_SIDE_PX, random), part, random);
-    return { jpeg: await encodePhoto(context, random.range(0, 0.2), random), background: 'natural', part };
+    return { jpeg: await encodePhoto(context, random.sampleRange(0, 0.2), random), background: 'natural', part };
   }
   if (setting === 'foliage') {
     const spray =
@@ -74,11 +74,11 @@ export async function renderSyntheticPhoto(
     drawFoliageScene(context, spray, random);
   } else {
     const subject = renderSingleSubject(species, setting === 'fallen', random);
-    const surface = setting === 'fallen' ? random.pick(['grass', 'pavement', 'paper'] as const) : setting;
+    const surface = setting === 'fallen' ? random.pickItem(['grass', 'pavement', 'paper'] as const) : setting;
     drawBackground(context, surface, random);
     drawSubject(context, subject, random);
   }
-  const dappling = setting === 'foliage' ? random.range(0.1, 0.5) : 0;
+  const dappling = setting === 'foliage' ? random.sampleRange(0.1, 0.5) : 0;
   return {
     jpeg: await encodePhoto(context, dappling, random),
     background: setting === 'foliage' ? 'natural' : 'plain',
@@ -92,7 +92,7 @@ export async function renderEmptyPhoto(seed: number, photoIndex: number): Promis
   const context = createFrame(random);
   drawBackground(
     context,
-    photoIndex % 2 ? 'hand' : random.pick(['paper', 'table', 'pavement', 'grass'] as const),
+    photoIndex % 2 ? 'hand' : random.pickItem(['paper', 'table', 'pavement', 'grass'] as const),
     random,
   );
   return { jpeg: await encodePhoto(context, 0, random), background: 'plain', part: 'unknown' };

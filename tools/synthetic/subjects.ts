@@ -40,9 +40,9 @@ export function createVariedSpecimen(species: Species, random: Random): Specimen
       gloss: isDiffuselyLit ? 'matt' : traits.gloss,
       // Stipules usually stay on the twig when a leaf is picked.
       petiole: { ...traits.petiole, stipules: traits.petiole.stipules && random.next() < 0.12 },
-      widestAt: traits.widestAt + random.jitter(0.04),
-      veins: { ...traits.veins, pairCount: Math.round(traits.veins.pairCount * random.range(0.85, 1.15)) },
-      teeth: traits.teeth && { ...traits.teeth, depthMm: traits.teeth.depthMm * random.range(0.6, 1.1) },
+      widestAt: traits.widestAt + random.sampleJitter(0.04),
+      veins: { ...traits.veins, pairCount: Math.round(traits.veins.pairCount * random.sampleRange(0.85, 1.15)) },
+      teeth: traits.teeth && { ...traits.teeth, depthMm: traits.teeth.depthMm * random.sampleRange(0.6, 1.1) },
     },
     variation: 2.6,
     random,
@@ -51,13 +51,13 @@ export function createVariedSpecimen(species: Species, random: Random): Specimen
 
 /** Mostly summer green, with some spring, autumn and dried leaves. */
 export function pickSeasonalColor({ colors }: LeafTraits, random: Random): Rgb {
-  const summer = mixColors(parseHexColor(colors.upper), MEAN_LEAF_COLOR, random.range(0, 0.5));
+  const summer = mixColors(parseHexColor(colors.upper), MEAN_LEAF_COLOR, random.sampleRange(0, 0.5));
   const season = random.next();
   if (season < 0.08 && colors.autumn)
-    return mixColors(summer, parseHexColor(colors.autumn), random.range(0.5, 1));
-  if (season < 0.2) return mixColors(summer, SPRING_COLOR, random.range(0.2, 0.6));
-  if (season < 0.3) return mixColors(summer, DRY_COLOR, random.range(0.2, 0.7));
-  return scaleColor(summer, random.range(0.6, 1.1));
+    return mixColors(summer, parseHexColor(colors.autumn), random.sampleRange(0.5, 1));
+  if (season < 0.2) return mixColors(summer, SPRING_COLOR, random.sampleRange(0.2, 0.6));
+  if (season < 0.3) return mixColors(summer, DRY_COLOR, random.sampleRange(0.2, 0.7));
+  return scaleColor(summer, random.sampleRange(0.6, 1.1));
 }
 
 /** From the species' autumn colour, if it has one, to the brown of leaf litter. */
@@ -101,7 +101,7 @@ export function createArtworkCanvas({ pixels }: PlateArtwork, sizePx: number): C
 }
 
 export function renderConiferSubject(species: Species, sizePx: number, random: Random): Subject {
-  const artwork = renderConiferFoliage({ species, sizePx, seed: random.integer(0, 2 ** 30) });
+  const artwork = renderConiferFoliage({ species, sizePx, seed: random.sampleInteger(0, 2 ** 30) });
   const { pixels, pxPerMm } = artwork;
   const canvas = createArtworkCanvas(artwork, sizePx);
   const silhouette: Point[] = [];

@@ -1,6 +1,6 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { mixColors, parseHexColor, scaleColor } from '../plates/color.ts';
-import { formatColor, strokePolylines } from '../plates/leaf/canvasPaths.ts';
+import { formatColor, mixColors, parseHexColor, scaleColor } from '../plates/color.ts';
+import { strokePolylines } from '../plates/leaf/canvasPaths.ts';
 import { sampleField } from '../plates/leaf/field.ts';
 import { movePoint } from '../plates/leaf/polyline.ts';
 import { createNoise, type Noise } from '../plates/noise.ts';
@@ -47,15 +47,15 @@ function drawGrassBlades(context: SKRSContext2D, random: Random): void {
   for (let layer = 0; layer < layerCount; layer++) {
     const blades = Array.from({ length: 120 }, () => {
       const root = { x: random.next() * width, y: random.next() * height };
-      const heading = random.jitter(Math.PI);
-      const middle = movePoint(root, heading, random.range(5, 22));
-      return [root, middle, movePoint(middle, heading + random.jitter(0.5), random.range(5, 18))];
+      const heading = random.sampleJitter(Math.PI);
+      const middle = movePoint(root, heading, random.sampleRange(5, 22));
+      return [root, middle, movePoint(middle, heading + random.sampleJitter(0.5), random.sampleRange(5, 18))];
     });
     const color = mixColors([0.4, 0.58, 0.22], [0.74, 0.7, 0.44], random.next() ** 2);
     strokePolylines(
       context,
       blades,
-      random.range(0.8, 2.2),
+      random.sampleRange(0.8, 2.2),
       formatColor(scaleColor(color, 0.5 + (0.6 * layer) / layerCount)),
     );
   }
@@ -65,15 +65,15 @@ export function drawSurface(context: SKRSContext2D, surface: Surface, random: Ra
   const { width, height } = context.canvas;
   const { colors, grain, getTone } = MATERIALS[surface];
   const noise = createNoise(random);
-  const angle = random.jitter(Math.PI);
+  const angle = random.sampleJitter(Math.PI);
   const [sine, cosine] = [Math.sin(angle) / width, Math.cos(angle) / width];
   const tones = sampleField({ width, height }, surface === 'paper' ? 16 : 2, (x, y) =>
     getTone(noise, x * cosine + y * sine, y * cosine - x * sine),
   );
-  const color = parseHexColor(random.pick(colors));
+  const color = parseHexColor(random.pickItem(colors));
   const image = context.createImageData(width, height);
   tones.forEach((tone, index) => {
-    const level = 255 * (1 + tone + random.jitter(grain));
+    const level = 255 * (1 + tone + random.sampleJitter(grain));
     for (let channel = 0; channel < 3; channel++) image.data[index * 4 + channel] = color[channel]! * level;
     image.data[index * 4 + 3] = 255;
   });

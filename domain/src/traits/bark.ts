@@ -6,7 +6,7 @@ const fractionSchema = z.number().min(0).max(1);
 const countSchema = z.number().int().positive();
 
 /** Widths run round the stem and lengths along it. Counts are for the area of one plate. */
-export const barkTraitsSchema = z.strictObject({
+const stemSchema = z.strictObject({
   /** The overall look. The optional layers below give its measurements. */
   pattern: z.enum([
     'smooth',
@@ -106,6 +106,11 @@ export const barkTraitsSchema = z.strictObject({
   thornLengthMm: lengthSchema.optional(),
   lichen: fractionSchema,
   algae: fractionSchema,
+});
+
+export const barkTraitsSchema = stemSchema.extend({
+  /** Bark that looks quite different on a young tree or high on the trunk. It is drawn at the same scale. */
+  secondStem: stemSchema.omit({ stemDiameterMm: true }).extend({ stage: z.enum(['young', 'upper']) }).optional(),
 });
 
 export type BarkTraits = z.infer<typeof barkTraitsSchema>;

@@ -12,6 +12,8 @@ const foliageSchema = z.strictObject({
   posture: z.enum(['twoRanked', 'partedBelow', 'upswept', 'radial', 'drooping', 'flatSprays', 'cords']),
   /** Needles and side shoots are in opposite pairs. */
   opposite: z.boolean().optional(),
+  /** The last branchlets are broad to their tips, and grow mostly on the forward side of their shoot. */
+  pectinate: z.boolean().optional(),
   lengthMm: rangeSchema,
   /** Long and short needles are mixed on one shoot. */
   mixedLengths: z.boolean().optional(),

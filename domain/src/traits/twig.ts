@@ -110,6 +110,8 @@ const petioleSchema = z.strictObject({
 
 export const twigTraitsSchema = z.strictObject({
   arrangement: z.enum(['spiral', 'twoRanked', 'opposite', 'whorled']),
+  /** Hair on the shoot and petiole is a field mark. */
+  diagnosticHair: z.literal(true).optional(),
   shoot: shootSchema,
   bud: budSchema,
   scar: z.strictObject({

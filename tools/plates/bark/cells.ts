@@ -29,11 +29,11 @@ export class CellPattern {
   ) {
     const amplitudes = [columnJitter, 0.5, 1, 1, 1, 1];
     this.table = new Float32Array(GRID_SIZE * GRID_SIZE * CELL_STRIDE).map((_, index) =>
-      random.jitter(amplitudes[index % CELL_STRIDE]!),
+      random.sampleJitter(amplitudes[index % CELL_STRIDE]!),
     );
   }
 
-  locate(uMm: number, vMm: number): void {
+  locateCell(uMm: number, vMm: number): void {
     const { table } = this;
     const u = uMm / this.widthMm;
     const v = vMm / this.lengthMm;

@@ -33,12 +33,12 @@ export function addEpiphytes(surface: BarkSurface): void {
   const areoles = new CellPattern(random, 1.8 * grainMm, 1.8 * grainMm);
   for (let colonyIndex = 0; colonyIndex < traits.lichen * 70 - 4; colonyIndex++) {
     const diameterMm = sizeMm * (0.025 + 0.3 * random.next() ** 4);
-    const color = random.pick(LICHEN_COLORS);
-    const opacity = random.range(0.25, 0.7);
+    const color = random.pickItem(LICHEN_COLORS);
+    const opacity = random.sampleRange(0.25, 0.7);
     // A smooth stem stretches its lichens sideways as it thickens.
     const region = pickRegion(surface, diameterMm, diameterMm * (isRough(traits) ? 1.3 : 0.72));
     visitRegion(surface, region, (index, across, along) => {
-      areoles.locate(u[index]!, v[index]!);
+      areoles.locateCell(u[index]!, v[index]!);
       const outline = 0.38 * noise.sampleFractal2D(across * 1.3 + colonyIndex * 4.1, along * 1.3, 4, 0.7);
       const coverage =
         clamp((0.68 + outline + 0.13 * areoles.level - Math.hypot(across, along)) * 7) * exposure[index]!;

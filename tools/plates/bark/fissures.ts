@@ -45,15 +45,15 @@ function traceRidge(
     const vMm = (row / RIDGE_ROW_COUNT) * sizeMm * (1 + 2 * RIDGE_MARGIN);
     while (vMm >= block.end) {
       block.start = block.end;
-      block.end += ridges.crossCrackSpacingMm * random.range(0.3, 1.7);
+      block.end += ridges.crossCrackSpacingMm * random.sampleRange(0.3, 1.7);
       for (const field of ['shift', 'level', 'tone', 'tilt', 'slope'] as const)
-        block[field] = random.jitter(1);
+        block[field] = random.sampleJitter(1);
       startCrack = endCrack;
-      endCrack = random.range(0.12, 1);
+      endCrack = random.sampleRange(0.12, 1);
     }
     const mesh = vMm / ridges.meshLengthMm;
     const phase = 2 * Math.PI * mesh + 3.4 * noise.sample2D(ridgeIndex * 0.17, mesh * 0.4);
-    const weave = (ridgeIndex % 2 ? 0.36 : -0.36) * Math.sin(phase) * ridges.interlacing;
+    const interlacingOffset = (ridgeIndex % 2 ? 0.36 : -0.36) * Math.sin(phase) * ridges.interlacing;
     const drift =
       lerp(0.26, 0.56, ridges.interlacing) * noise.sampleFractal2D(key, mesh * 0.8, 3, 0.4) +
       0.5 * noise.sample2D(ridgeIndex * 0.1 + 60, mesh * 0.3);
@@ -65,7 +65,7 @@ function traceRidge(
     );
     const blockRelief = block.level + block.slope * ((vMm - block.start) / (block.end - block.start) - 0.5);
     const offset = row * RIDGE_STRIDE;
-    rows[offset] = ridgeIndex + weave + drift + 0.12 * block.shift * ridges.crossCrackDepth;
+    rows[offset] = ridgeIndex + interlacingOffset + drift + 0.12 * block.shift * ridges.crossCrackDepth;
     rows[offset + 1] =
       lerp(0.56, 0.62, ridges.interlacing) + 0.26 * noise.sampleFractal2D(key + 3, mesh * 1.3, 3);
     rows[offset + 2] =
@@ -82,7 +82,7 @@ export function createRidgeSampler(surface: BarkSurface, ridges: Ridges): Fissur
   const tables = Array.from({ length: 2 * centerIndex + 1 }, (_, index) =>
     traceRidge(surface, ridges, index),
   );
-  const slants = tables.map(() => surface.random.jitter(0.6) * ridges.spacingMm);
+  const slants = tables.map(() => surface.random.sampleJitter(0.6) * ridges.spacingMm);
   const rowsPerMm = RIDGE_ROW_COUNT / (surface.sizeMm * (1 + 2 * RIDGE_MARGIN));
   return (uMm, vMm, sample) => {
     const position = uMm / ridges.spacingMm + centerIndex;
@@ -119,7 +119,7 @@ export function createPlateSampler(
     const u = uMm / plates.widthMm;
     const v = vMm / plates.lengthMm;
     const bend = noise.sample2D(u * 0.9 - 15, v * 1.3);
-    cells.locate(
+    cells.locateCell(
       uMm + plates.widthMm * (0.35 * noise.sample2D(u * 0.22, v * 0.2) + 0.07 * bend),
       vMm + 0.08 * plates.lengthMm * bend,
     );

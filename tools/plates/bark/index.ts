@@ -1,19 +1,24 @@
-import { getPartTraits } from '@leafmark/domain/traits';
-import type { PlateRenderer } from '../plate.ts';
-import { createRandom } from '../random.ts';
+import { getPartTraits, type BarkTraits } from '@leafmark/domain/traits';
+import type { PlateArtwork, PlateRenderer } from '../plate.ts';
+import { createRandom, type Random } from '../random.ts';
 import { addEpiphytes } from './epiphytes.ts';
 import { createPlateSampler, createRidgeSampler } from './fissures.ts';
 import { shadeSurface } from './lighting.ts';
 import { addBlisters, addBranchScar, addLenticels, addSplits } from './marks.ts';
 import { addRhytidome } from './rhytidome.ts';
+import { addSecondStem } from './secondStem.ts';
 import { addCurls, addPatches, addScales } from './shedding.ts';
 import { addCrazing, addSkin, addStreaks, addWrinkles } from './skin.ts';
 import { createSurface, isRough } from './surface.ts';
 import { addThornClusters } from './thorns.ts';
 
-export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
-  const traits = getPartTraits(species.id, 'bark');
-  const surface = createSurface(traits, createRandom(species.id, 'bark', seed), sizePx);
+const SECOND_STEM_CAPTIONS = {
+  young: 'Left: a mature trunk. Right: the smooth bark of a young tree.',
+  upper: 'Left: the foot of the trunk. Right: the upper trunk and branches.',
+};
+
+function renderStem(traits: BarkTraits, random: Random, sizePx: number): PlateArtwork {
+  const surface = createSurface(traits, random, sizePx);
   addSkin(surface);
   if (!isRough(traits)) addCrazing(surface);
   if (traits.streaks) addStreaks(surface, traits.streaks);
@@ -30,4 +35,14 @@ export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   addEpiphytes(surface);
   if (traits.thornLengthMm) addThornClusters(surface, traits.thornLengthMm);
   return { pixels: shadeSurface(surface), pxPerMm: surface.pxPerMm };
+}
+
+export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
+  const traits = getPartTraits(species.id, 'bark');
+  const { secondStem, stemDiameterMm } = traits;
+  const random = createRandom(species.id, 'bark', seed);
+  const artwork = renderStem(traits, random, sizePx);
+  if (!secondStem) return { ...artwork, caption: `The bark of a stem ${Math.round(stemDiameterMm / 10)} cm thick.` };
+  addSecondStem(artwork.pixels, renderStem({ ...secondStem, stemDiameterMm }, random, sizePx).pixels, sizePx);
+  return { ...artwork, caption: SECOND_STEM_CAPTIONS[secondStem.stage] };
 };

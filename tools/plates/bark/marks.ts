@@ -26,8 +26,8 @@ export function addLenticels(surface: BarkSurface, lenticels: NonNullable<BarkTr
       widthMm,
       aspect * (isDiamond ? widthMm : Math.sqrt(widthMm * lenticels.widthMm)),
     );
-    if (random.next() < rowFraction) region.y = random.pick(rows) + random.jitter(0.016);
-    const opacity = random.range(0.6, 1);
+    if (random.next() < rowFraction) region.y = random.pickItem(rows) + random.sampleJitter(0.016);
+    const opacity = random.sampleRange(0.6, 1);
     visitRegion(surface, region, (index, across, along) => {
       const cork = 1.4 * noise.sampleFractal2D(u[index]! / grainMm / 7, v[index]! / grainMm / 6, 3, 0.8);
       const radius = isDiamond
@@ -55,23 +55,23 @@ export function addSplits(surface: BarkSurface, splits: NonNullable<BarkTraits['
     const region = pickRegion(surface, splits.widthMm * 1.5, splits.lengthMm * 1.5);
     region.x = (splitIndex + random.next()) / splits.count;
     visitRegion(surface, region, (index, across, along) => {
-      const tear = noise.sampleFractal2D(u[index]! / grainMm / 40, v[index]! / grainMm / 11, 3, 0.7);
+      const edgeNoise = noise.sampleFractal2D(u[index]! / grainMm / 40, v[index]! / grainMm / 11, 3, 0.7);
       const axisDistance = Math.abs(across + 0.16 * noise.sampleFractal2D(splitIndex * 3.3, along * 2, 3));
-      const inset = 0.82 - axisDistance ** 0.85 - Math.abs(along) + 0.34 * tear;
+      const inset = 0.82 - axisDistance ** 0.85 - Math.abs(along) + 0.34 * edgeNoise;
       scaleAlbedo(surface, index, 1 - 0.12 * smoothstep(-0.18, 0, inset));
       if (inset <= 0) return;
-      const grit = noise.sampleFractal2D(u[index]! / grainMm / 5, v[index]! / grainMm / 3.5, 2, 0.8);
-      crust.locate(u[index]! + 1.5 * grainMm * grit, v[index]! + 2 * grainMm * grit);
+      const fineNoise = noise.sampleFractal2D(u[index]! / grainMm / 5, v[index]! / grainMm / 3.5, 2, 0.8);
+      crust.locateCell(u[index]! + 1.5 * grainMm * fineNoise, v[index]! + 2 * grainMm * fineNoise);
       const coverage = clamp(inset * 30);
       const cleft = smoothstep(0.2, 0, axisDistance) * clamp(inset * 2);
       blendAlbedo(surface, index, color, coverage * 0.96);
       scaleAlbedo(
         surface,
         index,
-        1 + coverage * (0.15 + 0.25 * grit + 0.16 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
+        1 + coverage * (0.15 + 0.25 * fineNoise + 0.16 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
       );
       heightMm[index]! +=
-        coverage * grainMm * (0.9 + 0.5 * grit + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
+        coverage * grainMm * (0.9 + 0.5 * fineNoise + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
       surface.gloss[index]! *= 1 - coverage;
     });
   }
@@ -88,27 +88,27 @@ export function addBlisters(surface: BarkSurface, blisters: NonNullable<BarkTrai
   }
 }
 
-/** Adds the eye left by a shed branch, under a chevron of creased bark. */
+/** Adds the scar left by a shed branch, under a chevron of creased bark. */
 export function addBranchScar(surface: BarkSurface): void {
   const { noise, heightMm, grainMm, sizeMm, u, v } = surface;
   const crust = new CellPattern(surface.random, 4.5 * grainMm, 3 * grainMm);
   visitRegion(surface, pickRegion(surface, sizeMm * 0.5, sizeMm * 0.3), (index, across, along) => {
     const cork = noise.sampleFractal2D(u[index]! / grainMm / 24, v[index]! / grainMm / 13, 4, 0.7);
-    crust.locate(u[index]!, v[index]!);
+    crust.locateCell(u[index]!, v[index]!);
     const radius = Math.hypot(across * 1.2, along * (1.1 + Math.abs(across) * 2.2)) + 0.11 * cork;
     const collar = smoothstep(0.95, 0.25, radius);
     const core = smoothstep(0.3, 0.2, radius + 0.04 * crust.level);
     const browDistance = Math.abs(along + 0.5 - Math.hypot(across, 0.2) ** 1.5 + 0.1 * cork);
-    const brow =
+    const barkRidge =
       clamp((0.13 * (0.7 - Math.abs(across)) + 0.06 * crust.level - browDistance) * 14) *
       smoothstep(1, 0.6, Math.abs(across));
-    const roughness = (core + brow + 0.7 * collar * collar) * crust.getFacetHeight();
+    const roughness = (core + barkRidge + 0.7 * collar * collar) * crust.getFacetHeight();
     heightMm[index]! += grainMm * (collar * (5 + 0.3 * Math.sin(radius * 44)) - 2.2 * core + 1.1 * roughness);
     blendAlbedo(
       surface,
       index,
       SCAR_COLOR,
-      Math.max(core * (1.5 - core), 0.4 * brow, 0.22 * collar ** 3) * (0.85 + 0.25 * crust.tone),
+      Math.max(core * (1.5 - core), 0.4 * barkRidge, 0.22 * collar ** 3) * (0.85 + 0.25 * crust.tone),
     );
   });
 }

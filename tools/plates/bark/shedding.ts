@@ -13,12 +13,12 @@ export function addScales(surface: BarkSurface, scales: NonNullable<BarkTraits['
   const count = (scales.cover * 3.4 * surface.sizeMm ** 2) / (scales.widthMm * scales.lengthMm);
   for (let scaleIndex = 0; scaleIndex < count; scaleIndex++) {
     const isShed = random.next() < scales.shed;
-    const tone = isShed ? random.range(0.98, 1.16) : random.range(0.88, 1.12);
-    const freshness = isShed ? random.range(0.4, 0.85) : random.range(0, 0.12);
-    const liftAcross = random.jitter(0.8);
-    const liftAlong = random.pick([0.8, 0.8, -0.6]);
-    const liftMm = scales.liftMm * random.range(0.3, 1.3);
-    const skew = random.jitter(0.25);
+    const tone = isShed ? random.sampleRange(0.98, 1.16) : random.sampleRange(0.88, 1.12);
+    const innerColorOpacity = isShed ? random.sampleRange(0.4, 0.85) : random.sampleRange(0, 0.12);
+    const liftAcross = random.sampleJitter(0.8);
+    const liftAlong = random.pickItem([0.8, 0.8, -0.6]);
+    const liftMm = scales.liftMm * random.sampleRange(0.3, 1.3);
+    const skew = random.sampleJitter(0.25);
     visitRegion(
       surface,
       pickRegion(surface, scales.widthMm * 1.5, scales.lengthMm * 1.5),
@@ -35,7 +35,7 @@ export function addScales(surface: BarkSurface, scales: NonNullable<BarkTraits['
         heightMm[index] = height;
         for (let offset = index * 3; offset < index * 3 + 3; offset++)
           surface.albedo[offset] = baseAlbedo[offset]!;
-        blendAlbedo(surface, index, innerColor, freshness);
+        blendAlbedo(surface, index, innerColor, innerColorOpacity);
         scaleAlbedo(surface, index, tone * (isShed ? 1 : 1 + 0.12 * smoothstep(0.12, 0, inset)));
       },
     );
@@ -53,7 +53,7 @@ export function addPatches(surface: BarkSurface, patches: NonNullable<BarkTraits
       const u = surface.u[index]! / patches.widthMm;
       const v = surface.v[index]! / patches.lengthMm;
       const bend = noise.sample2D(u * 2.6, v * 2.6 + layerIndex * 9);
-      lobes.locate((u + 0.06 * bend) * patches.widthMm, (v - 0.05 * bend) * patches.lengthMm);
+      lobes.locateCell((u + 0.06 * bend) * patches.widthMm, (v - 0.05 * bend) * patches.lengthMm);
       const depth =
         noise.sample2D((u - 0.05 * lobes.offsetU) * 0.6 + layerIndex * 13, (v - 0.05 * lobes.offsetV) * 0.6) +
         0.15 * bend -
@@ -62,8 +62,8 @@ export function addPatches(surface: BarkSurface, patches: NonNullable<BarkTraits
       const edge = clamp(depth * 70);
       const stain = noise.sampleFractal2D(u * 1.2, v * 1.5 + layerIndex * 5, 5, 0.8);
       blendAlbedo(surface, index, color, edge * (0.84 + 0.25 * stain));
-      const grit = noise.sample2D(surface.u[index]! / grainMm / 2.4, surface.v[index]! / grainMm / 3.2);
-      scaleAlbedo(surface, index, 1 + 0.14 * stain + 0.035 * grit - 0.09 * smoothstep(0.12, 0, depth));
+      const fineNoise = noise.sample2D(surface.u[index]! / grainMm / 2.4, surface.v[index]! / grainMm / 3.2);
+      scaleAlbedo(surface, index, 1 + 0.14 * stain + 0.035 * fineNoise - 0.09 * smoothstep(0.12, 0, depth));
       heightMm[index]! -= edge * grainMm * 0.95;
     }
   }
@@ -75,21 +75,21 @@ export function addCurls(surface: BarkSurface, curls: NonNullable<BarkTraits['cu
   const baseHeightMm = heightMm.slice();
   for (let curlIndex = 0; curlIndex < curls.count; curlIndex++) {
     const region = pickRegion(surface, curls.widthMm, curls.lengthMm * 1.4);
-    const direction = random.pick([-1, 1]);
-    const scarColor = scaleColor(parseHexColor(traits.innerColor), random.range(0.88, 1.08));
+    const direction = random.pickItem([-1, 1]);
+    const scarColor = scaleColor(parseHexColor(traits.innerColor), random.sampleRange(0.88, 1.08));
     const rollColor = mixColors(
       parseHexColor(curls.color),
       parseHexColor(traits.color),
-      random.range(0, 0.5),
+      random.sampleRange(0, 0.5),
     );
-    const rollRadius = random.range(0.03, 0.08);
-    const liftMm = region.lengthMm * random.range(0.06, 0.17);
-    const slant = random.jitter(0.3);
+    const rollRadius = random.sampleRange(0.03, 0.08);
+    const liftMm = region.lengthMm * random.sampleRange(0.06, 0.17);
+    const slant = random.sampleJitter(0.3);
     const key = curlIndex * 5.7;
     visitRegion(surface, region, (index, across, along) => {
       const position = across * direction;
-      const tear = noise.sampleFractal2D(position * 1.2 + key, Math.sign(along) * 4, 4, 0.6);
-      if (Math.abs(along) > 0.72 + 0.3 * tear) return;
+      const edgeNoise = noise.sampleFractal2D(position * 1.2 + key, Math.sign(along) * 4, 4, 0.6);
+      if (Math.abs(along) > 0.72 + 0.3 * edgeNoise) return;
       // Positive on the sheet that is still attached, negative on the scar.
       const edgeDistance =
         position - 0.2 - slant * along - 0.22 * noise.sampleFractal2D(key, along * 0.9, 4, 0.45);

@@ -16,31 +16,31 @@ export function addSkin(surface: BarkSurface): void {
 
   const [mottleWidth, mottleLength] = isRinged(traits) ? [260, 38] : isRough(traits) ? [70, 130] : [105, 90];
   const ringStrength = isRough(traits) ? 0 : isRinged(traits) ? 1 : 0.4;
-  const gritStrength = traits.pattern === 'papery' ? 0.25 : isRinged(traits) || traits.patches ? 0.5 : 1;
+  const fineNoiseStrength = traits.pattern === 'papery' ? 0.25 : isRinged(traits) || traits.patches ? 0.5 : 1;
   const swellingMm = traits.fluteDepthMm ?? 2.2 * grainMm;
   for (let index = 0; index < heightMm.length; index++) {
     const u = surface.u[index]! / grainMm;
     const v = surface.v[index]! / grainMm;
     const mottle = noise.sampleFractal2D(u / mottleWidth + 9, v / mottleLength, 6, 0.72);
-    const grit = noise.sampleFractal2D(u / 4.2, v / 3.8, 2, 0.9) * gritStrength;
+    const fineNoise = noise.sampleFractal2D(u / 4.2, v / 3.8, 2, 0.9) * fineNoiseStrength;
     const rings = ringStrength && ringStrength * noise.sampleFractal2D(u / 42, v / 5, 3, 0.8);
     blendAlbedo(surface, index, color, 1);
     blendAlbedo(surface, index, mottleColor, smoothstep(-0.22, 0.32, mottle));
-    const rainStain = noise.sampleFractal2D(u / 34 - 12, v / 330, 2, 0.7);
+    const streakNoise = noise.sampleFractal2D(u / 34 - 12, v / 330, 2, 0.7);
     const swelling = noise.sample2D(u / 170 - 31, v / 800);
-    const flecks = smoothstep(0.42, 0.62, grit - 0.4 * mottle) - smoothstep(0.46, 0.66, 0.4 * mottle - grit);
+    const flecks = smoothstep(0.42, 0.62, fineNoise - 0.4 * mottle) - smoothstep(0.46, 0.66, 0.4 * mottle - fineNoise);
     scaleAlbedo(
       surface,
       index,
-      1 + 0.07 * grit + 0.06 * rings + 0.1 * gritStrength * rainStain + 0.12 * flecks,
+      1 + 0.07 * fineNoise + 0.06 * rings + 0.1 * fineNoiseStrength * streakNoise + 0.12 * flecks,
     );
     heightMm[index] =
       swellingMm * (traits.fluteDepthMm ? 2 * Math.sqrt(swelling * swelling + 0.03) : swelling) +
-      grainMm * ((0.17 + 0.2 * mottle) * grit + 0.2 * rings);
+      grainMm * ((0.17 + 0.2 * mottle) * fineNoise + 0.2 * rings);
   }
 }
 
-/** Roughens smooth bark with pimples, and with hairline cracks where the skin has stretched. */
+/** Roughens smooth bark with small bumps, and with hairline cracks where the skin has stretched. */
 export function addCrazing(surface: BarkSurface): void {
   const { traits, random, noise, grainMm, heightMm } = surface;
   const [cellWidth, cellLength] = isRinged(traits) ? [34, 4.5] : [4.5, 7.5];
@@ -49,11 +49,11 @@ export function addCrazing(surface: BarkSurface): void {
   for (let index = 0; index < heightMm.length; index++) {
     const u = surface.u[index]! / grainMm;
     const v = surface.v[index]! / grainMm;
-    const wear = strength * smoothstep(-0.35, 0.55, noise.sampleFractal2D(u / 60 + 25, v / 75, 3, 0.7));
-    const pimples = strength * noise.sampleFractal2D(u / 26, v / 19 + 33, 3, 0.55);
-    cells.locate(surface.u[index]!, surface.v[index]!);
-    heightMm[index]! += grainMm * (0.75 * pimples + 0.55 * wear * cells.getFacetHeight());
-    scaleAlbedo(surface, index, 1 + wear * (0.08 * cells.tone - 0.03));
+    const erosion = strength * smoothstep(-0.35, 0.55, noise.sampleFractal2D(u / 60 + 25, v / 75, 3, 0.7));
+    const bumpNoise = strength * noise.sampleFractal2D(u / 26, v / 19 + 33, 3, 0.55);
+    cells.locateCell(surface.u[index]!, surface.v[index]!);
+    heightMm[index]! += grainMm * (0.75 * bumpNoise + 0.55 * erosion * cells.getFacetHeight());
+    scaleAlbedo(surface, index, 1 + erosion * (0.08 * cells.tone - 0.03));
   }
 }
 

@@ -35,7 +35,7 @@ export function createSurface(traits: BarkTraits, random: Random, sizePx: number
   const sizeMm = traits.stemDiameterMm * VISIBLE_FRACTION;
   const pxPerMm = sizePx / sizeMm;
   const grainMm = sizeMm / 300;
-  const shear = Math.tan(((traits.ridges?.spiralDeg ?? random.jitter(2)) * Math.PI) / 180);
+  const shear = Math.tan(((traits.ridges?.spiralDeg ?? random.sampleJitter(2)) * Math.PI) / 180);
   const raggednessMm = grainMm * (isRough(traits) && traits.pattern !== 'fibrous' ? 1.7 : 0.8);
   const pixelCount = sizePx * sizePx;
   const u = new Float32Array(pixelCount);
@@ -95,12 +95,12 @@ export interface Region {
 
 /** Returns a region at a random position, between half and one and a half times the given size. */
 export function pickRegion({ random }: BarkSurface, widthMm: number, lengthMm: number): Region {
-  const scale = random.range(0.6, 1.25);
+  const scale = random.sampleRange(0.6, 1.25);
   return {
     x: random.next(),
     y: random.next(),
-    widthMm: widthMm * scale * random.range(0.8, 1.2),
-    lengthMm: lengthMm * scale * random.range(0.8, 1.2),
+    widthMm: widthMm * scale * random.sampleRange(0.8, 1.2),
+    lengthMm: lengthMm * scale * random.sampleRange(0.8, 1.2),
   };
 }
 
@@ -108,7 +108,7 @@ export function pickRegion({ random }: BarkSurface, widthMm: number, lengthMm: n
 export function visitRegion(
   { u, v, sizePx, pxPerMm, grainMm }: BarkSurface,
   region: Region,
-  visit: (index: number, across: number, along: number) => void,
+  visitPixel: (index: number, across: number, along: number) => void,
 ): void {
   if (region.x < 0 || region.x >= 1 || region.y < 0 || region.y >= 1) return;
   const centerX = Math.floor(region.x * sizePx);
@@ -123,7 +123,7 @@ export function visitRegion(
       const index = y * sizePx + x;
       const across = (2 * (u[index]! - centerU)) / region.widthMm;
       const along = (2 * (v[index]! - centerV)) / region.lengthMm;
-      if (Math.abs(across) <= 1 && Math.abs(along) <= 1) visit(index, across, along);
+      if (Math.abs(across) <= 1 && Math.abs(along) <= 1) visitPixel(index, across, along);
     }
   }
 }

@@ -51,13 +51,13 @@ export function addThornClusters(surface: BarkSurface, thornLengthMm: number): v
   const { random, sizePx, pxPerMm } = surface;
   for (const [centerX, centerY] of CLUSTER_CENTERS) {
     for (let thornIndex = 0; thornIndex < 7; thornIndex++) {
-      const angle = thornIndex * 0.62 + centerX * 9 + random.jitter(0.45);
-      const lengthPx = thornLengthMm * pxPerMm * random.range(0.35, 1.25);
-      const x = (centerX + random.jitter(0.015)) * sizePx;
-      const y = (centerY + random.jitter(0.06)) * sizePx;
+      const angle = thornIndex * 0.62 + centerX * 9 + random.sampleJitter(0.45);
+      const lengthPx = thornLengthMm * pxPerMm * random.sampleRange(0.35, 1.25);
+      const x = (centerX + random.sampleJitter(0.015)) * sizePx;
+      const y = (centerY + random.sampleJitter(0.06)) * sizePx;
       addThorn(surface, { x, y, angle, lengthPx, baseHeightMm: 2 });
       for (const side of [-1, 1]) {
-        const distancePx = lengthPx * random.range(0.3, 0.55);
+        const distancePx = lengthPx * random.sampleRange(0.3, 0.55);
         addThorn(surface, {
           x: x + Math.cos(angle) * distancePx,
           y: y + Math.sin(angle) * distancePx,

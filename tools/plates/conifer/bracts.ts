@@ -15,8 +15,8 @@ export function addBract(
   bract: NonNullable<ConeTraits['bract']>,
   sizeRatio: number,
 ): void {
-  const color = scaleColor(parseHexColor(bract.color), random.range(0.9, 1.1));
-  const lengthMm = bract.lengthMm * sizeRatio * random.range(0.9, 1.1);
+  const color = scaleColor(parseHexColor(bract.color), random.sampleRange(0.9, 1.1));
+  const lengthMm = bract.lengthMm * sizeRatio * random.sampleRange(0.9, 1.1);
   const material = {
     color: ({ u, v }: { u: number; v: number }) =>
       mixColors(
@@ -27,18 +27,18 @@ export function addBract(
     translucency: 0.4,
     contour: 0.6,
   };
-  const shared = { lengthMm, sweep: random.jitter(0.08), segments: [4, 14] as const, material };
+  const shared = { lengthMm, sweep: random.sampleJitter(0.08), segments: [4, 14] as const, material };
   if (bract.form === 'threePronged') {
     addBlade(scene, {
       ...shared,
       widthMm: lengthMm * 0.34,
       outline: [0.75, 0.9, 1, 1],
-      bend: random.range(5, 35),
+      bend: random.sampleRange(5, 35),
       cup: -20,
-      material: { ...material, mask: isInsideTrident },
+      material: { ...material, isCovered: isInsideTrident },
     });
   } else if (bract.form === 'reflexed') {
-    const pitchDeg = random.range(152, 170);
+    const pitchDeg = random.sampleRange(152, 170);
     addBlade(scene, {
       ...shared,
       lengthMm: lengthMm * 1.25,
@@ -47,7 +47,7 @@ export function addBract(
       bend: (v) => lerp(60, pitchDeg, smoothstep(0, 0.3, v)),
     });
   } else {
-    const pitchDeg = random.range(30, 50);
+    const pitchDeg = random.sampleRange(30, 50);
     addBlade(scene, {
       ...shared,
       widthMm: lengthMm * 0.36,

@@ -4,7 +4,7 @@ import { add, createArc, getTangent, rotateAround, scale, type Curve, type Vec3 
 import { type Specimen } from './specimen.ts';
 
 export interface ShootAxis {
-  curve: Curve;
+  getCurvePoint: Curve;
   lengthMm: number;
   /** 0 for the main shoot, 1 for its branches, and so on. */
   order: number;
@@ -43,13 +43,13 @@ function getHabit({ foliage }: ConiferTraits): Habit {
   };
   if (foliage.form === 'scale') {
     const isFlat = foliage.posture === 'flatSprays';
-    const intervalsMm = [5, 1.6, 1.45].map((ratio) => ratio * widthMm);
+    const intervalsMm = (foliage.pectinate ? [3.5, 1] : [5, 1.6, 1.45]).map((ratio) => ratio * widthMm);
     return {
       ...base,
       intervalsMm,
-      lengthRatio: 0.5,
+      lengthRatio: foliage.pectinate ? 0.62 : 0.5,
       minLengthMm: 1.1 * widthMm,
-      extraLengthMm: 1.7 * widthMm,
+      extraLengthMm: (foliage.pectinate ? 2.4 : 1.7) * widthMm,
       angleDeg: foliage.divergenceDeg + 6,
       rollDeg: isFlat ? 10 : 70,
     };
@@ -114,7 +114,7 @@ function getHabit({ foliage }: ConiferTraits): Habit {
 }
 
 export function createAxis(start: Vec3, direction: Vec3, lengthMm: number, pull: Vec3, order = 0): ShootAxis {
-  return { curve: createArc(start, direction, lengthMm, pull), lengthMm, order };
+  return { getCurvePoint: createArc(start, direction, lengthMm, pull), lengthMm, order };
 }
 
 /** Stops a branchlet where it would cross another, so that a flat spray tiles its plane. */
@@ -122,46 +122,48 @@ function trimAxis(axis: ShootAxis, occupiedCells: Set<string>, cellMm: number): 
   const keys: string[] = [];
   let lengthMm = 0;
   for (; lengthMm < axis.lengthMm; lengthMm += cellMm / 3) {
-    const [x, y] = axis.curve(lengthMm / axis.lengthMm);
+    const [x, y] = axis.getCurvePoint(lengthMm / axis.lengthMm);
     const key = `${Math.round(x / cellMm)},${Math.round(y / cellMm)}`;
     if (lengthMm > 3.4 * cellMm && occupiedCells.has(key)) break;
     keys.push(key);
   }
   for (const key of keys) occupiedCells.add(key);
-  return { ...axis, lengthMm, curve: (t) => axis.curve((t * lengthMm) / axis.lengthMm) };
+  return { ...axis, lengthMm, getCurvePoint: (t) => axis.getCurvePoint((t * lengthMm) / axis.lengthMm) };
 }
 
 /** Returns the axes of a spray that grows along +y, the main shoot first. */
 export function growSpray({ traits, random }: Specimen, lengthMm: number): ShootAxis[] {
   const habit = getHabit(traits);
-  const axes = [createAxis([0, 0, 0], [0, 1, 0], lengthMm, [random.jitter(0.35), 0, 0])];
+  const axes = [createAxis([0, 0, 0], [0, 1, 0], lengthMm, [random.sampleJitter(0.35), 0, 0])];
   const occupiedCells = new Set<string>();
   // The loop also visits the branches that it appends, which makes the growth breadth-first.
   for (const parent of axes) {
     const intervalMm = habit.intervalsMm[parent.order];
     if (!intervalMm) continue;
-    let side = random.pick([-1, 1]);
+    let side = random.pickItem([-1, 1]);
     for (
-      let distanceMm = intervalMm * random.range(0.9, 1.1);
+      let distanceMm = intervalMm * random.sampleRange(0.9, 1.1);
       distanceMm < parent.lengthMm;
-      distanceMm += intervalMm * random.range(0.85, 1.15)
+      distanceMm += intervalMm * random.sampleRange(0.85, 1.15)
     ) {
       side = -side;
       const t = distanceMm / parent.lengthMm;
-      const tangent = getTangent(parent.curve, t);
+      const tangent = getTangent(parent.getCurvePoint, t);
       const fullLengthMm = (parent.lengthMm - distanceMm) * habit.lengthRatio * (parent.order > 0 ? 0.66 : 1);
       if (fullLengthMm < habit.minLengthMm) break;
       for (const sign of habit.isOpposite ? [-1, 1] : [side]) {
+        const isRearward = parent.order > 0 && sign * tangent[0] < 0;
+        if (traits.foliage.pectinate && isRearward && t < 0.5) continue;
         const inPlane = rotateAround(
           tangent,
           [0, 0, 1],
-          sign * (habit.angleDeg * (parent.order > 0 ? 0.78 : 1) + random.jitter(5)),
+          sign * (habit.angleDeg * (parent.order > 0 ? 0.78 : 1) + random.sampleJitter(5)),
         );
-        const direction = rotateAround(inPlane, tangent, random.jitter(habit.rollDeg));
-        const pull = add(scale(tangent, random.range(0.1, 0.5)), [0, 0, random.jitter(0.1)]);
+        const direction = rotateAround(inPlane, tangent, random.sampleJitter(habit.rollDeg));
+        const pull = add(scale(tangent, random.sampleRange(0.1, 0.5)), [0, 0, random.sampleJitter(0.1)]);
         const branchMm =
-          Math.min(fullLengthMm + (habit.extraLengthMm ?? 0), habit.maxLengthMm) * random.range(0.8, 1.12);
-        const branch = createAxis(parent.curve(t), direction, branchMm, pull, parent.order + 1);
+          Math.min(fullLengthMm + (habit.extraLengthMm ?? 0), habit.maxLengthMm) * random.sampleRange(0.8, 1.12);
+        const branch = createAxis(parent.getCurvePoint(t), direction, branchMm, pull, parent.order + 1);
         axes.push(
           traits.foliage.posture === 'flatSprays'
             ? trimAxis(branch, occupiedCells, 0.75 * traits.foliage.widthMm)

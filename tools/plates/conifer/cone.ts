@@ -57,7 +57,7 @@ function addBerry({ scene }: Specimen, { lengthMm, widthMm, color }: ConeSpec): 
     segments: [40, 28],
     material: {
       color: ({ u, v }) => scaleColor(color, 1 - 0.6 * getSeam(u, v)),
-      bump: ({ u, v }) => -0.03 * widthMm * getSeam(u, v),
+      getBump: ({ u, v }) => -0.03 * widthMm * getSeam(u, v),
       bloom: color[2] > color[1] ? 0.7 : 0.25,
       gloss: 0.3,
     },

@@ -1,6 +1,6 @@
 import { mixColors, parseHexColor, scaleColor } from '../color.ts';
 import { getMidpoint } from '../interpolation.ts';
-import type { PlateArtwork, PlateRequest } from '../plate.ts';
+import type { CaptionedArtwork, PlateRequest } from '../plate.ts';
 import {
   add,
   addFigure,
@@ -32,7 +32,7 @@ function getRipeOpenness(cone: ConeTraits): number {
 }
 
 export function createConeSpec({ traits: { cone }, random }: Specimen, isRipe: boolean): ConeSpec {
-  const sizeRatio = random.range(0.95, 1.05) * (isRipe ? 1 : 0.86);
+  const sizeRatio = random.sampleRange(0.95, 1.05) * (isRipe ? 1 : 0.86);
   return {
     cone,
     lengthMm: getMidpoint(cone.lengthMm) * sizeRatio,
@@ -58,7 +58,7 @@ function addStalkedCone(specimen: Specimen, spec: ConeSpec, start: Vec3, toward:
     color,
   });
   specimen.scene.addGroup(
-    { at: stalk.curve(0.85), toward, roll: cone.oblique || cone.curved ? 0 : specimen.random.range(20, 70) },
+    { at: stalk.getCurvePoint(0.85), toward, roll: cone.oblique || cone.curved ? 0 : specimen.random.sampleRange(20, 70) },
     () => addCone(specimen, spec),
   );
 }
@@ -73,21 +73,21 @@ function addConeGroup(specimen: Specimen): void {
   addBackgroundFoliage(specimen, () => axes.forEach((axis) => addShoot(specimen, axis)));
   const centers: Vec3[] = [];
   for (let attempt = 0; attempt < 200 && centers.length < (traits.cone.widthMm > 9 ? 4 : 7); attempt++) {
-    const axis = random.pick(axes.filter(({ order }) => order < 2));
-    const t = random.range(0.22, 0.92);
+    const axis = random.pickItem(axes.filter(({ order }) => order < 2));
+    const t = random.sampleRange(0.22, 0.92);
     const outward = getDirection(
       traits.cone.carriage === 'erect' ? 50 : 125,
-      (centers.length % 2 ? 1 : -1) * random.range(25, 60),
+      (centers.length % 2 ? 1 : -1) * random.sampleRange(25, 60),
     );
-    const toward = traits.cone.form === 'aril' ? outward : add(outward, getTangent(axis.curve, t));
-    const center = add(axis.curve(t), [toward[0] * coneMm * 0.6, toward[1] * coneMm * 0.4, 0]);
+    const toward = traits.cone.form === 'aril' ? outward : add(outward, getTangent(axis.getCurvePoint, t));
+    const center = add(axis.getCurvePoint(t), [toward[0] * coneMm * 0.6, toward[1] * coneMm * 0.4, 0]);
     if (
       centers.some(
         (other) => getLength(subtract(other, center)) < 1.2 * Math.sqrt(coneMm * traits.cone.widthMm),
       )
     )
       continue;
-    addStalkedCone(specimen, createConeSpec(specimen, centers.length % 3 !== 2), axis.curve(t), toward);
+    addStalkedCone(specimen, createConeSpec(specimen, centers.length % 3 !== 2), axis.getCurvePoint(t), toward);
     centers.push(center);
   }
 }
@@ -109,7 +109,7 @@ function addPineCones(specimen: Specimen): void {
   // Large, oblique and prickly cones stay closed on the branch for years after they turn brown.
   const staysClosed = cone.form === 'umbonate' && (cone.oblique ?? coneMm > 100);
   const attached = staysClosed ? { ...ripe, openness: 0 } : createConeSpec(specimen, false);
-  addStalkedCone(specimen, attached, twig.curve(0.36), [
+  addStalkedCone(specimen, attached, twig.getCurvePoint(0.36), [
     cone.carriage === 'pendent' ? -0.16 : -0.3,
     -1,
     0.15,
@@ -144,15 +144,15 @@ function addConePair(specimen: Specimen): void {
       addStem(specimen, { ...twig, diameterMm: shoot.diameterMm * 1.2 });
       addShoot(
         { ...specimen, traits },
-        createAxis(twig.curve(0.12), [-0.75, 1, -0.4], twigMm, [0.3, 0, 0], 1),
+        createAxis(twig.getCurvePoint(0.12), [-0.75, 1, -0.4], twigMm, [0.3, 0, 0], 1),
       );
     });
-    addStalkedCone(specimen, createConeSpec(specimen, true), twig.curve(0.26), [
+    addStalkedCone(specimen, createConeSpec(specimen, true), twig.getCurvePoint(0.26), [
       -direction,
       0.26 * direction - 0.08,
       0.26,
     ]);
-    addStalkedCone(specimen, createConeSpec(specimen, false), twig.curve(isFeathery(foliage) ? 0.86 : 0.76), [
+    addStalkedCone(specimen, createConeSpec(specimen, false), twig.getCurvePoint(isFeathery(foliage) ? 0.86 : 0.76), [
       -direction,
       0.26 * direction + 0.08,
       0.26,
@@ -163,16 +163,30 @@ function addConePair(specimen: Specimen): void {
 function addTerminalCone(specimen: Specimen): void {
   const twig = createAxis([0, 0, 0], [0.6, 1, 0], 0.8 * specimen.traits.cone.widthMm, [-0.4, 0.3, 0]);
   addShoot(specimen, twig);
-  addStalkedCone(specimen, createConeSpec(specimen, true), twig.curve(0.9), [0.15, 1, 0.2]);
+  addStalkedCone(specimen, createConeSpec(specimen, true), twig.getCurvePoint(0.9), [0.15, 1, 0.2]);
 }
 
-export function renderConePlate(request: PlateRequest): PlateArtwork {
-  const specimen = createSpecimen(request, 'cone', 2);
+/** Returns the plate's caption. */
+function addCones(specimen: Specimen): string {
   const { cone, foliage } = specimen.traits;
-  if (cone.form === 'spiny') addTerminalCone(specimen);
-  else if (foliage.attachment === 'sheath') addPineCones(specimen);
-  else if (getMidpoint(cone.lengthMm) < MAX_GROUPED_CONE_MM)
+  if (cone.form === 'spiny') {
+    addTerminalCone(specimen);
+    return 'A female cone at the tip of a branch.';
+  }
+  if (foliage.attachment === 'sheath') {
+    addPineCones(specimen);
+    return 'A closed cone on its twig. Beside it: a ripe, open cone.';
+  }
+  if (getMidpoint(cone.lengthMm) < MAX_GROUPED_CONE_MM) {
     specimen.scene.addGroup({ rotate: [0, 0, -35] }, () => addConeGroup(specimen));
-  else addConePair(specimen);
-  return renderPlate(specimen.scene, request.sizePx);
+    return `A spray with ripe and unripe ${cone.form === 'aril' || cone.form === 'berry' ? 'fruit' : 'cones'}.`;
+  }
+  addConePair(specimen);
+  return 'Left: a ripe cone. Right: an unripe one.';
+}
+
+export function renderConePlate(request: PlateRequest): CaptionedArtwork {
+  const specimen = createSpecimen(request, 'cone', 2);
+  const caption = addCones(specimen);
+  return { ...renderPlate(specimen.scene, request.sizePx), caption };
 }

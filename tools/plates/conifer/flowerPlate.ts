@@ -1,6 +1,6 @@
 import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
 import { lerp } from '../interpolation.ts';
-import type { PlateArtwork, PlateRequest } from '../plate.ts';
+import type { CaptionedArtwork, PlateRequest } from '../plate.ts';
 import {
   createOutline,
   getDirection,
@@ -20,13 +20,13 @@ import { addBudScales, addScalyBody, addStem, BUD_SCALE_COLOR } from './wood.ts'
 import { addYoungCone } from './youngCone.ts';
 
 const POLLEN_COLOR: Rgb = [0.9, 0.78, 0.36];
-const CANDLE_COLOR: Rgb = [0.62, 0.7, 0.38];
+const NEW_SHOOT_COLOR: Rgb = [0.62, 0.7, 0.38];
 
 function addPollenCone(specimen: Specimen, pose: Pose, sizeRatio = 1): void {
   const { pollenCone, foliage, cone } = specimen.traits;
-  const lengthMm = pollenCone.lengthMm * sizeRatio * specimen.random.range(0.88, 1.1);
+  const lengthMm = pollenCone.lengthMm * sizeRatio * specimen.random.sampleRange(0.88, 1.1);
   const widthMm = pollenCone.widthMm * sizeRatio;
-  const color = scaleColor(parseHexColor(pollenCone.color), specimen.random.range(1.02, 1.14));
+  const color = scaleColor(parseHexColor(pollenCone.color), specimen.random.sampleRange(1.02, 1.14));
   // The pine family has many minute pollen scales; the cypress family has a dozen or two.
   const isCoarse = foliage.attachment === 'decurrent' || foliage.attachment === 'jointed';
   const scalesAround = isCoarse ? (foliage.form === 'scale' ? 3 : 4) : 9;
@@ -48,7 +48,7 @@ function addPollenCone(specimen: Specimen, pose: Pose, sizeRatio = 1): void {
         widthMm,
         scalesAround,
         color,
-        outline: createOutline(0.45, 0.36, lengthMm > 3 * widthMm ? 0.36 : 0.46),
+        getOutlineWidth: createOutline(0.45, 0.36, lengthMm > 3 * widthMm ? 0.36 : 0.46),
         scalesAlong: (0.5 * scalesAround * lengthMm) / widthMm,
         gapColor: scaleColor(mixColors(color, POLLEN_COLOR, isCoarse ? 0.1 : 0.45), 0.78),
         gloss: 0.08,
@@ -63,10 +63,10 @@ function addCandle(specimen: Specimen, lengthMm: number): void {
   addScalyBody(specimen, {
     lengthMm,
     widthMm,
-    outline: createOutline(0.6, 0.1, 0.3),
+    getOutlineWidth: createOutline(0.6, 0.1, 0.3),
     scalesAround: 5,
     scalesAlong: (1.3 * lengthMm) / widthMm,
-    color: CANDLE_COLOR,
+    color: NEW_SHOOT_COLOR,
     gapColor: BUD_SCALE_COLOR,
     gloss: 0.15,
     segments: [30, 90],
@@ -101,7 +101,7 @@ function addPineCluster(specimen: Specimen): void {
   for (let index = 0; index < coneCount; index++) {
     const fraction = index / coneCount;
     const toward = getDirection(
-      lerp(80, 35, fraction) + specimen.random.jitter(6),
+      lerp(80, 35, fraction) + specimen.random.sampleJitter(6),
       index * GOLDEN_ANGLE_DEGREES,
     );
     addPollenCone(
@@ -125,9 +125,9 @@ function addCatkins(specimen: Specimen): void {
   addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm * 1.3 });
   for (const start of [0.4, 0.66, 0.85, 1]) {
     const catkin = createAxis(
-      twig.curve(start),
+      twig.getCurvePoint(start),
       [2.4 * (start - 0.7), -0.35, 0.1],
-      random.range(68, 92) - 22 * start,
+      random.sampleRange(68, 92) - 22 * start,
       [0, -3.5, 0],
     );
     addStem(specimen, { ...catkin, diameterMm: 1 });
@@ -139,7 +139,7 @@ function addCatkins(specimen: Specimen): void {
         : index * GOLDEN_ANGLE_DEGREES;
       addPollenCone(
         specimen,
-        { at: catkin.curve(t), toward: getDirection(random.range(112, 135), azimuthDeg) },
+        { at: catkin.getCurvePoint(t), toward: getDirection(random.sampleRange(112, 135), azimuthDeg) },
         1.1 - 0.3 * t * t,
       );
     }
@@ -152,16 +152,16 @@ function addSpurCones(specimen: Specimen): void {
     const twig = createAxis([0, 0, 0], [1, 0.2, 0], 1.7 * traits.pollenCone.lengthMm, [0, -0.1, 0]);
     addBackgroundFoliage(specimen, () => addShoot(specimen, twig));
     for (const t of [0.22, 0.52, 0.82])
-      addPollenCone(specimen, { at: twig.curve(t), toward: [(t - 0.5) * 0.5, 1, 0.5] });
+      addPollenCone(specimen, { at: twig.getCurvePoint(t), toward: [(t - 0.5) * 0.5, 1, 0.5] });
     return;
   }
   // A larch flowers as its needles break, with the pollen cones beneath the twig.
   const twig = createAxis([0, 0, 0], [1, 0.9, 0], 58, [0.2, 0, 0]);
   addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm });
   for (const t of [0.14, 0.32, 0.5, 0.68, 0.86])
-    addPollenCone(specimen, { at: twig.curve(t), toward: [specimen.random.range(0.2, 0.9), -1, 0.4] });
+    addPollenCone(specimen, { at: twig.getCurvePoint(t), toward: [specimen.random.sampleRange(0.2, 0.9), -1, 0.4] });
   for (const t of [0.24, 0.6, 0.97])
-    scene.addGroup({ at: twig.curve(t), toward: [t - 0.9, 1, 0.2] }, () => addRosette(specimen, 0.36));
+    scene.addGroup({ at: twig.getCurvePoint(t), toward: [t - 0.9, 1, 0.2] }, () => addRosette(specimen, 0.36));
 }
 
 function addFloweringSpray(specimen: Specimen): void {
@@ -183,7 +183,7 @@ function addFloweringSpray(specimen: Specimen): void {
   for (const axis of axes) {
     if (!isAxillary) {
       if (axes.length < 12 || random.next() < 0.7)
-        addPollenCone(specimen, { at: axis.curve(0.99), toward: getTangent(axis.curve, 1) });
+        addPollenCone(specimen, { at: axis.getCurvePoint(0.99), toward: getTangent(axis.getCurvePoint, 1) });
       continue;
     }
     const coneCount = Math.round(
@@ -191,10 +191,10 @@ function addFloweringSpray(specimen: Specimen): void {
     );
     for (let index = 0; index < coneCount; index++) {
       const t = lerp(0.96, foliage.form === 'awl' ? 0.7 : 0.3, index / coneCount);
-      scene.addGroup({ at: axis.curve(t), toward: getTangent(axis.curve, t) }, () =>
+      scene.addGroup({ at: axis.getCurvePoint(t), toward: getTangent(axis.getCurvePoint, t) }, () =>
         addPollenCone(specimen, {
           at: [0, 0, 1],
-          toward: getDirection(random.range(48, 68), (index % 2 ? 1 : -1) * random.range(35, 70)),
+          toward: getDirection(random.sampleRange(48, 68), (index % 2 ? 1 : -1) * random.sampleRange(35, 70)),
         }),
       );
     }
@@ -204,11 +204,11 @@ function addFloweringSpray(specimen: Specimen): void {
 function addTerminalCluster(specimen: Specimen): void {
   const twig = createAxis([0, 0, 0], [1, -0.1, 0], 1.3 * specimen.traits.pollenCone.lengthMm, [0, -0.7, 0]);
   addShoot(specimen, twig);
-  for (const x of [-0.55, 0.3, 1.6]) addPollenCone(specimen, { at: twig.curve(1), toward: [x, -1, 0.3] });
+  for (const x of [-0.55, 0.3, 1.6]) addPollenCone(specimen, { at: twig.getCurvePoint(1), toward: [x, -1, 0.3] });
 }
 
 /** Shows the pollen cones on their shoot, with a young seed cone as the inset. */
-export function renderConiferFlowerPlate(request: PlateRequest): PlateArtwork {
+export function renderConiferFlowerPlate(request: PlateRequest): CaptionedArtwork {
   const specimen = createSpecimen(request, 'pollen cones', 2);
   const { scene, traits } = specimen;
   const { position } = traits.pollenCone;
@@ -221,5 +221,7 @@ export function renderConiferFlowerPlate(request: PlateRequest): PlateArtwork {
     );
   const detail = createSpecimen(request, 'young cone', 3);
   addYoungCone(detail);
-  return renderWithInset(scene, detail.scene, request.sizePx);
+  const female = traits.cone.form === 'aril' ? 'a female flower' : 'a young female cone';
+  const caption = `A shoot with male cones, which shed pollen. Beside it: ${female}.`;
+  return { ...renderWithInset(scene, detail.scene, request.sizePx), caption };
 }

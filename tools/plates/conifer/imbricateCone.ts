@@ -34,7 +34,7 @@ const MARGINS: Record<NonNullable<ConeTraits['scaleMargin']>, Margin> = {
 };
 
 function createScaleMaterial({ noise, random }: Specimen, { cone, color }: ConeSpec): Material {
-  const scaleTone = scaleColor(color, random.range(0.9, 1.12));
+  const scaleTone = scaleColor(color, random.sampleRange(0.9, 1.12));
   const hasResin =
     cone.umbo === 'terminal' ? random.next() < 0.55 : cone.disintegrates && random.next() < 0.06;
   return {
@@ -59,7 +59,7 @@ function createScaleMaterial({ noise, random }: Specimen, { cone, color }: ConeS
           ),
       );
     },
-    bump: ({ u, v, noiseOffset }) => 0.0012 * cone.widthMm * noise.sample2D(u * 13 + noiseOffset, v * 1.5),
+    getBump: ({ u, v, noiseOffset }) => 0.0012 * cone.widthMm * noise.sample2D(u * 13 + noiseOffset, v * 1.5),
     gloss: 0.22,
     translucency: 0.15,
   };
@@ -77,17 +77,17 @@ export function addImbricateCone(specimen: Specimen, spec: ConeSpec): void {
   for (let index = 0; index < cone.scaleCount + APEX_SCALE_COUNT; index++) {
     const fraction = Math.min(1, (index + 1) / cone.scaleCount);
     const apexArc = body.getScaleArc(fraction);
-    const azimuth = toRadians(index * GOLDEN_ANGLE_DEGREES + random.jitter(1.5));
+    const azimuth = toRadians(index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(1.5));
     const radiusMm = body.getRadius(Math.max(apexArc / 2, apexArc - exposedHeightMm / 2));
     const halfAngle = Math.min(1.15, (0.6 * exposedHeightMm * margin.aspect) / radiusMm);
-    const gapeMm =
+    const openingMm =
       openness *
       spec.widthMm *
       0.36 *
       smoothstep(-0.03, 0.22, fraction) *
       (fraction < 1 ? 1 : 0.6 * openness) *
-      random.range(0.9, 1.1);
-    const crinklePhase = random.range(0, 6);
+      random.sampleRange(0.9, 1.1);
+    const crinklePhase = random.sampleRange(0, 6);
     const getPoint = (u: number, v: number): Vec3 => {
       const side = 2 * u - 1;
       const depthMm = lerp(
@@ -97,7 +97,7 @@ export function addImbricateCone(specimen: Specimen, spec: ConeSpec): void {
       );
       const depth = depthMm / scaleLengthMm;
       const arc = Math.max(0, apexArc - depthMm);
-      const radialMm = lerp(gapeMm, -0.8 * openness * body.getRadius(arc), depth);
+      const radialMm = lerp(openingMm, -0.8 * openness * body.getRadius(arc), depth);
       const angle = azimuth + (side * halfAngle) / (1 + (0.7 * Math.max(0, radialMm)) / radiusMm);
       let liftMm = exposedHeightMm * (0.16 - 0.42 * depth);
       if (cone.scaleMargin === 'crinkled')
@@ -111,7 +111,7 @@ export function addImbricateCone(specimen: Specimen, spec: ConeSpec): void {
         (curlMm * curlMm * 4.5) / exposedHeightMm + 0.3 * radialMm,
       );
     };
-    scene.addSurface({ point: getPoint, segments: [16, 9], material: createScaleMaterial(specimen, spec) });
+    scene.addSurface({ getPoint, segments: [16, 9], material: createScaleMaterial(specimen, spec) });
 
     const { bract } = cone;
     if (!bract || fraction < 0.04 || fraction === 1) continue;

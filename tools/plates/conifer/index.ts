@@ -1,4 +1,3 @@
 export { renderConePlate } from './conePlate.ts';
 export { renderConiferFlowerPlate } from './flowerPlate.ts';
 export { renderConiferFoliage, renderNeedlePlate } from './needlePlate.ts';
-export { renderConiferSeedPlate } from './seedPlate.ts';

@@ -6,7 +6,7 @@ import type { Specimen } from './specimen.ts';
 
 export const STOMATA_COLOR: Rgb = [0.88, 0.94, 0.94];
 const NEW_GROWTH_COLOR: Rgb = [0.6, 0.74, 0.32];
-const HORNY_TIP_COLOR: Rgb = [0.72, 0.64, 0.34];
+const CALLUS_TIP_COLOR: Rgb = [0.72, 0.64, 0.34];
 const PALE_BAND_COLOR: Rgb = [0.68, 0.77, 0.52];
 
 type Tip = ConiferTraits['foliage']['tip'];
@@ -22,24 +22,24 @@ const TIP_INSETS: Record<Tip, (side: number) => number> = {
 interface NeedleOptions {
   lengthMm: number;
   /** 0 for mature foliage, 1 at the tip of this year's growth. */
-  youth: number;
+  immaturity: number;
   /** Offset of the tip towards the upper face, as a fraction of the length. */
   bend?: number;
   /** Sideways offset of the tip, as a fraction of the length. */
   sweep?: number;
 }
 
-export function pickLeafColor({ traits, random }: Specimen, youth: number): Rgb {
-  const tint = (youth * 0.24 + random.range(0, 0.1)) * (traits.foliage.colorName === 'blueGreen' ? 0.4 : 1);
+export function pickLeafColor({ traits, random }: Specimen, immaturity: number): Rgb {
+  const tint = (immaturity * 0.24 + random.sampleRange(0, 0.1)) * (traits.foliage.colorName === 'blueGreen' ? 0.4 : 1);
   return scaleColor(
     mixColors(parseHexColor(traits.foliage.color), NEW_GROWTH_COLOR, tint),
-    random.range(0.9, 1.12) + 0.08 * youth,
+    random.sampleRange(0.9, 1.12) + 0.08 * immaturity,
   );
 }
 
-function addFlatNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep = 0 }: NeedleOptions): void {
+function addFlatNeedle(specimen: Specimen, { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions): void {
   const { widthMm, tip, underside, bandedAbove, attachment, deciduous } = specimen.traits.foliage;
-  const color = pickLeafColor(specimen, youth);
+  const color = pickLeafColor(specimen, immaturity);
   const backColor = mixColors(color, NEW_GROWTH_COLOR, 0.22);
   const baseWidth = attachment === 'jointed' ? 0.85 : attachment === 'peg' ? 0.55 : 0.3;
   const material: Material = {
@@ -68,7 +68,7 @@ function addFlatNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep = 
         attachment === 'jointed' ? 0.8 * extent * smoothstep(0.58, 0.45, side) : 0.35 * bands,
       );
     },
-    bump: ({ u }) => -0.035 * widthMm * smoothstep(0.14, 0, Math.abs(u - 0.5)),
+    getBump: ({ u }) => -0.035 * widthMm * smoothstep(0.14, 0, Math.abs(u - 0.5)),
     gloss: ({ isBack }) => (isBack || deciduous ? 0.08 : 0.3),
     translucency: deciduous ? 0.5 : 0.25,
     contour: 0.55,
@@ -76,7 +76,7 @@ function addFlatNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep = 
   specimen.scene.addSurface({
     material,
     segments: [4 * specimen.meshDetail, 6 * specimen.meshDetail],
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const side = 2 * u - 1;
       const y = v * v * Math.max(lengthMm * 0.4, lengthMm - widthMm * TIP_INSETS[tip](Math.abs(side)));
       const along = y / lengthMm;
@@ -87,11 +87,11 @@ function addFlatNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep = 
   });
 }
 
-function addSolidNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep = 0 }: NeedleOptions): void {
+function addSolidNeedle(specimen: Specimen, { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions): void {
   const { widthMm, form, tip, underside, twisted, attachment } = specimen.traits.foliage;
-  const color = pickLeafColor(specimen, youth);
+  const color = pickLeafColor(specimen, immaturity);
   const lineStrength = underside === 'whiteLines' ? 0.4 : underside === 'paleBands' ? 0.26 : 0.13;
-  const twist = toRadians(twisted ? specimen.random.range(200, 380) : specimen.random.jitter(30));
+  const twist = toRadians(twisted ? specimen.random.sampleRange(200, 380) : specimen.random.sampleJitter(30));
   const taperMm = widthMm * (tip === 'spiny' ? 3.6 : 2.2);
   specimen.scene.addSurface({
     isClosed: true,
@@ -101,7 +101,7 @@ function addSolidNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep =
         const lines = smoothstep(0.3, 0.8, Math.abs(Math.sin(2 * TAU * u)));
         return mixColors(
           mixColors(color, STOMATA_COLOR, lines * lineStrength),
-          HORNY_TIP_COLOR,
+          CALLUS_TIP_COLOR,
           0.7 * smoothstep(lengthMm - Math.min(1.2 * widthMm, 0.12 * lengthMm), lengthMm, y),
         );
       },
@@ -109,7 +109,7 @@ function addSolidNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep =
       translucency: 0.3,
       contour: 0.42,
     },
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const along = 1 - (1 - v) ** 1.7;
       const y = along * lengthMm;
       const profile =
@@ -131,8 +131,8 @@ function addSolidNeedle(specimen: Specimen, { lengthMm, youth, bend = 0, sweep =
   });
 }
 
-function addTriangularLeaf(specimen: Specimen, { lengthMm, youth }: NeedleOptions): void {
-  const color = pickLeafColor(specimen, youth);
+function addTriangularLeaf(specimen: Specimen, { lengthMm, immaturity }: NeedleOptions): void {
+  const color = pickLeafColor(specimen, immaturity);
   addBlade(specimen.scene, {
     lengthMm,
     widthMm: Math.min(specimen.traits.foliage.widthMm, lengthMm * 0.55),
@@ -146,11 +146,11 @@ function addTriangularLeaf(specimen: Specimen, { lengthMm, youth }: NeedleOption
         const striped = scaleColor(color, 1 + 0.05 * Math.sin(u * 110));
         return mixColors(
           mixColors(striped, NEW_GROWTH_COLOR, 0.6 * margin),
-          HORNY_TIP_COLOR,
+          CALLUS_TIP_COLOR,
           smoothstep(0.84, 0.94, v),
         );
       },
-      bump: ({ u }) => 0.012 * Math.sin(u * 110),
+      getBump: ({ u }) => 0.012 * Math.sin(u * 110),
       gloss: 0.42,
       translucency: 0.2,
     },

@@ -9,7 +9,7 @@ const SHEATH_BASE_COLOR: Rgb = [0.46, 0.34, 0.22];
 const SHEATH_TIP_COLOR: Rgb = [0.68, 0.62, 0.52];
 
 /** Adds a pine's sheathed bundle along +y. */
-export function addBundle(specimen: Specimen, lengthMm: number, youth: number, spreadDeg: number): void {
+export function addBundle(specimen: Specimen, lengthMm: number, immaturity: number, spreadDeg: number): void {
   const { scene, random, traits, meshDetail } = specimen;
   const { arrangement, widthMm, posture, texture } = traits.foliage;
   const needleCount = arrangement === 'fives' ? 5 : arrangement === 'threes' ? 3 : 2;
@@ -27,16 +27,16 @@ export function addBundle(specimen: Specimen, lengthMm: number, youth: number, s
   const sag = posture === 'drooping' ? 0.34 : texture === 'soft' ? 0.1 : 0;
   for (let needleIndex = 0; needleIndex < needleCount; needleIndex++) {
     const offset = (2 * needleIndex) / (needleCount - 1) - 1;
-    const splay = Math.tan((spreadDeg * Math.PI) / 180) * (offset + random.jitter(0.2));
+    const splay = Math.tan((spreadDeg * Math.PI) / 180) * (offset + random.sampleJitter(0.2));
     scene.addGroup(
-      { at: [offset * widthMm * 0.2, 0, 0], toward: [splay * 0.4, 1, random.jitter(0.03)] },
+      { at: [offset * widthMm * 0.2, 0, 0], toward: [splay * 0.4, 1, random.sampleJitter(0.03)] },
       () => {
         const gravity = scene.toLocalDirection([0, -1, 0]);
         addNeedle(specimen, {
-          lengthMm: lengthMm * random.range(0.96, 1.02),
-          youth,
+          lengthMm: lengthMm * random.sampleRange(0.96, 1.02),
+          immaturity,
           sweep: splay * 0.6 + sag * gravity[0],
-          bend: random.range(0, 0.06) + sag * gravity[2],
+          bend: random.sampleRange(0, 0.06) + sag * gravity[2],
         });
       },
     );
@@ -46,12 +46,12 @@ export function addBundle(specimen: Specimen, lengthMm: number, youth: number, s
 /** Adds the short, ringed spur of a larch or cedar along +y, with its rosette.  */
 export function addRosette(specimen: Specimen, needleLengthRatio = 1): void {
   const { scene, random, traits } = specimen;
-  const spurMm = random.range(3.5, 6);
+  const spurMm = random.sampleRange(3.5, 6);
   const color = mixColors(parseHexColor(traits.shoot.color), SHEATH_BASE_COLOR, 0.6);
   addScalyBody(specimen, {
     lengthMm: spurMm + 1,
     widthMm: 3.4,
-    outline: createOutline(0.7, 0.12, 0.4),
+    getOutlineWidth: createOutline(0.7, 0.12, 0.4),
     scalesAround: 5,
     scalesAlong: 5,
     color,
@@ -61,18 +61,18 @@ export function addRosette(specimen: Specimen, needleLengthRatio = 1): void {
   });
   // Turning flat needles partly to the viewer keeps them from vanishing edge-on.
   const facing = addScaled(scene.toLocalDirection([0, 0, 1]), [0, 1, 0], 0.4);
-  const needleCount = random.integer(26, 36);
+  const needleCount = random.sampleInteger(26, 36);
   for (let needleIndex = 0; needleIndex < needleCount; needleIndex++) {
     const toward = getDirection(
-      lerp(8, 78, Math.sqrt(needleIndex / needleCount)) + random.jitter(6),
+      lerp(8, 78, Math.sqrt(needleIndex / needleCount)) + random.sampleJitter(6),
       needleIndex * GOLDEN_ANGLE_DEGREES,
     );
     scene.addGroup({ at: [toward[0], spurMm, toward[2]], toward, facing }, () =>
       addNeedle(specimen, {
-        lengthMm: random.range(...traits.foliage.lengthMm) * needleLengthRatio,
-        youth: 1 - needleIndex / needleCount,
-        bend: random.range(0, 0.16),
-        sweep: random.jitter(0.07),
+        lengthMm: random.sampleRange(...traits.foliage.lengthMm) * needleLengthRatio,
+        immaturity: 1 - needleIndex / needleCount,
+        bend: random.sampleRange(0, 0.16),
+        sweep: random.sampleJitter(0.07),
       }),
     );
   }

@@ -1,6 +1,6 @@
 import type { ConiferTraits } from '@leafmark/domain/traits';
 import { getMidpoint } from '../interpolation.ts';
-import type { PlateArtwork, PlateRequest } from '../plate.ts';
+import type { CaptionedArtwork, PlateArtwork, PlateRequest } from '../plate.ts';
 import { addFigure, getDirection, renderPlate, renderScene, renderWithInset, scale } from '../scene/index.ts';
 import { createAxis, growSpray, isFeathery } from './branching.ts';
 import { addNeedle, pickLeafColor } from './needle.ts';
@@ -11,7 +11,7 @@ import { addStem } from './wood.ts';
 
 function getSprayLengthMm({ foliage }: ConiferTraits): number {
   const leafMm = getMidpoint(foliage.lengthMm);
-  if (foliage.form === 'scale') return 34 + 38 * foliage.widthMm;
+  if (foliage.form === 'scale') return 34 + (foliage.pectinate ? 29 : 38) * foliage.widthMm;
   if (foliage.form === 'triangular') return 7.5 * leafMm;
   if (foliage.attachment === 'sheath') return 95 + 0.4 * leafMm;
   if (isFeathery(foliage)) return 45 + 5.8 * leafMm;
@@ -44,7 +44,7 @@ function addNeedleDetail(specimen: Specimen): void {
         toward: getDirection(polarDeg, 78),
         facing: [-0.2, 0.2, index === 2 ? 1 : -1],
       },
-      () => addAttachedNeedle(specimen, { lengthMm, youth: 0.2, sweep: specimen.random.jitter(0.05) }),
+      () => addAttachedNeedle(specimen, { lengthMm, immaturity: 0.2, sweep: specimen.random.sampleJitter(0.05) }),
     );
   }
 }
@@ -56,41 +56,51 @@ function addArrangementDetail(specimen: Specimen): void {
   const axis = createAxis([0, 0, 0], [0, 1, 0], 7.5 * foliage.widthMm, [0, 0, 0]);
   addStem(specimen, { ...axis, diameterMm: shoot.diameterMm * 0.4, color: pickLeafColor(specimen, 1) });
   for (let index = 0; index < 6; index++) {
-    const at = axis.curve(0.15 + 0.135 * (foliage.opposite ? index & ~1 : index));
+    const at = axis.getCurvePoint(0.15 + 0.135 * (foliage.opposite ? index & ~1 : index));
     const toward = getDirection(foliage.divergenceDeg, index % 2 ? 90 : -90);
     specimen.scene.addGroup({ at, toward }, () =>
-      addNeedle(specimen, { lengthMm, youth: 0.2, sweep: specimen.random.jitter(0.04) }),
+      addNeedle(specimen, { lengthMm, immaturity: 0.2, sweep: specimen.random.sampleJitter(0.04) }),
     );
   }
 }
 
-function addFoliageDetail(specimen: Specimen): void {
+/** Returns the detail's description for the caption. */
+function addFoliageDetail(specimen: Specimen): string {
   const { scene } = specimen;
   const { form, attachment, widthMm, lengthMm } = specimen.traits.foliage;
   if (form === 'scale') {
     scene.addGroup({ roll: 180 }, () =>
       growSpray(specimen, widthMm * 8.2).forEach((axis) => addShoot(specimen, axis)),
     );
-  } else if (form === 'triangular') {
-    addNeedle(specimen, { lengthMm: getMidpoint(lengthMm), youth: 0.3 });
-  } else if (form === 'awl' || attachment === 'jointed') {
+    return 'the underside of a shoot tip';
+  }
+  if (form === 'triangular') {
+    addNeedle(specimen, { lengthMm: getMidpoint(lengthMm), immaturity: 0.3 });
+    return 'one leaf';
+  }
+  if (form === 'awl' || attachment === 'jointed') {
     scene.addGroup({ rotate: [form === 'awl' ? 0 : 35, 0, -15] }, () =>
       addShoot(specimen, createAxis([0, 0, 0], [0, 1, 0], 15, [0, 0, 0])),
     );
-  } else if (attachment === 'spur') {
+    return 'the tip of a shoot';
+  }
+  if (attachment === 'spur') {
     addStem(specimen, {
       ...createAxis([-7, -1, 0], [1, 0.15, 0], 14, [0, 0, 0]),
       diameterMm: specimen.traits.shoot.diameterMm,
     });
     addRosette(specimen, 0.85);
-  } else if (isFeathery(specimen.traits.foliage)) {
-    addArrangementDetail(specimen);
-  } else {
-    addNeedleDetail(specimen);
+    return 'one rosette of needles';
   }
+  if (isFeathery(specimen.traits.foliage)) {
+    addArrangementDetail(specimen);
+    return 'how the needles are set along the shoot';
+  }
+  addNeedleDetail(specimen);
+  return 'three needles on the twig, the lower two showing their undersides';
 }
 
-export function renderNeedlePlate(request: PlateRequest): PlateArtwork {
+export function renderNeedlePlate(request: PlateRequest): CaptionedArtwork {
   const specimen = createSpecimen(request, 'spray', 2);
   addSpray(specimen, 1);
   const { attachment, lengthMm, posture } = specimen.traits.foliage;
@@ -100,20 +110,20 @@ export function renderNeedlePlate(request: PlateRequest): PlateArtwork {
         addBundle({ ...specimen, scene, meshDetail: 2 }, getMidpoint(lengthMm), 0.3, 11),
       ),
     );
-    return renderPlate(specimen.scene, request.sizePx);
+    return { ...renderPlate(specimen.scene, request.sizePx), caption: 'A shoot. Beside it: one bundle of needles.' };
   }
   const detail = createSpecimen(request, 'detail', 5);
-  addFoliageDetail(detail);
-  return renderWithInset(specimen.scene, detail.scene, request.sizePx, 0.48);
+  const caption = `A spray. Beside it: ${addFoliageDetail(detail)}.`;
+  return { ...renderWithInset(specimen.scene, detail.scene, request.sizePx, 0.48), caption };
 }
 
 /** Renders one spray alone, with a size and viewpoint that vary with the seed, for training images. */
 export function renderConiferFoliage(request: PlateRequest): PlateArtwork {
   const specimen = createSpecimen(request, 'foliage', 1);
   const { random, scene } = specimen;
-  const rollDeg = (random.next() < 0.25 ? 180 : 0) + random.jitter(30);
-  scene.addGroup({ roll: rollDeg, rotate: [random.range(-15, 40), 0, 0] }, () =>
-    addSpray(specimen, random.range(0.65, 1.4)),
+  const rollDeg = (random.next() < 0.25 ? 180 : 0) + random.sampleJitter(30);
+  scene.addGroup({ roll: rollDeg, rotate: [random.sampleRange(-15, 40), 0, 0] }, () =>
+    addSpray(specimen, random.sampleRange(0.65, 1.4)),
   );
   return renderScene(scene, { sizePx: request.sizePx, margin: 0.01 });
 }

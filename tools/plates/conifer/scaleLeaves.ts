@@ -23,7 +23,7 @@ function createScaleLeafMaterial({ traits }: Specimen, color: Rgb): Material {
           : smoothstep(0.14, 0.26, side) * smoothstep(0.72, 0.56, v);
       return mixColors(scaleColor(shaded, 1.15), STOMATA_COLOR, 0.85 * wax);
     },
-    bump: ({ u }) => -0.1 * traits.foliage.widthMm * Math.abs(u - 0.5),
+    getBump: ({ u }) => -0.1 * traits.foliage.widthMm * Math.abs(u - 0.5),
     gloss: traits.foliage.tip === 'blunt' ? 0.32 : 0.16,
     translucency: 0.3,
     contour: 0.5,
@@ -33,7 +33,7 @@ function createScaleLeafMaterial({ traits }: Specimen, color: Rgb): Material {
 /** Clothes the axis in opposite pairs of clasping leaves, each pair at right angles to the last. */
 export function addScaleLeaves(specimen: Specimen, axis: ShootAxis): void {
   const { scene, traits, meshDetail } = specimen;
-  const { widthMm, nodesPerCm, posture, tip } = traits.foliage;
+  const { widthMm, nodesPerCm, posture, tip, pectinate } = traits.foliage;
   const woodColor = parseHexColor(traits.shoot.color);
   const baseColor = pickLeafColor(specimen, 0);
   const tipColor = pickLeafColor(specimen, 1.3);
@@ -42,7 +42,7 @@ export function addScaleLeaves(specimen: Specimen, axis: ShootAxis): void {
   for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
     const t = Math.max(0, pairIndex - 1) / pairCount;
     const widthsFromTip = ((1 - t) * axis.lengthMm) / widthMm;
-    const woodiness = smoothstep(13, 27, widthsFromTip);
+    const woodiness = smoothstep(13, 27, widthsFromTip - (pectinate ? 9 : 0));
     const color = mixColors(
       mixColors(tipColor, baseColor, smoothstep(0, 4, widthsFromTip)),
       woodColor,
@@ -52,14 +52,14 @@ export function addScaleLeaves(specimen: Specimen, axis: ShootAxis): void {
     const pairsFromTip = pairCount - 1 - pairIndex;
     const isLateral = pairsFromTip % 2 === 1;
     const depthRatio = posture === 'flatSprays' ? lerp(isLateral ? 0.42 : 0.55, 0.9, woodiness) : 1;
-    const radiusMm = 0.5 * widthMm * lerp(0.74, 1, smoothstep(0, 5, pairsFromTip));
+    const radiusMm = 0.5 * widthMm * lerp(pectinate ? 0.95 : 0.74, 1, smoothstep(0, 5, pairsFromTip));
     const flare = pairsFromTip === 0 ? 0.05 : TIP_FLARES[tip];
-    scene.addGroup({ at: axis.curve(t), toward: getTangent(axis.curve, t) }, () => {
+    scene.addGroup({ at: axis.getCurvePoint(t), toward: getTangent(axis.getCurvePoint, t) }, () => {
       for (const azimuth of isLateral ? [Math.PI / 2, -Math.PI / 2] : [0, Math.PI]) {
         scene.addSurface({
           material,
           segments: [4 * meshDetail, 4 * meshDetail],
-          point: (u, v) => {
+          getPoint: (u, v) => {
             const angle = azimuth + (2 * u - 1) * (isLateral ? 1.6 : 1.25) * (1 - v ** 3);
             const radius = radiusMm * lerp(0.36 + 0.68 * Math.sin(v * 1.95), flare, v ** 5);
             return [

@@ -40,9 +40,9 @@ function getSites({ traits, random }: Specimen, { cone }: ConeSpec, body: ConeBo
   const isDecussate = traits.foliage.form === 'scale' || traits.foliage.opposite;
   return Array.from({ length: cone.scaleCount }, (_, index) => {
     const pairIndex = index >> 1;
-    const fraction = (isDecussate ? 2 * pairIndex + 1 + random.jitter(0.15) : index + 0.5) / cone.scaleCount;
+    const fraction = (isDecussate ? 2 * pairIndex + 1 + random.sampleJitter(0.15) : index + 0.5) / cone.scaleCount;
     const azimuthDeg = isDecussate ? pairIndex * 90 + index * 180 : index * GOLDEN_ANGLE_DEGREES;
-    return { arc: body.getScaleArc(fraction), azimuthDeg: azimuthDeg + random.jitter(2) };
+    return { arc: body.getScaleArc(fraction), azimuthDeg: azimuthDeg + random.sampleJitter(2) };
   });
 }
 
@@ -65,8 +65,8 @@ function traceRim(
     let point = center;
     for (let distanceMm = 1.5 * sizeMm, stepMm = distanceMm / 2; stepMm > sizeMm / 200; stepMm /= 2) {
       const candidate = body.projectPoint(addScaled(center, direction, distanceMm));
-      const ownDistance = getDistance(candidate, center);
-      distanceMm += neighbors.some((other) => getDistance(candidate, other) < ownDistance) ? -stepMm : stepMm;
+      const centerDistance = getDistance(candidate, center);
+      distanceMm += neighbors.some((other) => getDistance(candidate, other) < centerDistance) ? -stepMm : stepMm;
       point = candidate;
     }
     return point;
@@ -78,7 +78,7 @@ function createFaceMaterial(
   { cone, color }: ConeSpec,
   sizeMm: number,
 ): Material {
-  const faceColor = scaleColor(color, random.range(0.94, 1.14));
+  const faceColor = scaleColor(color, random.sampleRange(0.94, 1.14));
   const isPine = cone.form === 'umbonate';
   const getWrinkle = (u: number, v: number, offset: number) =>
     noise.sample3D(3.6 * Math.cos(u * TAU) + offset, 3.6 * Math.sin(u * TAU), v * 1.6);
@@ -100,7 +100,7 @@ function createFaceMaterial(
         0.85 * umbo,
       );
     },
-    bump: ({ u, v, noiseOffset }) =>
+    getBump: ({ u, v, noiseOffset }) =>
       sizeMm * (isPine ? 0.005 : 0.012) * (1 - v) * getWrinkle(u, v, noiseOffset),
     gloss: isPine ? 0.32 : 0.2,
   };
@@ -113,7 +113,7 @@ function addShieldFace(specimen: Specimen, spec: ConeSpec, body: ConeBody, shiel
     isClosed: true,
     segments: [RIM_POINT_COUNT, 10],
     material: createFaceMaterial(specimen, spec, sizeMm),
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const keel = (1 - Math.abs(Math.sin(u * TAU))) ** 2 * Math.sin(Math.PI * v);
       let relief = form === 'umbonate' ? Math.min(v, 0.72) * 1.2 + 0.3 * keel : 0.7 * (1 - (1 - v) ** 4);
       if (umbo === 'sunken') relief -= 0.7 * smoothstep(0.4, 0.95, v) + 0.35 * keel;
@@ -193,16 +193,16 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
         : lerp(center[1], lengthMm / 2, 0.65),
       0,
     ];
-    const gapeDeg = isPine
+    const openingDeg = isPine
       ? openness *
         40 *
         smoothstep(-0.25, 0.5, fraction) *
         smoothstep(1.12, 0.55, fraction) *
-        random.range(0.92, 1.08)
+        random.sampleRange(0.92, 1.08)
       : 0;
-    const shift = scale(normal, isPine ? 0 : openness * widthMm * 0.13 * random.range(0.8, 1.2));
+    const shift = scale(normal, isPine ? 0 : openness * widthMm * 0.13 * random.sampleRange(0.8, 1.2));
     scene.addGroup({ roll: site.azimuthDeg }, () =>
-      scene.addGroup({ at: add(pivot, shift), rotate: [gapeDeg, 0, 0] }, () =>
+      scene.addGroup({ at: add(pivot, shift), rotate: [openingDeg, 0, 0] }, () =>
         scene.addGroup({ at: scale(pivot, -1) }, () => {
           const shield = { center, normal, rim, sizeMm, heightMm };
           addShieldFace(specimen, spec, body, shield);
@@ -211,7 +211,7 @@ export function addShieldCone(specimen: Specimen, spec: ConeSpec): void {
             isClosed: true,
             segments: [RIM_POINT_COUNT, 6],
             material: stalkMaterial,
-            point: (u, v) => {
+            getPoint: (u, v) => {
               const [x, y, z] = subtract(rim[Math.round(u * RIM_POINT_COUNT) % RIM_POINT_COUNT]!, center);
               const thickness = 0.1 + 0.9 * v ** 4;
               return add(lerpVectors(pivot, center, v), [

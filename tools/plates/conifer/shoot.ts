@@ -25,7 +25,7 @@ interface ShootNode {
   t: number;
   /** 1 at the shoot's tip, falling to 0 about one leaf length behind it. */
   tipProximity: number;
-  youth: number;
+  immaturity: number;
   radiusMm: number;
 }
 
@@ -76,15 +76,15 @@ function addSingleNeedle(specimen: Specimen, node: ShootNode, azimuthDeg: number
   const taper = isTapered
     ? lerp(0.4, 1, smoothstep(0, 0.3, node.t)) * (1 - 0.5 * node.tipProximity ** 2)
     : 1 - 0.36 * node.tipProximity ** 2;
-  const lengthMm = lerp(...foliage.lengthMm, lengthFraction + random.jitter(0.12)) * taper;
+  const lengthMm = lerp(...foliage.lengthMm, lengthFraction + random.sampleJitter(0.12)) * taper;
   const forwardLean = posture === 'partedBelow' ? 0.4 * Math.max(0, elevation) : 0;
   const divergence = toRadians(
     foliage.divergenceDeg * (1 - forwardLean) * (1 - 0.62 * node.tipProximity ** 3) +
-      random.jitter(isTapered ? 3.5 : 6),
+      random.sampleJitter(isTapered ? 3.5 : 6),
   );
   const toward = addScaled(scale(outward, Math.sin(divergence)), [0, 1, 0], Math.cos(divergence));
   const facing: Vec3 = isFlattened
-    ? [random.jitter(0.2), random.jitter(0.3), 1]
+    ? [random.sampleJitter(0.2), random.sampleJitter(0.3), 1]
     : [0, 1, form === 'flat' ? 1.1 : 0];
   const bend =
     posture === 'upswept'
@@ -93,22 +93,22 @@ function addSingleNeedle(specimen: Specimen, node: ShootNode, azimuthDeg: number
         ? posture === 'cords'
           ? 0
           : 0.26
-        : random.jitter(0.08) - (isFlattened ? 0.08 : 0);
+        : random.sampleJitter(0.08) - (isFlattened ? 0.08 : 0);
   const sweep =
-    random.jitter(0.05) -
+    random.sampleJitter(0.05) -
     (isFlattened ? outward[0] * (posture === 'upswept' ? 0.42 : form === 'fourSided' ? 0.12 : 0.03) : 0);
   scene.addGroup({ at: scale(radial, node.radiusMm * (form === 'awl' ? 0.4 : 0.85)), toward, facing }, () =>
-    addAttachedNeedle(specimen, { lengthMm, youth: node.youth, bend, sweep }),
+    addAttachedNeedle(specimen, { lengthMm, immaturity: node.immaturity, bend, sweep }),
   );
 }
 
 function addNodeLeaves(specimen: Specimen, node: ShootNode): void {
   const { scene, random } = specimen;
   const { foliage } = specimen.traits;
-  const azimuthDeg = node.index * GOLDEN_ANGLE_DEGREES + random.jitter(6);
+  const azimuthDeg = node.index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(6);
   if (foliage.attachment === 'sheath') {
     const outward = getDirection(
-      foliage.divergenceDeg * lerp(1.4, 0.5, node.t ** 1.5) + random.jitter(7),
+      foliage.divergenceDeg * lerp(1.4, 0.5, node.t ** 1.5) + random.sampleJitter(7),
       azimuthDeg,
     );
     const toward = addScaled(
@@ -116,21 +116,21 @@ function addNodeLeaves(specimen: Specimen, node: ShootNode): void {
       scene.toLocalDirection([0, -1, 0]),
       foliage.posture === 'drooping' ? 0.45 : 0,
     );
-    const lengthMm = lerp(...foliage.lengthMm, random.range(0.25, 0.7) - 0.25 * node.t ** 3);
+    const lengthMm = lerp(...foliage.lengthMm, random.sampleRange(0.25, 0.7) - 0.25 * node.t ** 3);
     scene.addGroup(
       {
         at: scale(getDirection(90, azimuthDeg), node.radiusMm * 0.7),
         toward,
         facing: [0, 1, 0],
-        roll: random.jitter(60),
+        roll: random.sampleJitter(60),
       },
       () =>
-        addBundle(specimen, lengthMm, node.youth, random.range(2, foliage.arrangement === 'fives' ? 9 : 6)),
+        addBundle(specimen, lengthMm, node.immaturity, random.sampleRange(2, foliage.arrangement === 'fives' ? 9 : 6)),
     );
   } else if (foliage.attachment === 'spur') {
     const toward = getDirection(
       lerp(62, 20, node.tipProximity ** 3),
-      (node.index % 2 ? 1 : -1) * random.range(25, 100),
+      (node.index % 2 ? 1 : -1) * random.sampleRange(25, 100),
     );
     scene.addGroup({ toward }, () => addRosette(specimen, lerp(0.95, 0.8, node.t)));
   } else if (foliage.arrangement === 'whorlsOfThree') {
@@ -141,7 +141,7 @@ function addNodeLeaves(specimen: Specimen, node: ShootNode): void {
     addSingleNeedle(
       specimen,
       node,
-      (node.index % 2 ? 1 : -1) * ((node.index & 2 ? 50 : 120) + random.jitter(25)),
+      (node.index % 2 ? 1 : -1) * ((node.index & 2 ? 50 : 120) + random.sampleJitter(25)),
     );
   } else {
     addSingleNeedle(specimen, node, azimuthDeg);
@@ -172,15 +172,15 @@ export function addShoot(specimen: Specimen, axis: ShootAxis, bareFraction = 0.0
     Math.round((axis.lengthMm * (1 - start) * foliage.nodesPerCm) / (foliage.opposite ? 17 : 10)),
   );
   for (let index = 0; index < nodeCount; index++) {
-    const t = lerp(start, 1, (index + random.range(0.75, 1)) / nodeCount);
+    const t = lerp(start, 1, (index + random.sampleRange(0.75, 1)) / nodeCount);
     const tipProximity = Math.max(0, 1 - ((1 - t) * axis.lengthMm) / leafMm);
-    const youth = smoothstep(3.2, 0, ((1 - t) * axis.lengthMm) / Math.min(leafMm, axis.lengthMm / 3));
-    scene.addGroup({ at: axis.curve(t), toward: getTangent(axis.curve, t) }, () =>
-      addNodeLeaves(specimen, { index, t, tipProximity, youth, radiusMm: diameterMm / 2 }),
+    const immaturity = smoothstep(3.2, 0, ((1 - t) * axis.lengthMm) / Math.min(leafMm, axis.lengthMm / 3));
+    scene.addGroup({ at: axis.getCurvePoint(t), toward: getTangent(axis.getCurvePoint, t) }, () =>
+      addNodeLeaves(specimen, { index, t, tipProximity, immaturity, radiusMm: diameterMm / 2 }),
     );
   }
   if (isFeather) return;
-  scene.addGroup({ at: axis.curve(0.995), toward: getTangent(axis.curve, 1) }, () => {
+  scene.addGroup({ at: axis.getCurvePoint(0.995), toward: getTangent(axis.getCurvePoint, 1) }, () => {
     addBud(specimen, 1.1);
     if (foliage.attachment === 'decurrent' || foliage.attachment === 'stalk') return;
     for (const angleDeg of [-42, 42])

@@ -20,7 +20,7 @@ function getScaleRelief(around: number, along: number): number {
 }
 
 interface StemOptions {
-  curve: Curve;
+  getCurvePoint: Curve;
   lengthMm: number;
   diameterMm: number;
   color?: Rgb;
@@ -30,7 +30,7 @@ interface StemOptions {
 
 export function addStem({ scene, traits, noise, meshDetail }: Specimen, options: StemOptions): void {
   const {
-    curve,
+    getCurvePoint,
     lengthMm,
     diameterMm,
     color = parseHexColor(traits.shoot.color),
@@ -40,7 +40,7 @@ export function addStem({ scene, traits, noise, meshDetail }: Specimen, options:
   const relief = isSmooth ? 0.25 : 1;
   const rowCount = lengthMm / diameterMm / (traits.foliage.attachment === 'sheath' ? 1 : 2.6);
   addTube(scene, {
-    path: curve,
+    path: getCurvePoint,
     radius: (t) => 0.5 * diameterMm * (1.08 - 0.26 * t),
     segments: [8 * meshDetail, 20],
     endMaterial: { color: mixColors(CUT_WOOD_COLOR, color, 0.5) },
@@ -53,7 +53,7 @@ export function addStem({ scene, traits, noise, meshDetail }: Specimen, options:
           1 + relief * 0.24 * (getScaleRelief(u * 4, v * rowCount + 0.1 * stain) - 0.45),
         );
       },
-      bump: ({ u, v, noiseOffset }) => {
+      getBump: ({ u, v, noiseOffset }) => {
         const grain = noise.sampleFractal2D(u * 9 + noiseOffset, v * rowCount * 1.2, 3);
         return (
           diameterMm * (0.02 * grain + 0.035 * relief * getScaleRelief(u * 4 + 0.2 * grain, v * rowCount))
@@ -67,7 +67,7 @@ export function addStem({ scene, traits, noise, meshDetail }: Specimen, options:
 interface ScalyBodyOptions {
   lengthMm: number;
   widthMm: number;
-  outline: (v: number) => number;
+  getOutlineWidth: (v: number) => number;
   scalesAround: number;
   scalesAlong: number;
   color: Rgb;
@@ -79,11 +79,11 @@ interface ScalyBodyOptions {
 
 /** Adds a bud, spur or pollen cone along +y: one surface embossed with scales. */
 export function addScalyBody({ scene, noise }: Specimen, options: ScalyBodyOptions): void {
-  const { lengthMm, widthMm, outline, scalesAround, scalesAlong, color, gapColor, gloss, segments } = options;
+  const { lengthMm, widthMm, getOutlineWidth, scalesAround, scalesAlong, color, gapColor, gloss, segments } = options;
   const reliefMm = (0.6 * widthMm) / scalesAround;
   addLathe(scene, {
-    profile: (v) => [0.5 * widthMm * outline(v), v * lengthMm],
-    displace: (u, v) => reliefMm * outline(v) * (getScaleRelief(u * scalesAround, v * scalesAlong) - 0.5),
+    profile: (v) => [0.5 * widthMm * getOutlineWidth(v), v * lengthMm],
+    getDisplacement: (u, v) => reliefMm * getOutlineWidth(v) * (getScaleRelief(u * scalesAround, v * scalesAlong) - 0.5),
     segments,
     material: {
       color: ({ u, v, noiseOffset }) =>
@@ -91,7 +91,7 @@ export function addScalyBody({ scene, noise }: Specimen, options: ScalyBodyOptio
           mixColors(gapColor, color, smoothstep(0.1, 0.7, getScaleRelief(u * scalesAround, v * scalesAlong))),
           1 + 0.07 * noise.sample2D(u * scalesAround + noiseOffset, v * scalesAlong),
         ),
-      bump: ({ u, v }) => 0.4 * reliefMm * getScaleRelief(u * scalesAround, v * scalesAlong),
+      getBump: ({ u, v }) => 0.4 * reliefMm * getScaleRelief(u * scalesAround, v * scalesAlong),
       gloss,
       translucency: 0.3,
       contour: 0.55,
@@ -106,7 +106,7 @@ export function addBud(specimen: Specimen, sizeRatio: number): void {
   addScalyBody(specimen, {
     lengthMm: bud.lengthMm * sizeRatio,
     widthMm: bud.lengthMm * sizeRatio * (bud.pointed ? 0.46 : 0.78),
-    outline: createOutline(0.36, 0.35, bud.pointed ? 1.1 : 0.6),
+    getOutlineWidth: createOutline(0.36, 0.35, bud.pointed ? 1.1 : 0.6),
     scalesAround: 4,
     scalesAlong: bud.pointed ? 4 : 2.5,
     color: scaleColor(color, 1.12),
@@ -121,7 +121,7 @@ export function addBudScales(specimen: Specimen, widthMm: number): void {
   addScalyBody(specimen, {
     lengthMm: widthMm,
     widthMm,
-    outline: createOutline(0.65, 0.4, 0.3),
+    getOutlineWidth: createOutline(0.65, 0.4, 0.3),
     scalesAround: 4,
     scalesAlong: 2,
     color: BUD_SCALE_COLOR,

@@ -12,6 +12,7 @@ import {
   scale,
   subtract,
   toRadians,
+  type Attachment,
   type Curve,
   type Vec3,
   GOLDEN_ANGLE_DEGREES,
@@ -20,9 +21,7 @@ import { getTubePoint } from '../twig/axis.ts';
 import { getFloretWidth } from './floret.ts';
 import { getCapDirection } from './phyllotaxis.ts';
 
-export interface FloretSite {
-  position: Vec3;
-  direction: Vec3;
+export interface FloretSite extends Attachment {
   /** 0 for the first floret to open and 1 for the last. */
   openingOrder: number;
 }
@@ -35,26 +34,26 @@ interface FloretGroup {
 
 interface Architecture {
   cluster: FlowerClusterTraits;
-  rachis: Curve;
+  getRachisPoint: Curve;
   /** Value of t at which the peduncle ends. */
   peduncleEnd: number;
   random: Random;
 }
 
 const getScatter = (random: Random, amplitude: number): Vec3 => [
-  random.jitter(amplitude),
-  random.jitter(amplitude),
-  random.jitter(amplitude),
+  random.sampleJitter(amplitude),
+  random.sampleJitter(amplitude),
+  random.sampleJitter(amplitude),
 ];
 
 /** Rotates a direction given about +y onto the tip of the rachis. */
-function alignToRachis(rachis: Curve, [x, y, z]: Vec3, rollDeg: number): Vec3 {
-  const { normal, axis } = getTubePoint(rachis, 0, 1, Math.atan2(x, z) / toRadians(1) + rollDeg);
+function alignToRachis(getRachisPoint: Curve, [x, y, z]: Vec3, rollDeg: number): Vec3 {
+  const { normal, axis } = getTubePoint(getRachisPoint, 0, 1, Math.atan2(x, z) / toRadians(1) + rollDeg);
   return addScaled(scale(axis, y), normal, Math.hypot(x, z));
 }
 
 /** Solitary flowers, umbels, fascicles and heads: every floret arises at the tip of the peduncle. */
-function layOutUmbel({ cluster, rachis, random }: Architecture): FloretGroup[] {
+function layOutUmbel({ cluster, getRachisPoint, random }: Architecture): FloretGroup[] {
   const { type, floretCount, floret, posture } = cluster;
   const spreadDeg =
     type === 'head'
@@ -68,31 +67,31 @@ function layOutUmbel({ cluster, rachis, random }: Architecture): FloretGroup[] {
             : 66;
   const organMm = floret.calyx.lengthMm + (floret.stamens ?? floret.pistil ?? floret.calyx).lengthMm * 0.7;
   const reachMm = type === 'head' ? Math.max(1, cluster.widthMm / 2 - organMm) : cluster.pedicelMm;
-  const rollDeg = random.range(0, 360);
+  const rollDeg = random.sampleRange(0, 360);
   const sites = Array.from({ length: floretCount }, (_, index) => {
-    const direction = alignToRachis(rachis, getCapDirection(index, floretCount, spreadDeg), rollDeg);
-    const lengthMm = reachMm * (type === 'head' ? 1 : random.range(0.72, 1.1));
+    const direction = alignToRachis(getRachisPoint, getCapDirection(index, floretCount, spreadDeg), rollDeg);
+    const lengthMm = reachMm * (type === 'head' ? 1 : random.sampleRange(0.72, 1.1));
     const sag: Vec3 = [0, posture === 'arching' ? -0.5 : 0, 0];
     return {
-      position: addScaled(rachis(1), normalize(add(direction, sag)), lengthMm),
+      position: addScaled(getRachisPoint(1), normalize(add(direction, sag)), lengthMm),
       direction: normalize(addScaled(direction, sag, 1.5)),
       openingOrder: random.next(),
     };
   });
-  return [{ origin: rachis(1), sites }];
+  return [{ origin: getRachisPoint(1), sites }];
 }
 
-function layOutRaceme({ cluster, rachis, peduncleEnd, random }: Architecture): FloretGroup[] {
+function layOutRaceme({ cluster, getRachisPoint, peduncleEnd, random }: Architecture): FloretGroup[] {
   return Array.from({ length: cluster.floretCount }, (_, index) => {
     const fraction = (index / (cluster.floretCount - 1)) ** 0.9;
     const { position, normal, axis } = getTubePoint(
-      rachis,
+      getRachisPoint,
       0,
       lerp(peduncleEnd, 1, fraction),
-      index * GOLDEN_ANGLE_DEGREES + random.jitter(18),
+      index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(18),
     );
-    const direction = normalize(addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.jitter(0.15)));
-    const lengthMm = cluster.pedicelMm * lerp(1.1, 0.55, fraction ** 2) * random.range(0.8, 1.1);
+    const direction = normalize(addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.sampleJitter(0.15)));
+    const lengthMm = cluster.pedicelMm * lerp(1.1, 0.55, fraction ** 2) * random.sampleRange(0.8, 1.1);
     return {
       origin: position,
       sites: [{ position: addScaled(position, direction, lengthMm), direction, openingOrder: fraction }],
@@ -101,33 +100,33 @@ function layOutRaceme({ cluster, rachis, peduncleEnd, random }: Architecture): F
 }
 
 /** Corymbs and cymes: the florets form a shallow dome, tipped toward the viewer. */
-function layOutCorymb({ cluster, rachis, random }: Architecture): FloretGroup[] {
+function layOutCorymb({ cluster, getRachisPoint, random }: Architecture): FloretGroup[] {
   const { floretCount, widthMm, lengthMm } = cluster;
   const spreadDeg = 68;
   const floretMm = getFloretWidth(cluster.floret);
   const radiusMm = (widthMm - floretMm * 0.6) / 2 / Math.sin(toRadians(spreadDeg));
-  const axis = normalize(add(getTangent(rachis, 1), [0, 0, cluster.marginalFloret ? 1 : 0.5]));
-  const domeAxis: Curve = (t) => addScaled(rachis(1), axis, t);
+  const axis = normalize(add(getTangent(getRachisPoint, 1), [0, 0, cluster.marginalFloret ? 1 : 0.5]));
+  const getDomeAxisPoint: Curve = (t) => addScaled(getRachisPoint(1), axis, t);
   const depthMm = Math.min(lengthMm * 0.75, radiusMm * 0.8);
-  const rollDeg = random.range(0, 360);
+  const rollDeg = random.sampleRange(0, 360);
   const sites = Array.from({ length: floretCount }, (_, index) => {
     const [x, y, z] = getCapDirection(index, floretCount, spreadDeg);
     const offset = alignToRachis(
-      domeAxis,
+      getDomeAxisPoint,
       [x * radiusMm, lengthMm - (1 - y) * depthMm, z * radiusMm],
       rollDeg,
     );
     return {
-      position: add(add(rachis(1), offset), getScatter(random, floretMm * 0.22)),
-      direction: normalize(add(alignToRachis(domeAxis, [x, y + 0.25, z], rollDeg), getScatter(random, 0.25))),
+      position: add(add(getRachisPoint(1), offset), getScatter(random, floretMm * 0.22)),
+      direction: normalize(add(alignToRachis(getDomeAxisPoint, [x, y + 0.25, z], rollDeg), getScatter(random, 0.25))),
       openingOrder: random.next() * 0.94,
     };
   });
-  return [{ origin: rachis(1), sites }];
+  return [{ origin: getRachisPoint(1), sites }];
 }
 
 /** Side branches shorten toward the tip, each carrying a loose cloud of florets. */
-function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): FloretGroup[] {
+function layOutPanicle({ cluster, getRachisPoint, peduncleEnd, random }: Architecture): FloretGroup[] {
   const branchCount = Math.round(
     clamp(Math.sqrt(cluster.floretCount) * 2.2, 8, cluster.floretCount > 2000 ? 70 : 34),
   );
@@ -137,10 +136,10 @@ function layOutPanicle({ cluster, rachis, peduncleEnd, random }: Architecture): 
   const floretMm = getFloretWidth(cluster.floret);
   return fractions.map((fraction, index) => {
     const { position, normal, axis } = getTubePoint(
-      rachis,
+      getRachisPoint,
       0,
       lerp(peduncleEnd, 1, fraction),
-      index * GOLDEN_ANGLE_DEGREES + random.jitter(14),
+      index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(14),
     );
     const heading = normalize(addScaled(normal, axis, 0.4 + 1.8 * fraction ** 6));
     const branchMm = Math.max(floretMm * 0.4, cluster.widthMm * 0.55 - floretMm * 0.5) * getReach(fraction);

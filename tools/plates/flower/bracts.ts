@@ -38,14 +38,14 @@ function createVeinedMaterial({ noise }: TwigContext, hex: string): Material {
           0.35 * smoothstep(0.25, 0, v) +
           0.1 * (1 - getVeinDistance(u, v)),
       ),
-    bump: ({ u, v, x }) => Math.min(0.5, Math.abs(x) * 0.04) * Math.sqrt(getVeinDistance(u, v)),
+    getBump: ({ u, v, x }) => Math.min(0.5, Math.abs(x) * 0.04) * Math.sqrt(getVeinDistance(u, v)),
   };
 }
 
 /** Adds the opened scales of the bud from which `rachis` grew. */
-export function addBudScales(context: TwigContext, rachis: Curve, lengthMm: number, hex: string): void {
+export function addBudScales(context: TwigContext, getRachisPoint: Curve, lengthMm: number, hex: string): void {
   const material = createTissueMaterial(context, hex);
-  context.scene.addGroup({ at: rachis(0), toward: getTangent(rachis, 0) }, () => {
+  context.scene.addGroup({ at: getRachisPoint(0), toward: getTangent(getRachisPoint, 0) }, () => {
     for (let index = 0; index < 6; index++) {
       const scaleMm = lengthMm * (0.55 + index * 0.09);
       addPetal(context, {
@@ -64,15 +64,15 @@ export function addBudScales(context: TwigContext, rachis: Curve, lengthMm: numb
   });
 }
 
-export function addBracts(context: TwigContext, { kind, lengthMm, color }: BractTraits, rachis: Curve): void {
+export function addBracts(context: TwigContext, { kind, lengthMm, color }: BractTraits, getRachisPoint: Curve): void {
   const { scene, random } = context;
-  if (kind === 'scales') return addBudScales(context, rachis, lengthMm, color);
+  if (kind === 'scales') return addBudScales(context, getRachisPoint, lengthMm, color);
   const material = createVeinedMaterial(context, color);
   if (kind === 'wing') {
     // A lime's bract is fused to the lower half of the peduncle and then swings clear of it.
-    const chord = subtract(rachis(0.42), rachis(0.12));
+    const chord = subtract(getRachisPoint(0.42), getRachisPoint(0.12));
     const side = chord[0] * chord[1] > 0 ? 1 : -1;
-    const [x, y, z] = rachis(0.12);
+    const [x, y, z] = getRachisPoint(0.12);
     scene.addGroup({ at: [x, y, z - 0.8], toward: chord }, () =>
       addBlade(scene, {
         lengthMm,
@@ -80,7 +80,7 @@ export function addBracts(context: TwigContext, { kind, lengthMm, color }: Bract
         outline: createOutline(0.55, 0.5, 0.4),
         sweep: side * 0.36,
         bend: -25,
-        twist: random.jitter(35),
+        twist: random.sampleJitter(35),
         fold: 8,
         material,
       }),
@@ -91,9 +91,9 @@ export function addBracts(context: TwigContext, { kind, lengthMm, color }: Bract
     [-14, 1],
     [48, 0.58],
   ] as const) {
-    const [x, y, z] = rachis(0.9);
+    const [x, y, z] = getRachisPoint(0.9);
     scene.addGroup(
-      { at: [x, y, z - 9], toward: rotateAround([0, -1, 0], [0, 0, 1], turnDeg + random.jitter(10)) },
+      { at: [x, y, z - 9], toward: rotateAround([0, -1, 0], [0, 0, 1], turnDeg + random.sampleJitter(10)) },
       () =>
         addBlade(scene, {
           lengthMm: lengthMm * sizeRatio,
@@ -101,9 +101,9 @@ export function addBracts(context: TwigContext, { kind, lengthMm, color }: Bract
           outline: createOutline(0.36, 0.5, 1.35),
           cup: 55,
           bend: (v) => -14 + 42 * v,
-          twist: random.jitter(35),
-          sweep: random.jitter(0.12),
-          ruffle: { amplitudeMm: 6, waveCount: 2.5 },
+          twist: random.sampleJitter(35),
+          sweep: random.sampleJitter(0.12),
+          undulation: { amplitudeMm: 6, waveCount: 2.5 },
           segments: [20, 40],
           material,
         }),

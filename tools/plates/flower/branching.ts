@@ -3,17 +3,19 @@ import {
   add,
   addScaled,
   addTube,
+  createBezier,
+  getCentroid,
   getLength,
   lerpVectors,
   normalize,
-  scale,
   subtract,
+  type Attachment,
   type Material,
   type Scene,
+  type StalkBranching,
   type Vec3,
 } from '../scene/index.ts';
 import type { FloretSite } from './architecture.ts';
-import { createBezier } from './stalk.ts';
 
 export interface StalkStyle {
   material: Material;
@@ -25,12 +27,6 @@ export const getStalkRadius = (style: StalkStyle, floretCount: number): number =
   style.pedicelRadiusMm * floretCount ** 0.3;
 
 const getDistance = (start: Vec3, end: Vec3): number => getLength(subtract(end, start));
-
-const getCentroid = (sites: readonly FloretSite[]): Vec3 =>
-  scale(
-    sites.reduce<Vec3>((sum, site) => add(sum, site.position), [0, 0, 0]),
-    1 / sites.length,
-  );
 
 /** Partitions `sites` around up to `groupCount` seeds, each as far as possible from the seeds before it. */
 function partitionSites(sites: readonly FloretSite[], groupCount: number): FloretSite[][] {
@@ -51,7 +47,7 @@ function partitionSites(sites: readonly FloretSite[], groupCount: number): Flore
   return groups.filter((group) => group.length > 0);
 }
 
-export function addPedicel(
+function addPedicel(
   scene: Scene,
   style: StalkStyle,
   origin: Vec3,
@@ -72,20 +68,8 @@ export function addPedicel(
   });
 }
 
-/** Joins `sites` to `origin` by repeatedly forking stalks, and draws each fork's sites a little together. */
-export function addBranches(
-  scene: Scene,
-  style: StalkStyle,
-  origin: Vec3,
-  sites: readonly FloretSite[],
-): void {
-  for (const branchSites of partitionSites(sites, sites.length > 20 ? 6 : 3)) {
-    addBranch(scene, style, origin, branchSites);
-  }
-}
-
-export function addBranch(scene: Scene, style: StalkStyle, origin: Vec3, sites: readonly FloretSite[]): void {
-  if (sites.length === 1) return addPedicel(scene, style, origin, sites[0]!);
+/** Also moves the sites of a large group towards their centroid, which separates the groups. */
+function addSharedStalk(scene: Scene, style: StalkStyle, origin: Vec3, sites: readonly FloretSite[]): Attachment {
   const center = getCentroid(sites);
   for (const site of sites) site.position = lerpVectors(site.position, center, sites.length > 8 ? 0.06 : 0);
   const fork = lerpVectors(origin, center, 0.52);
@@ -101,5 +85,13 @@ export function addBranch(scene: Scene, style: StalkStyle, origin: Vec3, sites: 
     segments: [6, 5],
     material: style.material,
   });
-  addBranches(scene, style, fork, sites);
+  return { position: fork, direction: heading };
+}
+
+export function createFlowerBranching(scene: Scene, style: StalkStyle): StalkBranching<FloretSite> {
+  return {
+    partitionTips: (sites) => partitionSites(sites, sites.length > 20 ? 6 : 3),
+    addSharedStalk: ({ position }, sites) => addSharedStalk(scene, style, position, sites),
+    addPedicel: ({ position }, site) => addPedicel(scene, style, position, site),
+  };
 }

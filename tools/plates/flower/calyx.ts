@@ -42,7 +42,7 @@ export function addCalyx(context: TwigContext, calyx: CalyxTraits, detail: Detai
         (widthMm * getRadius(1) * 2.8) / lobes.count,
         lobes.lengthMm * (lobes.count > 3 ? 0.34 : 0.5),
       ),
-      angleDeg: lobes.angleDeg + 6 + random.jitter(6),
+      angleDeg: lobes.angleDeg + 6 + random.sampleJitter(6),
       curveDeg: lobes.angleDeg > 90 ? -25 : 8,
       azimuthDeg: ((index + 0.5) * 360) / lobes.count,
       radiusMm: getRadius(1) * widthMm * 0.44,
@@ -64,12 +64,12 @@ export function addCalyx(context: TwigContext, calyx: CalyxTraits, detail: Detai
   for (let index = 0; calyx.surface === 'bristly' && index < 90; index++) {
     const t = lerp(0.15, 0.95, index / 90);
     const { position, normal, axis } = getRoot(t, index * GOLDEN_ANGLE_DEGREES);
-    const path = createArc(
+    const getPathPoint = createArc(
       position,
       addScaled(normal, axis, t * 2),
-      widthMm * random.range(0.25, 0.4),
+      widthMm * random.sampleRange(0.25, 0.4),
       normal,
     );
-    addTube(scene, { path, radius: (along) => widthMm * 0.04 * (1 - along), segments: [4, 4], material });
+    addTube(scene, { path: getPathPoint, radius: (along) => widthMm * 0.04 * (1 - along), segments: [4, 4], material });
   }
 }

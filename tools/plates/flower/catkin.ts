@@ -9,14 +9,13 @@ import {
   scale,
   toRadians,
   type Curve,
-  GOLDEN_ANGLE_DEGREES,
-} from '../scene/index.ts';
+  GOLDEN_ANGLE_DEGREES, type Attachment } from '../scene/index.ts';
 import { getTubePoint } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addBudScales } from './bracts.ts';
 import { CATKIN_FLORET_BUILDERS } from './catkinFlorets.ts';
 import type { DetailLevel } from './petal.ts';
-import { createRachis, type Attachment } from './stalk.ts';
+import { createRachis } from './stalk.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 /** `density` is the floret count in a length equal to the catkin's width; `angleDeg` is from the rachis. */
@@ -49,13 +48,13 @@ export function addCatkin(
   const { angleDeg, coreRatio } = PACKING[catkin.structure];
   const lengthMm = Math.max(
     catkin.lengthMm * 0.5,
-    catkin.lengthMm * random.range(0.8, 1.08) - catkin.widthMm * 0.5,
+    catkin.lengthMm * random.sampleRange(0.8, 1.08) - catkin.widthMm * 0.5,
   );
   const totalMm = catkin.peduncleMm + catkin.widthMm * 0.15 + lengthMm;
-  const course = createRachis(attachment, totalMm, catkin.posture);
-  const phase = random.range(0, 100);
-  const rachis: Curve = (t) =>
-    add(course(t), [
+  const getCenterlinePoint = createRachis(attachment, totalMm, catkin.posture);
+  const phase = random.sampleRange(0, 100);
+  const getRachisPoint: Curve = (t) =>
+    add(getCenterlinePoint(t), [
       noise.sample2D(phase, t * 1.1) * t * totalMm * (catkin.posture === 'pendent' ? 0.045 : 0.11),
       0,
       0,
@@ -69,12 +68,12 @@ export function addCatkin(
   const extraRadiusMm = (catkin.widthMm - floretTraits.widthMm) / 2;
   const stalkRadiusMm = Math.min(0.3 + catkin.widthMm * 0.035, catkin.widthMm * coreRatio * 0.6);
   addTube(scene, {
-    path: (t) => rachis(t * (start + 0.03)),
+    path: (t) => getRachisPoint(t * (start + 0.03)),
     radius: stalkRadiusMm,
     material: createTissueMaterial(context, catkin.stalkColor),
   });
   addTube(scene, {
-    path: (t) => rachis(lerp(start, 1, t)),
+    path: (t) => getRachisPoint(lerp(start, 1, t)),
     radius: (t) =>
       ((floretTraits.widthMm / 2) * coreRatio + extraRadiusMm) * Math.max(0, 1 - (2 * t - 1) ** 6) ** 0.5,
     segments: [10, 30],
@@ -83,30 +82,30 @@ export function addCatkin(
   const floretCount =
     getFloretCount({ ...catkin, lengthMm }) * (catkin.widthMm / floretTraits.widthMm) ** 1.3;
   for (let index = 0; index + 1 <= floretCount; index++) {
-    const fraction = (index + 0.5 + random.jitter(0.5)) / floretCount;
+    const fraction = (index + 0.5 + random.sampleJitter(0.5)) / floretCount;
     const [fromBase, fromTip] = [
       (fraction * lengthMm) / catkin.widthMm,
       ((1 - fraction) * lengthMm) / catkin.widthMm,
     ];
     const { position, normal, axis } = getTubePoint(
-      rachis,
+      getRachisPoint,
       extraRadiusMm * smoothstep(-0.4, 0.9, Math.min(fromBase, fromTip)),
       lerp(start, 1, fraction),
-      index * GOLDEN_ANGLE_DEGREES + random.jitter(9),
+      index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(9),
     );
     const polar = toRadians(
       angleDeg * clamp(Math.sqrt(fromTip * 3.6), catkin.structure === 'scaly' ? 0.72 : 0, 1) +
         32 * smoothstep(0.3, 0, fromBase) +
-        random.jitter(7),
+        random.sampleJitter(7),
     );
     const sizeRatio =
-      lerp(0.78, 1, smoothstep(0, 0.6, fromBase)) * lerp(1, 0.8, fraction ** 3) * random.range(0.92, 1.08);
+      lerp(0.78, 1, smoothstep(0, 0.6, fromBase)) * lerp(1, 0.8, fraction ** 3) * random.sampleRange(0.92, 1.08);
     const toward = addScaled(scale(axis, Math.cos(polar)), normal, Math.sin(polar));
     scene.addGroup({ at: position, toward, facing: scale(axis, -1), scale: sizeRatio }, () =>
       CATKIN_FLORET_BUILDERS[catkin.structure](context, floretTraits, detail),
     );
   }
-  return rachis;
+  return getRachisPoint;
 }
 
 /** Adds the catkins of one node, fanned apart, and the scales of the bud that held them. */
@@ -125,11 +124,11 @@ export function addCatkins(
             -0.15,
             (index % 2) - 0.3,
           ] as const)
-        : normalize(rotateAround(direction, [0, 0, 1], offset * 26 * catkin.countPerNode + random.jitter(6)));
+        : normalize(rotateAround(direction, [0, 0, 1], offset * 26 * catkin.countPerNode + random.sampleJitter(6)));
     // Catkins of one cluster stand at different heights on their stalks.
     const peduncleMm = catkin.peduncleMm * (index % 2 ? 1.35 : 0.9);
-    const rachis = addCatkin(context, { ...catkin, peduncleMm }, { position, direction: heading }, 1);
+    const getRachisPoint = addCatkin(context, { ...catkin, peduncleMm }, { position, direction: heading }, 1);
     if (index === 0 && catkin.structure !== 'scaly')
-      addBudScales(context, rachis, Math.min(catkin.widthMm * 0.45, twig.bud.lengthMm), twig.bud.color);
+      addBudScales(context, getRachisPoint, Math.min(catkin.widthMm * 0.45, twig.bud.lengthMm), twig.bud.color);
   }
 }

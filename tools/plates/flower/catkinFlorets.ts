@@ -58,18 +58,18 @@ function addSilk(
   const radiusMm = catkin.widthMm / 2;
   const color = parseHexColor(catkin.hairColor);
   for (let index = 0; index < (detail === 2 ? 60 : 18); index++) {
-    const root = scale([random.jitter(0.09), height * random.range(0.6, 1), 0.2 - height * 0.22], radiusMm);
-    const direction = normalize([random.jitter(1.1), 1, random.range(-1.3, 0.5)]);
+    const root = scale([random.sampleJitter(0.09), height * random.sampleRange(0.6, 1), 0.2 - height * 0.22], radiusMm);
+    const direction = normalize([random.sampleJitter(1.1), 1, random.sampleRange(-1.3, 0.5)]);
     const middle = addScaled(root, direction, (radiusMm * length) / 2);
     const tip = addScaled(
       middle,
       addScaled(direction, [0, 0, -1], 0.4),
-      radiusMm * length * random.range(0.2, 0.6),
+      radiusMm * length * random.sampleRange(0.2, 0.6),
     );
     scene.addHair({
       points: [root, middle, tip],
       widthMm: detail === 2 ? 0.035 : 0.075,
-      color: scaleColor(color, random.range(0.74, 1.06)),
+      color: scaleColor(color, random.sampleRange(0.74, 1.06)),
       opacity: 0.7,
     });
   }
@@ -195,13 +195,13 @@ const addBrushFloret: FloretBuilder = (context, catkin, detail) => {
   };
   for (let index = 0; index < count; index++) {
     const direction = getDirection(
-      count === 1 ? 0 : random.range(6, 12 + count * 2.5),
+      count === 1 ? 0 : random.sampleRange(6, 12 + count * 2.5),
       90 + (index * 360) / count,
     );
     addStamen(context, stamen, {
       start: [0, catkin.widthMm * 0.07, 0],
       direction,
-      bend: [random.jitter(0.08), 0, random.jitter(0.1)],
+      bend: [random.sampleJitter(0.08), 0, random.sampleJitter(0.1)],
       detail,
     });
   }

@@ -1,13 +1,13 @@
 import type { FloretTraits, FlowerClusterTraits } from '@leafmark/domain/traits';
 import { clamp, lerp } from '../interpolation.ts';
-import { add, addEllipsoid, addScaled, addTube, lerpVectors, normalize, type Vec3 } from '../scene/index.ts';
+import { add, addEllipsoid, addScaled, addForkingStalk, addStalkFork, addTube, lerpVectors, normalize, type Vec3, type Attachment } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { LAYOUTS, separateSites, type FloretSite } from './architecture.ts';
 import { addBracts } from './bracts.ts';
-import { addBranch, addBranches, addPedicel, getStalkRadius, type StalkStyle } from './branching.ts';
+import { createFlowerBranching, getStalkRadius, type StalkStyle } from './branching.ts';
 import { addFloret, addFloretBud, getFloretSize, getFloretWidth } from './floret.ts';
 import type { DetailLevel } from './petal.ts';
-import { createRachis, type Attachment } from './stalk.ts';
+import { createRachis } from './stalk.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 const MARGINAL_FLORET_COUNT = 13;
@@ -59,8 +59,8 @@ export function addCluster(
   const { type, floret, budColor, marginalFloret } = cluster;
   const isElongated = type === 'raceme' || type === 'panicle';
   const rachisMm = Math.max(0.5, cluster.peduncleMm + (isElongated ? cluster.lengthMm * 0.9 : 0));
-  const rachis = createRachis(attachment, rachisMm, cluster.posture);
-  const groups = LAYOUTS[type]({ cluster, rachis, peduncleEnd: cluster.peduncleMm / rachisMm, random });
+  const getRachisPoint = createRachis(attachment, rachisMm, cluster.posture);
+  const groups = LAYOUTS[type]({ cluster, getRachisPoint, peduncleEnd: cluster.peduncleMm / rachisMm, random });
   const sites = groups.flatMap((group) => group.sites);
   if (floret.petals && cluster.pedicelMm > 1) separateSites(sites, getFloretWidth(floret) * 0.72);
   for (const site of sites) poseSite(site, floret);
@@ -76,18 +76,20 @@ export function addCluster(
   };
   const radiusMm = Math.max(getStalkRadius(style, type === 'head' ? 12 : sites.length), rachisMm * 0.006);
   addTube(scene, {
-    path: rachis,
+    path: getRachisPoint,
     radius: (t) => radiusMm * lerp(1.1, isElongated ? 0.35 : 0.9, t),
     segments: [10, 30],
     material: style.material,
   });
-  if (cluster.bracts) addBracts(context, cluster.bracts, rachis);
+  if (cluster.bracts) addBracts(context, cluster.bracts, getRachisPoint);
+  const branching = createFlowerBranching(scene, style);
   for (const { origin, sites: groupSites } of groups) {
+    const start = { position: origin, direction: attachment.direction };
     if (type === 'head')
       addEllipsoid(scene, { center: origin, radius: cluster.widthMm * 0.22, material: style.material });
-    else if (type === 'panicle') addBranch(scene, style, origin, groupSites);
-    else if (type === 'corymb' || type === 'cyme') addBranches(scene, style, origin, groupSites);
-    else for (const site of groupSites) addPedicel(scene, style, origin, site);
+    else if (type === 'panicle') addForkingStalk(branching, start, groupSites);
+    else if (type === 'corymb' || type === 'cyme') addStalkFork(branching, start, groupSites);
+    else for (const site of groupSites) branching.addPedicel(start, site);
   }
 
   const up: Vec3 = [0, 1, 0];
@@ -95,9 +97,9 @@ export function addCluster(
     const siteFloret = marginalFloret && marginalSites?.has(site) ? marginalFloret : floret;
     const detail = getDetailLevel(siteFloret, figureMm);
     const isBud = budColor && siteFloret === floret && sites.length > 1 && site.openingOrder > OPEN_FRACTION;
-    const roll = random.jitter(floret.form === 'radial' ? 180 : 14);
+    const roll = random.sampleJitter(floret.form === 'radial' ? 180 : 14);
     scene.addGroup(
-      { at: site.position, toward: site.direction, facing: up, roll, scale: random.range(0.9, 1.06) },
+      { at: site.position, toward: site.direction, facing: up, roll, scale: random.sampleRange(0.9, 1.06) },
       () =>
         isBud ? addFloretBud(context, floret, budColor, detail) : addFloret(context, siteFloret, detail),
     );

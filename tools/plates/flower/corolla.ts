@@ -92,16 +92,16 @@ export function addCorolla(context: TwigContext, floret: FloretTraits, detail: D
     : calyx.widthMm * 0.36;
   const plainMaterial = createPetalMaterial(context, tube ? { baseColor: petals.color, ...petals } : petals);
   const markedMaterial = petals.blotchColors
-    ? createPetalMaterial(context, petals, random.pick(petals.blotchColors))
+    ? createPetalMaterial(context, petals, random.pickItem(petals.blotchColors))
     : plainMaterial;
   const whorlCount = petals.whorlCount ?? 1;
   const countPerWhorl = petals.count / whorlCount;
-  const opennessDeg = random.range(-9, 5);
+  const opennessDeg = random.sampleRange(-9, 5);
   for (let index = 0; index < petals.count; index++) {
     const whorl = Math.floor(index / countPerWhorl);
     const sizeRatio =
       (1 - whorl * 0.08) *
-      random.range(0.93, 1.05) *
+      random.sampleRange(0.93, 1.05) *
       (form === 'bilateral' && tube && index === 4 ? 1.25 : 1);
     const azimuthDeg =
       form === 'bilateral' ? BILATERAL_AZIMUTHS_DEG[index]! : ((index + whorl * 0.45) * 360) / countPerWhorl;
@@ -109,9 +109,9 @@ export function addCorolla(context: TwigContext, floret: FloretTraits, detail: D
       shape: petals.shape,
       lengthMm: petals.lengthMm * sizeRatio,
       widthMm: petals.widthMm * sizeRatio,
-      angleDeg: petals.angleDeg + opennessDeg - whorl * petals.angleDeg * 0.17 + random.jitter(6),
-      curveDeg: petals.curveDeg + random.jitter(9),
-      azimuthDeg: azimuthDeg + random.jitter(4),
+      angleDeg: petals.angleDeg + opennessDeg - whorl * petals.angleDeg * 0.17 + random.sampleJitter(6),
+      curveDeg: petals.curveDeg + random.sampleJitter(9),
+      azimuthDeg: azimuthDeg + random.sampleJitter(4),
       radiusMm,
       heightMm: baseHeightMm + (tube?.lengthMm ?? 0) * 0.98,
       baseWidthMm: tube && radiusMm * 2 * Math.tan(Math.PI / petals.count),

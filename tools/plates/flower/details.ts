@@ -70,16 +70,23 @@ function needsDetail(inflorescence: Inflorescence, sprayMm: number): boolean {
   );
 }
 
+function describeDetail(inflorescence: Inflorescence): string {
+  const prefix = inflorescence.sex === 'bisexual' ? 'one' : `a ${inflorescence.sex}`;
+  if (inflorescence.type === 'catkin') return inflorescence.structure === 'scaly' ? `${inflorescence.sex} flowers` : `${prefix} flower`;
+  if (inflorescence.type === 'head') return `${prefix} flower head`;
+  return inflorescence.floret.form === 'syconium' ? 'a fig cut open to show the flowers inside' : `${prefix} flower`;
+}
+
 /** A magnified floret of each sex that is too small to make out on a spray of `sprayMm`. */
 export function createDetailFigures(
   context: TwigContext,
   flower: FlowerTraits,
   sprayMm: number,
-): ScaledFigure[] {
+): (ScaledFigure & { description: string })[] {
   const subjects = flower.inflorescences.filter((inflorescence) => needsDetail(inflorescence, sprayMm));
   if (flower.sexuality === 'dioecious' && subjects.length > 1) {
     // The sexes are of like size, so they share a scale, male on the left as with the sprays.
-    const build = (pair: Scene) => {
+    const buildFigure = (pair: Scene) => {
       for (const subject of subjects) {
         const scene = new Scene();
         addDetail({ ...context, scene }, subject);
@@ -87,12 +94,13 @@ export function createDetailFigures(
         pair.mergeScene(scene, [rightMm - measureBounds(scene).min[0], 0, 0]);
       }
     };
-    return [{ build, maxSize: [0.4, 0.21], side: [1, -1] }];
+    return [{ buildFigure, maxSize: [0.4, 0.21], side: [1, -1], description: subjects.map(describeDetail).join(' beside ') }];
   }
   const size = subjects.length > 1 ? 0.2 : 0.3;
   return subjects.map((subject) => ({
-    build: (scene) => addDetail({ ...context, scene }, subject),
+    buildFigure: (scene) => addDetail({ ...context, scene }, subject),
     maxSize: [size, size],
     side: [1, -1],
+    description: describeDetail(subject),
   }));
 }

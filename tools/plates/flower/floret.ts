@@ -92,7 +92,7 @@ export function addFloretBud(
   addEllipsoid(context.scene, {
     center: [0, calyx.lengthMm * 0.8 + halfLengthMm * 0.85, 0],
     radius: [radiusMm, Math.max(radiusMm, halfLengthMm), radiusMm],
-    displace: isSlender ? (_, v) => radiusMm * 0.25 * Math.sin(v * Math.PI * 2) : undefined,
+    getDisplacement: isSlender ? (_, v) => radiusMm * 0.25 * Math.sin(v * Math.PI * 2) : undefined,
     segments: [6 + detail * 8, 5 + detail * 6],
     material: {
       color: ({ u, v }) => scaleColor(color, 1.03 - 0.14 * ((u * 3 + v * 1.1) % 1) ** 3),

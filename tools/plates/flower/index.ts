@@ -1,4 +1,5 @@
 import { getPartTraits, type FlowerTraits } from '@leafmark/domain/traits';
+import { describePosition } from '../captions.ts';
 import { clamp } from '../interpolation.ts';
 import type { PlateRenderer, PlateRequest } from '../plate.ts';
 import { createRandom } from '../random.ts';
@@ -39,26 +40,38 @@ function createSprayLeaves(
   };
 }
 
+function describeSpray(flower: FlowerTraits): string {
+  const sexes = [...new Set(flower.inflorescences.map(({ sex }) => sex))];
+  return sexes.includes('bisexual') ? 'A shoot in flower.' : `A shoot with ${sexes.join(' and ')} flowers.`;
+}
+
 /** A flowering spray, or one of each sex, with magnified florets. */
 export const renderFlowerPlate: PlateRenderer = (request) => {
   const { species, seed, sizePx } = request;
   const flower = getPartTraits(species.id, 'flower');
   const context = createTwigContext(new Scene(), species.id, createRandom(species.id, 'flower', seed));
   const leaves = createSprayLeaves(request, flower);
+  let sprayCaption = describeSpray(flower);
   if (leaves && context.twig.petiole.base === 'sheathing') {
     const panicle = flower.inflorescences[0]!;
     addRosette(context, leaves.foliage, 20);
     addInflorescence(context, panicle, { position: [0, 0, 0], direction: [0.1, 1, 0.7] }, getExtent(panicle));
   } else if (flower.sexuality === 'dioecious' && flower.inflorescences.length > 1) {
-    for (const inflorescence of flower.inflorescences) {
-      addFigure(context.scene, (scene) => addSpray({ ...context, scene }, [inflorescence], leaves, true), {
+    const sprays = flower.inflorescences.map((inflorescence) => {
+      const [x] = addFigure(context.scene, (scene) => addSpray({ ...context, scene }, [inflorescence], leaves, true), {
         side: [2, inflorescence.posture === 'pendent' ? -0.8 : 0],
         gap: 0.07,
       });
-    }
+      return { sex: inflorescence.sex, x };
+    });
+    const sexes = sprays.toSorted((a, b) => a.x - b.x).map(({ sex }) => sex);
+    sprayCaption = `Shoots from a ${sexes.join(' tree and, to its right, a ')} tree.`;
   } else {
     addSpray(context, flower.inflorescences, leaves, false);
   }
   const sprayMm = measureExtent(context.scene);
-  return renderFigures(context.scene, createDetailFigures(context, flower, sprayMm), sizePx);
+  const details = createDetailFigures(context, flower, sprayMm);
+  const artwork = renderFigures(context.scene, details, sizePx);
+  const sentences = details.map(({ description }, index) => `${describePosition(artwork.insetScales![index]!)}, close up: ${description}.`);
+  return { ...artwork, caption: [sprayCaption, ...sentences].join(' ') };
 };

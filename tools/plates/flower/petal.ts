@@ -76,7 +76,7 @@ export function createPetalMaterial(
       result = mixColors(result, veinColor, 0.2 * fold + 0.16 * smoothstep(0.6, 0.1, v));
       return mixColors(result, veinColor, 0.2 * smoothstep(0.2, 0, Math.abs(streak)) * (1.1 - v));
     },
-    bump: ({ u, v, noiseOffset }) =>
+    getBump: ({ u, v, noiseOffset }) =>
       petals.widthMm * 0.0045 * Math.sin(v * Math.PI) * noise.sample2D(u * 9 + noiseOffset, v * 1.6),
   };
 }
@@ -99,8 +99,8 @@ export function addPetal({ scene, random, noise }: TwigContext, options: PetalOp
   const turn = toRadians(options.curveDeg) || 1e-3;
   const startAngle = toRadians(options.angleDeg) + turn * 0.25;
   const cupping = clamp(0.14 + options.curveDeg / 150, -0.1, 0.62);
-  const slant = 0.1 + random.jitter(0.12);
-  const phase = random.range(0, 100);
+  const slant = 0.1 + random.sampleJitter(0.12);
+  const phase = random.sampleRange(0, 100);
   const frill = shape === 'frilled' ? 1.5 : 0.16;
   const sine = Math.sin(toRadians(options.azimuthDeg));
   const cosine = Math.cos(toRadians(options.azimuthDeg));
@@ -115,7 +115,7 @@ export function addPetal({ scene, random, noise }: TwigContext, options: PetalOp
             contour: 0.28 + options.detail * 0.2,
             translucency: 0.75 - options.detail * 0.12,
           },
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const side = 1 - u * 2;
       // Rows crowd toward both ends, where the outline turns fastest.
       const row = (1 - Math.cos(v * Math.PI)) / 2;
@@ -124,10 +124,10 @@ export function addPetal({ scene, random, noise }: TwigContext, options: PetalOp
         (side * Math.max(getWidth(row) * widthMm * (1 + 0.13 * ripple), baseWidthMm * (1 - row * row))) / 2;
       const notch = shape === 'notched' ? 0.11 * Math.exp(-Math.abs((x / widthMm) * 11)) * row ** 5 : 0;
       const angle = startAngle - turn * (row - notch);
-      const crumple =
+      const wrinkleHeight =
         noise.sample2D((x / widthMm) * 1.8 + phase, row * 1.3) * 0.05 * row +
         ripple * side * side * getWidth(row) * 0.1;
-      const lift = (cupping * 2 * x * x) / widthMm + slant * x * row + crumple * widthMm;
+      const lift = (cupping * 2 * x * x) / widthMm + slant * x * row + wrinkleHeight * widthMm;
       const outward =
         radiusMm + (lengthMm * (Math.cos(angle) - Math.cos(startAngle))) / turn - lift * Math.cos(angle);
       const y =

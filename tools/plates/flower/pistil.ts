@@ -37,9 +37,9 @@ function addCarpelCone(context: TwigContext, { lengthMm, color }: PistilTraits):
     const v = lerp(0.22, 0.92, index / 70);
     const outward = getDirection(90, index * GOLDEN_ANGLE_DEGREES);
     const start = addScaled([0, lengthMm * v, 0], outward, radiusMm * getWidth(v) * 0.85);
-    const path = createArc(start, [0, 1, 0], lengthMm * 0.19, scale(outward, 1.1));
+    const getPathPoint = createArc(start, [0, 1, 0], lengthMm * 0.19, scale(outward, 1.1));
     addTube(context.scene, {
-      path,
+      path: getPathPoint,
       radius: (t) => lengthMm * lerp(0.04, 0.008, t),
       segments: [6, 6],
       material,
@@ -47,16 +47,16 @@ function addCarpelCone(context: TwigContext, { lengthMm, color }: PistilTraits):
   }
 }
 
-function addPapillae({ scene, random }: TwigContext, path: Curve, radiusMm: number, hex: string): void {
+function addPapillae({ scene, random }: TwigContext, getPathPoint: Curve, radiusMm: number, hex: string): void {
   for (let index = 0; index < 160; index++) {
-    const t = random.range(0.15, 1);
+    const t = random.sampleRange(0.15, 1);
     const { position, normal } = getTubePoint(
-      path,
+      getPathPoint,
       radiusMm * getStigmaWidth(t) * 0.9,
       t,
-      random.range(0, 360),
+      random.sampleRange(0, 360),
     );
-    const color = scaleColor(parseHexColor(hex), random.range(0.8, 1.15));
+    const color = scaleColor(parseHexColor(hex), random.sampleRange(0.8, 1.15));
     scene.addHair({
       points: [position, addScaled(position, normal, radiusMm * 0.7)],
       widthMm: radiusMm * 0.3,
@@ -98,23 +98,23 @@ export function addPistil(context: TwigContext, pistil: PistilTraits, detail: De
     const splay = styleCount === 1 ? 0.1 : 1;
     const direction =
       styleCount > 5 ? getCapDirection(index, styleCount, 42) : getDirection(12 * splay, azimuthDeg);
-    const curl = { capitate: 0.1, thread: 0.8, feathery: 1.9 }[stigma] * splay * random.range(0.6, 1.3);
+    const curl = { capitate: 0.1, thread: 0.8, feathery: 1.9 }[stigma] * splay * random.sampleRange(0.6, 1.3);
     const outward = getDirection(
       stigma === 'feathery' ? 115 : 90,
       styleCount > 5 ? index * GOLDEN_ANGLE_DEGREES : azimuthDeg,
     );
-    const path = createArc([0, 0, 0], direction, lengthMm * random.range(0.88, 1.05), scale(outward, curl));
+    const getPathPoint = createArc([0, 0, 0], direction, lengthMm * random.sampleRange(0.88, 1.05), scale(outward, curl));
     const radiusMm =
       stigma === 'feathery' ? 0.16 + lengthMm * 0.06 : (stigma === 'thread' ? 0.13 : 0.08) + lengthMm * 0.014;
     const isFeathery = stigma === 'feathery';
     addTube(scene, {
-      path,
+      path: getPathPoint,
       radius: (t) => radiusMm * (isFeathery ? Math.max(getStigmaWidth(t), 0.6 - t) : lerp(1.25, 0.6, t)),
       segments,
       material,
     });
-    if (isFeathery && detail === 2) addPapillae(context, path, radiusMm, pistil.color);
+    if (isFeathery && detail === 2) addPapillae(context, getPathPoint, radiusMm, pistil.color);
     if (stigma === 'capitate')
-      addEllipsoid(scene, { center: path(1), radius: radiusMm * 1.9, segments, material });
+      addEllipsoid(scene, { center: getPathPoint(1), radius: radiusMm * 1.9, segments, material });
   }
 }

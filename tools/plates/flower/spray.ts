@@ -1,5 +1,5 @@
 import type { FlowerTraits } from '@leafmark/domain/traits';
-import { addScaled, createArc, getDirection, getTangent, normalize } from '../scene/index.ts';
+import { addScaled, createArc, getDirection, getTangent, normalize, type Attachment } from '../scene/index.ts';
 import { addAxilThorns, addSpur } from '../twig/appendages.ts';
 import { createShootAxis, getTubePoint, type Axil, type ShootAxis } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
@@ -8,7 +8,6 @@ import { addLateralBud, addShootTip } from '../twig/winterTwig.ts';
 import { addCatkins } from './catkin.ts';
 import { addCluster } from './cluster.ts';
 import { addSprayLeaf, type SprayLeaves } from './sprayLeaves.ts';
-import type { Attachment } from './stalk.ts';
 
 export type Inflorescence = FlowerTraits['inflorescences'][number];
 
@@ -61,11 +60,11 @@ function addFloweringAxil(
 ): void {
   const { twig } = context;
   // Rising flowers take the upper side, where they do not cross the twig.
-  const isLevel = getTangent(axis.path, axil.t)[1] < 0.55;
+  const isLevel = getTangent(axis.getPathPoint, axil.t)[1] < 0.55;
   const isOnlySideShoot = axis.axils.length === 1 && inflorescence.position === 'terminal';
   const isRising = inflorescence.posture === 'erect' || inflorescence.posture === 'spreading';
   const azimuthDeg = isRising && (isLevel || isOnlySideShoot) ? -75 : axil.azimuthDeg;
-  const root = getTubePoint(axis.path, axis.radiusMm * 0.8, axil.t, azimuthDeg);
+  const root = getTubePoint(axis.getPathPoint, axis.radiusMm * 0.8, axil.t, azimuthDeg);
   const isPendent = inflorescence.posture === 'pendent';
   const outward = addScaled(addScaled(root.normal, root.axis, 0.6), [0, 0, 1], 0.25);
   let attachment: Attachment = {
@@ -84,7 +83,7 @@ function addFloweringAxil(
     );
     const tip = addSpur(
       context,
-      createArc(axis.path(axil.t), attachment.direction, spurMm, [0, 0.25, 0]),
+      createArc(axis.getPathPoint(axil.t), attachment.direction, spurMm, [0, 0.25, 0]),
       spurMm,
     );
     attachment = { position: tip.at, direction: tip.toward };
@@ -121,7 +120,7 @@ function addAxilLeaf(
   t: number,
   turnDeg: number,
 ): void {
-  addSprayLeaf(context, leaves, { position: axis.path(t), direction: getTangent(axis.path, t) }, turnDeg);
+  addSprayLeaf(context, leaves, { position: axis.getPathPoint(t), direction: getTangent(axis.getPathPoint, t) }, turnDeg);
 }
 
 function addSprayTip(
@@ -129,7 +128,7 @@ function addSprayTip(
   { axis, leaves, figureMm, primary }: Spray,
   terminal: Inflorescence | undefined,
 ): void {
-  const tip: Attachment = { position: axis.path(1), direction: getTangent(axis.path, 1) };
+  const tip: Attachment = { position: axis.getPathPoint(1), direction: getTangent(axis.getPathPoint, 1) };
   if (terminal) addInflorescence(context, terminal, tip, figureMm);
   else addShootTip(context, axis);
   // Leaves beyond the last lateral flowers would only make those flowers smaller on the plate.
@@ -185,16 +184,16 @@ export function addSpray(
   const lengthMm =
     tipMm + (nodeCount - 1) * internodeMm + Math.max(internodeMm * 0.65, twig.shoot.diameterMm * 4);
   const axis = createShootAxis(context, {
-    path: createArc(
+    getPathPoint: createArc(
       [0, 0, 0],
-      getDirection(getTilt(primary, isPaired) + random.jitter(4), 90),
+      getDirection(getTilt(primary, isPaired) + random.sampleJitter(4), 90),
       lengthMm,
       primary.posture === 'pendent' ? [0.1, -0.4, 0] : [0.1, 0.1, 0],
     ),
     lengthMm,
     nodePositions: Array.from(
       { length: nodeCount },
-      (_, index) => 1 - (tipMm + (index + random.jitter(0.12)) * internodeMm) / lengthMm,
+      (_, index) => 1 - (tipMm + (index + random.sampleJitter(0.12)) * internodeMm) / lengthMm,
     ),
   });
   const spray: Spray = {

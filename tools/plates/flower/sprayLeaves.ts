@@ -1,8 +1,7 @@
 import { lerp } from '../interpolation.ts';
-import { add, toRadians, addTube, createArc, getTangent, rotateAround, type Vec3 } from '../scene/index.ts';
+import { add, toRadians, addTube, createArc, getTangent, rotateAround, type Vec3, type Attachment } from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addLeafBlade, type Foliage } from '../twig/foliage.ts';
-import type { Attachment } from './stalk.ts';
 import { createTissueMaterial } from './tissue.ts';
 
 export interface SprayLeaves {
@@ -23,22 +22,22 @@ export function addSprayLeaf(
 ): void {
   const { scene, twig, random } = context;
   const { foliage, isUnfolding } = leaves;
-  const sizeRatio = leaves.sizeRatio * random.range(0.82, 1.08);
-  const [x, y] = rotateAround(direction, [0, 0, 1], turnDeg + random.jitter(9));
-  const heading: Vec3 = [x, y, -Math.hypot(x, y) * random.range(0.35, 0.6)];
-  const path = createArc(
+  const sizeRatio = leaves.sizeRatio * random.sampleRange(0.82, 1.08);
+  const [x, y] = rotateAround(direction, [0, 0, 1], turnDeg + random.sampleJitter(9));
+  const heading: Vec3 = [x, y, -Math.hypot(x, y) * random.sampleRange(0.35, 0.6)];
+  const getPathPoint = createArc(
     position,
     heading,
     foliage.petioleMm * sizeRatio * 0.75 + twig.shoot.diameterMm * 0.6,
     [0, -0.2, 0.1],
   );
   addTube(scene, {
-    path,
+    path: getPathPoint,
     radius: (t) => twig.petiole.diameterMm * Math.sqrt(sizeRatio) * lerp(0.55, 0.36, t),
     material: createTissueMaterial(context, foliage.petioleHex),
   });
-  const roll = random.jitter(22);
-  const fold = isUnfolding ? random.range(16, 34) : random.range(4, 14);
+  const roll = random.sampleJitter(22);
+  const fold = isUnfolding ? random.sampleRange(16, 34) : random.sampleRange(4, 14);
   // The view is orthographic, so setting the blade back keeps its raised margin behind the flowers without moving it.
   const riseMm =
     (foliage.texture.width / foliage.texture.pxPerMm / 2) *
@@ -46,11 +45,11 @@ export function addSprayLeaf(
     Math.sin(toRadians(fold + Math.abs(roll)));
   scene.addGroup(
     {
-      at: add(path(1), [0, 0, -riseMm * 0.7 - Math.min(18, foliage.bladeMm * sizeRatio * 0.4)]),
-      toward: getTangent(path, 1),
+      at: add(getPathPoint(1), [0, 0, -riseMm * 0.7 - Math.min(18, foliage.bladeMm * sizeRatio * 0.4)]),
+      toward: getTangent(getPathPoint, 1),
       roll,
       scale: sizeRatio,
     },
-    () => addLeafBlade(scene, foliage, { bend: random.range(-18, 22), fold, sweep: random.jitter(0.07) }),
+    () => addLeafBlade(scene, foliage, { bend: random.sampleRange(-18, 22), fold, sweep: random.sampleJitter(0.07) }),
   );
 }

@@ -5,15 +5,10 @@ import {
   createCurve,
   lerpVectors,
   normalize,
+  type Attachment,
   type Curve,
   type Vec3,
 } from '../scene/index.ts';
-
-/** Where an inflorescence leaves its twig. */
-export interface Attachment {
-  position: Vec3;
-  direction: Vec3;
-}
 
 const PULLS: Record<Exclude<CatkinTraits['posture'], 'pendent'>, Vec3> = {
   erect: [0, 1.3, 0],
@@ -38,9 +33,4 @@ export function createRachis(
     points.push(addScaled(points[step]!, heading, lengthMm / STEP_COUNT));
   }
   return createCurve(points);
-}
-
-/** A quadratic Bézier curve. */
-export function createBezier(start: Vec3, control: Vec3, end: Vec3): Curve {
-  return (t) => lerpVectors(lerpVectors(start, control, t), lerpVectors(control, end, t), t);
 }

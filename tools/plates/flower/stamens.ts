@@ -33,14 +33,14 @@ export function addAnther(
   { center, direction, lengthMm, color, detail }: AntherOptions,
 ): void {
   const material: Material = {
-    color: scaleColor(color, random.range(0.88, 1.08)),
+    color: scaleColor(color, random.sampleRange(0.88, 1.08)),
     contour: 0.4,
     translucency: 0.35,
   };
   if (detail === 2)
-    material.bump = ({ u, v, noiseOffset }) => lengthMm * 0.006 * noise.sample2D(u * 14 + noiseOffset, v * 9);
+    material.getBump = ({ u, v, noiseOffset }) => lengthMm * 0.006 * noise.sample2D(u * 14 + noiseOffset, v * 9);
   const radiusMm = Math.min(lengthMm * 0.38, 0.42 + lengthMm * 0.05);
-  scene.addGroup({ at: center, toward: direction, roll: random.jitter(50) }, () => {
+  scene.addGroup({ at: center, toward: direction, roll: random.sampleJitter(50) }, () => {
     if (detail < 2)
       return addEllipsoid(scene, { radius: [radiusMm, lengthMm / 2, radiusMm], segments: [5, 4], material });
     for (const side of [-0.5, 0.5]) {
@@ -65,7 +65,7 @@ export function addStamen(
 ): void {
   const { scene, random } = context;
   const { start, direction, bend, detail } = options;
-  const lengthMm = Math.max(0.1, stamens.lengthMm - stamens.antherMm * 0.8) * random.range(0.78, 1.06);
+  const lengthMm = Math.max(0.1, stamens.lengthMm - stamens.antherMm * 0.8) * random.sampleRange(0.78, 1.06);
   const points = [0, 0.33, 0.66, 1].map((t) =>
     addScaled(addScaled(start, direction, lengthMm * t), bend, lengthMm * t * t),
   );
@@ -80,7 +80,7 @@ export function addStamen(
     scene.addHair({
       points,
       widthMm: radiusMm * 2.6,
-      color: mixColors(filamentColor, STROKE_SHADE, random.range(0, 0.25)),
+      color: mixColors(filamentColor, STROKE_SHADE, random.sampleRange(0, 0.25)),
     });
   }
   if (detail === 0) {
@@ -91,9 +91,9 @@ export function addStamen(
     });
     return;
   }
-  const wobble = stamens.antherMm > 2 ? 0.12 : 0.7;
+  const jitterAmplitude = stamens.antherMm > 2 ? 0.12 : 0.7;
   const antherDirection = normalize(
-    addScaled(heading, [random.jitter(1), random.jitter(1), random.jitter(1)], wobble),
+    addScaled(heading, [random.sampleJitter(1), random.sampleJitter(1), random.sampleJitter(1)], jitterAmplitude),
   );
   const center = addScaled(tip, antherDirection, stamens.antherMm * 0.4);
   addAnther(context, { center, direction: antherDirection, lengthMm: stamens.antherMm, color, detail });
@@ -113,15 +113,15 @@ export function addStamens(context: TwigContext, stamens: StamenTraits, options:
   const isSingleWhorl = stamens.count <= 10;
   for (let index = 0; index < stamens.count; index++) {
     const azimuthDeg = isSingleWhorl
-      ? ((index + 0.5) * 360) / stamens.count + random.jitter(8)
+      ? ((index + 0.5) * 360) / stamens.count + random.sampleJitter(8)
       : index * GOLDEN_ANGLE_DEGREES;
     const direction = isSingleWhorl
-      ? getDirection(stamens.spreadDeg * random.range(0.7, 1.2), azimuthDeg)
+      ? getDirection(stamens.spreadDeg * random.sampleRange(0.7, 1.2), azimuthDeg)
       : getCapDirection(index, stamens.count, stamens.spreadDeg * 1.3);
     addStamen(context, stamens, {
       start: addScaled([0, heightMm, 0], getDirection(90, azimuthDeg), radiusMm),
       direction: isDeclinate ? addScaled(direction, [0, 0, -1], 0.55) : direction,
-      bend: [random.jitter(0.08), 0.1, isDeclinate ? 0.5 : random.jitter(0.08)],
+      bend: [random.sampleJitter(0.08), 0.1, isDeclinate ? 0.5 : random.sampleJitter(0.08)],
       detail,
     });
   }

@@ -24,7 +24,7 @@ function addCutFace(context: TwigContext, { calyx, discColor = calyx.color }: Fl
   const [skinColor, cavityColor] = [parseHexColor(calyx.color), parseHexColor(discColor)];
   scene.addSurface({
     segments: [12, 40],
-    point: (u, v) => [(u - 0.5) * getProfile(v)[0] * widthMm, getProfile(v)[1] * lengthMm, 0],
+    getPoint: (u, v) => [(u - 0.5) * getProfile(v)[0] * widthMm, getProfile(v)[1] * lengthMm, 0],
     material: {
       color: ({ u, x, y }) => {
         const distance = Math.hypot(
@@ -43,10 +43,10 @@ function addCutFace(context: TwigContext, { calyx, discColor = calyx.color }: Fl
   const material = createTissueMaterial(context, '#f0e2c0', discColor);
   for (let index = 0; index < 190; index++) {
     const angle = (index / 190) * TAU;
-    const innerRatio = random.range(0.36, 0.85);
+    const innerRatio = random.sampleRange(0.36, 0.85);
     const path = [0, 0.5, 1].map((t): Vec3 => {
       const ratio = lerp(1, innerRatio, t);
-      const turn = angle + random.jitter(0.07 * t);
+      const turn = angle + random.sampleJitter(0.07 * t);
       return [
         Math.sin(turn) * ratio * CAVITY.halfWidth * widthMm,
         (CAVITY.height + Math.cos(turn) * ratio * CAVITY.halfLength) * lengthMm,
@@ -68,8 +68,8 @@ export function addSyconium(context: TwigContext, floret: FloretTraits, view: 'w
     segments: [40, 32],
     material: {
       gloss: 0.25,
-      mask: view === 'section' ? (u) => Math.abs(u - 0.5) >= 0.25 : undefined,
-      bump: ({ u }) => 0.16 * Math.abs(Math.sin(u * TAU * 6)),
+      isCovered: view === 'section' ? (u) => Math.abs(u - 0.5) >= 0.25 : undefined,
+      getBump: ({ u }) => 0.16 * Math.abs(Math.sin(u * TAU * 6)),
       color: ({ u, v, x, y, z }) => {
         const ribbed = scaleColor(color, 0.92 + 0.1 * Math.abs(Math.sin(u * TAU * 6)));
         const flecked = mixColors(

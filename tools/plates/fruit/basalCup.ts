@@ -5,7 +5,7 @@ import type { Specimen } from './specimen.ts';
 import { createTissue } from './tissue.ts';
 
 /** Adds a five-lobed persistent calyx that clasps `profile` from its base to v = `reach`. */
-export function addBasalCup(scene: Scene, { fruit, noise }: Specimen, profile: Profile, reach: number): void {
+export function addBasalCup(scene: Scene, { fruit, noise }: Specimen, sampleProfile: Profile, reach: number): void {
   scene.addSurface({
     segments: [30, 5],
     isClosed: true,
@@ -13,9 +13,9 @@ export function addBasalCup(scene: Scene, { fruit, noise }: Specimen, profile: P
       color: parseHexColor(fruit.cluster.stalkColor),
       patchMm: fruit.widthMm * 0.3,
     }),
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const [x, y, z] = getProfilePoint(
-        profile,
+        sampleProfile,
         u,
         v * reach * (1 - 0.3 * Math.abs(Math.sin(u * Math.PI * 5))),
       );

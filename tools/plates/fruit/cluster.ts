@@ -1,7 +1,9 @@
 import { lerp, smoothstep } from '../interpolation.ts';
 import {
   add,
+  addForkingStalk,
   addScaled,
+  addStalkFork,
   createArc,
   cross,
   getLength,
@@ -11,13 +13,14 @@ import {
   normalize,
   rotateAround,
   subtract,
+  type Attachment,
   type Curve,
   type Scene,
   type Vec3,
 } from '../scene/index.ts';
 import type { FruitModel, Specimen } from './specimen.ts';
 import { createJitter } from './spine.ts';
-import { addBranches, addStalk, getStalkRadius, type Attachment } from './stalks.ts';
+import { addStalk, createFruitBranching, getStalkRadius } from './stalks.ts';
 
 /** A fruit's centre, tethered `reachMm` from the point at `t` on the cluster's axis. */
 interface Placement {
@@ -45,15 +48,15 @@ function tiltDirection(axis: Vec3, polarDegrees: number, azimuthDegrees: number)
   );
 }
 
-function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number): Placement {
+function createPlacement({ fruit, random }: Specimen, getAxisPoint: Curve, index: number): Placement {
   const { form, fruitCount, peduncleMm, rachisMm, pedicelMm, carriage } = fruit.cluster;
   let fraction = fruitCount === 1 ? 1 : index / (fruitCount - 1);
   let azimuthDegrees =
     (fruitCount > FAN_AZIMUTHS.length ? 80 + index * GOLDEN_ANGLE_DEGREES : FAN_AZIMUTHS[index]!) +
-    random.jitter(12);
+    random.sampleJitter(12);
   let polarDegrees =
     fruitCount > FAN_AZIMUTHS.length ? Math.sqrt((index + 0.5) / fruitCount) : index < 2 ? 1 : 0.3;
-  let stalkMm = pedicelMm * random.range(0.92, 1.12) * (index % 3 === 1 ? 0.78 : 1);
+  let stalkMm = pedicelMm * random.sampleRange(0.92, 1.12) * (index % 3 === 1 ? 0.78 : 1);
   if (form === 'fascicle')
     polarDegrees *=
       fruitCount === 1 ? 0 : pedicelMm > fruit.lengthMm * 0.7 ? 36 : Math.min(110, 48 + fruitCount * 6);
@@ -64,28 +67,28 @@ function createPlacement({ fruit, random }: Specimen, axis: Curve, index: number
     const branchCount = fruitCount > MAX_RELAXED_COUNT ? fruitCount : Math.ceil(Math.sqrt(fruitCount) * 1.6);
     const branchIndex = Math.floor((index / fruitCount) ** 1.25 * branchCount);
     fraction = branchIndex / (branchCount - 1);
-    azimuthDegrees = 80 + branchIndex * GOLDEN_ANGLE_DEGREES + random.jitter(24);
-    polarDegrees = lerp(64, 24, fraction ** 3) + random.jitter(16);
+    azimuthDegrees = 80 + branchIndex * GOLDEN_ANGLE_DEGREES + random.sampleJitter(24);
+    polarDegrees = lerp(64, 24, fraction ** 3) + random.sampleJitter(16);
     stalkMm *=
       lerp(1, 0.36, fraction ** 1.5) *
       lerp(0.7, 1, smoothstep(0, 0.16, fraction)) *
       (1 - 0.62 * random.next() ** 2);
   }
   const t = rachisMm === 0 ? 1 : (peduncleMm + rachisMm * fraction) / (peduncleMm + rachisMm);
-  const heading = tiltDirection(getTangent(axis, t), polarDegrees, azimuthDegrees);
+  const heading = tiltDirection(getTangent(getAxisPoint, t), polarDegrees, azimuthDegrees);
   const reachMm = stalkMm + fruit.lengthMm / 2;
   const sag =
     (0.5 * stalkMm) / reachMm +
     (pedicelMm > 4 ? 1.6 * smoothstep(25, 90, fruit.lengthMm) + fruit.lengthMm / 150 : 0);
   const direction = normalize(addScaled(heading, [0, -1, 0], DROOP[carriage] * sag));
-  return { t, reachMm, center: addScaled(axis(t), direction, reachMm) };
+  return { t, reachMm, center: addScaled(getAxisPoint(t), direction, reachMm) };
 }
 
 /** Pushes overlapping fruit apart, and away from `obstacles`, while each stays within reach of its stalk. */
 function relaxPlacements(
   placements: Placement[],
   obstacles: readonly Vec3[],
-  axis: Curve,
+  getAxisPoint: Curve,
   spacingMm: number,
 ): void {
   // In a sparse cluster depth counts for less, so that fruit spreads across the page.
@@ -100,7 +103,7 @@ function relaxPlacements(
         if (overlapMm > 0)
           placement.center = addScaled(placement.center, normalize(offset), overlapMm * 0.55);
       }
-      const anchor = axis(placement.t);
+      const anchor = getAxisPoint(placement.t);
       placement.center = addScaled(anchor, normalize(subtract(placement.center, anchor)), placement.reachMm);
     }
   }
@@ -123,30 +126,30 @@ export function addCluster(
   const { fruit, random } = specimen;
   const { form, fruitCount, peduncleMm, rachisMm, pedicelMm, carriage } = fruit.cluster;
   const axisMm = Math.max(0.5, peduncleMm + rachisMm);
-  const axis = createArc(origin, direction, axisMm, [
-    random.jitter(0.2),
+  const getAxisPoint = createArc(origin, direction, axisMm, [
+    random.sampleJitter(0.2),
     -DROOP[carriage] * Math.min(3.2, axisMm / 16),
     0,
   ]);
-  const placements = Array.from({ length: fruitCount }, (_, index) => createPlacement(specimen, axis, index));
+  const placements = Array.from({ length: fruitCount }, (_, index) => createPlacement(specimen, getAxisPoint, index));
   if (fruitCount <= MAX_RELAXED_COUNT)
-    relaxPlacements(placements, obstacles, axis, 2 * (model.collisionRadiusMm ?? fruit.widthMm / 2));
+    relaxPlacements(placements, obstacles, getAxisPoint, 2 * (model.collisionRadiusMm ?? fruit.widthMm / 2));
 
   const attachmentsByNode = new Map<number, Attachment[]>();
   placements.forEach(({ t, center }, index) => {
-    const radial = normalize(subtract(center, axis(t)));
-    const slack = Math.min(1, (1.5 * pedicelMm) / fruit.lengthMm);
+    const radial = normalize(subtract(center, getAxisPoint(t)));
+    const droopWeight = Math.min(1, (1.5 * pedicelMm) / fruit.lengthMm);
     // A slight turn to the viewer shows each fruit's apex, which carries the calyx or style.
     const hanging = add(add(radial, [0, -DROOP[carriage] * 0.9, 0.4]), createJitter(random, 0.22));
-    const toward = normalize(lerpVectors(radial, hanging, slack));
+    const toward = normalize(lerpVectors(radial, hanging, droopWeight));
     const at = addScaled(center, toward, -fruit.lengthMm / 2);
-    attachmentsByNode.set(t, [...(attachmentsByNode.get(t) ?? []), { at, toward }]);
+    attachmentsByNode.set(t, [...(attachmentsByNode.get(t) ?? []), { position: at, direction: toward }]);
     scene.addGroup(
       {
         at,
         toward,
-        roll: random.jitter(fruitCount > CROWDED_COUNT ? 58 : 26),
-        scale: random.range(0.91, 1.04),
+        roll: random.sampleJitter(fruitCount > CROWDED_COUNT ? 58 : 26),
+        scale: random.sampleRange(0.91, 1.04),
       },
       () => model.addFruit(scene, obstacles.length + index),
     );
@@ -156,15 +159,17 @@ export function addCluster(
   addStalk(
     scene,
     specimen,
-    axis,
+    getAxisPoint,
     baseRadiusMm,
     rachisMm > 0 ? getStalkRadius(specimen, 1) : baseRadiusMm * 0.9,
   );
-  model.addBract?.(scene, axis);
+  model.addBract?.(scene, getAxisPoint);
+  const branching = createFruitBranching(scene, specimen);
   for (const [t, attachments] of pedicelMm > 0 && fruitCount <= MAX_RELAXED_COUNT ? attachmentsByNode : []) {
-    const groups = form === 'fascicle' ? attachments.map((attachment) => [attachment]) : [attachments];
-    for (const group of groups)
-      addBranches(scene, specimen, { at: axis(t), toward: getTangent(axis, t) }, group, form === 'corymb');
+    const start = { position: getAxisPoint(t), direction: getTangent(getAxisPoint, t) };
+    if (form === 'fascicle') for (const attachment of attachments) branching.addPedicel(start, attachment);
+    else if (form === 'corymb') addStalkFork(branching, start, attachments);
+    else addForkingStalk(branching, start, attachments);
   }
   return placements.map(({ center }) => center);
 }

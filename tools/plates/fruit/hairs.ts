@@ -15,10 +15,10 @@ export function addPubescence(
   count: number,
 ): void {
   for (let index = 0; index < count; index++) {
-    const root = getPoint(random.next(), Math.acos(random.jitter(1)) / Math.PI);
+    const root = getPoint(random.next(), Math.acos(random.sampleJitter(1)) / Math.PI);
     const direction = add(add(normalize([root[0], 0, root[2]]), [0, 0.9, 0]), createJitter(random, 0.4));
     scene.addHair({
-      points: [root, addScaled(root, direction, lengthMm * random.range(0.4, 0.9))],
+      points: [root, addScaled(root, direction, lengthMm * random.sampleRange(0.4, 0.9))],
       widthMm: lengthMm * 0.07,
       color: mixColors([0.95, 0.94, 0.87], [0.72, 0.69, 0.58], random.next()),
       opacity: 0.65,
@@ -71,7 +71,7 @@ export function addCotton(
         random,
         start,
         add(normal, [0, 1.05, 0]),
-        radiusMm * random.range(0.35, 0.95),
+        radiusMm * random.sampleRange(0.35, 0.95),
         0.3,
         [0, 0, 0],
       ),

@@ -1,6 +1,7 @@
 import type { PlateRenderer } from '../plate.ts';
 import { createRandom } from '../random.ts';
 import { measureBounds, renderWithInset, Scene } from '../scene/index.ts';
+import { describeFruitPlate } from './caption.ts';
 import { createFruitModel } from './models.ts';
 import { createSpecimen } from './specimen.ts';
 import { addSprig } from './sprig.ts';
@@ -15,10 +16,6 @@ export const renderFruitPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const { min, max } = measureBounds(detail);
   const aspectRatio = (max[0] - min[0]) / (max[1] - min[1]);
   // A slender detail is drawn longer, so that every detail has about the same visual weight.
-  return renderWithInset(
-    scene,
-    detail,
-    sizePx,
-    Math.min(0.68, 0.48 * Math.max(aspectRatio, 1 / aspectRatio) ** 0.3),
-  );
+  const sizeRatio = Math.min(0.68, 0.48 * Math.max(aspectRatio, 1 / aspectRatio) ** 0.3);
+  return { ...renderWithInset(scene, detail, sizePx, sizeRatio), caption: describeFruitPlate(specimen.fruit) };
 };

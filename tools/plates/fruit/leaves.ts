@@ -69,11 +69,11 @@ function selectLeafPoses(
       const t =
         nodePositions[(Math.floor(index / leavesPerNode) + ((attempt >> 1) % 2)) % nodePositions.length]!;
       const toward = rotateAround(
-        getTangent(axis.path, t),
+        getTangent(axis.getPathPoint, t),
         [0, 0, 1],
-        ((index + attempt) % 2 ? 1 : -1) * random.range(22, fruit.cluster.carriage === 'pendent' ? 112 : 88),
+        ((index + attempt) % 2 ? 1 : -1) * random.sampleRange(22, fruit.cluster.carriage === 'pendent' ? 112 : 88),
       );
-      return { at: axis.path(t), toward, center: addScaled(axis.path(t), toward, petioleMm + lengthMm / 2) };
+      return { at: axis.getPathPoint(t), toward, center: addScaled(axis.getPathPoint(t), toward, petioleMm + lengthMm / 2) };
     });
     const extremes = poses.flatMap(({ center, toward }) => [
       addScaled(center, toward, lengthMm / 2),
@@ -110,7 +110,7 @@ export function addLeaves(scene: Scene, specimen: Specimen, sprig: Sprig, sizePx
   const petioleRadiusMm = getPartTraits(speciesId, 'twig').petiole.diameterMm * 0.38;
   const foliage = createFoliage(
     speciesId,
-    random.integer(1, 1e6),
+    random.sampleInteger(1, 1e6),
     Math.round(sizePx * Math.min(0.62, (0.8 * lengthMm) / extentMm)),
   );
   const { texture } = foliage;
@@ -128,7 +128,7 @@ export function addLeaves(scene: Scene, specimen: Specimen, sprig: Sprig, sizePx
       {
         at: [at[0], at[1], rearMm - index * lengthMm * 0.05],
         toward: [x, y, -0.18],
-        roll: random.jitter(12) - 8 * y,
+        roll: random.sampleJitter(12) - 8 * y,
       },
       () => {
         addTube(scene, {
@@ -147,18 +147,18 @@ export function addLeaves(scene: Scene, specimen: Specimen, sprig: Sprig, sizePx
         scene.addGroup(
           {
             at: [0, petioleMm, 0],
-            scale: (lengthMm * texture.pxPerMm * random.range(0.9, 1.04)) / texture.height,
+            scale: (lengthMm * texture.pxPerMm * random.sampleRange(0.9, 1.04)) / texture.height,
           },
           () =>
             addLeafBlade(
               scene,
               foliage,
               {
-                bend: random.range(-12, 22),
-                fold: random.range(6, 14),
+                bend: random.sampleRange(-12, 22),
+                fold: random.sampleRange(6, 14),
                 cup: -36,
-                twist: random.jitter(24),
-                sweep: random.jitter(0.1),
+                twist: random.sampleJitter(24),
+                sweep: random.sampleJitter(0.1),
               },
               {
                 contour: 0.45,

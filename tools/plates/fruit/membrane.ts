@@ -1,7 +1,7 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { Delaunay } from 'd3-delaunay';
 import { mixColors, scaleColor, type Rgb } from '../color.ts';
-import { lerp } from '../interpolation.ts';
+import { evaluateBezier, lerp } from '../interpolation.ts';
 import {
   createCurve,
   createTextureMaterial,
@@ -27,9 +27,9 @@ interface MembraneShape {
 }
 
 interface MembraneStyle {
-  paint: (xMm: number, yMm: number) => Rgb;
+  getColor: (xMm: number, yMm: number) => Rgb;
   /** Bends the flat shape into space. */
-  warp: (xMm: number, yMm: number) => Vec3;
+  warpPoint: (xMm: number, yMm: number) => Vec3;
 
   /** A coarse mesh is small on the plate, so it also gets a smaller texture, which does not alias. */
   segments: readonly [number, number];
@@ -43,9 +43,9 @@ export const samplePoints = (count: number, getPoint: (t: number) => Point): Poi
   Array.from({ length: count + 1 }, (_, index) => getPoint(index / count));
 
 export function createPlaneCurve(controls: readonly Point[]): (t: number) => Point {
-  const curve = createCurve(controls.map(([x, y]) => [x, y, 0]));
+  const getCurvePoint = createCurve(controls.map(([x, y]) => [x, y, 0]));
   return (t) => {
-    const [x, y] = curve(t);
+    const [x, y] = getCurvePoint(t);
     return [x, y];
   };
 }
@@ -61,9 +61,7 @@ export const mirrorOutline = (half: readonly Point[]): Point[] => [
 
 /** A vein along the quadratic Bézier curve with these control points. */
 export function createVein(start: Point, control: Point, end: Point, widthMm: number): Vein {
-  const interpolate = (axis: 0 | 1, t: number) =>
-    lerp(lerp(start[axis], control[axis], t), lerp(control[axis], end[axis], t), t);
-  return { points: samplePoints(12, (t) => [interpolate(0, t), interpolate(1, t)]), widthMm };
+  return { points: samplePoints(12, (t) => evaluateBezier([start, control, end], t)), widthMm };
 }
 
 function tracePath(context: SKRSContext2D, points: readonly Point[]): void {
@@ -101,8 +99,8 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
   if (areoleMm) {
     const siteCount = ((right - left) * (top - bottom)) / areoleMm ** 2;
     const sites = Array.from({ length: siteCount }, (): [number, number] => [
-      random.range(left, right),
-      random.range(bottom, top),
+      random.sampleRange(left, right),
+      random.sampleRange(bottom, top),
     ]);
     context.beginPath();
     Delaunay.from(sites).voronoi([left, bottom, right, top]).render(context);
@@ -111,7 +109,7 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
     context.stroke();
   }
   for (const { points, widthMm } of veins) {
-    context.strokeStyle = `rgb(${random.integer(170, 255)},0,0)`;
+    context.strokeStyle = `rgb(${random.sampleInteger(170, 255)},0,0)`;
     for (let index = 1; index < points.length; index++) {
       context.lineWidth = widthMm * (1 - (0.65 * index) / points.length);
       tracePath(context, points.slice(index - 1, index + 1));
@@ -120,22 +118,22 @@ export function createMembrane({ random, noise }: Specimen, { outline, veins, ar
   }
   const fineTexture = resampleCanvas(canvas, 1);
   const coarseTexture = resampleCanvas(canvas, 0.3);
-  const { mask } = createTextureMaterial(fineTexture);
-  return (scene: Scene, { paint, warp, segments }: MembraneStyle): void => {
+  const { isCovered } = createTextureMaterial(fineTexture);
+  return (scene: Scene, { getColor, warpPoint, segments }: MembraneStyle): void => {
     const texture = segments[1] < MIN_FINE_ROW_COUNT ? coarseTexture : fineTexture;
     scene.addSurface({
       segments,
-      point: (u, v) => warp(lerp(left, right, u), lerp(bottom, top, v)),
+      getPoint: (u, v) => warpPoint(lerp(left, right, u), lerp(bottom, top, v)),
       material: {
-        mask,
+        isCovered,
         translucency: 0.4,
         gloss: 0.16,
-        bump: ({ u, v }) => sampleTexture(texture, u, v)[0] * sizeMm * 0.0009,
+        getBump: ({ u, v }) => sampleTexture(texture, u, v)[0] * sizeMm * 0.0009,
         color: ({ u, v, noiseOffset }) => {
           const x = lerp(left, right, u);
           const y = lerp(bottom, top, v);
           const color = scaleColor(
-            paint(x, y),
+            getColor(x, y),
             1 + 0.045 * noise.sample2D((x / sizeMm) * 9 + noiseOffset, (y / sizeMm) * 7),
           );
           return mixColors(

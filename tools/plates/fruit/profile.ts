@@ -18,8 +18,8 @@ export function createProfile(
   return (v) => [(getWidth(toAxialFraction(v)) * widthMm) / 2, toAxialFraction(v) * lengthMm];
 }
 
-export function getProfilePoint(profile: Profile, u: number, v: number): Vec3 {
-  const [radius, y] = profile(v);
+export function getProfilePoint(sampleProfile: Profile, u: number, v: number): Vec3 {
+  const [radius, y] = sampleProfile(v);
   return [-radius * Math.sin(u * TAU), y, -radius * Math.cos(u * TAU)];
 }
 
@@ -34,12 +34,12 @@ interface HalfOptions {
 
 /** Adds the rear half of a solid that has been cut lengthways, and its cut face. */
 export function addCutHalf(scene: Scene, { getPoint, material, faceMaterial, centerY }: HalfOptions): void {
-  scene.addSurface({ point: (u, v) => getPoint((0.75 + u / 2) % 1, v), segments: [40, 64], material });
+  scene.addSurface({ getPoint: (u, v) => getPoint((0.75 + u / 2) % 1, v), segments: [40, 64], material });
   scene.addSurface({
     segments: [128, 12],
     isClosed: true,
     material: faceMaterial,
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const [x, y] = u < 0.5 ? getPoint(0.25, u * 2) : getPoint(0.75, 2 - u * 2);
       return [x * v, centerY + (y - centerY) * v, 0];
     },

@@ -25,7 +25,7 @@ export interface FruitModel {
   addDetail: (scene: Scene) => void;
   /** Half the distance between neighbours in a cluster. Default: half the fruit's width. */
   collisionRadiusMm?: number;
-  addBract?: (scene: Scene, peduncle: Curve) => void;
+  addBract?: (scene: Scene, getPedunclePoint: Curve) => void;
   /** The wing, bract, scale or capsule that is found with the seed, for the seed plate. */
   addDiaspore?: (scene: Scene) => void;
 }

@@ -2,9 +2,9 @@ import type { Random } from '../random.ts';
 import { addScaled, addTube, normalize, type Material, type Scene, type Vec3 } from '../scene/index.ts';
 
 export const createJitter = (random: Random, amplitude: number): Vec3 => [
-  random.jitter(amplitude),
-  random.jitter(amplitude),
-  random.jitter(amplitude),
+  random.sampleJitter(amplitude),
+  random.sampleJitter(amplitude),
+  random.sampleJitter(amplitude),
 ];
 
 interface SpineOptions {

@@ -40,7 +40,7 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
   const context = createTwigContext(scene, speciesId, random);
   const isTerminal = position === 'terminal';
   const reachMm = peduncleMm + rachisMm + pedicelMm + fruit.lengthMm;
-  const handedness = random.pick([-1, 1]);
+  const handedness = random.pickItem([-1, 1]);
   const clusterWidthMm =
     form === 'raceme'
       ? (pedicelMm + fruit.lengthMm) * 1.2
@@ -61,13 +61,13 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
   const nodePositions = Array.from({ length: nodeCount }, (_, index) =>
     lerp(FIRST_NODE, LAST_NODE, index / (nodeCount - 1)),
   );
-  const path = createArc(
+  const getPathPoint = createArc(
     [0, 0, 0],
-    getDirection(SHOOT_ANGLES[position][carriage] + random.jitter(7), 90 * handedness),
+    getDirection(SHOOT_ANGLES[position][carriage] + random.sampleJitter(7), 90 * handedness),
     lengthMm,
     [0, carriage === 'pendent' ? -0.35 : 0.25, 0],
   );
-  const axis = createShootAxis(context, { path, lengthMm, nodePositions });
+  const axis = createShootAxis(context, { getPathPoint, lengthMm, nodePositions });
 
   // A rosette tree has no twigs: its plate shows one branch of the panicle.
   if (getPartTraits(speciesId, 'leaf').arrangement !== 'rosette') {
@@ -83,7 +83,7 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
   const obstacles: Vec3[] = [];
   for (let index = 0; index < countPerShoot; index++) {
     const t = isTerminal ? 1 : nodePositions[countPerShoot === 2 ? index * 2 : index]!;
-    const tangent = getTangent(axis.path, t);
+    const tangent = getTangent(axis.getPathPoint, t);
     const divergenceDegrees = isTerminal
       ? carriage === 'pendent'
         ? -28
@@ -95,8 +95,8 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
     const direction = normalize(
       add(rotateAround(tangent, [0, 0, 1], divergenceDegrees * handedness), [0, 0, forward]),
     );
-    obstacles.push(...addCluster(scene, specimen, model, { origin: axis.path(t), direction, obstacles }));
+    obstacles.push(...addCluster(scene, specimen, model, { origin: axis.getPathPoint(t), direction, obstacles }));
   }
-  const stalkMidpoints = peduncleMm > fruit.lengthMm ? [lerpVectors(axis.path(1), obstacles[0]!, 0.5)] : [];
+  const stalkMidpoints = peduncleMm > fruit.lengthMm ? [lerpVectors(axis.getPathPoint(1), obstacles[0]!, 0.5)] : [];
   addLeaves(scene, specimen, { axis, nodePositions, focalPoints: [...obstacles, ...stalkMidpoints] }, sizePx);
 }

@@ -1,26 +1,21 @@
 import { mixColors, parseHexColor } from '../color.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import {
-  add,
   addScaled,
   addTube,
+  createBezier,
+  getCentroid,
   getLength,
   lerpVectors,
   normalize,
-  scale,
   subtract,
+  type Attachment,
   type Curve,
   type Scene,
-  type Vec3,
+  type StalkBranching,
 } from '../scene/index.ts';
 import type { Specimen } from './specimen.ts';
 import { createTissue } from './tissue.ts';
-
-/** One end of a stalk, and the stalk's direction there. */
-export interface Attachment {
-  at: Vec3;
-  toward: Vec3;
-}
 
 const WEATHERED_COLOR = parseHexColor('#6a4a2c');
 
@@ -31,7 +26,7 @@ export const getStalkRadius = ({ fruit }: Specimen, fruitCount: number): number 
 export function addStalk(
   scene: Scene,
   { fruit, noise }: Specimen,
-  path: Curve,
+  getPathPoint: Curve,
   baseRadiusMm: number,
   tipRadiusMm = baseRadiusMm,
 ): void {
@@ -45,7 +40,7 @@ export function addStalk(
     contour: 0.5,
   });
   addTube(scene, {
-    path,
+    path: getPathPoint,
     radius: (t) =>
       lerp(baseRadiusMm, tipRadiusMm, t) *
       (1 + 0.25 * smoothstep(0.12, 0, t) + 0.35 * smoothstep(0.82, 1, t)),
@@ -67,48 +62,37 @@ export function addStalkStub(scene: Scene, specimen: Specimen): void {
 }
 
 function createConnection(start: Attachment, end: Attachment): Curve {
-  const chord = subtract(end.at, start.at);
+  const chord = subtract(end.position, start.position);
   const handleMm = getLength(chord) * 0.3;
-  const first = addScaled(start.at, lerpVectors(start.toward, normalize(chord), 0.6), handleMm);
-  const second = addScaled(end.at, end.toward, -handleMm);
-  return (t) => {
-    const middle = lerpVectors(first, second, t);
-    return lerpVectors(
-      lerpVectors(lerpVectors(start.at, first, t), middle, t),
-      lerpVectors(middle, lerpVectors(second, end.at, t), t),
-      t,
-    );
-  };
+  const first = addScaled(start.position, lerpVectors(start.direction, normalize(chord), 0.6), handleMm);
+  const second = addScaled(end.position, end.direction, -handleMm);
+  return createBezier(start.position, first, second, end.position);
 }
 
 /** Halves `tips` along the axis on which they spread furthest. */
 function splitTips(tips: readonly Attachment[]): Attachment[][] {
   const spreads = ([0, 1, 2] as const).map(
-    (axis) => Math.max(...tips.map(({ at }) => at[axis])) - Math.min(...tips.map(({ at }) => at[axis])),
+    (axis) => Math.max(...tips.map(({ position }) => position[axis])) - Math.min(...tips.map(({ position }) => position[axis])),
   );
   const axis = spreads.indexOf(Math.max(...spreads));
-  const sorted = tips.toSorted((a, b) => a.at[axis]! - b.at[axis]!);
+  const sorted = tips.toSorted((a, b) => a.position[axis]! - b.position[axis]!);
   const middle = Math.ceil(sorted.length / 2);
   return [sorted.slice(0, middle), sorted.slice(middle)].filter((half) => half.length > 0);
 }
 
-/** Joins `start` to every tip by repeatedly forking stalks. With `forksAtStart`, rays leave `start` itself. */
-export function addBranches(
-  scene: Scene,
-  specimen: Specimen,
-  start: Attachment,
-  tips: readonly Attachment[],
-  forksAtStart: boolean,
-): void {
-  if (forksAtStart) {
-    const groups = tips.length > 8 ? splitTips(tips).flatMap(splitTips) : splitTips(tips);
-    for (const group of groups) addBranches(scene, specimen, start, group, false);
-    return;
-  }
-  const radiusMm = getStalkRadius(specimen, tips.length);
-  if (tips.length === 1) return addStalk(scene, specimen, createConnection(start, tips[0]!), radiusMm);
-  const centroid = scale(tips.map(({ at }) => at).reduce(add), 1 / tips.length);
-  const fork = { at: lerpVectors(start.at, centroid, 0.48), toward: normalize(subtract(centroid, start.at)) };
-  addStalk(scene, specimen, createConnection(start, fork), radiusMm, radiusMm * 0.8);
-  addBranches(scene, specimen, fork, tips, true);
+export function createFruitBranching(scene: Scene, specimen: Specimen): StalkBranching<Attachment> {
+  return {
+    partitionTips: (tips) => (tips.length > 8 ? splitTips(tips).flatMap(splitTips) : splitTips(tips)),
+    addSharedStalk: (start, tips) => {
+      const centroid = getCentroid(tips);
+      const fork = {
+        position: lerpVectors(start.position, centroid, 0.48),
+        direction: normalize(subtract(centroid, start.position)),
+      };
+      const radiusMm = getStalkRadius(specimen, tips.length);
+      addStalk(scene, specimen, createConnection(start, fork), radiusMm, radiusMm * 0.8);
+      return fork;
+    },
+    addPedicel: (start, tip) => addStalk(scene, specimen, createConnection(start, tip), getStalkRadius(specimen, 1)),
+  };
 }

@@ -3,7 +3,7 @@ import { smoothstep } from '../interpolation.ts';
 import type { Noise } from '../noise.ts';
 import { applyDensity, type Material, type SurfacePoint } from '../scene/index.ts';
 
-interface TissueOptions extends Omit<Material, 'color' | 'bump'> {
+interface TissueOptions extends Omit<Material, 'color' | 'getBump'> {
   color: Rgb;
   /** Colour of irregular patches. Default: a darker `color`. */
   patchColor?: Rgb;
@@ -38,7 +38,7 @@ export function createTissue(
       const patch = smoothstep(-0.45, 1, sampleNoise(point, patchMm) + 0.2 * grain);
       return deepenColor(mixColors(color, patchColor, patch), 1 - grain * (0.07 + roughness * 1.2));
     },
-    bump: (point) => sampleNoise(point, grainMm) * grainMm * roughness,
+    getBump: (point) => sampleNoise(point, grainMm) * grainMm * roughness,
   };
 }
 

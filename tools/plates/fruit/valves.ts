@@ -10,7 +10,7 @@ import {
 import { getProfilePoint, type Profile } from './profile.ts';
 
 export interface HuskOptions {
-  profile: Profile;
+  sampleProfile: Profile;
   valveCount: number;
   /** Thickness of the wall, as a fraction of the radius. */
   wallRatio: number;
@@ -26,10 +26,10 @@ export interface HuskOptions {
 
 /** Adds a capsule or husk whose valves hinge outward at the base by `openDegrees`. */
 export function addHusk(scene: Scene, options: HuskOptions, openDegrees: number): void {
-  const { profile, valveCount, wallRatio, sutureDepth, material, lining, armature, decorateValve } = options;
-  const center: Vec3 = [0, profile(1)[1] * 0.5, 0];
+  const { sampleProfile, valveCount, wallRatio, sutureDepth, material, lining, armature, decorateValve } = options;
+  const center: Vec3 = [0, sampleProfile(1)[1] * 0.5, 0];
   const getOuterPoint = (u: number, v: number): Vec3 => {
-    const [x, y, z] = getProfilePoint(profile, 0.5 + (u - 0.5) / valveCount, v);
+    const [x, y, z] = getProfilePoint(sampleProfile, 0.5 + (u - 0.5) / valveCount, v);
     const factor = 1 - sutureDepth * Math.abs(2 * u - 1) ** (sutureDepth > 0.2 ? 2 : 10);
     return [x * factor, y, z * factor];
   };
@@ -38,12 +38,12 @@ export function addHusk(scene: Scene, options: HuskOptions, openDegrees: number)
   const directions = getSpherePoints(armature?.count ?? 0);
   const segments = [48 / valveCount, 32] as const;
   const addValve = (valveIndex: number) => {
-    scene.addSurface({ point: getOuterPoint, segments, material });
+    scene.addSurface({ getPoint: getOuterPoint, segments, material });
     if (openDegrees > 0) {
-      scene.addSurface({ point: (u, v) => getWallPoint(u, v, 1), segments, material: lining });
+      scene.addSurface({ getPoint: (u, v) => getWallPoint(u, v, 1), segments, material: lining });
       for (const edge of [0, 1]) {
         scene.addSurface({
-          point: (depth, v) => getWallPoint(edge, v, depth),
+          getPoint: (depth, v) => getWallPoint(edge, v, depth),
           segments: [2, 32],
           material: lining,
         });
@@ -53,7 +53,7 @@ export function addHusk(scene: Scene, options: HuskOptions, openDegrees: number)
       const u = (Math.atan2(x, z) / TAU + 0.5) * valveCount - valveIndex;
       if (u < 0.03 || u > 0.97 || y < -0.96) continue;
       const root = getOuterPoint(u, Math.acos(-y) / Math.PI);
-      armature?.addItem(scene, root, normalize([root[0], y * profile(0.5)[0], root[2]]));
+      armature?.addItem(scene, root, normalize([root[0], y * sampleProfile(0.5)[0], root[2]]));
     }
     decorateValve?.(scene);
   };

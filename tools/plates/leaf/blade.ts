@@ -17,6 +17,7 @@ export interface Specimen {
   /** Scales the departure from the typical shape: 1 for a plate, up to about 3 for the range found in life. */
   variation: number;
   random: Random;
+  hasHairyPetiole?: boolean;
 }
 
 /** A simple leaf's blade or one leaflet, in midrib lengths, with its base at the origin and its apex on +y. */
@@ -58,19 +59,19 @@ function createHeightFunction({ traits, random }: Specimen): Blade['getHeight'] 
       0.15 * (y - 0.5) ** 2;
   }
   const halfWidth = traits.widthRatio / 2;
-  const convexity = random.range(0.1, 0.17) / halfWidth;
-  const arch = random.range(0.12, 0.24);
-  const waveFrequency = random.range(24, 30) / clamp(traits.widthRatio * 2, 0.6, 1.4);
+  const convexity = random.sampleRange(0.1, 0.17) / halfWidth;
+  const arch = random.sampleRange(0.12, 0.24);
+  const waveFrequency = random.sampleRange(24, 30) / clamp(traits.widthRatio * 2, 0.6, 1.4);
   const waveAmplitude =
     (traits.undulate ? Math.min(0.5, 0.2 + halfWidth * 2) : Math.min(0.13, halfWidth)) / waveFrequency;
-  const crinkle = (traits.texture === 'leathery' ? 0.0011 : 0.0026) * Math.min(1, halfWidth * 4);
+  const noiseAmplitude = (traits.texture === 'leathery' ? 0.0011 : 0.0026) * Math.min(1, halfWidth * 4);
   return (x, y) => {
     const wavePhase = y * waveFrequency + 2.2 * noise.sample2D(y * 2.2, Math.sign(x) * 5 + x);
     return (
       -convexity * x * x -
       arch * (y - 0.48) ** 2 +
       0.016 * Math.min(1, halfWidth * 4) * noise.sample2D(x * 2.2, y * 2.2) +
-      crinkle * noise.sampleFractal2D(x * 8, y * 8, 2, 0.3) +
+      noiseAmplitude * noise.sampleFractal2D(x * 8, y * 8, 2, 0.3) +
       waveAmplitude * Math.min(1.2, (x / halfWidth) ** 2) * Math.sin(wavePhase)
     );
   };
@@ -87,27 +88,27 @@ function addZigzag({ points, isFading }: Vein, noise: Noise, amplitude: number):
 
 export function createBlade(specimen: Specimen): Blade {
   const { traits, variation, random } = specimen;
-  const sinusExponent = 1 + random.range(-0.22, 0.1) * (variation - 1);
+  const sinusExponent = 1 + random.sampleRange(-0.22, 0.1) * (variation - 1);
   const midribWidth = Math.min(
     traits.texture === 'leathery' ? 0.017 : 0.0145,
     0.005 + traits.widthRatio * 0.03,
   );
   const getHeight = createHeightFunction(specimen);
   const noise = createNoise(random);
-  const widthScale = 1 + random.jitter(0.07 * (variation - 1));
-  const bend = random.pick([-1, 1]) * random.range(0.4, 1) * (traits.widthRatio < 0.32 ? 0.1 : 0.045);
+  const widthScale = 1 + random.sampleJitter(0.07 * (variation - 1));
+  const bend = random.pickItem([-1, 1]) * random.sampleRange(0.4, 1) * (traits.widthRatio < 0.32 ? 0.1 : 0.045);
   const getMidribX = (y: number) => bend * Math.max(0, y) ** 2.6;
 
   const [right, left] = [1, -1].map((side) => {
     const half = createHalfBlade(specimen, side, sinusExponent, midribWidth);
-    const wander =
+    const tortuosity =
       (traits.venation === 'straight' && traits.lobing === 'none' ? 0.0013 : 0.003) *
       Math.min(1, traits.widthRatio * 2);
     // An oblique view of the curved surface, so that ripples show in the outline and in the veins.
     const projectPoint = (point: Point): Point => {
       const x = point.x * side * widthScale;
       const lift = getHeight(x, point.y) - getHeight(0, point.y);
-      const offset = wander * noise.sample2D(x * 8, point.y * 8) * Math.min(1, 0.25 + Math.abs(x) * 12);
+      const offset = tortuosity * noise.sample2D(x * 8, point.y * 8) * Math.min(1, 0.25 + Math.abs(x) * 12);
       return { x: x + getMidribX(point.y) + lift * 0.2 + offset * 0.7, y: point.y + lift * 0.16 + offset };
     };
     return {
@@ -117,7 +118,7 @@ export function createBlade(specimen: Specimen): Blade {
       ),
       veins: half.veins.map((vein) => ({
         ...vein,
-        points: addZigzag(vein, noise, wander).map(projectPoint),
+        points: addZigzag(vein, noise, tortuosity).map(projectPoint),
       })),
     };
   });

@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
+import { formatColor, mixColors, parseHexColor, scaleColor, type Rgb } from '../color.ts';
 import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
-import { fillPolygon, formatColor, strokePolylines, tracePolylines } from './canvasPaths.ts';
+import { fillPolygon, strokePolylines, tracePolylines } from './canvasPaths.ts';
 import { paintDamage } from './damage.ts';
 import { paintCilia, paintHairs } from './hairs.ts';
 import { getDistance } from './polyline.ts';

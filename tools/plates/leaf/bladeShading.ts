@@ -26,7 +26,7 @@ const HIGHLIGHT_BIAS = 1.75;
 const SKY_COLOR = [228, 235, 226] as const;
 
 interface Relief {
-  /** Height in pixels of the folds, the quilting and the veins. */
+  /** Height in pixels of the folds, the intercostal relief and the veins. */
   heights: Float32Array;
   /** 1 beside a major vein, falling to 0 midway between veins. */
   veinProximity: Float32Array;
@@ -41,11 +41,11 @@ function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppeara
     .map(({ points, isFading }) => (isFading ? points.slice(0, points.length * 0.72) : points));
   const primaries = raster.veins.filter(({ order }) => order === 'primary').map(({ points }) => points);
   const foldRadius = pxPerUnit * Math.min(0.2, traits.widthRatio * 0.45);
-  const quiltRadius = secondarySpacingPx * 0.7;
+  const maxVeinDistancePx = secondarySpacingPx * 0.7;
   const areoleRadius = tertiarySpacingPx * 0.6;
   const fold = blurField(createDistanceField(raster, primaries, foldRadius), raster, pxPerUnit * 0.004);
-  const quilt = blurField(
-    createDistanceField(raster, majors, quiltRadius),
+  const veinDistances = blurField(
+    createDistanceField(raster, majors, maxVeinDistancePx),
     raster,
     secondarySpacingPx * 0.07,
   );
@@ -69,11 +69,11 @@ function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppeara
     // d - d² / 2r has slope 1 at the vein and levels off at radius r.
     heights[index] =
       foldSlope * fold[index]! * (1 - fold[index]! / (2 * foldRadius)) +
-      reliefScale * slopes.secondary * quilt[index]! * (1 - quilt[index]! / (2 * quiltRadius)) +
+      reliefScale * slopes.secondary * veinDistances[index]! * (1 - veinDistances[index]! / (2 * maxVeinDistancePx)) +
       reliefScale * tertiarySlope * areoles[index]! * (1 - areoles[index]! / (2 * areoleRadius)) +
       ribHeight * ribs[index]! +
       grain * random.next();
-    veinProximity[index] = (1 - quilt[index]! / quiltRadius) ** 2;
+    veinProximity[index] = (1 - veinDistances[index]! / maxVeinDistancePx) ** 2;
   }
   return { heights, veinProximity };
 }
@@ -123,13 +123,13 @@ export function shadeBlade(
     const lobe = cosine / (exponent * 0.5 * (1 - cosine) + cosine);
     const highlight = intensity * lobe * lobe * (1 - 0.7 * veinCoverage[index]!);
     // Lit tissue and tissue beside a vein are yellower; shaded tissue is bluer.
-    const warmth =
+    const redShift =
       hueShift * (0.08 + exposure * 0.14 + mottle[index]! * 0.16 + (veinProximity[index]! - 0.4) * 0.1);
     const tone = 1 + exposure + mottle[index]! * 0.1 * hueShift;
-    pixels[offset] = pixels[offset]! * tone * (1 + warmth) * (1 - highlight) + SKY_COLOR[0] * highlight;
+    pixels[offset] = pixels[offset]! * tone * (1 + redShift) * (1 - highlight) + SKY_COLOR[0] * highlight;
     pixels[offset + 1] =
-      pixels[offset + 1]! * tone * (1 + warmth * 0.25) * (1 - highlight) + SKY_COLOR[1] * highlight;
+      pixels[offset + 1]! * tone * (1 + redShift * 0.25) * (1 - highlight) + SKY_COLOR[1] * highlight;
     pixels[offset + 2] =
-      pixels[offset + 2]! * tone * (1 - warmth * 0.4) * (1 - highlight) + SKY_COLOR[2] * highlight;
+      pixels[offset + 2]! * tone * (1 - redShift * 0.4) * (1 - highlight) + SKY_COLOR[2] * highlight;
   }
 }

@@ -1,10 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import type { Rgb } from '../color.ts';
 import { getHeadingAt, movePoint, type Placement, type Point } from './polyline.ts';
-
-export function formatColor(color: Rgb, alpha = 1): string {
-  return `rgba(${color.map((channel) => Math.min(255, Math.round(channel * 255))).join(',')},${alpha.toFixed(3)})`;
-}
 
 export function tracePolylines(context: SKRSContext2D, polylines: Point[][]): void {
   context.beginPath();

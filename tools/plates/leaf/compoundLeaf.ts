@@ -30,11 +30,11 @@ function arrangeRadially(specimen: Specimen, leaflets: Leaflets, lengthMm: numbe
   return [...ranks.flat(), 0].map((rank) => ({
     origin: ORIGIN,
     heading:
-      (rank * leaflets.angleDegrees + specimen.random.jitter(2.5 * specimen.variation)) * RADIANS_PER_DEGREE,
+      (rank * leaflets.angleDegrees + specimen.random.sampleJitter(2.5 * specimen.variation)) * RADIANS_PER_DEGREE,
     scale:
       lengthMm *
       lerp(1, smallestScale, (Math.abs(rank) / pairCount) ** 1.7) *
-      specimen.random.range(0.97, 1.03),
+      specimen.random.sampleRange(0.97, 1.03),
   }));
 }
 
@@ -54,23 +54,23 @@ function arrangePinnately(
     leafletWidthMm * (isTerminalLarger ? 0.85 : 0.98),
   );
   const intervalCount = pairCount - 1 + (leaflets.terminal === 'absent' ? 0 : 0.45);
-  const rachis = sampleArc(ORIGIN, 0, intervalMm * intervalCount, random.jitter(0.12 + 0.08 * variation));
+  const rachis = sampleArc(ORIGIN, 0, intervalMm * intervalCount, random.sampleJitter(0.12 + 0.08 * variation));
   const placements = Array.from({ length: pairCount }, (_, index) => {
     const fraction = pairCount > 1 ? index / (pairCount - 1) : 1;
     const size = isTerminalLarger
       ? lerp(pairCount > 2 ? 0.6 : 0.8, 0.92, fraction ** 0.7)
       : 1 - 0.85 * (fraction - 0.56) ** 2;
     return [-1, 1].map((side) => {
-      const { point, heading } = getPoseAt(rachis, (index + random.jitter(0.05)) / intervalCount);
+      const { point, heading } = getPoseAt(rachis, (index + random.sampleJitter(0.05)) / intervalCount);
       const isApical = leaflets.terminal === 'absent' && index === pairCount - 1;
       const degrees =
         leaflets.angleDegrees * (isApical ? 0.62 : 1) +
         lerp(10, -10, fraction ** 2) +
-        random.jitter(3.5 * variation);
+        random.sampleJitter(3.5 * variation);
       return {
         origin: point,
         heading: heading + side * degrees * RADIANS_PER_DEGREE,
-        scale: lengthMm * size * random.range(0.95, 1.04),
+        scale: lengthMm * size * random.sampleRange(0.95, 1.04),
       };
     });
   }).flat();
@@ -78,7 +78,7 @@ function arrangePinnately(
     const { point, heading } = getPoseAt(rachis, 1);
     placements.push({
       origin: point,
-      heading: heading + random.jitter(0.08),
+      heading: heading + random.sampleJitter(0.08),
       scale: lengthMm * (isTerminalLarger ? 1.1 : 0.9),
     });
   }
@@ -126,7 +126,7 @@ export function createCompoundLeaf(specimen: Specimen, leaflets: Leaflets, hasPe
 
 export function createBipinnateLeaf(specimen: Specimen, leaflets: Leaflets): LeafModel {
   const { traits, random } = specimen;
-  const rachis = sampleArc(ORIGIN, 0, getMidpoint(traits.lengthMm) * 2, random.jitter(0.2));
+  const rachis = sampleArc(ORIGIN, 0, getMidpoint(traits.lengthMm) * 2, random.sampleJitter(0.2));
   const placements = Array.from({ length: PINNA_PAIR_COUNT * 2 }, (_, index) => {
     const fraction = Math.floor(index / 2) / (PINNA_PAIR_COUNT - 1);
     const { point, heading } = getPoseAt(rachis, lerp(0.22, 1, fraction));

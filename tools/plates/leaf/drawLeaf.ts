@@ -6,7 +6,7 @@ import { rasterizeBlade, type LeafAppearance } from './bladeRaster.ts';
 import { shadeBlade } from './bladeShading.ts';
 import { applyPlacement, fillPolygon, getLocalView } from './canvasPaths.ts';
 import type { LeafModel } from './leafModel.ts';
-import { drawGland, drawStalk } from './stalk.ts';
+import { drawGland, drawStalk, drawStalkHairs } from './stalk.ts';
 
 function drawBlade(context: SKRSContext2D, blade: Blade, appearance: LeafAppearance): void {
   const { pxPerUnit, light } = getLocalView(context);
@@ -38,12 +38,15 @@ function drawContactShadow(context: SKRSContext2D, blade: Blade): void {
 
 /** Draws a leaf under the context's current transform, whose unit must be one millimetre. */
 export function drawLeaf(context: SKRSContext2D, model: LeafModel, appearance: LeafAppearance): void {
-  for (const stalk of model.stalks) drawStalk(context, stalk);
+  for (const stalk of model.stalks) {
+    drawStalk(context, stalk);
+    if (stalk.isHairy) drawStalkHairs(context, stalk);
+  }
   for (const placed of model.blades) {
     const face = placed.isReversed ? 'underside' : appearance.face;
     const color = scaleColor(
       placed.isReversed ? parseHexColor(appearance.traits.colors.underside) : appearance.color,
-      model.blades.length > 1 ? appearance.random.range(0.94, 1.06) : 1,
+      model.blades.length > 1 ? appearance.random.sampleRange(0.94, 1.06) : 1,
     );
     context.save();
     applyPlacement(context, placed);

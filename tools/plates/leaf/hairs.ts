@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { mixColors, scaleColor, type Rgb } from '../color.ts';
+import { formatColor, mixColors, scaleColor, type Rgb } from '../color.ts';
 import type { BladeRaster, LeafAppearance } from './bladeRaster.ts';
-import { formatColor, strokePolylines } from './canvasPaths.ts';
+import { strokePolylines } from './canvasPaths.ts';
 import { findNearestPoint, getDistance, getHeading, getPoseAt, mixPoints, movePoint } from './polyline.ts';
 
 const HAIR_COLOR: Rgb = [0.95, 0.95, 0.89];
@@ -32,7 +32,7 @@ function paintSurfaceHairs(
     const root = { x: random.next() * width, y: random.next() * height };
     return [
       root,
-      movePoint(root, random.jitter(indument.scatter), indument.length * pxPerUnit * random.range(0.5, 1.3)),
+      movePoint(root, random.sampleJitter(indument.scatter), indument.length * pxPerUnit * random.sampleRange(0.5, 1.3)),
     ];
   });
   const highlight = formatColor(
@@ -62,8 +62,8 @@ function paintVeinHairs(
         point,
         movePoint(
           point,
-          heading + random.jitter(1.6),
-          pxPerUnit * random.range(0.005, order === 'primary' ? 0.018 : 0.01),
+          heading + random.sampleJitter(1.6),
+          pxPerUnit * random.sampleRange(0.005, order === 'primary' ? 0.018 : 0.01),
         ),
       ];
     }),
@@ -88,10 +88,10 @@ function paintAxilTufts(
     if (getDistance(start, findNearestPoint(primaryPoints, start)) > pxPerUnit * 0.01) return [];
     const axil = mixPoints(flank, findNearestPoint(primaryPoints, flank), 0.4);
     return Array.from({ length: 130 }, () => {
-      const root = mixPoints(start, axil, random.range(0.6, 1.45));
+      const root = mixPoints(start, axil, random.sampleRange(0.6, 1.45));
       return [
         root,
-        movePoint(root, getHeading(start, axil) + random.jitter(1.7), pxPerUnit * random.range(0.005, 0.022)),
+        movePoint(root, getHeading(start, axil) + random.sampleJitter(1.7), pxPerUnit * random.sampleRange(0.005, 0.022)),
       ];
     });
   });
@@ -112,7 +112,7 @@ export function paintCilia(
     const { point, heading } = getPoseAt(outline, random.next());
     return [
       point,
-      movePoint(point, heading + Math.PI / 2 + random.jitter(0.6), pxPerUnit * random.range(0.006, 0.013)),
+      movePoint(point, heading + Math.PI / 2 + random.sampleJitter(0.6), pxPerUnit * random.sampleRange(0.006, 0.013)),
     ];
   });
   strokePolylines(context, hairs, pxPerUnit * 0.0007, formatColor(scaleColor(HAIR_COLOR, 0.68), 0.85));

@@ -28,8 +28,10 @@ export const renderLeafPlate: PlateRenderer = async ({ species, seed, sizePx }) 
     traits: shortenPetiole(getPartTraits(species.id, 'leaf')),
     variation: 1,
     random,
+    hasHairyPetiole: getPartTraits(species.id, 'twig').diagnosticHair,
   };
-  const figures = layOutFigures(selectPlateContent(specimen));
+  const content = selectPlateContent(specimen);
+  const figures = layOutFigures(content);
 
   const canvasPx = Math.round(sizePx * SUPERSAMPLING);
   const context = createCanvas(canvasPx, canvasPx).getContext('2d');
@@ -54,6 +56,7 @@ export const renderLeafPlate: PlateRenderer = async ({ species, seed, sizePx }) 
       .resize(sizePx)
       .raw()
       .toBuffer(),
+    caption: content.caption,
     pxPerMm: sizePx * figures[0]!.scale,
     insetScales: figures
       .filter(({ isInset }) => isInset)

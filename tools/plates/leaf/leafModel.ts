@@ -19,6 +19,7 @@ export interface Stalk {
   /** Relative widening at the end, where a petiole meets its twig. */
   flare: number;
   color: Rgb;
+  isHairy?: boolean;
 }
 
 /** A leaf or shoot in millimetres. A leaf's origin is the top of its petiole, and its apex is on +y. */
@@ -35,20 +36,21 @@ export function sampleRange(
   [minimum, maximum]: readonly [number, number],
   { random, variation }: Specimen,
 ): number {
-  return lerp(minimum, maximum, 0.5 + random.jitter(Math.min(0.5, 0.05 * variation ** 2)));
+  return lerp(minimum, maximum, 0.5 + random.sampleJitter(Math.min(0.5, 0.05 * variation ** 2)));
 }
 
 export function createPetiole(specimen: Specimen, widthMm: number): Stalk {
   const { traits, random, variation } = specimen;
   const lengthMm = sampleRange(traits.petiole.lengthMm, specimen);
   const turn =
-    random.pick([-1, 1]) * random.range(0.25, 0.3 + 0.2 * variation) * Math.min(1, lengthMm / widthMm / 16);
+    random.pickItem([-1, 1]) * random.sampleRange(0.25, 0.3 + 0.2 * variation) * Math.min(1, lengthMm / widthMm / 16);
   return {
     points: sampleArc({ x: 0, y: widthMm }, Math.PI, lengthMm + widthMm, turn),
     startWidthMm: widthMm,
     endWidthMm: widthMm * 1.22,
     flare: 0.55,
     color: parseHexColor(traits.petiole.color),
+    isHairy: specimen.hasHairyPetiole,
   };
 }
 

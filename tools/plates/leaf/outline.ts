@@ -99,8 +99,8 @@ export function createUnlobedOutline(
   variation: number,
   random: Random,
 ): HalfOutline {
-  const halfWidth = (traits.widthRatio / 2) * (1 + random.jitter(0.035 * variation));
-  const widestAt = traits.widestAt + random.jitter(0.02 * variation);
+  const halfWidth = (traits.widthRatio / 2) * (1 + random.sampleJitter(0.035 * variation));
+  const widestAt = traits.widestAt + random.sampleJitter(0.02 * variation);
   const base = getBaseShape(traits, isShortHalf);
   const lower = sampleQuadrant(
     adaptProfile(base.profile, traits.outline, false),

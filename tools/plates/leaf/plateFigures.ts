@@ -5,7 +5,7 @@ import { createLeaf } from './createLeaf.ts';
 import { getSilhouette, type LeafModel } from './leafModel.ts';
 import { getBounds, ORIGIN, type Point } from './polyline.ts';
 import { createScaleDetail } from './scaleShoot.ts';
-import { SECOND_FORMS } from './secondForms.ts';
+import { SECOND_FORM_DESCRIPTIONS, SECOND_FORMS } from './secondForms.ts';
 import { createShoot } from './shoot.ts';
 
 export interface PlateFigure {
@@ -26,6 +26,7 @@ export interface PlateContent {
   figures: PlateFigure[];
   /** Fraction of the later figures' area that may be hidden. */
   maxOverlap: number;
+  caption: string;
 }
 
 const WEEPING_SPECIES_IDS = ['pyrus-salicifolia', 'salix-sepulcralis'];
@@ -54,12 +55,14 @@ function selectDetailContent(main: PlateFigure, secondForm: Specimen): PlateCont
     secondForm.traits.division === 'bipinnate' ? 0.72 : 0.68 - main.traits.widthRatio * 0.48;
   const scale = (relativeHeight * getHeightMm(main.model)) / getHeightMm(model);
   const face = main.traits.underside === 'green' ? 'upper' : 'underside';
+  const leaflet = face === 'upper' ? 'one leaflet' : 'the underside of one leaflet';
   return {
     figures: [
       { ...main, heading: 0.46 },
       { ...main, model, face, scale, heading: 0.3, alignment: { x: 1, y: 0 }, isInset: true },
     ],
     maxOverlap: 0,
+    caption: main.traits.outline === 'scale' ? 'A leafy spray. Bottom right, close up: its tiny leaves.' : `One whole leaf. Bottom right: ${SECOND_FORM_DESCRIPTIONS[secondForm.speciesId] ?? leaflet}.`,
   };
 }
 
@@ -80,10 +83,12 @@ function selectShootContent(main: PlateFigure, underside: PlateFigure, secondFor
     isInset: true,
   };
   const leaf = { ...main, heading: -0.04, alignment: { x: 0, y: 0.4 } };
-  if (isRosette || traits.widthRatio > 0.28) return { figures: [leaf, shoot], maxOverlap: 0 };
+  const shootCaption = `Right: ${SECOND_FORM_DESCRIPTIONS[secondForm.speciesId] ?? 'how the leaves grow on the shoot'}.`;
+  if (isRosette || traits.widthRatio > 0.28) return { figures: [leaf, shoot], maxOverlap: 0, caption: `Left: one leaf. ${shootCaption}` };
   return {
     figures: [leaf, { ...underside, heading: 0.04, scale: 0.86, alignment: { x: 0.29, y: 0.1 } }, shoot],
     maxOverlap: 0.01,
+    caption: `Left: the upper side of a leaf. Middle: the underside. ${shootCaption}`,
   };
 }
 
@@ -101,10 +106,11 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
   if (traits.division === 'pinnate' || traits.outline === 'scale')
     return selectDetailContent(main, secondForm);
   const needsShoot = traits.widthRatio <= 0.3 || traits.lengthMm[1] < 30;
-  if (!needsShoot && !hasDiagnosticUnderside(traits)) {
+  if (!needsShoot && !hasDiagnosticUnderside(traits) && !(speciesId in SECOND_FORMS)) {
     return {
       figures: [{ ...main, heading: traits.widthRatio < 0.5 && !traits.leaflets ? 0.66 : 0.42 }],
       maxOverlap: 0,
+      caption: 'The upper side of one leaf.',
     };
   }
 
@@ -117,7 +123,9 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
   };
   if (needsShoot) return selectShootContent(main, underside, secondForm);
   const figures = [{ ...main, heading: traits.widthRatio > 0.8 ? 0.08 : -0.1 }, underside];
+  let caption = 'Left: the upper side of a leaf. Bottom right: the underside.';
   if (speciesId in SECOND_FORMS) {
+    caption += ` Top right: ${SECOND_FORM_DESCRIPTIONS[speciesId]}.`;
     figures.push({
       ...main,
       model: createLeaf(secondForm),
@@ -127,5 +135,5 @@ export function selectPlateContent(specimen: Specimen): PlateContent {
       alignment: { x: 0.8, y: 1 },
     });
   }
-  return { figures, maxOverlap: traits.lobes || traits.leaflets || figures.length > 2 ? 0.16 : 0.3 };
+  return { figures, caption, maxOverlap: traits.lobes || traits.leaflets || figures.length > 2 ? 0.16 : 0.3 };
 }

@@ -1,4 +1,4 @@
-import { clamp, lerp } from '../interpolation.ts';
+import { evaluateBezier, clamp, lerp } from '../interpolation.ts';
 
 export interface Point {
   x: number;
@@ -76,14 +76,11 @@ export function sampleCurve(segmentCount: number, getPoint: (fraction: number) =
   return Array.from({ length: segmentCount + 1 }, (_, index) => getPoint(index / segmentCount));
 }
 
-export function sampleBezier(start: Point, first: Point, second: Point, end: Point): Point[] {
+export function sampleBezier(...controlPoints: Point[]): Point[] {
+  const coordinates = controlPoints.map(({ x, y }) => [x, y] as const);
   return sampleCurve(24, (fraction) => {
-    const middle = mixPoints(first, second, fraction);
-    return mixPoints(
-      mixPoints(mixPoints(start, first, fraction), middle, fraction),
-      mixPoints(middle, mixPoints(second, end, fraction), fraction),
-      fraction,
-    );
+    const [x, y] = evaluateBezier(coordinates, fraction);
+    return { x, y };
   });
 }
 

@@ -67,13 +67,13 @@ function traceVeinlet(
   start: Point,
   heading: number,
   segmentLength: number,
-  wander: number,
+  tortuosity: number,
   random: Random,
 ): Point[] {
   const points = [start];
-  const drift = random.jitter(wander * 0.25);
+  const drift = random.sampleJitter(tortuosity * 0.25);
   for (let index = 0; index < 14; index++) {
-    const segmentHeading = heading + drift * index + random.jitter(wander);
+    const segmentHeading = heading + drift * index + random.sampleJitter(tortuosity);
     const length = castRay(grid, points[index]!, segmentHeading, segmentLength, ANY_ORDER);
     points.push(movePoint(points[index]!, segmentHeading, length < segmentLength ? length + 0.7 : length));
     if (length < segmentLength) break;
@@ -96,7 +96,7 @@ export function createReticulum(request: ReticulumRequest): Point[][][] {
     spacing *= 0.46
   ) {
     const isPercurrent = request.isPercurrent && levels.length === 0;
-    const wander = isPercurrent ? 0.36 : 0.62;
+    const tortuosity = isPercurrent ? 0.36 : 0.62;
     const segmentLength = Math.ceil(spacing * 0.28);
     const veinlets: Point[][] = [];
     const attemptCount = (9 * width * height) / spacing ** 2;
@@ -112,8 +112,8 @@ export function createReticulum(request: ReticulumRequest): Point[][][] {
         isPercurrent && random.next() < 0.8 ? MAJOR_ORDER : ANY_ORDER,
       );
       const points = [
-        ...traceVeinlet(grid, point, heading, segmentLength, wander, random).reverse(),
-        ...traceVeinlet(grid, point, heading + Math.PI, segmentLength, wander, random).slice(1),
+        ...traceVeinlet(grid, point, heading, segmentLength, tortuosity, random).reverse(),
+        ...traceVeinlet(grid, point, heading + Math.PI, segmentLength, tortuosity, random).slice(1),
       ];
       plotPolyline(grid.orders, grid, points, MAJOR_ORDER + 1);
       veinlets.push(points);

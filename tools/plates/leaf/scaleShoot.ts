@@ -10,11 +10,11 @@ const SHOOT_LENGTH_MM = 80;
 function createBranchlet({ traits, random }: Specimen, axis: Point[], lengthMm: number): Stalk[] {
   const scaleLengthMm = getMidpoint(traits.lengthMm);
   const scaleCount = Math.ceil(lengthMm / (scaleLengthMm * 0.36));
-  const color = scaleColor(parseHexColor(traits.colors.upper), random.range(0.85, 1.12));
+  const color = scaleColor(parseHexColor(traits.colors.upper), random.sampleRange(0.85, 1.12));
   return Array.from({ length: scaleCount }, (_, index) => {
     const fraction = 1 - (index + 1) / scaleCount;
     const { point, heading } = getPoseAt(axis, fraction);
-    const tip = movePoint(point, heading + (index % 2 ? 1 : -1) * random.range(0.1, 0.28), scaleLengthMm);
+    const tip = movePoint(point, heading + (index % 2 ? 1 : -1) * random.sampleRange(0.1, 0.28), scaleLengthMm);
     return {
       points: [tip, point],
       startWidthMm: 0.08,
@@ -28,28 +28,28 @@ function createBranchlet({ traits, random }: Specimen, axis: Point[], lengthMm: 
 /** Tamarisk leaves are too small to draw singly, so its "leaf" is a feathery shoot. */
 export function createScaleShoot(specimen: Specimen): LeafModel {
   const { traits, random } = specimen;
-  const stem = sampleArc(ORIGIN, 0, SHOOT_LENGTH_MM, random.jitter(0.4));
+  const stem = sampleArc(ORIGIN, 0, SHOOT_LENGTH_MM, random.sampleJitter(0.4));
   const branchCount = 15;
   const stalks = Array.from({ length: branchCount }, (_, index) => {
     const fraction = index / (branchCount - 1);
     const side = index % 2 ? 1 : -1;
     const { point, heading } = getPoseAt(stem, lerp(0.14, 1, fraction));
-    const lengthMm = lerp(54, 24, fraction) * random.range(0.75, 1.2);
+    const lengthMm = lerp(54, 24, fraction) * random.sampleRange(0.75, 1.2);
     const axis = sampleArc(
       point,
       heading + side * lerp(0.6, 0.05, fraction ** 3),
       lengthMm,
-      side * random.range(-0.15, 0.45),
+      side * random.sampleRange(-0.15, 0.45),
     );
     const branchletCount = Math.round(lengthMm / 4.5);
     const branchlets = Array.from({ length: branchletCount }, (_, branchletIndex) => {
       const position = lerp(0.2, 0.85, branchletIndex / branchletCount);
       const pose = getPoseAt(axis, position);
-      const branchletMm = lerp(17, 6, position) * random.range(0.7, 1.2);
+      const branchletMm = lerp(17, 6, position) * random.sampleRange(0.7, 1.2);
       const branchletHeading = pose.heading + (branchletIndex % 2 ? 0.4 : -0.4);
       return createBranchlet(
         specimen,
-        sampleArc(pose.point, branchletHeading, branchletMm, random.jitter(0.4)),
+        sampleArc(pose.point, branchletHeading, branchletMm, random.sampleJitter(0.4)),
         branchletMm,
       );
     });

@@ -28,6 +28,11 @@ export const SECOND_FORMS: Record<string, Partial<LeafTraits> | undefined> = {
     lengthMm: [60, 90],
     leaflets: { count: [14, 20], lengthMm: [12, 20], stalkMm: 0, angleDegrees: 66, terminal: 'absent' },
   },
+  // The purple-leaved cultivars of streets and gardens.
+  'prunus-cerasifera': {
+    petiole: { lengthMm: [7, 14], color: '#7a2c3a', flattened: false, glands: false, stipules: false, milkySap: false },
+    colors: { upper: '#532637', underside: '#7c4052' },
+  },
   // Young trees and low shoots.
   'quercus-ilex': {
     outline: 'ovate',
@@ -39,4 +44,12 @@ export const SECOND_FORMS: Record<string, Partial<LeafTraits> | undefined> = {
     teeth: { countPerSide: 7, depthMm: 2.4, bristleTipped: true },
     veins: { pairCount: 7, angleDegrees: 48, basalPairCount: 0 },
   },
+};
+
+/** Completes a plate's caption, for each species in `SECOND_FORMS`. */
+export const SECOND_FORM_DESCRIPTIONS: Record<string, string | undefined> = {
+  'eucalyptus-gunnii': 'a shoot with the round leaves of a young tree',
+  'gleditsia-triacanthos': 'a twice-divided leaf from a strong shoot',
+  'prunus-cerasifera': 'a leaf of the purple form planted in streets',
+  'quercus-ilex': 'a spiny leaf from a young tree or low shoot',
 };

@@ -28,7 +28,7 @@ function arrangeRosette({ traits, random }: Specimen): ShootArrangement {
     },
     placements: Array.from({ length: ROSETTE_LEAF_COUNT }, (_, index) => ({
       origin: getPoseAt(points, 0.4 * Math.abs(((index * GOLDEN_RATIO) % 1) - 0.5)).point,
-      heading: lerp(-2.6, 2.6, (index * GOLDEN_RATIO) % 1) + random.jitter(0.06),
+      heading: lerp(-2.6, 2.6, (index * GOLDEN_RATIO) % 1) + random.sampleJitter(0.06),
       // The later leaves point towards the viewer and are foreshortened.
       scale: lerp(1.05, 0.62, (index / ROSETTE_LEAF_COUNT) ** 2),
     })),
@@ -43,7 +43,7 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
   const leafLengthMm = getMidpoint(traits.lengthMm);
   const stemLengthMm =
     leafLengthMm * leafCount * (traits.leaflets ? 0.12 : 0.13 + 0.3 * Math.min(1, traits.widthRatio));
-  const axis = sampleArc(ORIGIN, 0, stemLengthMm, random.jitter(0.3));
+  const axis = sampleArc(ORIGIN, 0, stemLengthMm, random.sampleJitter(0.3));
   const placements = Array.from({ length: nodeCount * leavesPerNode }, (_, index) => {
     const fraction = Math.floor(index / leavesPerNode) / (nodeCount - 1);
     const { point, heading } = getPoseAt(axis, lerp(0.2, 1, fraction));
@@ -51,8 +51,8 @@ export function arrangeShoot(specimen: Specimen, leafCount: number): ShootArrang
       Math.min(1.45, 0.42 + traits.widthRatio) * lerp(1, 0.2 + 0.12 * leavesPerNode, fraction ** 4);
     return {
       origin: point,
-      heading: heading + (index % 2 ? spread : -spread) + random.jitter(0.14 * variation),
-      scale: (1 - 0.9 * (fraction - 0.45) ** 2) * random.range(0.92, 1.05),
+      heading: heading + (index % 2 ? spread : -spread) + random.sampleJitter(0.14 * variation),
+      scale: (1 - 0.9 * (fraction - 0.45) ** 2) * random.sampleRange(0.92, 1.05),
     };
   });
   const widthMm = 0.9 + leafLengthMm * 0.016;

@@ -1,13 +1,15 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { mixColors, scaleColor, type Rgb } from '../color.ts';
+import { formatColor, mixColors, scaleColor, type Rgb } from '../color.ts';
 import { clamp, lerp, smoothstep } from '../interpolation.ts';
-import { createRibbon, formatColor, getLocalView, tracePolylines } from './canvasPaths.ts';
+import { createRandom } from '../random.ts';
+import { createRibbon, getLocalView, strokePolylines, tracePolylines } from './canvasPaths.ts';
 import type { LeafModel, Stalk } from './leafModel.ts';
-import { getDistance, getPoseAt } from './polyline.ts';
+import { getDistance, getPoseAt, movePoint } from './polyline.ts';
 
 const STALK_HIGHLIGHT_COLOR: Rgb = [0.96, 0.96, 0.8];
 const CHLOROPHYLL_COLOR: Rgb = [0.6, 0.7, 0.32];
 const SCAR_COLOR: Rgb = [0.42, 0.33, 0.18];
+const HAIR_COLOR: Rgb = [0.9, 0.89, 0.8];
 
 /** Shades a stalk as a cylinder, with narrower and lighter ribbons towards the light. */
 export function drawStalk(
@@ -51,6 +53,21 @@ export function drawStalk(
     tracePolylines(context, [ribbon]);
     context.fillStyle = gradient;
     context.fill();
+  }
+}
+
+/** Dark hairs show against the paper, and pale ones against the stalk. */
+export function drawStalkHairs(context: SKRSContext2D, { points, endWidthMm }: Stalk): void {
+  const lengthMm = getDistance(points[0]!, points.at(-1)!);
+  const random = createRandom('stalk hairs', lengthMm);
+  for (const [tone, rootOffset] of [[0.62, 0.42], [1, 0.1]] as const) {
+    const hairs = Array.from({ length: (16 * lengthMm) / endWidthMm }, () => {
+      const { point, heading } = getPoseAt(points, random.next());
+      const outward = heading + (random.pickItem([-1, 1]) * Math.PI) / 2;
+      const root = movePoint(point, outward, endWidthMm * rootOffset);
+      return [root, movePoint(root, outward + random.sampleJitter(0.6), endWidthMm * random.sampleRange(0.3, 0.85))];
+    });
+    strokePolylines(context, hairs, endWidthMm * 0.055, formatColor(scaleColor(HAIR_COLOR, tone), 0.85));
   }
 }
 

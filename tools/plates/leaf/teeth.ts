@@ -28,7 +28,7 @@ function subdivideAnchors(anchors: number[], spacing: number, random: Random): n
     const start = anchors[index]!;
     const count = Math.max(1, Math.round((end - start) / spacing));
     return Array.from({ length: count }, (_, step) =>
-      Math.round(lerp(start, end, (step + (step > 0 ? random.jitter(0.17) : 0)) / count)),
+      Math.round(lerp(start, end, (step + (step > 0 ? random.sampleJitter(0.17) : 0)) / count)),
     );
   });
   return [...tips, anchors.at(-1)!];
@@ -44,7 +44,7 @@ function getToothProfile(
   const profile = new Float32Array(directions.length);
   tips.slice(1).forEach((end, tipIndex) => {
     const start = tips[tipIndex]!;
-    const depth = random.range(0.68, 1.22);
+    const depth = random.sampleRange(0.68, 1.22);
     const isForward = directions[(start + end) >> 1]! > 0;
     for (let index = start; index < end; index++) {
       const phase = (index - start) / (end - start);

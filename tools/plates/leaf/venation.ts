@@ -41,7 +41,7 @@ function addGrownVein(
     (traits.venation === 'palmate' && traits.otherForms.venation?.includes('straight'));
   const { points, reachesMargin } = growVein(venation, {
     curvature:
-      ((SECONDARY_TURNS[traits.venation] ?? 0.22) + random.jitter(0.035)) /
+      ((SECONDARY_TURNS[traits.venation] ?? 0.22) + random.sampleJitter(0.035)) /
       Math.min(0.45, traits.widthRatio / 2),
     isLooped: !endsInTeeth,
     maxLength: 1.1,
@@ -93,14 +93,14 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
   const first = basalPairCount > 1 ? 0.2 : basalPairCount > 0 ? 0.8 / pairCount : 0.025;
   const last = traits.venation === 'arcuate' ? 0.52 : isStraight ? 0.92 - 0.3 / pairCount : 0.9;
   const spacing = (last - first) / count;
-  const phase = random.range(0, 0.4);
+  const phase = random.sampleRange(0, 0.4);
   const hasWideBase = basalPairCount === 0 && !['attenuate', 'cuneate', 'obtuse'].includes(traits.base);
   for (let index = count - 1; index >= 0; index--) {
     const fraction =
       first +
       spacing *
         count *
-        ((index + phase + random.range(0, isStraight ? 0.2 : 0.45)) / count) **
+        ((index + phase + random.sampleRange(0, isStraight ? 0.2 : 0.45)) / count) **
           (basalPairCount > 0 ? 0.88 : 1.02);
     const { point, heading } = getPoseAt(parent.points, fraction);
     const isOccupied = lobeVeins.some(
@@ -113,7 +113,7 @@ function addSecondaries(venation: Venation, parent: Vein, side: number, lobeVein
       angleDegrees +
       lerp(11, -13, fraction) +
       (hasWideBase ? 26 * Math.exp(-fraction * 8) : 0) +
-      random.jitter(isStraight ? 1.4 : 4);
+      random.sampleJitter(isStraight ? 1.4 : 4);
     const start = { parent, point, heading: heading + side * degrees * RADIANS_PER_DEGREE, turnSign: -side };
     if (lobeVeins.length > 0) {
       addGrownVein(
@@ -142,7 +142,7 @@ function addOuterBranches(
   const spacing = (parent.isFading ? 0.14 : 0.105) / (parent.points.length * venation.stepLength);
   const lastFraction = venation.traits.venation === 'straight' ? 0.78 : 0.64;
   for (let fraction = lastFraction; fraction > firstFraction; fraction -= spacing) {
-    const { point, heading } = getPoseAt(parent.points, fraction + venation.random.jitter(0.02));
+    const { point, heading } = getPoseAt(parent.points, fraction + venation.random.sampleJitter(0.02));
     const start = { parent, point, heading: heading + lerp(1.1, 0.5, fraction), turnSign: -1 };
     const maxLength = parent.isFading ? getClearLength(venation, point) * 1.7 : 1;
     addGrownVein(venation, { ...start, maxLength }, parent.width * lerp(0.58, 0.34, fraction), order);
@@ -173,7 +173,7 @@ function addBasalVeins(venation: Venation, midrib: Vein): void {
   const isCordate = venation.traits.base === 'cordate';
   const firstDegrees = angleDegrees + (basalPairCount > 1 ? 20 - basalPairCount * 6 : isCordate ? 20 : 14);
   const basalVeins = Array.from({ length: basalPairCount }, (_, index) => {
-    const heading = (firstDegrees + index * 41 + venation.random.jitter(3)) * RADIANS_PER_DEGREE;
+    const heading = (firstDegrees + index * 41 + venation.random.sampleJitter(3)) * RADIANS_PER_DEGREE;
     const start = { parent: midrib, point: { x: 0, y: 0.018 }, heading, turnSign: -1 };
     return addGrownVein(venation, start, midrib.width * (0.74 - index * 0.13), 'secondary');
   });

@@ -16,7 +16,7 @@ export interface BladeCurvature {
   twist?: number;
   /** Offset of the tip along x, as a fraction of the length. */
   sweep?: number;
-  ruffle?: { amplitudeMm: number; waveCount: number; phase?: number };
+  undulation?: { amplitudeMm: number; waveCount: number; phase?: number };
   segments?: readonly [number, number];
 }
 
@@ -26,7 +26,7 @@ interface BladeOptions extends BladeCurvature {
   /** Relative width 0..1 from base to tip: a function of v or evenly spaced values. Default elliptic. */
   outline?: readonly number[] | ((v: number) => number);
   /** Displacement in mm toward the upper face. */
-  displace?: (u: number, v: number) => number;
+  getDisplacement?: (u: number, v: number) => number;
   material: Material;
 }
 
@@ -44,7 +44,7 @@ export function createOutline(
 
 /** Adds a thin two-sided blade along +y. Returns its surface function, for attaching hairs or other parts. */
 export function addBlade(scene: Scene, options: BladeOptions): (u: number, v: number) => Vec3 {
-  const { lengthMm, widthMm, bend = 0, fold = 0, cup = 0, twist = 0, sweep = 0, ruffle, displace } = options;
+  const { lengthMm, widthMm, bend = 0, fold = 0, cup = 0, twist = 0, sweep = 0, undulation, getDisplacement } = options;
   const { outline = createOutline(0.5, 0.5, 0.5), segments = [8, 32], material } = options;
   const getWidth = typeof outline === 'function' ? outline : createSpline(outline);
   const getPitch = (v: number): number => toRadians(typeof bend === 'number' ? bend * v : bend(v));
@@ -57,27 +57,27 @@ export function addBlade(scene: Scene, options: BladeOptions): (u: number, v: nu
     const x = sweep * lengthMm * ((step + 1) / stepCount) ** 2;
     midribPoints.push([x, y + Math.cos(pitch) * stepMm, z + Math.sin(pitch) * stepMm]);
   }
-  const midrib = createCurve(midribPoints);
-  const point = (u: number, v: number): Vec3 => {
+  const getMidribPoint = createCurve(midribPoints);
+  const getPoint = (u: number, v: number): Vec3 => {
     const side = u * 2 - 1;
     const distance = (side * Math.max(0, getWidth(v)) * widthMm) / 2;
     const halfArc = toRadians(cup * Math.abs(side)) / 2;
     const chord = halfArc === 0 ? distance : (distance * Math.sin(halfArc)) / halfArc;
     const across = chord * Math.cos(toRadians(fold) + halfArc);
-    let lift = Math.abs(chord) * Math.sin(toRadians(fold) + halfArc) + (displace?.(u, v) ?? 0);
-    if (ruffle) {
-      const phase = v * ruffle.waveCount * TAU + (ruffle.phase ?? 0) + Math.sign(side);
-      lift += ruffle.amplitudeMm * ((2 * distance) / widthMm) ** 2 * Math.sin(phase);
+    let lift = Math.abs(chord) * Math.sin(toRadians(fold) + halfArc) + (getDisplacement?.(u, v) ?? 0);
+    if (undulation) {
+      const phase = v * undulation.waveCount * TAU + (undulation.phase ?? 0) + Math.sign(side);
+      lift += undulation.amplitudeMm * ((2 * distance) / widthMm) ** 2 * Math.sin(phase);
     }
     const roll = toRadians(twist * v);
     const x = across * Math.cos(roll) + lift * Math.sin(roll);
     const height = lift * Math.cos(roll) - across * Math.sin(roll);
-    const center = midrib(v);
+    const center = getMidribPoint(v);
     const pitch = getPitch(v);
     return [center[0] + x, center[1] - height * Math.sin(pitch), center[2] + height * Math.cos(pitch)];
   };
-  scene.addSurface({ point, segments, material });
-  return point;
+  scene.addSurface({ getPoint, segments, material });
+  return getPoint;
 }
 
 /** Straight (not premultiplied) RGBA, top row first. */
@@ -111,7 +111,7 @@ export function createTextureMaterial(texture: Texture, backTexture = texture): 
   const { pixels, width, height } = texture;
   return {
     color: ({ u, v, isBack }) => sampleTexture(isBack ? backTexture : texture, u, v),
-    mask: (u, v) =>
+    isCovered: (u, v) =>
       pixels[((((1 - v) * (height - 0.01)) | 0) * width + ((u * (width - 0.01)) | 0)) * 4 + 3]! > 110,
     translucency: 0.35,
     gloss: 0.15,

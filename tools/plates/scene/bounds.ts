@@ -24,7 +24,7 @@ export function measureBounds(scene: Scene): Bounds {
   const point = { x: 0, y: 0, z: 0 };
   for (const mesh of scene.meshes) {
     const { positions, material } = mesh;
-    if (!material.mask) {
+    if (!material.isCovered) {
       for (let offset = 0; offset < positions.length; offset += 3) {
         includePoint(positions[offset]!, positions[offset + 1]!, positions[offset + 2]!);
       }
@@ -34,7 +34,7 @@ export function measureBounds(scene: Scene): Bounds {
     const rowCount = mesh.rowCount * MASK_SAMPLES_PER_QUAD;
     for (let row = 0; row <= rowCount; row++) {
       for (let column = 0; column <= columnCount; column++) {
-        if (!material.mask(column / columnCount, row / rowCount)) continue;
+        if (!material.isCovered(column / columnCount, row / rowCount)) continue;
         sampleAttribute(mesh, positions, column / columnCount, row / rowCount, point);
         includePoint(point.x, point.y, point.z);
       }

@@ -1,3 +1,4 @@
+import { evaluateBezier } from '../interpolation.ts';
 import { addScaled, normalize, subtract, type Vec3 } from './vector.ts';
 
 /** Position for t in 0..1. */
@@ -25,6 +26,10 @@ export function createCurve(points: readonly Vec3[]): Curve {
   return (t) => [getX(t), getY(t), getZ(t)];
 }
 
+export function createBezier(...controlPoints: Vec3[]): Curve {
+  return (t) => evaluateBezier(controlPoints, t);
+}
+
 /** A stalk of `lengthMm` that leaves `start` along `direction` and turns toward `pull` (length 1 is moderate). */
 export function createArc(start: Vec3, direction: Vec3, lengthMm: number, pull: Vec3): Curve {
   const stepCount = 10;
@@ -37,5 +42,5 @@ export function createArc(start: Vec3, direction: Vec3, lengthMm: number, pull: 
   return createCurve(points);
 }
 
-export const getTangent = (curve: Curve, t: number): Vec3 =>
-  normalize(subtract(curve(Math.min(1, t + 1e-3)), curve(Math.max(0, t - 1e-3))));
+export const getTangent = (getCurvePoint: Curve, t: number): Vec3 =>
+  normalize(subtract(getCurvePoint(Math.min(1, t + 1e-3)), getCurvePoint(Math.max(0, t - 1e-3))));

@@ -37,51 +37,51 @@ export interface FigureOptions {
  * Builds a separate figure (a section, a second view) and moves it into the free space of `scene` where it
  * enlarges the square frame least. Returns the translation applied.
  */
-export function addFigure(scene: Scene, build: (figure: Scene) => void, options: FigureOptions = {}): Vec3 {
+export function addFigure(scene: Scene, buildFigure: (figure: Scene) => void, options: FigureOptions = {}): Vec3 {
   const figure = new Scene();
-  build(figure);
+  buildFigure(figure);
   const offset: Vec3 = scene.meshes.length === 0 ? [0, 0, 0] : findFreeOffset(scene, figure, options);
   scene.mergeScene(figure, offset);
   return offset;
 }
 
 function findFreeOffset(scene: Scene, figure: Scene, { side = [1, -1], gap = 0.05 }: FigureOptions): Vec3 {
-  const host = measureBounds(scene);
-  const guest = measureBounds(figure);
-  const sizesMm = [host, guest].flatMap(({ min, max }) => [max[0] - min[0], max[1] - min[1]]);
+  const sceneBounds = measureBounds(scene);
+  const figureBounds = measureBounds(figure);
+  const sizesMm = [sceneBounds, figureBounds].flatMap(({ min, max }) => [max[0] - min[0], max[1] - min[1]]);
   const cellMm = Math.max(...sizesMm) / GRID_SIZE;
-  const [hostWidth = 0, hostHeight = 0, guestWidth = 0, guestHeight = 0] = sizesMm.map(
+  const [sceneWidth = 0, sceneHeight = 0, figureWidth = 0, figureHeight = 0] = sizesMm.map(
     (size) => size / cellMm,
   );
   const clearance = Math.round(gap * GRID_SIZE);
   const padding = GRID_SIZE + clearance + 2;
   const stride = padding * 3;
   const blocked = new Uint8Array(stride * stride);
-  for (const [column, row] of getOccupiedCells(scene, host, cellMm)) {
+  for (const [column, row] of getOccupiedCells(scene, sceneBounds, cellMm)) {
     for (let dy = -clearance; dy <= clearance; dy++) {
       const reach = Math.round(Math.sqrt(clearance ** 2 - dy ** 2));
       const center = (row + dy + padding) * stride + column + padding;
       blocked.fill(1, center - reach, center + reach + 1);
     }
   }
-  const guestOffsets = getOccupiedCells(figure, guest, cellMm).map(([column, row]) => row * stride + column);
+  const figureOffsets = getOccupiedCells(figure, figureBounds, cellMm).map(([column, row]) => row * stride + column);
   let best = { cost: Infinity, column: 0, row: 0 };
   for (let row = -padding; row <= padding; row++) {
     for (let column = -padding; column <= padding; column++) {
-      const width = Math.max(hostWidth, column + guestWidth) - Math.min(0, column);
-      const height = Math.max(hostHeight, row + guestHeight) - Math.min(0, row);
-      const dx = column + guestWidth / 2 - hostWidth / 2 - side[0] * GRID_SIZE * 0.4;
-      const dy = row + guestHeight / 2 - hostHeight / 2 + side[1] * GRID_SIZE * 0.4;
+      const width = Math.max(sceneWidth, column + figureWidth) - Math.min(0, column);
+      const height = Math.max(sceneHeight, row + figureHeight) - Math.min(0, row);
+      const dx = column + figureWidth / 2 - sceneWidth / 2 - side[0] * GRID_SIZE * 0.4;
+      const dy = row + figureHeight / 2 - sceneHeight / 2 + side[1] * GRID_SIZE * 0.4;
       const cost = Math.max(width, height) + 0.12 * Math.sqrt(dx * dx + dy * dy);
       const origin = (row + padding) * stride + column + padding;
-      if (cost < best.cost && !guestOffsets.some((offset) => blocked[origin + offset]))
+      if (cost < best.cost && !figureOffsets.some((offset) => blocked[origin + offset]))
         best = { cost, column, row };
     }
   }
   return [
-    host.min[0] + best.column * cellMm - guest.min[0],
-    host.max[1] - best.row * cellMm - guest.max[1],
-    host.max[2] - guest.max[2],
+    sceneBounds.min[0] + best.column * cellMm - figureBounds.min[0],
+    sceneBounds.max[1] - best.row * cellMm - figureBounds.max[1],
+    sceneBounds.max[2] - figureBounds.max[2],
   ];
 }
 

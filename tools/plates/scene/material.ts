@@ -20,9 +20,9 @@ export interface SurfacePoint {
 export interface Material {
   color: Rgb | ((point: SurfacePoint) => Rgb);
   /** Relief height in mm, which perturbs the shading normal only. */
-  bump?: (point: SurfacePoint) => number;
+  getBump?: (point: SurfacePoint) => number;
   /** Returns false where the surface is cut away. Runs for every sample, so it must be cheap. */
-  mask?: (u: number, v: number) => boolean;
+  isCovered?: (u: number, v: number) => boolean;
   /** 0 matt, 0.3 satin, 0.6 waxy, 1 a cherry's window highlight. Default 0.1. */
   gloss?: number | ((point: SurfacePoint) => number);
   /** Patchy blue-grey wax, as on a sloe. */

@@ -4,7 +4,7 @@ import type { Vec3 } from './vector.ts';
 
 export interface SurfaceOptions {
   /** Position for u and v in 0..1. Seen from the front face, u runs right and v runs up. */
-  point: (u: number, v: number) => Vec3;
+  getPoint: (u: number, v: number) => Vec3;
   /** Quad counts along u and v. */
   segments: readonly [number, number];
   /** True when u = 0 and u = 1 coincide, so that normals are continuous across the seam. */
@@ -74,7 +74,7 @@ export function createMesh(options: SurfaceOptions, transform: Transform): Mesh 
   };
   for (let row = 0, offset = 0; row <= rowCount; row++) {
     for (let column = 0; column <= columnCount; column++, offset += 3) {
-      const local = options.point(column / columnCount, row / rowCount);
+      const local = options.getPoint(column / columnCount, row / rowCount);
       const world = transformPoint(transform, local);
       if (!Number.isFinite(world[0] + world[1] + world[2])) {
         throw new RangeError(`point(${column / columnCount}, ${row / rowCount}) or its pose is not finite`);

@@ -48,7 +48,7 @@ function rasterizeTriangle(
   const surfaceId = area < 0 !== mesh.isMirrored ? meshId : -meshId;
   const { width, depths, surfaceIds, coordinates } = buffer;
   const hasAttributes = surfaceIds.length > 0;
-  const { mask } = mesh.material;
+  const { isCovered } = mesh.material;
   const az = vertices[a + 2]!;
   const au = vertices[a + 3]!;
   const av = vertices[a + 4]!;
@@ -81,7 +81,7 @@ function rasterizeTriangle(
       if (depth <= depths[index]!) continue;
       const u = Math.min(1, Math.abs(au + bu * weightB + cu * weightC));
       const v = Math.min(1, Math.abs(av + bv * weightB + cv * weightC));
-      if (mask && !mask(u, v)) continue;
+      if (isCovered && !isCovered(u, v)) continue;
       depths[index] = depth;
       if (!hasAttributes) continue;
       surfaceIds[index] = surfaceId;

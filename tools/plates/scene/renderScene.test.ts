@@ -85,7 +85,7 @@ describe('renderScene', () => {
 describe('layout', () => {
   it('excludes masked parts from the bounds', () => {
     const scene = new Scene();
-    addBlade(scene, { ...SQUARE, material: { ...RED, mask: (_u, v) => v <= 0.5 } });
+    addBlade(scene, { ...SQUARE, material: { ...RED, isCovered: (_u, v) => v <= 0.5 } });
     expect(measureBounds(scene).max[1]).toBeCloseTo(10);
   });
 

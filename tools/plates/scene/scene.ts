@@ -19,10 +19,10 @@ export class Scene {
   private transform = IDENTITY;
 
   /** Runs `build` with `pose` applied to everything that it adds. Calls nest. */
-  addGroup<Result>(pose: Pose, build: () => Result): Result {
+  addGroup<Result>(pose: Pose, buildFigure: () => Result): Result {
     const parent = this.transform;
     this.transform = applyPose(parent, pose);
-    const result = build();
+    const result = buildFigure();
     this.transform = parent;
     return result;
   }

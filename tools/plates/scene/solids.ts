@@ -6,7 +6,7 @@ import { addScaled, cross, dot, normalize, TAU, type Vec3 } from './vector.ts';
 interface SolidOptions {
   material: Material;
   /** Outward displacement in mm; unlike `material.bump` it changes the silhouette. */
-  displace?: (u: number, v: number) => number;
+  getDisplacement?: (u: number, v: number) => number;
   /** Quad counts around and along. */
   segments?: readonly [number, number];
 }
@@ -19,24 +19,24 @@ interface LatheOptions extends SolidOptions {
 }
 
 /** Adds a surface of revolution about the y axis. */
-export function addLathe(scene: Scene, { profile, displace, segments, material }: LatheOptions): void {
-  const curve: Curve =
+export function addLathe(scene: Scene, { profile, getDisplacement, segments, material }: LatheOptions): void {
+  const getCurvePoint: Curve =
     typeof profile === 'function'
       ? (v) => [...profile(v), 0]
       : createCurve(profile.map((point) => [...point, 0]));
-  let center = curve(0);
+  let center = getCurvePoint(0);
   let tangent: Vec3 = [0, 1, 0];
   scene.addSurface({
     segments: segments ?? [32, 24],
     isClosed: true,
     material,
-    point: (u, v) => {
+    getPoint: (u, v) => {
       // createMesh visits vertices row by row, so each row's frame is computed once, at u = 0.
       if (u === 0) {
-        center = curve(v);
-        if (displace) tangent = getTangent(curve, v);
+        center = getCurvePoint(v);
+        if (getDisplacement) tangent = getTangent(getCurvePoint, v);
       }
-      const offset = displace?.(u % 1, v) ?? 0;
+      const offset = getDisplacement?.(u % 1, v) ?? 0;
       const radius = Math.max(0, center[0] + tangent[1] * offset);
       return [-radius * Math.sin(u * TAU), center[1] - tangent[0] * offset, -radius * Math.cos(u * TAU)];
     },
@@ -49,14 +49,14 @@ interface EllipsoidOptions extends SolidOptions {
 }
 
 export function addEllipsoid(scene: Scene, options: EllipsoidOptions): void {
-  const { center = [0, 0, 0], radius, displace, segments = [20, 14], material } = options;
+  const { center = [0, 0, 0], radius, getDisplacement, segments = [20, 14], material } = options;
   const radii: Vec3 = typeof radius === 'number' ? [radius, radius, radius] : radius;
   scene.addSurface({
     segments,
     isClosed: true,
     material,
-    point: (u, v) => {
-      const offset = displace?.(u % 1, v) ?? 0;
+    getPoint: (u, v) => {
+      const offset = getDisplacement?.(u % 1, v) ?? 0;
       const ring = Math.sin(v * Math.PI);
       return [
         center[0] - (radii[0] + offset) * ring * Math.sin(u * TAU),
@@ -78,24 +78,24 @@ interface TubeOptions extends SolidOptions {
 }
 
 export function addTube(scene: Scene, options: TubeOptions): void {
-  const { path, radius, displace, depthRatio = 1, segments = [10, 16], material, endMaterial } = options;
-  const curve = typeof path === 'function' ? path : createCurve(path);
+  const { path, radius, getDisplacement, depthRatio = 1, segments = [10, 16], material, endMaterial } = options;
+  const getCurvePoint = typeof path === 'function' ? path : createCurve(path);
   const rowCount = Math.ceil(segments[1]);
-  let front: Vec3 = Math.abs(getTangent(curve, 0)[2]) > 0.999 ? [0, 1, 0] : [0, 0, 1];
+  let front: Vec3 = Math.abs(getTangent(getCurvePoint, 0)[2]) > 0.999 ? [0, 1, 0] : [0, 0, 1];
   const frames = Array.from({ length: rowCount + 1 }, (_, row) => {
     const t = row / rowCount;
-    const tangent = getTangent(curve, t);
+    const tangent = getTangent(getCurvePoint, t);
     front = normalize(addScaled(front, tangent, -dot(front, tangent)));
     const radiusMm = typeof radius === 'number' ? radius : radius(t);
-    return { center: curve(t), tangent, front, side: cross(tangent, front), radiusMm };
+    return { center: getCurvePoint(t), tangent, front, side: cross(tangent, front), radiusMm };
   });
   const getRingPoint = (u: number, v: number, radiusRatio = 1): Vec3 => {
     const frame = frames[Math.round(v * rowCount)]!;
-    const distance = (frame.radiusMm + (displace?.(u % 1, v) ?? 0)) * radiusRatio;
+    const distance = (frame.radiusMm + (getDisplacement?.(u % 1, v) ?? 0)) * radiusRatio;
     const lateral = addScaled(frame.center, frame.side, -distance * Math.sin(u * TAU));
     return addScaled(lateral, frame.front, -distance * depthRatio * Math.cos(u * TAU));
   };
-  scene.addSurface({ segments, isClosed: true, material, point: getRingPoint });
+  scene.addSurface({ segments, isClosed: true, material, getPoint: getRingPoint });
   if (!endMaterial) return;
   for (const end of [0, 1]) {
     const { tangent, radiusMm } = frames[end * rowCount]!;
@@ -103,7 +103,7 @@ export function addTube(scene: Scene, options: TubeOptions): void {
       segments: [segments[0], 4],
       isClosed: true,
       material: endMaterial,
-      point: (u, v) =>
+      getPoint: (u, v) =>
         addScaled(getRingPoint(u, end, 1 - v), tangent, (end - 0.5) * radiusMm * 0.7 * v * (2 - v)),
     });
   }

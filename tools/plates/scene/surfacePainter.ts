@@ -14,8 +14,8 @@ const REFERENCE_SIZE = 2400;
 
 /** One object shape for every material keeps the per-pixel property reads monomorphic. */
 function resolveMaterial(material: Material) {
-  const { color, bump, gloss = 0.1, bloom = 0, velvet = 0, translucency = 0, contour = 0.7 } = material;
-  return { color, bump, gloss, bloom, velvet, translucency, contour };
+  const { color, getBump, gloss = 0.1, bloom = 0, velvet = 0, translucency = 0, contour = 0.7 } = material;
+  return { color, getBump, gloss, bloom, velvet, translucency, contour };
 }
 
 /** Deferred multisample shading: each surface is shaded once in each output pixel that it covers. */
@@ -63,10 +63,10 @@ export class SurfacePainter {
     for (let column = 0; column < this.width; column++) {
       const index = (row * this.buffer.width + column) * SAMPLES_PER_SIDE;
       const surfaceId = this.buffer.surfaceIds[index]!;
-      const bump = surfaceId ? this.materials[Math.abs(surfaceId) - 1]!.bump : undefined;
-      if (!bump) continue;
+      const getBump = surfaceId ? this.materials[Math.abs(surfaceId) - 1]!.getBump : undefined;
+      if (!getBump) continue;
       this.loadPoint(index, surfaceId);
-      this.heights[row * this.width + column] = bump(this.point);
+      this.heights[row * this.width + column] = getBump(this.point);
     }
   }
 
@@ -131,7 +131,7 @@ export class SurfacePainter {
     const z = Math.max(0.02, normal.z * side);
     let x = normal.x * side;
     let y = normal.y * side;
-    if (material.bump) {
+    if (material.getBump) {
       x -= this.getBumpSlope(column, row, surfaceId, false) * z;
       y += this.getBumpSlope(column, row, surfaceId, true) * z;
     }

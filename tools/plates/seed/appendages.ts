@@ -21,10 +21,10 @@ type Wing = NonNullable<SeedTraits['wing']>;
 
 function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, widthMm }: Wing): Point[] {
   const centerY = seed.lengthMm / 2;
-  const noiseOffset = random.range(0, 50);
+  const noiseOffset = random.sampleRange(0, 50);
   const scaleHalf = (half: Point[]) =>
     mirrorOutline(smoothPoints(half.map(([x, y]) => [x * widthMm, centerY + y * lengthMm])));
-  const roughen = (points: Point[], amplitude: number, frequency: number) =>
+  const roughenOutline = (points: Point[], amplitude: number, frequency: number) =>
     points.map(([x, y], index): Point => {
       const factor =
         1 + amplitude * noise.sampleFractal2D((index / points.length) * frequency, noiseOffset, 3);
@@ -33,7 +33,7 @@ function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, wid
   const tipY = centerY / lengthMm;
   switch (form) {
     case 'paired':
-      return roughen(
+      return roughenOutline(
         scaleHalf([
           [0, -tipY],
           [0.2, 0.03 - tipY],
@@ -48,7 +48,7 @@ function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, wid
         12,
       );
     case 'marginal':
-      return roughen(
+      return roughenOutline(
         mirrorOutline(
           samplePoints(
             40,
@@ -61,7 +61,7 @@ function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, wid
     case 'terminal':
       return mirrorOutline(samplePoints(40, createProfile(lengthMm, widthMm, [0.55, 0.36, 0.55])));
     case 'fringed':
-      return roughen(
+      return roughenOutline(
         scaleHalf([
           [0, -0.46],
           [0.2, -0.46],
@@ -75,7 +75,7 @@ function getWingOutline({ seed, noise, random }: Specimen, { form, lengthMm, wid
         30,
       );
     case 'frilled':
-      return roughen(
+      return roughenOutline(
         samplePoints(160, (t) => [
           Math.sin(t * TAU) * widthMm * 0.5,
           centerY - Math.cos(t * TAU) * lengthMm * (0.52 - 0.2 * Math.cos(t * TAU) ** 40),
@@ -96,9 +96,9 @@ function addWing(scene: Scene, specimen: Specimen, wing: Wing): void {
   const veins = outline.map(([x, y]) =>
     createVein(
       [0, lerp(centerY, y, 0.2)],
-      [x * 0.7, lerp(centerY, y, random.range(0.4, 0.5))],
+      [x * 0.7, lerp(centerY, y, random.sampleRange(0.4, 0.5))],
       [x, y],
-      sizeMm * random.range(0.0005, 0.0026),
+      sizeMm * random.sampleRange(0.0005, 0.0026),
     ),
   );
   if (wing.form === 'terminal')
@@ -107,13 +107,13 @@ function addWing(scene: Scene, specimen: Specimen, wing: Wing): void {
   // A frilled wing has several tiers.
   for (const sizeRatio of wing.form === 'frilled' ? [1, 0.66, 0.46] : [1]) {
     addMembrane(scene, {
-      paint: (x, y) =>
+      getColor: (x, y) =>
         mixColors(
           color,
           bodyColor,
           0.6 * smoothstep(1, 0.4, Math.hypot(x / seed.widthMm, (y - centerY) / seed.lengthMm)),
         ),
-      warp: (x, y) => [
+      warpPoint: (x, y) => [
         x * sizeRatio,
         lerp(centerY, y, sizeRatio),
         Math.abs(x) * (0.09 * noise.sample2D((x / sizeMm) * 2, (y / sizeMm) * 4) + (1 - sizeRatio) * 0.25) +
@@ -124,7 +124,7 @@ function addWing(scene: Scene, specimen: Specimen, wing: Wing): void {
   }
   for (let index = 0; wing.form === 'fringed' && index < 150; index++) {
     const side = index % 2 ? 1 : -1;
-    const spread = random.jitter(1);
+    const spread = random.sampleJitter(1);
     const start: Vec3 = [
       side * wing.widthMm * (0.48 - 0.07 * Math.abs(spread)),
       centerY + spread * wing.lengthMm * 0.24,
@@ -135,12 +135,12 @@ function addWing(scene: Scene, specimen: Specimen, wing: Wing): void {
         random,
         start,
         [side, spread * 0.25, 0],
-        wing.widthMm * random.range(0.14, 0.3),
+        wing.widthMm * random.sampleRange(0.14, 0.3),
         0.06,
         [0, 0, 0],
       ),
       widthMm: 0.07,
-      color: scaleColor(color, random.range(0.7, 1.05)),
+      color: scaleColor(color, random.sampleRange(0.7, 1.05)),
     });
   }
 }
@@ -156,19 +156,19 @@ function addPlume(
   for (let index = 0; index < hairCount; index++) {
     // Tamarisk hairs rise from an awn above the seed; the others from a ring around its base.
     const rootY = plume.form === 'apical' ? seed.lengthMm + plume.lengthMm * 0.4 * random.next() ** 2 : 0;
-    const polarDegrees = random.range(plume.form === 'apical' ? 4 : 20, plume.form === 'cottony' ? 70 : 42);
-    const [x, y, z] = getDirection(polarDegrees, random.range(35, 325));
+    const polarDegrees = random.sampleRange(plume.form === 'apical' ? 4 : 20, plume.form === 'cottony' ? 70 : 42);
+    const [x, y, z] = getDirection(polarDegrees, random.sampleRange(35, 325));
     scene.addHair({
       points: traceFiber(
         random,
         [0, rootY, 0],
         [x, y, z * 0.5],
-        (plume.lengthMm - Math.max(0, rootY - seed.lengthMm)) * random.range(0.6, 1),
+        (plume.lengthMm - Math.max(0, rootY - seed.lengthMm)) * random.sampleRange(0.6, 1),
         isBristly ? 0.015 : 0.1,
         [0, 1.3, 0],
       ),
       widthMm: plume.lengthMm * (isBristly ? 0.007 : 0.0036),
-      color: scaleColor(color, random.range(isBristly ? 0.75 : 0.52, 1.03)),
+      color: scaleColor(color, random.sampleRange(isBristly ? 0.75 : 0.52, 1.03)),
       opacity: 0.85,
     });
   }
@@ -184,8 +184,8 @@ export function addShedSeed(scene: Scene, specimen: Specimen, segmentCount: numb
     addSpine(scene, {
       start: [side * seed.widthMm * 0.04, seed.lengthMm * 0.95, seed.thicknessMm * 0.1],
       direction: [side * 0.1, 1, 0.05],
-      curl: [side * random.range(0.1, 0.4), 0, 0],
-      lengthMm: seed.lengthMm * random.range(0.34, 0.44),
+      curl: [side * random.sampleRange(0.1, 0.4), 0, 0],
+      lengthMm: seed.lengthMm * random.sampleRange(0.34, 0.44),
       radiusMm: seed.lengthMm * 0.028,
       taperExponent: 0.6,
       material: { color: scaleColor(parseHexColor(seed.color), 0.6) },
@@ -200,7 +200,7 @@ export function addArillateSeed(scene: Scene, { seed, noise }: Specimen): void {
   scene.addGroup({ scale: [1, 1, (seed.thicknessMm + coatMm * 1.5) / (seed.widthMm + coatMm)] }, () =>
     addLathe(scene, {
       profile: createProfile(seed.lengthMm + coatMm, seed.widthMm + coatMm, [0.6, 0.62, 0.42]),
-      displace: (u, v) =>
+      getDisplacement: (u, v) =>
         coatMm *
         0.14 *
         Math.sin(v * Math.PI) *

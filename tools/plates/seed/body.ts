@@ -3,7 +3,7 @@ import { mixColors, parseHexColor, type Rgb } from '../color.ts';
 import { addPubescence } from '../fruit/hairs.ts';
 import { toAxialFraction, type OutlineShape } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
-import { createGradient, deepenColor } from '../fruit/tissue.ts';
+ import { createGradient, deepenColor } from '../fruit/tissue.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import {
   addLathe,
@@ -15,6 +15,8 @@ import {
   type Vec3,
 } from '../scene/index.ts';
 import { createSculpture } from './sculpture.ts';
+
+type SeedSpecimen = Pick<Specimen, 'seed' | 'noise' | 'random'>;
 
 const OUTLINES: Record<SeedTraits['outline'], OutlineShape> = {
   elliptic: [0.5, 0.5, 0.53],
@@ -56,9 +58,9 @@ function getSectionPoint(section: SeedTraits['section'], u: number): [number, nu
 }
 
 /** The unsculptured surface of a seed, from its base at the origin to its tip on +y. */
-export function createBodyShape({ seed, noise, random }: Specimen): (u: number, v: number) => Vec3 {
+export function createBodyShape({ seed, noise, random }: SeedSpecimen): (u: number, v: number) => Vec3 {
   const getWidth = createOutline(...OUTLINES[seed.outline]);
-  const noiseOffset = random.range(0, 100);
+  const noiseOffset = random.sampleRange(0, 100);
   const irregularity = seed.kind === 'nut' ? 0.018 : 0.04;
   return (u, v) => {
     const t = toAxialFraction(v);
@@ -91,7 +93,7 @@ function getHilumDistance(
 }
 
 export function createCoatMaterial(
-  { seed, noise }: Specimen,
+  { seed, noise }: SeedSpecimen,
   color = parseHexColor(seed.color),
   tipColor = deepenColor(color, 1.3),
 ): Material {
@@ -107,7 +109,7 @@ export function createCoatMaterial(
   return {
     velvet,
     gloss: (point) => (getHilumDistance(seed, point) < 1 ? 0.03 : gloss),
-    bump: (point) => {
+    getBump: (point) => {
       if (getHilumDistance(seed, point) < 1) return sampleGrain(point) * widthMm * 0.0016;
       return (
         (sampleHeight(point) * depthRatio * 0.6 + sampleGrain(point) * 0.0012 * Math.max(0.08, 0.8 - gloss)) *
@@ -152,7 +154,7 @@ interface BodyOptions {
 /** Adds the seed, stone or nut without wing, plume or aril. */
 export function addSeedBody(
   scene: Scene,
-  specimen: Specimen,
+  specimen: SeedSpecimen,
   { segmentCount = 32, color, tipColor }: BodyOptions = {},
 ): void {
   const { seed, noise, random } = specimen;
@@ -166,7 +168,7 @@ export function addSeedBody(
   };
   const isMagnified = segmentCount > 64;
   scene.addSurface({
-    point: isMagnified ? getSculpturedPoint : getShapePoint,
+    getPoint: isMagnified ? getSculpturedPoint : getShapePoint,
     segments: [Math.ceil(segmentCount / 12) * 12, segmentCount],
     isClosed: true,
     material: createCoatMaterial(specimen, color, tipColor),

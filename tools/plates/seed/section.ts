@@ -26,7 +26,7 @@ function addWalnutKernel(scene: Scene, { seed, noise }: Specimen, cavityRatio: n
       addEllipsoid(scene, {
         center: [widthMm * 0.21, 0, 0],
         radius: [widthMm * 0.2, seed.lengthMm * cavityRatio * 0.4, widthMm * 0.15],
-        displace: (u, v) =>
+        getDisplacement: (u, v) =>
           widthMm *
           0.11 *
           (Math.hypot(0.1, noise.sample3D(Math.sin(u * TAU) * 0.8, v * 3.6, Math.cos(u * TAU) * 0.8)) -
@@ -63,7 +63,7 @@ function addKernel(
   scene.addGroup(
     { at: [0, (seed.lengthMm * (1 - lengthRatio)) / 2, 0], scale: [ratio, lengthRatio, 0.16] },
     () => {
-      scene.addSurface({ point: getShellPoint, segments: [48, 48], isClosed: true, material });
+      scene.addSurface({ getPoint: getShellPoint, segments: [48, 48], isClosed: true, material });
       // The embryo's radicle lies at the pointed end.
       addEllipsoid(scene, {
         center: [0, seed.lengthMm * 0.87, seed.thicknessMm * 0.3],

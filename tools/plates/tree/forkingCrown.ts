@@ -4,13 +4,7 @@ import { createNoise } from '../noise.ts';
 import type { Random } from '../random.ts';
 import { add, toRadians, type Vec3 } from '../scene/vector.ts';
 import { getAxisX, getCrownRadius, getTreeSize } from './crown.ts';
-import {
-  sampleDirection,
-  type BranchShape,
-  type Skeleton,
-  type TreeNode,
-  type TwigSite,
-} from './skeleton.ts';
+import { sampleDirection, type BranchShape, type Skeleton, type TreeNode, type TwigSite } from './skeleton.ts';
 
 const MASS_CANDIDATE_COUNT = 2500;
 /** Least cost of a metre along a limb. Without it, branches near 90° would chain from mass to mass. */
@@ -35,22 +29,22 @@ function sampleMasses(form: TreeForm, random: Random): FoliageMass[] {
   const masses: FoliageMass[] = [];
   for (let index = 0; index < MASS_CANDIDATE_COUNT; index++) {
     let level = index === 0 ? 1 : random.next();
-    const azimuth = random.jitter(Math.PI);
+    const azimuth = random.sampleJitter(Math.PI);
     const [cosine, sine] = [Math.cos(azimuth), Math.sin(azimuth)];
     if (branches.tierCount) {
       // Each side of the tree has its own tiers, since they grow from different limbs.
       const phase = index === 0 ? 0 : 0.24 * Math.round(noise.sample2D(cosine * 1.2, sine * 0.6) * 1.4);
-      const tier = Math.round(level * (branches.tierCount - 1)) + phase + random.jitter(0.07);
+      const tier = Math.round(level * (branches.tierCount - 1)) + phase + random.sampleJitter(0.07);
       level = clamp(tier / (branches.tierCount - 1)) * 0.96;
     }
     const envelopeM = getCrownRadius(form, level);
-    const radiusM = meanRadiusM * random.range(0.65, 1.3) * lerp(0.75, 1, (2 * envelopeM) / spreadM);
+    const radiusM = meanRadiusM * random.sampleRange(0.65, 1.3) * lerp(0.75, 1, (2 * envelopeM) / spreadM);
     const bulge = 1 + 0.4 * crown.irregularity * noise.sample3D(cosine * 0.9, level * 3.2, sine * 0.5);
-    const depth = index < MASS_CANDIDATE_COUNT * 0.97 ? random.range(0.86, 1) : random.range(0.3, 0.7);
+    const depth = index < MASS_CANDIDATE_COUNT * 0.97 ? random.sampleRange(0.86, 1) : random.sampleRange(0.3, 0.7);
     const distanceM = envelopeM * (1 - foliage.massWidth * 0.8) * bulge * depth;
     const y =
       lerp(crown.startsAt * heightM + halfHeightM, heightM - halfHeightM, level) +
-      (branches.tierCount ? 0 : random.jitter(halfHeightM * crown.irregularity) * level);
+      (branches.tierCount ? 0 : random.sampleJitter(halfHeightM * crown.irregularity) * level);
     const center: Vec3 = [getAxisX(form, y) + cosine * distanceM, y, sine * distanceM];
     // Gaps run along the line of sight, so that they show in the picture.
     const gap = noise.sample2D(center[0] / (meanRadiusM * 5) + 9, y / (meanRadiusM * 3.6));
@@ -85,7 +79,7 @@ function connectTargets(
     });
     const targetIndex = clearances.indexOf(Math.max(...clearances));
     const target = targets[targetIndex]!;
-    const pathWeight = Math.cos(toRadians(shape.angleDeg * skeleton.random.range(0.85, 1.15)));
+    const pathWeight = Math.cos(toRadians(shape.angleDeg * skeleton.random.sampleRange(0.85, 1.15)));
     let origin = candidates[0]!;
     let minCost = Infinity;
     const limbWeight = Math.max(0, MIN_LIMB_WEIGHT - pathWeight);
@@ -97,10 +91,7 @@ function connectTargets(
     }
     const limbStartM = origin.node.pathLengthM - origin.limbLengthM;
     branches[targetIndex] = skeleton.addBranch(origin.node, target, shape);
-    newCandidates = branches[targetIndex].map((node) => ({
-      node,
-      limbLengthM: node.pathLengthM - limbStartM,
-    }));
+    newCandidates = branches[targetIndex].map((node) => ({ node, limbLengthM: node.pathLengthM - limbStartM }));
     clearances[targetIndex] = -1;
   }
   return branches;
@@ -133,13 +124,9 @@ export function growForkingCrown(skeleton: Skeleton, stems: TreeNode[], form: Tr
     }
     const targets = Array.from({ length: Math.ceil(shootsPerArea * radiusM ** 2) }, () => {
       const [x, y, z] = sampleDirection(random);
-      const distanceM = radiusM * random.range(0.6, 1.05);
+      const distanceM = radiusM * random.sampleRange(0.6, 1.05);
       // A mass is domed above and flatter below.
-      return add(center, [
-        x * distanceM,
-        y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1),
-        z * distanceM,
-      ]);
+      return add(center, [x * distanceM, y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1), z * distanceM]);
     });
     return connectTargets(skeleton, origins, targets, shootShape).flatMap((shoot) =>
       shoot.slice(-3).map((node) => ({ node, massCenter: center })),

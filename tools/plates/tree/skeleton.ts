@@ -31,8 +31,8 @@ export interface BranchShape {
 }
 
 export function sampleDirection(random: Random): Vec3 {
-  const y = random.jitter(1);
-  const azimuth = random.jitter(Math.PI);
+  const y = random.sampleJitter(1);
+  const azimuth = random.sampleJitter(Math.PI);
   const radius = Math.sqrt(1 - y * y);
   return [radius * Math.cos(azimuth), y, radius * Math.sin(azimuth)];
 }

@@ -23,30 +23,23 @@ export function createWoodStrokes(
   for (const { parent, position, radiusM } of nodes) {
     if (!parent) continue;
     const maturity = smoothstep(0.0005, 0.0032, radiusM / sizeM);
-    const barkColor = mixColors(
-      trunkColor,
-      limbColor,
-      smoothstep(0.2, 1, position[1] / (form.heightM * form.trunk.branchesFrom)),
-    );
+    const barkColor = mixColors(trunkColor, limbColor, smoothstep(0.2, 1, position[1] / (form.heightM * form.trunk.branchesFrom)));
     strokes.push({
       kind: 'wood',
       start: parent.position,
       end: position,
       startRadiusM: Math.min(parent.radiusM, radiusM * 1.25),
       endRadiusM: radiusM,
-      color: scaleColor(
-        mixColors(backlitTwigColor, barkColor, maturity),
-        lerp(0.6, 1.15, getLight(position)),
-      ),
+      color: scaleColor(mixColors(backlitTwigColor, barkColor, maturity), lerp(0.6, 1.15, getLight(position))),
       opacity: 1,
     });
     if (splitColor && maturity === 1 && random.next() < 0.45) {
-      const x = random.jitter(radiusM * 0.5);
+      const x = random.sampleJitter(radiusM * 0.5);
       strokes.push({
         kind: 'leaf',
         start: add(position, [x - radiusM * 0.5, 0, radiusM * 2]),
         end: add(position, [x + radiusM * 0.5, 0, radiusM * 2]),
-        startRadiusM: radiusM * random.range(0.1, 0.5),
+        startRadiusM: radiusM * random.sampleRange(0.1, 0.5),
         endRadiusM: radiusM * 0.15,
         color: splitColor,
         opacity: 0.85,

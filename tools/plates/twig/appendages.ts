@@ -18,14 +18,14 @@ interface ThornOptions {
 export function addThorn({ scene, twig, random, noise }: TwigContext, options: ThornOptions): Curve {
   const barkColor = parseHexColor(twig.shoot.color);
   const color = parseHexColor(twig.shoot.thorns?.color ?? twig.shoot.color);
-  const path = createArc(options.start, options.direction, options.lengthMm, [
+  const getPathPoint = createArc(options.start, options.direction, options.lengthMm, [
     0,
-    random.range(-0.25, 0.05),
+    random.sampleRange(-0.25, 0.05),
     0,
   ]);
   const taperExponent = twig.shoot.thorns?.kind === 'stipular' ? 0.8 : 2.2;
   addTube(scene, {
-    path,
+    path: getPathPoint,
     radius: (t) => options.radiusMm * (1 - t ** taperExponent) * (1 + 0.6 * smoothstep(0.22, 0, t)),
     segments: [16, 24],
     material: {
@@ -41,28 +41,28 @@ export function addThorn({ scene, twig, random, noise }: TwigContext, options: T
         ),
     },
   });
-  return path;
+  return getPathPoint;
 }
 
 export function addAxilThorns(context: TwigContext, axis: ShootAxis, axil: Axil, thorns: ThornTraits): void {
   const { scene, random } = context;
-  const lengthMm = thorns.lengthMm * random.range(0.75, 1) * lerp(1, 0.7, axil.t);
+  const lengthMm = thorns.lengthMm * random.sampleRange(0.75, 1) * lerp(1, 0.7, axil.t);
   for (const turnDeg of thorns.kind === 'stipular' ? [-58, 58] : [Math.sign(axil.azimuthDeg) * 22]) {
-    const root = getTubePoint(axis.path, axis.radiusMm * 0.5, axil.t, axil.azimuthDeg + turnDeg);
+    const root = getTubePoint(axis.getPathPoint, axis.radiusMm * 0.5, axil.t, axil.azimuthDeg + turnDeg);
     const direction = addScaled(root.normal, root.axis, thorns.kind === 'spur' ? 0.2 : 0.4);
     const radiusMm = axis.radiusMm * (thorns.kind === 'stipular' ? 0.8 : 0.56);
-    const path = addThorn(context, { start: root.position, direction, lengthMm, radiusMm });
+    const getPathPoint = addThorn(context, { start: root.position, direction, lengthMm, radiusMm });
     for (const [t, azimuthDeg] of [
       [0.3, 80],
       [0.48, -80],
     ] as const) {
-      const side = getTubePoint(path, radiusMm * 0.5, t, azimuthDeg);
+      const side = getTubePoint(getPathPoint, radiusMm * 0.5, t, azimuthDeg);
       const toward = addScaled(side.normal, side.axis, 0.6);
       if (thorns.kind === 'spur')
         scene.addGroup({ at: side.position, toward, scale: 0.8 }, () => addBud(context));
       if (thorns.kind === 'branched') {
         addThorn(context, {
-          start: path(t),
+          start: getPathPoint(t),
           direction: toward,
           lengthMm: lengthMm * 0.33,
           radiusMm: radiusMm * 0.6,
@@ -75,7 +75,7 @@ export function addAxilThorns(context: TwigContext, axis: ShootAxis, axil: Axil,
 /** Adds a short shoot, ringed with the scars of earlier years, and returns the pose of its tip. */
 export function addSpur(
   { scene, twig, noise }: TwigContext,
-  path: Curve,
+  getPathPoint: Curve,
   lengthMm: number,
 ): { at: Vec3; toward: Vec3 } {
   const radiusMm = twig.shoot.diameterMm * 0.38;
@@ -91,12 +91,12 @@ export function addSpur(
           ),
         );
   addTube(scene, {
-    path,
+    path: getPathPoint,
     radius: (t) => radiusMm * (0.92 + 0.35 * smoothstep(0.4, 0, t)),
-    displace: (u, v) => radiusMm * 0.16 * getRidge(u, v),
+    getDisplacement: (u, v) => radiusMm * 0.16 * getRidge(u, v),
     segments: [18, 70],
     material: { color: ({ u, v }) => scaleColor(color, lerp(0.62, 1.15, getRidge(u, v))), gloss: 0.15 },
     endMaterial: { color },
   });
-  return { at: path(1), toward: getTangent(path, 1) };
+  return { at: getPathPoint(1), toward: getTangent(getPathPoint, 1) };
 }

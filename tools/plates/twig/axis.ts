@@ -20,7 +20,7 @@ export interface Axil {
 }
 
 export interface ShootAxis {
-  path: Curve;
+  getPathPoint: Curve;
   lengthMm: number;
   radiusMm: number;
   axils: readonly Axil[];
@@ -28,7 +28,7 @@ export interface ShootAxis {
 
 interface AxisOptions {
   /** The shoot's course before it zigzags. */
-  path: Curve;
+  getPathPoint: Curve;
   lengthMm: number;
   /** Values of t, from the tip down. */
   nodePositions: readonly number[];
@@ -52,10 +52,10 @@ function getAxilAzimuths({ twig }: TwigContext, nodeIndex: number): number[] {
 }
 
 /** The point on the surface of a tube of `radiusMm` around `path`. */
-export function getTubePoint(path: Curve, radiusMm: number, t: number, azimuthDeg: number): HairRoot {
-  const axis = getTangent(path, t);
+export function getTubePoint(getPathPoint: Curve, radiusMm: number, t: number, azimuthDeg: number): HairRoot {
+  const axis = getTangent(getPathPoint, t);
   const normal = rotateAround(normalize(cross(cross(axis, [0, 0, 1]), axis)), axis, azimuthDeg);
-  return { position: addScaled(path(t), normal, radiusMm), normal, axis };
+  return { position: addScaled(getPathPoint(t), normal, radiusMm), normal, axis };
 }
 
 export const getShootRadius = ({ radiusMm }: ShootAxis, t: number): number => radiusMm * lerp(1.08, 0.86, t);
@@ -63,11 +63,11 @@ export const getShootRadius = ({ radiusMm }: ShootAxis, t: number): number => ra
 /** Lays out a shoot's axils in the species' arrangement, and bends the path toward each as it zigzags. */
 export function createShootAxis(
   context: TwigContext,
-  { path, lengthMm, nodePositions }: AxisOptions,
+  { getPathPoint, lengthMm, nodePositions }: AxisOptions,
 ): ShootAxis {
   const { twig, random } = context;
   const axils = nodePositions.flatMap((t, nodeIndex) => {
-    const turnDeg = random.jitter(7);
+    const turnDeg = random.sampleJitter(7);
     return getAxilAzimuths(context, nodeIndex).map((azimuthDeg) => ({
       t,
       azimuthDeg: azimuthDeg + turnDeg,
@@ -86,7 +86,7 @@ export function createShootAxis(
   };
   const [startOffsetMm, endOffsetMm] = [getOffset(0), getOffset(1)];
   return {
-    path: (t) => getTubePoint(path, getOffset(t) - lerp(startOffsetMm, endOffsetMm, t), t, 90).position,
+    getPathPoint: (t) => getTubePoint(getPathPoint, getOffset(t) - lerp(startOffsetMm, endOffsetMm, t), t, 90).position,
     lengthMm,
     radiusMm: twig.shoot.diameterMm / 2,
     axils,

@@ -62,7 +62,7 @@ function createScaleMaterial({ noise }: TwigContext, bud: BudTraits, tone: numbe
       );
       return scaleColor(tinted, 1 + 0.1 * streak - 0.25 * smoothstep(0.94, 1, edge));
     },
-    bump: ({ u, v, noiseOffset }) => bud.widthMm * 0.004 * noise.sample2D(u * 18 + noiseOffset, v * 3),
+    getBump: ({ u, v, noiseOffset }) => bud.widthMm * 0.004 * noise.sample2D(u * 18 + noiseOffset, v * 3),
   };
 }
 
@@ -73,7 +73,7 @@ function addScales(context: TwigContext, bud: BudTraits, getPoint: BudSurface): 
   const totalCount = bud.scaleCount > 4 && !isDecussate ? Math.round(bud.scaleCount * 1.4) : bud.scaleCount;
   const tierCount = isDecussate ? Math.ceil(totalCount / 2) : totalCount;
   const halfAngleDeg = clamp(135 - totalCount * 5, 55, isDecussate ? 98 : 125);
-  const startAzimuthDeg = isDecussate ? 90 : random.range(50, 110);
+  const startAzimuthDeg = isDecussate ? 90 : random.sampleRange(50, 110);
   const getWidth = createOutline(0.35, 0.1, 0.62);
   for (let index = 0; index < totalCount; index++) {
     const tier = isDecussate ? Math.floor(index / 2) : index;
@@ -84,8 +84,8 @@ function addScales(context: TwigContext, bud: BudTraits, getPoint: BudSurface): 
       (isDecussate ? tier * 90 + index * 180 : index * (totalCount > 3 ? GOLDEN_ANGLE_DEGREES : 172));
     scene.addSurface({
       segments: [14, 18],
-      material: createScaleMaterial(context, bud, lerp(0.86, 1.08, tipHeight) + random.jitter(0.05)),
-      point: (u, v) => {
+      material: createScaleMaterial(context, bud, lerp(0.86, 1.08, tipHeight) + random.sampleJitter(0.05)),
+      getPoint: (u, v) => {
         const along = Math.sin((v * Math.PI) / 2);
         const height = lerp(baseHeight, tipHeight, along);
         const liftMm =
@@ -108,29 +108,29 @@ function addLeafPrimordia(context: TwigContext, bud: BudTraits, leafCount: numbe
     Math.abs(Math.sin(v * 26 - Math.abs(((u * 2 + 0.5) % 1) - 0.5) * 9));
   for (let index = 0; index < leafCount; index++) {
     const side = lerp(-1, 1, index / (leafCount - 1));
-    const lengthMm = bud.lengthMm * random.range(0.85, 1.1);
+    const lengthMm = bud.lengthMm * random.sampleRange(0.85, 1.1);
     const pull = bud.shape === 'ragged' ? 0.2 : -0.5;
-    const path = createArc(
+    const getPathPoint = createArc(
       [side * bud.widthMm * 0.12, 0, 0],
-      [side * 0.3, 1, random.jitter(0.15)],
+      [side * 0.3, 1, random.sampleJitter(0.15)],
       lengthMm,
       [side * pull, 0, 0],
     );
     const getRadius = (t: number) => bud.widthMm * 0.32 * Math.max(getWidth(t), 0.55 * (1 - t));
     addTube(scene, {
-      path,
+      path: getPathPoint,
       radius: getRadius,
       segments: [16, 28],
       material: {
         ...SURFACE_FINISHES[bud.surface],
         color: ({ u, v }) => mixColors(veinColor, color, getFurrow(u, v) ** 0.6),
-        bump: ({ u, v }) => bud.widthMm * 0.035 * getFurrow(u, v),
+        getBump: ({ u, v }) => bud.widthMm * 0.035 * getFurrow(u, v),
       },
     });
     addHairCoat(context, {
       ...bud,
       diameterMm: bud.widthMm * 0.3,
-      getRoot: (t, azimuthDeg) => getTubePoint(path, getRadius(t), t, azimuthDeg),
+      getRoot: (t, azimuthDeg) => getTubePoint(getPathPoint, getRadius(t), t, azimuthDeg),
     });
   }
 }
@@ -139,12 +139,12 @@ function addWhiskers({ scene, random }: TwigContext, bud: BudTraits, whiskerMm: 
   for (let index = 0; index < 7; index++) {
     const azimuthDeg = index * GOLDEN_ANGLE_DEGREES;
     const [x, , z] = getDirection(90, azimuthDeg);
-    const pull: Vec3 = [random.jitter(1.6), random.jitter(0.8), random.jitter(1)];
+    const pull: Vec3 = [random.sampleJitter(1.6), random.sampleJitter(0.8), random.sampleJitter(1)];
     addTube(scene, {
       path: createArc(
         [x * bud.widthMm * 0.35, 0, z * bud.widthMm * 0.35],
         getDirection(24, azimuthDeg),
-        whiskerMm * random.range(0.55, 1),
+        whiskerMm * random.sampleRange(0.55, 1),
         pull,
       ),
       radius: (t) => lerp(0.17, 0.04, t),
@@ -159,14 +159,14 @@ function addBudBody(context: TwigContext, bud: BudTraits): void {
   const getPoint = createBudSurface(bud, PROFILES[bud.shape], bud.incurved ? 0.16 : 0.04);
   context.scene.addSurface({
     // The first rows round the base off into the shoot.
-    point: (u, v) => {
+    getPoint: (u, v) => {
       const rim = getPoint(Math.max(0, (v - 0.15) / 0.85), u * 360 - 180);
-      const sink = Math.max(0, 1 - v / 0.15);
-      const closure = Math.sqrt(1 - sink * sink);
+      const basalInset = Math.max(0, 1 - v / 0.15);
+      const closure = Math.sqrt(1 - basalInset * basalInset);
       return [
         rim[0] * closure,
-        rim[1] - sink * bud.widthMm * 0.16,
-        rim[2] * closure - sink * bud.widthMm * 0.2,
+        rim[1] - basalInset * bud.widthMm * 0.16,
+        rim[2] * closure - basalInset * bud.widthMm * 0.2,
       ];
     },
     segments: [24, 34],

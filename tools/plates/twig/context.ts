@@ -10,6 +10,8 @@ export interface TwigContext {
   twig: TwigTraits;
   random: Random;
   noise: Noise;
+  /** Draws hairs longer, thicker and darker than life, so that they show on the paper. */
+  emphasizesHair?: boolean;
 }
 
 export function createTwigContext(scene: Scene, speciesId: string, random: Random): TwigContext {

@@ -3,7 +3,7 @@ import { addInset, measureBounds, measureExtent, renderPlate, Scene, type Vec3 }
 
 /** A figure drawn beside the main one at a scale of its own. */
 export interface ScaledFigure {
-  build: (scene: Scene) => void;
+  buildFigure: (scene: Scene) => void;
   /** Greatest [width, height], as fractions of the main figure's longer side. */
   maxSize: readonly [number, number];
   side: readonly [number, number];
@@ -25,9 +25,9 @@ function reserveRightCorner(scene: Scene): void {
 
 export function renderFigures(scene: Scene, figures: readonly ScaledFigure[], sizePx: number): PlateArtwork {
   const extentMm = measureExtent(scene);
-  const insets = figures.map(({ build, maxSize, side }) => {
+  const insets = figures.map(({ buildFigure, maxSize, side }) => {
     const detail = new Scene();
-    build(detail);
+    buildFigure(detail);
     const { min, max } = measureBounds(detail);
     const magnification = extentMm * Math.min(maxSize[0] / (max[0] - min[0]), maxSize[1] / (max[1] - min[1]));
     return addInset(scene, detail, { magnification, extentMm, side, gap: 0.045 });

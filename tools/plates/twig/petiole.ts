@@ -22,14 +22,14 @@ import { addLateralBud } from './winterTwig.ts';
 const BASE_SWELLING = { plain: 0.55, swollen: 1.1, hollow: 1.7, sheathing: 0 };
 const SHADED_SIDE_COLOR = parseHexColor('#97a858');
 
-function addGlands({ scene, twig }: TwigContext, path: Curve, lengthMm: number): void {
+function addGlands({ scene, twig }: TwigContext, getPathPoint: Curve, lengthMm: number): void {
   const { glands, diameterMm } = twig.petiole;
   if (!glands) return;
   const color = parseHexColor(glands.color);
   const radiusMm = diameterMm * 0.42;
   for (let index = 0; index < glands.count; index++) {
     const t = Math.max(0.2, 1 - (radiusMm * (2.2 + index * 1.5)) / lengthMm);
-    const { position, normal, axis } = getTubePoint(path, diameterMm * 0.55, t, index % 2 ? 62 : -62);
+    const { position, normal, axis } = getTubePoint(getPathPoint, diameterMm * 0.55, t, index % 2 ? 62 : -62);
     scene.addGroup({ at: position, toward: normal, facing: axis }, () =>
       addEllipsoid(scene, {
         radius: [radiusMm, radiusMm * 0.85, radiusMm * 1.3],
@@ -43,7 +43,7 @@ function addGlands({ scene, twig }: TwigContext, path: Curve, lengthMm: number):
 function addPetiole(
   context: TwigContext,
   foliage: Foliage,
-  path: Curve,
+  getPathPoint: Curve,
   lengthMm: number,
   [startT, endT]: readonly [number, number],
 ): void {
@@ -67,10 +67,10 @@ function addPetiole(
   };
   const getGroove = (u: number) => (petiole.section === 'grooved' ? Math.exp(-(((u - 0.5) * 16) ** 2)) : 0);
   addTube(scene, {
-    path: (t) => path(lerp(startT, endT, t)),
+    path: (t) => getPathPoint(lerp(startT, endT, t)),
     radius: (t) => getRadius(lerp(startT, endT, t)),
     depthRatio: isFlattened ? 0.3 : 1,
-    displace: (u) => -petiole.diameterMm * 0.16 * getGroove(u),
+    getDisplacement: (u) => -petiole.diameterMm * 0.16 * getGroove(u),
     segments: [28, 48],
     material: {
       gloss: petiole.hairy ? 0.1 : 0.3,
@@ -83,7 +83,7 @@ function addPetiole(
     endMaterial: petiole.base === 'hollow' ? undefined : { color },
   });
   const getRoot = (fraction: number, azimuthDeg: number) =>
-    getTubePoint(path, getRadius(lerp(startT, endT, fraction)), lerp(startT, endT, fraction), azimuthDeg);
+    getTubePoint(getPathPoint, getRadius(lerp(startT, endT, fraction)), lerp(startT, endT, fraction), azimuthDeg);
   if (petiole.hairy)
     addHairCoat(context, {
       surface: 'hairy',
@@ -93,10 +93,10 @@ function addPetiole(
       getRoot,
     });
   if (endT < 1) return;
-  addGlands(context, path, lengthMm);
+  addGlands(context, getPathPoint, lengthMm);
   // The petiole tapers on into the midrib.
   addTube(scene, {
-    path: [path(1), addScaled(path(1), getTangent(path, 1), petiole.diameterMm * 5)],
+    path: [getPathPoint(1), addScaled(getPathPoint(1), getTangent(getPathPoint, 1), petiole.diameterMm * 5)],
     radius: (t) => getRadius(1) * (1 - t * 0.8),
     depthRatio: 0.6,
     material: { color: ({ v }) => mixColors(color, SHADED_SIDE_COLOR, v), contour: 0.1 },
@@ -110,7 +110,7 @@ function addNode(context: TwigContext, foliage: Foliage, shootMm: number, maxPet
   const isHollow = petiole.base === 'hollow';
   const nodeT = 0.46;
   const axis: ShootAxis = {
-    path: createArc([0, 0, 0], [-1, 0.6, 0], shootMm, [0, -0.15, 0]),
+    getPathPoint: createArc([0, 0, 0], [-1, 0.6, 0], shootMm, [0, -0.15, 0]),
     lengthMm: shootMm,
     radiusMm: Math.min(shoot.diameterMm / 2, petiole.diameterMm),
     axils: [],
@@ -131,16 +131,16 @@ function addNode(context: TwigContext, foliage: Foliage, shootMm: number, maxPet
       { t: nodeT + (isHollow ? 0 : petiole.diameterMm / shootMm), azimuthDeg, nodeIndex: 0 },
       summerBud,
     );
-    const root = getTubePoint(axis.path, axis.radiusMm * (isHollow ? 1 : 0.3), nodeT, azimuthDeg);
+    const root = getTubePoint(axis.getPathPoint, axis.radiusMm * (isHollow ? 1 : 0.3), nodeT, azimuthDeg);
     const direction = addScaled(root.normal, root.axis, 0.55);
     // A hollow base is drawn lifted off, to show the bud that it hides.
     const start = addScaled(root.position, direction, isHollow ? bud.lengthMm * 1.15 : 0);
-    const path = createArc(start, direction, lengthMm, [0.3, 0.2, -0.2]);
-    addPetiole(context, foliage, path, lengthMm, [0, endT]);
-    return path;
+    const getPathPoint = createArc(start, direction, lengthMm, [0.3, 0.2, -0.2]);
+    addPetiole(context, foliage, getPathPoint, lengthMm, [0, endT]);
+    return getPathPoint;
   };
   addShoot(context, axis);
-  const path = addAxil(80, Math.min(1, maxPetioleMm / lengthMm));
+  const getPathPoint = addAxil(80, Math.min(1, maxPetioleMm / lengthMm));
   if (twig.arrangement === 'opposite' || twig.arrangement === 'whorled')
     addAxil(-80, Math.min(0.9, (shootMm * 0.28) / lengthMm));
   if (shoot.thorns?.kind === 'stipular')
@@ -149,18 +149,18 @@ function addNode(context: TwigContext, foliage: Foliage, shootMm: number, maxPet
   if (stipules) {
     const pose =
       stipules.shape === 'collar'
-        ? { at: axis.path(nodeT + 0.14), toward: addScaled(getTangent(axis.path, nodeT), [0, 0, 1], 0.3) }
-        : { at: addScaled(path(0), [0, 0, 1], axis.radiusMm), toward: getTangent(path, 0) };
+        ? { at: axis.getPathPoint(nodeT + 0.14), toward: addScaled(getTangent(axis.getPathPoint, nodeT), [0, 0, 1], 0.3) }
+        : { at: addScaled(getPathPoint(0), [0, 0, 1], axis.radiusMm), toward: getTangent(getPathPoint, 0) };
     scene.addGroup(pose, () => addStipules(context, stipules));
   }
-  return path;
+  return getPathPoint;
 }
 
 export function addLeafyNode(context: TwigContext, foliage: Foliage): void {
   const { scene, twig } = context;
   const shootMm = Math.max(twig.petiole.diameterMm * 16, twig.bud.lengthMm * 2.4, foliage.bladeMm * 0.3);
-  const path = addNode(context, foliage, shootMm, Infinity);
-  scene.addGroup({ at: path(1), toward: getTangent(path, 1), scale: 0.85 }, () =>
+  const getPathPoint = addNode(context, foliage, shootMm, Infinity);
+  scene.addGroup({ at: getPathPoint(1), toward: getTangent(getPathPoint, 1), scale: 0.85 }, () =>
     addLeafBlade(scene, foliage, { bend: -12, fold: 6, sweep: 0.04 }),
   );
 }
@@ -177,9 +177,9 @@ export function addGlandDetail(context: TwigContext, foliage: Foliage): void {
   const radiusMm = context.twig.petiole.diameterMm * 5.5;
   const lengthMm = Math.max(foliage.petioleMm, radiusMm);
   addPetiole(context, foliage, (t) => [0, (t - 1) * lengthMm, 0], lengthMm, [1 - radiusMm / lengthMm, 1]);
-  const isOpaque = createTextureMaterial(texture).mask!;
-  const mask = (u: number, v: number) =>
+  const isOpaque = createTextureMaterial(texture).isCovered!;
+  const isCovered = (u: number, v: number) =>
     Math.hypot(u * texture.width - texture.base.x, (1 - v) * texture.height - texture.base.y) <
       radiusMm * texture.pxPerMm && isOpaque(u, v);
-  addLeafBlade(context.scene, foliage, { bend: 0, segments: [32, 48] }, { mask });
+  addLeafBlade(context.scene, foliage, { bend: 0, segments: [32, 48] }, { isCovered });
 }

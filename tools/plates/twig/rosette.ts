@@ -29,18 +29,18 @@ export function addRosette(
           mixColors(barkColor, sheathColor, smoothstep(0.6, 0.85, v)),
           lerp(0.6, 1.05, getScar(u, v)),
         ),
-      bump: ({ u, v }) => getScar(u, v),
+      getBump: ({ u, v }) => getScar(u, v),
     },
     endMaterial: { color: sheathColor },
   });
   for (let index = 0; index < LEAF_COUNT; index++) {
     const age = index / LEAF_COUNT;
     const [x, y, z] = getDirection(
-      lerp(innerAngleDeg, 122, age) + random.jitter(5),
+      lerp(innerAngleDeg, 122, age) + random.sampleJitter(5),
       index * GOLDEN_ANGLE_DEGREES,
     );
     const at = addScaled([0, radiusMm * (1 - 2.6 * age), 0], [x, 0, z], radiusMm * 0.9);
-    scene.addGroup({ at, toward: [x, y, z * 0.5], scale: random.range(0.62, 0.78) }, () =>
+    scene.addGroup({ at, toward: [x, y, z * 0.5], scale: random.sampleRange(0.62, 0.78) }, () =>
       addLeafBlade(scene, foliage, { bend: -20, fold: 14, sweep: x * 0.16, segments: [4, 16] }),
     );
   }

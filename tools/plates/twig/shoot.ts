@@ -13,14 +13,14 @@ export function addShoot(context: TwigContext, axis: ShootAxis): void {
   const skin = new ShootSkin(context, axis);
   const slenderness = axis.lengthMm / axis.radiusMm;
   addTube(context.scene, {
-    path: axis.path,
+    path: axis.getPathPoint,
     radius: (t) => getShootRadius(axis, t),
-    displace: (u, v) => skin.getDisplacement(u, v),
+    getDisplacement: (u, v) => skin.getDisplacement(u, v),
     segments: [slenderness > 70 ? 24 : 60, clamp(slenderness * 6, 40, 260)],
     material: {
       ...SURFACE_FINISHES[shoot.surface],
       color: (point) => skin.getColor(point),
-      bump: (point) => skin.getBump(point),
+      getBump: (point) => skin.getBump(point),
     },
     endMaterial: { color: [0.6, 0.5, 0.34] },
   });
@@ -31,7 +31,7 @@ export function addShoot(context: TwigContext, axis: ShootAxis): void {
     getRoot: (fraction, azimuthDeg) => {
       const t = hairStart + fraction * (1 - hairStart);
       const radiusMm = getShootRadius(axis, t) + skin.getDisplacement((0.5 + azimuthDeg / 360) % 1, t);
-      return getTubePoint(axis.path, radiusMm, t, azimuthDeg);
+      return getTubePoint(axis.getPathPoint, radiusMm, t, azimuthDeg);
     },
   });
 }

@@ -51,9 +51,9 @@ export class ShootSkin {
     this.features = new Set(shoot.features);
     this.lenticelCells = Array.from({ length: LENTICEL_CELL_COUNT }, () => ({
       chance: random.next(),
-      x: random.range(0.2, 0.8),
-      y: random.range(0.25, 0.75),
-      size: random.range(0.55, 1.2),
+      x: random.sampleRange(0.2, 0.8),
+      y: random.sampleRange(0.25, 0.75),
+      size: random.sampleRange(0.55, 1.2),
     }));
   }
 

@@ -27,13 +27,13 @@ export function addStipules({ scene }: TwigContext, { shape, lengthMm, color }: 
   const material: Material = {
     translucency: 0.3,
     color: ({ u, v }) => scaleColor(baseColor, 0.96 + 0.2 * getVein(u, v)),
-    bump: ({ u, v }) => -0.05 * getVein(u, v),
+    getBump: ({ u, v }) => -0.05 * getVein(u, v),
   };
   if (shape === 'collar') {
     return addLathe(scene, {
       profile: (v) => [lengthMm * (0.2 + 0.62 * v ** 3), lengthMm * 0.7 * v],
       segments: [32, 12],
-      material: { ...material, mask: (u, v) => v < 1 - 0.13 * Math.abs(Math.sin(u * TAU * 4.5)) },
+      material: { ...material, isCovered: (u, v) => v < 1 - 0.13 * Math.abs(Math.sin(u * TAU * 4.5)) },
     });
   }
   const { widthRatio, angleDeg, toothCount, sweep } = SHAPES[shape];

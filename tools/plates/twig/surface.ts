@@ -46,7 +46,7 @@ interface HairCoatOptions {
 }
 
 /** Covers a roughly cylindrical organ with the hair that `surface` implies, if any. */
-export function addHairCoat({ scene, random }: TwigContext, options: HairCoatOptions): void {
+export function addHairCoat({ scene, random, emphasizesHair }: TwigContext, options: HairCoatOptions): void {
   const coat = HAIR_COATS[options.surface];
   if (!coat) return;
   const color = parseHexColor(options.hairColor ?? DEFAULT_HAIR_COLOR);
@@ -54,16 +54,16 @@ export function addHairCoat({ scene, random }: TwigContext, options: HairCoatOpt
   const coarseness = Math.sqrt(Math.max(0.6, options.diameterMm / 3));
   const hairCount = (coat.countPerMm2 * Math.PI * options.diameterMm * options.lengthMm) / coarseness ** 2;
   for (let index = 0; index < hairCount; index++) {
-    const { position, normal, axis } = options.getRoot(random.next(), random.range(0, 360));
-    const scatter: Vec3 = [random.jitter(1), random.jitter(1), random.jitter(1)];
+    const { position, normal, axis } = options.getRoot(random.next(), random.sampleRange(0, 360));
+    const scatter: Vec3 = [random.sampleJitter(1), random.sampleJitter(1), random.sampleJitter(1)];
     const direction = normalize(addScaled(addScaled(normal, axis, coat.lean), scatter, 0.45));
-    const lengthMm = coat.lengthMm * coarseness * random.range(0.5, 1.2);
+    const lengthMm = coat.lengthMm * coarseness * random.sampleRange(0.5, 1.2) + (emphasizesHair ? 0.3 : 0);
     const middle = addScaled(position, normalize(addScaled(direction, normal, 0.35)), lengthMm / 2);
     scene.addHair({
       points: [position, middle, addScaled(middle, direction, lengthMm / 2)],
-      widthMm: 0.045 * coarseness,
-      color: scaleColor(color, random.range(0.72, 1.04)),
-      opacity: coat.opacity,
+      widthMm: (emphasizesHair ? 0.065 : 0.045) * coarseness,
+      color: scaleColor(color, random.sampleRange(emphasizesHair ? 0.5 : 0.72, 1.04)),
+      opacity: emphasizesHair ? 0.85 : coat.opacity,
     });
   }
 }

@@ -14,7 +14,7 @@ const createContext = (speciesId) => createTwigContext(new Scene(), speciesId, c
 
 const createAxis = (speciesId) =>
   createShootAxis(createContext(speciesId), {
-    path: (t) => [0, t * 60, 0],
+    getPathPoint: (t) => [0, t * 60, 0],
     lengthMm: 60,
     nodePositions: [0.7, 0.3],
   });
@@ -33,8 +33,8 @@ describe('twigs', () => {
   it('bends a zigzag shoot toward each bud and keeps an opposite shoot straight', () => {
     const beech = createAxis('fagus-sylvatica');
     for (const { t, azimuthDeg } of beech.axils)
-      expect(beech.path(t)[0] * Math.sign(azimuthDeg)).toBeGreaterThan(1);
-    expect(createAxis('fraxinus-excelsior').path(0.7)[0]).toBeCloseTo(0);
+      expect(beech.getPathPoint(t)[0] * Math.sign(azimuthDeg)).toBeGreaterThan(1);
+    expect(createAxis('fraxinus-excelsior').getPathPoint(0.7)[0]).toBeCloseTo(0);
   });
 
   it('draws every bud at the length in its traits', () => {

@@ -20,14 +20,14 @@ export function addLateralBud(
   axil: Axil,
   bud = context.twig.bud,
 ): void {
-  const divergence = toRadians(bud.divergenceDeg + 5 + context.random.jitter(3));
+  const divergence = toRadians(bud.divergenceDeg + 5 + context.random.sampleJitter(3));
   // A bud much smaller than its shoot would sink into the leaf cushion.
-  const seatRatio = lerp(1.24, 0.88, smoothstep(0.5, 1.6, bud.lengthMm / axis.radiusMm));
-  const offsetMm = getShootRadius(axis, axil.t) * seatRatio + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
-  const root = getTubePoint(axis.path, offsetMm, axil.t, axil.azimuthDeg);
+  const radialOffsetRatio = lerp(1.24, 0.88, smoothstep(0.5, 1.6, bud.lengthMm / axis.radiusMm));
+  const offsetMm = getShootRadius(axis, axil.t) * radialOffsetRatio + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
+  const root = getTubePoint(axis.getPathPoint, offsetMm, axil.t, axil.azimuthDeg);
   const toward = addScaled(scale(root.axis, Math.cos(divergence)), root.normal, Math.sin(divergence));
   context.scene.addGroup(
-    { at: root.position, toward, facing: root.normal, scale: context.random.range(0.9, 1.06) },
+    { at: root.position, toward, facing: root.normal, scale: context.random.sampleRange(0.9, 1.06) },
     () => addBud(context, bud),
   );
 }
@@ -66,7 +66,7 @@ export function addShootTip(context: TwigContext, axis: ShootAxis): void {
       addBud(context, bud),
     );
   };
-  scene.addGroup({ at: axis.path(1), toward: getTangent(axis.path, 1) }, () => {
+  scene.addGroup({ at: axis.getPathPoint(1), toward: getTangent(axis.getPathPoint, 1) }, () => {
     switch (twig.bud.terminal) {
       case 'false':
         return addSideBud(terminalBud, 6 + twig.bud.divergenceDeg * 0.35, -80, 0.2, 1);
@@ -89,10 +89,10 @@ export function addShootTip(context: TwigContext, axis: ShootAxis): void {
         for (const azimuthDeg of [-85, -8, 80, 170])
           addSideBud(
             twig.bud,
-            random.range(30, 42),
+            random.sampleRange(30, 42),
             azimuthDeg,
-            random.range(0.9, 1.1),
-            random.range(0.85, 1.1),
+            random.sampleRange(0.9, 1.1),
+            random.sampleRange(0.85, 1.1),
           );
         break;
       case 'single':
@@ -115,9 +115,9 @@ export function addWinterTwig(context: TwigContext, direction: Vec3): void {
     (shoot.thorns?.lengthMm ?? 0) * 2,
   );
   const axis = createShootAxis(context, {
-    path: createArc([0, 0, 0], direction, lengthMm, [random.range(-0.22, -0.08), 0, 0]),
+    getPathPoint: createArc([0, 0, 0], direction, lengthMm, [random.sampleRange(-0.22, -0.08), 0, 0]),
     lengthMm,
-    nodePositions: (isAlternate ? [0.79, 0.56, 0.32] : [0.69, 0.34]).map((t) => t + random.jitter(0.025)),
+    nodePositions: (isAlternate ? [0.79, 0.56, 0.32] : [0.69, 0.34]).map((t) => t + random.sampleJitter(0.025)),
   });
   const tipAzimuthsDeg = isAlternate ? [-48] : [-72, 108];
   const tipAxils = tipAzimuthsDeg.map((azimuthDeg) => ({
@@ -130,7 +130,7 @@ export function addWinterTwig(context: TwigContext, direction: Vec3): void {
   for (const axil of axis.axils) {
     if (shoot.thorns) addAxilThorns(context, axis, axil, shoot.thorns);
     if (shoot.features.includes('spurs') && axil.nodeIndex === 1) {
-      const root = getTubePoint(axis.path, 0, axil.t, axil.azimuthDeg);
+      const root = getTubePoint(axis.getPathPoint, 0, axil.t, axil.azimuthDeg);
       const spurMm = shoot.diameterMm * 2.4;
       const tip = addSpur(
         context,

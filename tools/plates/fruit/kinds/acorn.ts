@@ -13,9 +13,9 @@ const SCALE_TIP_COLOR = parseHexColor('#6a4428');
 const CUP_LINING_COLOR = parseHexColor('#c4a474');
 const SCALE_ROW_SPACING_MM = 1.25;
 
-function addCupScales(scene: Scene, { fruit, random }: Specimen<'acorn'>, profile: Profile): void {
+function addCupScales(scene: Scene, { fruit, random }: Specimen<'acorn'>, sampleProfile: Profile): void {
   const cupColor = parseHexColor(fruit.cupColor);
-  const rowCount = Math.round((Math.hypot(...profile(1)) * 1.15) / SCALE_ROW_SPACING_MM);
+  const rowCount = Math.round((Math.hypot(...sampleProfile(1)) * 1.15) / SCALE_ROW_SPACING_MM);
   const reliefMm = fruit.cupScales === 'knobbly' ? 0.75 : 0.36;
   const getScaleColor = createGradient(cupColor, mixColors(cupColor, SCALE_TIP_COLOR, 0.75), 0.55, 1);
   const material: Material = {
@@ -31,14 +31,14 @@ function addCupScales(scene: Scene, { fruit, random }: Specimen<'acorn'>, profil
     const rowV = (row / rowCount) ** 0.9;
     const scaleCount = Math.round(lerp(9, 30, smoothstep(0, 0.8, rowV)));
     for (let column = 0; column < scaleCount; column++) {
-      const centerU = (column + (row % 2) / 2 + random.jitter(0.12)) / scaleCount;
+      const centerU = (column + (row % 2) / 2 + random.sampleJitter(0.12)) / scaleCount;
       if (fruit.cupScales === 'mossy') {
-        const start = getProfilePoint(profile, centerU, rowV);
+        const start = getProfilePoint(sampleProfile, centerU, rowV);
         const direction = add(normalize([start[0], 0, start[2]]), [0, lerp(-0.5, 1.2, rowV), 0]);
         addSpine(scene, {
           start,
           direction,
-          lengthMm: random.range(3.4, 5.6),
+          lengthMm: random.sampleRange(3.4, 5.6),
           radiusMm: 0.55,
           taperExponent: 0.7,
           curl: add([0, rowV > 0.85 ? 0.1 : -0.65, 0], createJitter(random, 0.5)),
@@ -49,15 +49,15 @@ function addCupScales(scene: Scene, { fruit, random }: Specimen<'acorn'>, profil
       scene.addSurface({
         segments: [4, 5],
         material,
-        point: (u, v) => {
+        getPoint: (u, v) => {
           const cupV = Math.min(1, rowV + ((v - 0.4) * 2) / rowCount);
           const [x, y, z] = getProfilePoint(
-            profile,
+            sampleProfile,
             centerU + ((u - 0.5) * 1.3 * (1 - v ** 2.2)) / scaleCount,
             cupV,
           );
           const liftMm = reliefMm * (Math.sin(u * Math.PI) * Math.sin(v * Math.PI) + v * 0.7);
-          const factor = 1 + liftMm / profile(1)[0];
+          const factor = 1 + liftMm / sampleProfile(1)[0];
           return [x * factor, y - liftMm * (1 - cupV), z * factor];
         },
       });
@@ -69,14 +69,14 @@ function addCup(scene: Scene, specimen: Specimen<'acorn'>): void {
   const { fruit, noise } = specimen;
   const depthMm = fruit.lengthMm * fruit.cupCoverage + CUP_WALL_MM;
   const radiusMm = fruit.widthMm * (fruit.cupCoverage < 0.25 ? 0.46 : 0.48) + CUP_WALL_MM * 0.7;
-  const profile: Profile = (v) => [
+  const sampleProfile: Profile = (v) => [
     radiusMm * Math.sin((v * Math.PI) / 2) ** 0.75,
     depthMm * (1 - Math.cos((v * Math.PI) / 2)),
   ];
-  addLathe(scene, { profile, material: { color: scaleColor(parseHexColor(fruit.cupColor), 0.75) } });
+  addLathe(scene, { profile: sampleProfile, material: { color: scaleColor(parseHexColor(fruit.cupColor), 0.75) } });
   addLathe(scene, {
     profile: (v) => {
-      const [radius, y] = profile(Math.min(1, v / 0.9));
+      const [radius, y] = sampleProfile(Math.min(1, v / 0.9));
       return [
         radius * lerp(1 - CUP_WALL_MM / radiusMm, 1.02, smoothstep(0.88, 1, v)),
         lerp(CUP_WALL_MM, depthMm + 0.15, y / depthMm),
@@ -93,7 +93,7 @@ function addCup(scene: Scene, specimen: Specimen<'acorn'>): void {
       ),
     },
   });
-  addCupScales(scene, specimen, profile);
+  addCupScales(scene, specimen, sampleProfile);
 }
 
 export function createAcornModel(specimen: Specimen<'acorn'>): FruitModel {
@@ -110,7 +110,7 @@ export function createAcornModel(specimen: Specimen<'acorn'>): FruitModel {
     );
   };
   return {
-    addFruit: (scene, index) => addAcorn(scene, index % 3 === 1 ? 0.7 : random.range(0, 0.2)),
+    addFruit: (scene, index) => addAcorn(scene, index % 3 === 1 ? 0.7 : random.sampleRange(0, 0.2)),
     collisionRadiusMm: specimen.fruit.widthMm * (specimen.fruit.cupScales === 'mossy' ? 0.88 : 0.64),
     addDetail: (scene) => {
       scene.addGroup({ rotate: [8, 0, 8] }, () => {

@@ -24,7 +24,7 @@ const WOODY_COLOR = parseHexColor('#54382a');
 /** One carpel along +y, facing +z. An open one parts down the middle around its seed. */
 function addFollicle(scene: Scene, specimen: Specimen, radiusMm: number, isOpen: boolean): void {
   const { fruit, seed, color, flushColor, noise, random } = specimen;
-  const wallColor = mixColors(color, flushColor, random.range(0, radiusMm < 5 ? 0.9 : 0.45));
+  const wallColor = mixColors(color, flushColor, random.sampleRange(0, radiusMm < 5 ? 0.9 : 0.45));
   const material = createTissue(noise, {
     color: wallColor,
     patchColor: mixColors(wallColor, flushColor, 0.6),
@@ -48,13 +48,13 @@ function addFollicle(scene: Scene, specimen: Specimen, radiusMm: number, isOpen:
   addSpine(scene, {
     start: [0, radiusMm * 0.85, radiusMm * 0.5],
     direction: [0, 1, 0.7],
-    curl: [random.jitter(0.2), -0.3, 0.5],
+    curl: [random.sampleJitter(0.2), -0.3, 0.5],
     lengthMm: radiusMm * 0.7,
     radiusMm: radiusMm * 0.2,
     material: { color: WOODY_COLOR },
   });
   if (isOpen)
-    scene.addGroup({ at: [0, -seed.lengthMm * 0.62, radiusMm * 0.72], roll: random.jitter(30) }, () =>
+    scene.addGroup({ at: [0, -seed.lengthMm * 0.62, radiusMm * 0.72], roll: random.sampleJitter(30) }, () =>
       addArillateSeed(scene, specimen),
     );
 }
@@ -66,7 +66,7 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
   const getWidth = createOutline(0.42, 0.4, 0.55);
   return {
     addFruit: (scene) => {
-      const axis: Curve = (t) => [
+      const getAxisPoint: Curve = (t) => [
         isFullySet ? 0 : fruit.lengthMm * 0.16 * t * Math.sin(t * 5),
         t * fruit.lengthMm,
         0,
@@ -79,7 +79,7 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
         roughness: 0.3,
       });
       addTube(scene, {
-        path: (t) => axis(t * 0.9),
+        path: (t) => getAxisPoint(t * 0.9),
         radius: (t) => fruit.widthMm * 0.16 * (1.1 - t * 0.6 + 0.08 * Math.sin(t * 110)),
         segments: [20, 90],
         material: receptacle,
@@ -90,7 +90,7 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
         const facing = getDirection(lerp(112, 48, t ** 1.5), index * GOLDEN_ANGLE_DEGREES);
         const isSwollen = isFullySet || index % 4 === 1;
         const at = addScaled(
-          axis(lerp(0.24, 0.92, t)),
+          getAxisPoint(lerp(0.24, 0.92, t)),
           facing,
           (fruit.widthMm / 2 - (isFullySet ? 5.5 : isSwollen ? 4 : 8.5)) * getWidth(t),
         );
@@ -98,7 +98,7 @@ export function createFollicleConeModel(specimen: Specimen): FruitModel {
           addFollicle(
             scene,
             specimen,
-            isSwollen ? random.range(5.8, 6.8) : 3.8,
+            isSwollen ? random.sampleRange(5.8, 6.8) : 3.8,
             isSwollen && random.next() < (isFullySet ? 0.28 : 0.5),
           ),
         );
@@ -120,7 +120,7 @@ export function createSamaraConeModel(specimen: Specimen): FruitModel {
   const samaraMm = seed.wing?.lengthMm ?? seed.lengthMm;
   const addSamara = (scene: Scene, index: number, t: number, spreadDegrees: number) => {
     const tissue = createTissue(noise, {
-      color: mixColors(color, flushColor, spreadDegrees > 0 ? 1 : random.range(0, 0.45)),
+      color: mixColors(color, flushColor, spreadDegrees > 0 ? 1 : random.sampleRange(0, 0.45)),
       patchMm: 5,
       elongation: 14,
       translucency: 0.2,
@@ -152,7 +152,7 @@ export function createSamaraConeModel(specimen: Specimen): FruitModel {
     },
     addDetail: (scene) =>
       scene.addGroup({ rotate: [22, 0, -8] }, () => {
-        for (let index = 0; index < 15; index++) addSamara(scene, index, index / 200, random.range(10, 24));
+        for (let index = 0; index < 15; index++) addSamara(scene, index, index / 200, random.sampleRange(10, 24));
         addSpine(scene, {
           start: [0, 0, 0],
           direction: [0, 1, 0],

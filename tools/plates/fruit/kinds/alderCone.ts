@@ -35,22 +35,22 @@ function addCone(scene: Scene, { fruit, color, flushColor, random, noise }: Spec
       : createGradient(flushColor, mixColors(flushColor, [0.5, 0.34, 0.16], 0.75), 0.8, 1),
   };
   for (const [x, y, z] of getSpherePoints(Math.round(34 + lengthMm * 2.2))) {
-    const fullness = (1 - y * y) ** -0.1;
-    const tip: Vec3 = [x * radiusMm * fullness, (lengthMm / 2) * (1 + y), z * radiusMm * fullness];
+    const radialScale = (1 - y * y) ** -0.1;
+    const tip: Vec3 = [x * radiusMm * radialScale, (lengthMm / 2) * (1 + y), z * radiusMm * radialScale];
     const at: Vec3 = [0, lengthMm * (0.44 + y * 0.3), 0];
-    const scaleMm = getLength(subtract(tip, at)) * random.range(0.96, 1.04);
+    const scaleMm = getLength(subtract(tip, at)) * random.sampleRange(0.96, 1.04);
     scene.addGroup(
       {
         at,
         toward: subtract(tip, at),
         facing: [0, 1, 0],
-        roll: random.jitter(9),
+        roll: random.sampleJitter(9),
         scale: [1, 1, isRipe ? 0.3 : 0.68],
       },
       () =>
         addLathe(scene, {
           profile: (v) => [getScaleWidth(v) * radiusMm * 0.36, getScaleLength(v) * scaleMm],
-          displace: (u, v) =>
+          getDisplacement: (u, v) =>
             (isRipe ? 0.04 : 0.01) * radiusMm * Math.cos(Math.sin(u * TAU) * 7) * Math.sin(v * v * Math.PI),
           segments: [24, 12],
           material,

@@ -27,7 +27,7 @@ function addAcheneHeads(
   normals: readonly Vec3[],
 ): void {
   const radiusMm = fruit.widthMm * 0.44;
-  const noiseOffset = random.range(0, 100);
+  const noiseOffset = random.sampleRange(0, 100);
   for (const point of normals) {
     const normal = add(point, createJitter(random, 0.02));
     const headColor = mixColors(
@@ -79,7 +79,7 @@ export function createAcheneBallModel(specimen: Specimen): FruitModel {
         addEllipsoid(scene, { center: [0, 0, -1.5], radius: [radiusMm, radiusMm, 1], material: core });
         addEllipsoid(scene, { radius: [coreMm, coreMm, coreMm * 0.6], material: core });
         for (let degrees = 0; degrees < 360; degrees += 10) {
-          const toward = getDirection(degrees + random.jitter(2), 90);
+          const toward = getDirection(degrees + random.sampleJitter(2), 90);
           scene.addGroup({ at: addScaled([0, 0, random.next()], toward, coreMm), toward }, () =>
             addShedSeed(scene, specimen, 14),
           );
@@ -104,7 +104,7 @@ function addCapsuleBall(
       {
         at: addScaled(center, normal, radiusMm * 0.96),
         toward: normal,
-        roll: random.range(0, 180),
+        roll: random.sampleRange(0, 180),
         scale: radiusMm * 0.3,
       },
       () => {
@@ -115,7 +115,7 @@ function addCapsuleBall(
             [0.78, 0.42],
             [0.6, 0.2],
           ],
-          displace: (u) => 0.06 * Math.cos(u * TAU * 11),
+          getDisplacement: (u) => 0.06 * Math.cos(u * TAU * 11),
           segments: [44, 6],
           material: { color: createGradient(wallColor, scaleColor(wallColor, 1.3)), contour: 0.4 },
         });
@@ -128,8 +128,8 @@ function addCapsuleBall(
           addSpine(scene, {
             start: [side * (isRipe ? 0.58 : 0.2), 0.2, 0],
             direction: [side * 0.15, 1, 0],
-            curl: [side * random.range(0, 0.4), 0, random.jitter(0.2)],
-            lengthMm: random.range(1.6, 2.2),
+            curl: [side * random.sampleRange(0, 0.4), 0, random.sampleJitter(0.2)],
+            lengthMm: random.sampleRange(1.6, 2.2),
             radiusMm: 0.36,
             taperExponent: 1.5,
             material: beak,

@@ -66,17 +66,17 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
   const outline = mirrorOutline(smoothPoints(controls));
   const veins = outline
     .filter(([, y], index) => index % 3 === 0 && y > scaleMm * 0.42)
-    .map(([x, y]) => createVein([0, 0], [x * 0.12, y * 0.75], [x, y], scaleMm * random.range(0.003, 0.009)));
+    .map(([x, y]) => createVein([0, 0], [x * 0.12, y * 0.75], [x, y], scaleMm * random.sampleRange(0.003, 0.009)));
   const addMembrane = createMembrane(specimen, { outline, veins });
   const addScale = (scene: Scene, scaleTint: Rgb, segmentCount: number) =>
     addMembrane(scene, {
-      paint: (x, y) =>
+      getColor: (x, y) =>
         mixColors(
           scaleColor(scaleTint, 1.18),
           scaleColor(flushColor, 0.85),
           smoothstep(0.55, 1.05, Math.hypot(x * 1.2, y) / scaleMm),
         ),
-      warp: (x, y) => [x, y, (0.35 * x * x + 0.22 * y * y) / scaleMm],
+      warpPoint: (x, y) => [x, y, (0.35 * x * x + 0.22 * y * y) / scaleMm],
       segments: [segmentCount, segmentCount],
     });
   const addDiaspore = (scene: Scene) => addScale(scene, flushColor, 48);
@@ -85,7 +85,7 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
     addFruit: (scene, index) => {
       const ripeness = index % 2 ? 0.85 : 0.1;
       const scaleCount = Math.round(lengthMm * 7);
-      const bow = random.jitter(0.05);
+      const bow = random.sampleJitter(0.05);
       addLathe(scene, {
         profile: createProfile(lengthMm * 0.96, widthMm * 0.62, [0.5, 0.2, 0.25]),
         material: { color: scaleColor(flushColor, 0.8) },
@@ -93,7 +93,7 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
       for (let scaleIndex = 0; scaleIndex < scaleCount; scaleIndex++) {
         const t = scaleIndex / scaleCount;
         const toward = getDirection(
-          lerp(62, 18, smoothstep(0.88, 1, t)) + random.jitter(5),
+          lerp(62, 18, smoothstep(0.88, 1, t)) + random.sampleJitter(5),
           scaleIndex * GOLDEN_ANGLE_DEGREES,
         );
         scene.addGroup(
@@ -103,7 +103,7 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
             facing: [0, 1, 0],
             scale: lerp(0.7, 1, smoothstep(0, 0.1, t)),
           },
-          () => addScale(scene, mixColors(color, flushColor, ripeness + random.jitter(0.15)), 3),
+          () => addScale(scene, mixColors(color, flushColor, ripeness + random.sampleJitter(0.15)), 3),
         );
       }
     },

@@ -16,7 +16,7 @@ export function createBladderCapsuleModel(specimen: Specimen): FruitModel {
   const veins = Array.from({ length: 20 }, (_, index) => {
     const y = (lengthMm * index) / 23;
     const x = widthMm * (index % 2 ? 0.5 : -0.5);
-    return createVein([0, y], [x * 0.5, y + random.jitter(1.5)], [x, y + lengthMm * 0.12], 0.22);
+    return createVein([0, y], [x * 0.5, y + random.sampleJitter(1.5)], [x, y + lengthMm * 0.12], 0.22);
   });
   const addMembrane = createMembrane(specimen, {
     outline: mirrorOutline(samplePoints(50, createProfile(lengthMm, widthMm, VALVE_SHAPE))),
@@ -25,13 +25,13 @@ export function createBladderCapsuleModel(specimen: Specimen): FruitModel {
   });
   const addValve = (scene: Scene, ripeness: number, rowCount: number) =>
     addMembrane(scene, {
-      paint: (x, y) =>
+      getColor: (x, y) =>
         mixColors(
           color,
           flushColor,
           smoothstep(-0.2, 1.2, ripeness + 0.35 * noise.sample2D(x * 0.05 + ripeness * 40, y * 0.04)),
         ),
-      warp: (x, y) => {
+      warpPoint: (x, y) => {
         const halfWidthMm = (getWidth(clamp(y / lengthMm)) * widthMm) / 2;
         const across = Math.min(1, Math.abs(x) / (halfWidthMm + 0.01));
         // The margins of three valves meet where each stands tan 30° of its half-width from the axis.

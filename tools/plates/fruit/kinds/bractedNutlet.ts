@@ -59,12 +59,12 @@ export function createBractedNutletModel(specimen: Specimen): FruitModel {
   });
   const addBractedNutlet = (scene: Scene, segmentCount = 66) => {
     const ripeness = random.next();
-    const bow = random.range(-0.1, 0.22);
-    const sweep = random.jitter(0.1);
+    const bow = random.sampleRange(-0.1, 0.22);
+    const sweep = random.sampleJitter(0.1);
     addMembrane(scene, {
       segments: [segmentCount / 2, segmentCount],
-      paint: (_, y) => mixColors(color, flushColor, ripeness * smoothstep(-0.3, 0.9, y / lengthMm)),
-      warp: (x, y) => [
+      getColor: (_, y) => mixColors(color, flushColor, ripeness * smoothstep(-0.3, 0.9, y / lengthMm)),
+      warpPoint: (x, y) => [
         x + (sweep * y * y) / lengthMm,
         y,
         (0.7 * x * x) / widthMm +

@@ -69,7 +69,7 @@ export function createLobedCapsuleModel(specimen: Specimen): FruitModel {
   const { fruit, seed, color } = specimen;
   const husk = {
     ...createWalls(specimen, color, 2),
-    profile: createProfile(fruit.lengthMm, fruit.widthMm, [0.58, 0.42, 0.3]),
+    sampleProfile: createProfile(fruit.lengthMm, fruit.widthMm, [0.58, 0.42, 0.3]),
     valveCount: 4,
     wallRatio: 0.1,
     sutureDepth: 0.42,
@@ -86,7 +86,7 @@ export function createLobedCapsuleModel(specimen: Specimen): FruitModel {
 /** Box: three valves, each with half of two styles as its horns. */
 export function createHornedCapsuleModel(specimen: Specimen): FruitModel {
   const { fruit, seed, color, flushColor } = specimen;
-  const profile = createProfile(fruit.lengthMm * 0.88, fruit.widthMm, [0.5, 0.48, 0.36]);
+  const sampleProfile = createProfile(fruit.lengthMm * 0.88, fruit.widthMm, [0.5, 0.48, 0.36]);
   return createDehiscentModel(specimen, 3, [40, 0, -6], (scene, isOpen) => {
     const wallColor = isOpen ? flushColor : color;
     const decorateValve = () => {
@@ -105,7 +105,7 @@ export function createHornedCapsuleModel(specimen: Specimen): FruitModel {
       scene,
       {
         ...createWalls(specimen, wallColor, 1),
-        profile,
+        sampleProfile,
         valveCount: 3,
         wallRatio: 0.14,
         sutureDepth: 0.04,
@@ -113,7 +113,7 @@ export function createHornedCapsuleModel(specimen: Specimen): FruitModel {
       },
       isOpen ? 30 : 0,
     );
-    addBasalCup(scene, specimen, profile, 0.22);
+    addBasalCup(scene, specimen, sampleProfile, 0.22);
     if (isOpen)
       addSeedRing(scene, 3, seed.widthMm * 0.5, fruit.lengthMm * 0.14, () => addSeedBody(scene, specimen));
   });
@@ -122,15 +122,15 @@ export function createHornedCapsuleModel(specimen: Specimen): FruitModel {
 /** Lilac and foxglove tree: a pointed, woody capsule of two valves. */
 export function createBeakedCapsuleModel(specimen: Specimen): FruitModel {
   const { fruit, color, flushColor, random } = specimen;
-  const isPlump = fruit.widthMm > fruit.lengthMm / 2;
-  const profile = createProfile(
+  const isOvoid = fruit.widthMm > fruit.lengthMm / 2;
+  const sampleProfile = createProfile(
     fruit.lengthMm,
     fruit.widthMm,
-    isPlump ? [0.36, 0.5, 1.4] : [0.52, 0.5, 1.25],
+    isOvoid ? [0.36, 0.5, 1.4] : [0.52, 0.5, 1.25],
   );
   return createDehiscentModel(specimen, 3, [12, 0, -6], (scene, isOpen) => {
-    const walls = createWalls(specimen, mixColors(color, flushColor, isOpen ? 1 : random.range(0, 0.6)), 3);
-    addHusk(scene, { ...walls, profile, valveCount: 2, wallRatio: 0.12, sutureDepth: 0.1 }, isOpen ? 13 : 0);
-    addBasalCup(scene, specimen, profile, isPlump ? 0.34 : 0.22);
+    const walls = createWalls(specimen, mixColors(color, flushColor, isOpen ? 1 : random.sampleRange(0, 0.6)), 3);
+    addHusk(scene, { ...walls, sampleProfile, valveCount: 2, wallRatio: 0.12, sutureDepth: 0.1 }, isOpen ? 13 : 0);
+    addBasalCup(scene, specimen, sampleProfile, isOvoid ? 0.34 : 0.22);
   });
 }

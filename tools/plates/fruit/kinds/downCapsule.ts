@@ -24,7 +24,7 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
   const { fruit, color, flushColor, random, noise } = specimen;
   const { lengthMm, widthMm, valveCount, scaleColor } = fruit;
   const getWidth = createSpline(WIDTHS[fruit.shape]);
-  const profile: Profile = (v) => [(getWidth(v) * widthMm) / 2, toAxialFraction(v) * lengthMm];
+  const sampleProfile: Profile = (v) => [(getWidth(v) * widthMm) / 2, toAxialFraction(v) * lengthMm];
   const wall = createTissue(noise, {
     color,
     patchColor: flushColor,
@@ -37,8 +37,8 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
 
   const addClosedCapsule = (scene: Scene, detail: number) => {
     addLathe(scene, {
-      profile,
-      displace: (u, v) => -widthMm * 0.035 * getWidth(v) * Math.cos((u - 0.53) * Math.PI * valveCount) ** 60,
+      profile: sampleProfile,
+      getDisplacement: (u, v) => -widthMm * 0.035 * getWidth(v) * Math.cos((u - 0.53) * Math.PI * valveCount) ** 60,
       segments: [12 * detail, 12 * detail],
       material: wall,
     });
@@ -54,10 +54,10 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
       });
     }
     if (fruit.isDowny)
-      addPubescence(scene, random, (u, v) => getProfilePoint(profile, u, v), 0.3, 25 * detail ** 2);
+      addPubescence(scene, random, (u, v) => getProfilePoint(sampleProfile, u, v), 0.3, 25 * detail ** 2);
   };
   const addOpenCapsule = (scene: Scene, detail: number) => {
-    const curlDegrees = fruit.shape === 'ovoid' ? 90 : random.range(190, 290);
+    const curlDegrees = fruit.shape === 'ovoid' ? 90 : random.sampleRange(190, 290);
     for (let index = 0; index < valveCount; index++) {
       scene.addGroup({ roll: 70 + (index * 360) / valveCount }, () =>
         addBlade(scene, {
@@ -85,7 +85,7 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
   };
   const addCapsule = (scene: Scene, isOpen: boolean, detail: number) => {
     (isOpen ? addOpenCapsule : addClosedCapsule)(scene, detail);
-    if (fruit.hasBasalCup) addBasalCup(scene, specimen, profile, 0.24);
+    if (fruit.hasBasalCup) addBasalCup(scene, specimen, sampleProfile, 0.24);
     if (!scaleColor) return;
     const tipColor = parseHexColor(scaleColor);
     scene.addGroup({ at: [0, -fruit.cluster.pedicelMm * 0.7, 0], rotate: [36, -52, 0] }, () => {

@@ -22,7 +22,7 @@ import {
   createFleshyProfile,
   createFleshyShape,
   createSkinMaterial,
-  EYE_COLOR,
+  APICAL_SCAR_COLOR,
   type FleshySpecimen,
 } from './fleshySkin.ts';
 
@@ -36,9 +36,9 @@ const CALYCES = {
 
 const SEPAL_TIP_COLOR = parseHexColor('#7d6c44');
 
-function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile: Profile, color: Rgb): void {
+function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, sampleProfile: Profile, color: Rgb): void {
   const { apex, widthMm } = fruit;
-  const start: Vec3 = [0, profile(1)[1] - widthMm * 0.01, 0];
+  const start: Vec3 = [0, sampleProfile(1)[1] - widthMm * 0.01, 0];
   if (apex === 'styleScar') return;
   if (apex === 'point' || apex === 'calyxScar') {
     return addSpine(scene, {
@@ -46,15 +46,15 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
       direction: [0, 1, 0],
       lengthMm: widthMm * 0.07,
       radiusMm: widthMm * 0.035,
-      material: { color: EYE_COLOR },
+      material: { color: APICAL_SCAR_COLOR },
     });
   }
   const { v, polarDegrees, lengthRatio, bend } = CALYCES[apex];
-  const [ringMm, y] = profile(widthMm > 40 ? (1 + v) / 2 : v);
+  const [ringMm, y] = sampleProfile(widthMm > 40 ? (1 + v) / 2 : v);
   const material = {
     color: createGradient(
-      mixColors(color, EYE_COLOR, apex === 'openCalyx' ? 0.1 : 0.55),
-      widthMm > 20 ? SEPAL_TIP_COLOR : EYE_COLOR,
+      mixColors(color, APICAL_SCAR_COLOR, apex === 'openCalyx' ? 0.1 : 0.55),
+      widthMm > 20 ? SEPAL_TIP_COLOR : APICAL_SCAR_COLOR,
       0,
       0.6,
     ),
@@ -66,7 +66,7 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
     scene.addGroup(
       {
         at: addScaled([0, y - ringMm * 0.05, 0], facing, ringMm),
-        toward: getDirection(polarDegrees + random.jitter(12), index * 72 + 36),
+        toward: getDirection(polarDegrees + random.sampleJitter(12), index * 72 + 36),
         facing,
       },
       () =>
@@ -74,9 +74,9 @@ function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, profile:
           lengthMm: ringMm * lengthRatio,
           widthMm: ringMm * 1.1,
           outline: apex === 'openCalyx' ? [0.8, 0.44, 0.38, 0.28, 0] : [1, 0.85, 0.5, 0],
-          bend: bend + random.jitter(25),
+          bend: bend + random.sampleJitter(25),
           cup: -35,
-          twist: random.jitter(35),
+          twist: random.sampleJitter(35),
           segments: [4, 8],
           material,
         }),
@@ -124,7 +124,7 @@ function addSkinOutgrowths(
       normal[2] * widthMm * 0.485,
     ];
     if (skin === 'warty') {
-      scene.addGroup({ at, toward: normal, scale: widthMm * random.range(0.052, 0.066) }, () =>
+      scene.addGroup({ at, toward: normal, scale: widthMm * random.sampleRange(0.052, 0.066) }, () =>
         addLathe(scene, {
           profile: (v) => [1 - v ** 1.4, v * 1.25],
           segments: [6, 3],
@@ -146,26 +146,31 @@ function addSkinOutgrowths(
   }
 }
 
+/** A small fruit is also shown whole, since its apex is too small to see on the sprig. */
+export function getFleshyDetailViews({ widthMm, apex, skin }: FleshySpecimen['fruit']): { hasWholeView: boolean; hasSection: boolean } {
+  return { hasWholeView: widthMm < 21 || apex === 'openCalyx', hasSection: skin !== 'bristly' };
+}
+
 export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
   const { fruit, random } = specimen;
-  const profile = createFleshyProfile(fruit);
+  const sampleProfile = createFleshyProfile(fruit);
   const unripeColor = fruit.unripeColor ? parseHexColor(fruit.unripeColor) : specimen.color;
   const addWholeFruit = (scene: Scene, unripeness: number, segmentCount: number) => {
-    const color = deepenColor(mixColors(specimen.color, unripeColor, unripeness), random.range(0.9, 1.35));
+    const color = deepenColor(mixColors(specimen.color, unripeColor, unripeness), random.sampleRange(0.9, 1.35));
     const flushColor = mixColors(
       specimen.flushColor,
       mixColors(unripeColor, specimen.color, 0.35),
       unripeness,
     );
     scene.addSurface({
-      point: createFleshyShape(specimen, profile),
+      getPoint: createFleshyShape(specimen, sampleProfile),
       segments: [segmentCount * 1.3, segmentCount],
       isClosed: true,
       material: createSkinMaterial(specimen, color, flushColor),
     });
-    addApex(scene, specimen, profile, color);
+    addApex(scene, specimen, sampleProfile, color);
     addSkinOutgrowths(scene, specimen, color, segmentCount);
-    if (fruit.hasBasalCup) addBasalCup(scene, specimen, profile, 0.13);
+    if (fruit.hasBasalCup) addBasalCup(scene, specimen, sampleProfile, 0.13);
   };
   const clusterSegmentCount = clamp(
     160 / Math.sqrt(fruit.cluster.fruitCount * fruit.cluster.countPerShoot),
@@ -176,19 +181,19 @@ export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
     addFruit: (scene, index) =>
       addWholeFruit(
         scene,
-        fruit.unripeColor && index % 3 === 2 ? random.range(0.65, 1) : 0,
+        fruit.unripeColor && index % 3 === 2 ? random.sampleRange(0.65, 1) : 0,
         clusterSegmentCount,
       ),
     addDetail: (scene) => {
-      // A small fruit is also shown whole, since its apex is too small to see on the sprig.
-      if (fruit.widthMm < 21 || fruit.apex === 'openCalyx') {
+      const { hasWholeView, hasSection } = getFleshyDetailViews(fruit);
+      if (hasWholeView) {
         scene.addGroup({ rotate: [fruit.apex === 'openCalyx' ? 68 : 42, 0, 196] }, () => {
           addWholeFruit(scene, 0, 56);
           addStalkStub(scene, specimen);
         });
       }
-      if (fruit.skin !== 'bristly')
-        addFigure(scene, (figure) => addFleshySection(figure, specimen, profile), { side: [1, 0], gap: 0.1 });
+      if (hasSection)
+        addFigure(scene, (figure) => addFleshySection(figure, specimen, sampleProfile), { side: [1, 0], gap: 0.1 });
     },
   };
 }

@@ -40,7 +40,7 @@ function getCoreStrength(
 
 function createFleshMaterial(
   { fruit, color, noise }: FleshySpecimen,
-  decorate?: (flesh: Rgb, point: SurfacePoint) => Rgb,
+  addDecoration?: (flesh: Rgb, point: SurfacePoint) => Rgb,
 ): Material {
   const fleshColor = parseHexColor(fruit.fleshColor);
   const fiberContrast = fruit.kind === 'pome' ? 0.025 : 0.11;
@@ -48,13 +48,13 @@ function createFleshMaterial(
   return {
     gloss: 0.35,
     translucency: 0.4,
-    bump: ({ x, y }) => (0.035 * noise.sample2D(x * frequency, y * frequency)) / frequency,
+    getBump: ({ x, y }) => (0.035 * noise.sample2D(x * frequency, y * frequency)) / frequency,
     color: (point) => {
       const fiber = noise.sample2D(point.u * 70, point.v * 2.5);
       const flesh = scaleColor(fleshColor, 1 + fiberContrast * fiber);
       const skinStrength =
         0.3 * smoothstep(0.72, 1, point.v + 0.05 * fiber) + 0.7 * smoothstep(0.955, 0.98, point.v);
-      return mixColors(decorate?.(flesh, point) ?? flesh, color, skinStrength);
+      return mixColors(addDecoration?.(flesh, point) ?? flesh, color, skinStrength);
     },
   };
 }
@@ -72,10 +72,10 @@ function addFigPulp(scene: Scene, specimen: FleshySpecimen, center: Vec3): void 
   for (let index = 0; index < fruit.seedCount * 2; index++) {
     const at = addScaled(
       center,
-      getDirection(random.range(0, 360), 90),
-      fruit.widthMm * 0.34 * Math.sqrt(random.range(0.06, 1)),
+      getDirection(random.sampleRange(0, 360), 90),
+      fruit.widthMm * 0.34 * Math.sqrt(random.sampleRange(0.06, 1)),
     );
-    scene.addGroup({ at: [at[0], at[1], random.range(0, 0.6)], toward: subtract(center, at) }, () => {
+    scene.addGroup({ at: [at[0], at[1], random.sampleRange(0, 0.6)], toward: subtract(center, at) }, () => {
       if (index % 7 < 2)
         scene.addGroup({ at: [0, 0, 0.5] }, () => addSeedBody(scene, specimen, { segmentCount: 8 }));
       else addEllipsoid(scene, { radius: [0.75, 2.8, 0.6], segments: [8, 8], material });
@@ -83,10 +83,10 @@ function addFigPulp(scene: Scene, specimen: FleshySpecimen, center: Vec3): void 
   }
 }
 
-function addLongitudinalSection(scene: Scene, specimen: FleshySpecimen, profile: Profile): void {
+function addLongitudinalSection(scene: Scene, specimen: FleshySpecimen, sampleProfile: Profile): void {
   const { fruit, seed } = specimen;
-  const getPoint = createFleshyShape(specimen, profile);
-  const centerY = profile(fruit.shape === 'pyriform' ? 0.59 : 0.5)[1];
+  const getPoint = createFleshyShape(specimen, sampleProfile);
+  const centerY = sampleProfile(fruit.shape === 'pyriform' ? 0.59 : 0.5)[1];
   const faceMaterial = createFleshMaterial(specimen, (flesh, point) => {
     if (fruit.kind === 'fig')
       return mixColors(
@@ -115,23 +115,23 @@ function addLongitudinalSection(scene: Scene, specimen: FleshySpecimen, profile:
 }
 
 /** A cut across the equator, which shows how many stones there are. */
-function addTransverseSection(scene: Scene, specimen: FleshySpecimen, profile: Profile): void {
+function addTransverseSection(scene: Scene, specimen: FleshySpecimen, sampleProfile: Profile): void {
   const { fruit, seed } = specimen;
-  const getPoint = createFleshyShape(specimen, profile);
-  const centerY = profile(0.5)[1];
+  const getPoint = createFleshyShape(specimen, sampleProfile);
+  const centerY = sampleProfile(0.5)[1];
   const skin = createSkinMaterial(
     { ...specimen, fruit: { ...fruit, apex: 'styleScar' } },
     specimen.color,
     specimen.flushColor,
   );
   scene.addSurface({
-    point: (u, v) => getPoint(u, v / 2),
+    getPoint: (u, v) => getPoint(u, v / 2),
     segments: [64, 24],
     isClosed: true,
     material: skin,
   });
   scene.addSurface({
-    point: (u, v) => lerpVectors([0, centerY, 0], getPoint(u, 0.5), v),
+    getPoint: (u, v) => lerpVectors([0, centerY, 0], getPoint(u, 0.5), v),
     segments: [64, 8],
     isClosed: true,
     material: createFleshMaterial(specimen),
@@ -154,11 +154,11 @@ function addTransverseSection(scene: Scene, specimen: FleshySpecimen, profile: P
   }
 }
 
-export function addFleshySection(scene: Scene, specimen: FleshySpecimen, profile: Profile): void {
+export function addFleshySection(scene: Scene, specimen: FleshySpecimen, sampleProfile: Profile): void {
   const { fruit, seed } = specimen;
   if (fruit.seedCount > 1 && (seed.kind === 'stone' || fruit.kind === 'berry')) {
-    scene.addGroup({ rotate: [58, 0, 10] }, () => addTransverseSection(scene, specimen, profile));
+    scene.addGroup({ rotate: [58, 0, 10] }, () => addTransverseSection(scene, specimen, sampleProfile));
   } else {
-    scene.addGroup({ rotate: [6, 0, 174], roll: 20 }, () => addLongitudinalSection(scene, specimen, profile));
+    scene.addGroup({ rotate: [6, 0, 174], roll: 20 }, () => addLongitudinalSection(scene, specimen, sampleProfile));
   }
 }

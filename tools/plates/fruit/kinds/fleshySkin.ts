@@ -32,7 +32,7 @@ const SKINS: Record<FleshyTraits['skin'], { gloss: number; roughness: number; bl
 };
 
 /** Radius of the dark mark at the apex, in units of v. */
-const EYE_SIZES: Record<FleshyTraits['apex'], number> = {
+const APICAL_SCAR_SIZES: Record<FleshyTraits['apex'], number> = {
   styleScar: 0.02,
   point: 0.02,
   calyxScar: 0.06,
@@ -42,7 +42,7 @@ const EYE_SIZES: Record<FleshyTraits['apex'], number> = {
   openCalyx: 0.22,
 };
 
-export const EYE_COLOR = parseHexColor('#3a281c');
+export const APICAL_SCAR_COLOR = parseHexColor('#3a281c');
 const RUSSET_COLOR = parseHexColor('#96703a');
 const FELT_COLOR = parseHexColor('#cfc4a4');
 
@@ -72,19 +72,19 @@ export function createFleshyProfile({
 /** One individual's surface: lopsided, and ribbed or grooved as the traits say. */
 export function createFleshyShape(
   { fruit, noise, random }: FleshySpecimen,
-  profile: Profile,
+  sampleProfile: Profile,
 ): (u: number, v: number) => Vec3 {
-  const noiseOffset = random.range(0, 100);
+  const noiseOffset = random.sampleRange(0, 100);
   const frequency = 1.3 / fruit.widthMm;
-  const lumpiness = fruit.shape === 'pyriform' ? 0.05 : 0.034;
+  const noiseAmplitude = fruit.shape === 'pyriform' ? 0.05 : 0.034;
   return (u, v) => {
-    const [x, y, z] = getProfilePoint(profile, u, v);
-    const lump = noise.sample3D(x * frequency + noiseOffset, y * frequency, z * frequency);
-    let factor = 1 + lumpiness * lump;
+    const [x, y, z] = getProfilePoint(sampleProfile, u, v);
+    const shapeNoise = noise.sample3D(x * frequency + noiseOffset, y * frequency, z * frequency);
+    let factor = 1 + noiseAmplitude * shapeNoise;
     if (fruit.ribCount)
       factor +=
         (0.2 / (fruit.ribCount + 2)) *
-        Math.cos(u * TAU * fruit.ribCount + lump * 2) *
+        Math.cos(u * TAU * fruit.ribCount + shapeNoise * 2) *
         (1.35 - Math.sin(v * Math.PI));
     if (fruit.hasSuture) factor -= 0.04 * Math.exp(-(((u - 0.57) / 0.022) ** 2));
     return [x * factor, y, z * factor];
@@ -101,14 +101,14 @@ export function createSkinMaterial(
   const lenticelColor = fruit.lenticelColor ? parseHexColor(fruit.lenticelColor) : undefined;
   const grainFrequency = 5.6 / Math.sqrt(widthMm);
   const lenticelThreshold = skin === 'russet' ? 0.54 : 0.74;
-  const sunAngle = random.range(0.36, 0.62) * TAU;
-  const eyeSize = EYE_SIZES[fruit.apex] * (widthMm > 40 ? 0.6 : 1);
+  const sunAngle = random.sampleRange(0.36, 0.62) * TAU;
+  const apicalScarSize = APICAL_SCAR_SIZES[fruit.apex] * (widthMm > 40 ? 0.6 : 1);
   return {
     gloss: fruit.isDowny ? 0.35 : gloss,
     // Wax is conspicuous only on a dark skin.
     bloom: bloom * lerp(1, 0.3, smoothstep(0.1, 0.45, color[0])),
     velvet: fruit.isDowny ? 0.3 : 0,
-    bump: ({ x, y, z }) =>
+    getBump: ({ x, y, z }) =>
       (roughness * noise.sample3D(x * grainFrequency, y * grainFrequency, z * grainFrequency)) /
       grainFrequency,
     color: ({ x, y, z, u, v, noiseOffset }) => {
@@ -154,20 +154,20 @@ export function createSkinMaterial(
           0.6 * smoothstep(lenticelThreshold, lenticelThreshold + 0.14, grain),
         );
       if (fruit.hasSuture) result = scaleColor(result, 1 - 0.25 * Math.exp(-(((u - 0.57) / 0.007) ** 2)));
-      const eyeDistance = (1 - v) / eyeSize / (fruit.kind === 'pome' ? 1 + 0.16 * Math.cos(u * TAU * 5) : 1);
-      if (eyeDistance > 1.3) return result;
-      const eyeColor =
+      const apicalScarDistance = (1 - v) / apicalScarSize / (fruit.kind === 'pome' ? 1 + 0.16 * Math.cos(u * TAU * 5) : 1);
+      if (apicalScarDistance > 1.3) return result;
+      const apicalScarColor =
         fruit.apex === 'openCalyx'
           ? mixColors(
-              EYE_COLOR,
+              APICAL_SCAR_COLOR,
               RUSSET_COLOR,
-              Math.abs(Math.sin(u * Math.PI * 5)) ** 0.4 * Math.min(1, eyeDistance * 2.2),
+              Math.abs(Math.sin(u * Math.PI * 5)) ** 0.4 * Math.min(1, apicalScarDistance * 2.2),
             )
-          : EYE_COLOR;
+          : APICAL_SCAR_COLOR;
       return mixColors(
-        color[0] < 0.2 ? mixColors(eyeColor, RUSSET_COLOR, 0.5) : eyeColor,
+        color[0] < 0.2 ? mixColors(apicalScarColor, RUSSET_COLOR, 0.5) : apicalScarColor,
         result,
-        smoothstep(0.75, 1.3, eyeDistance),
+        smoothstep(0.75, 1.3, apicalScarDistance),
       );
     },
   };

@@ -48,7 +48,7 @@ export function createGumnutModel({ fruit, color, flushColor, noise, random }: S
     });
   };
   return {
-    addFruit: (scene) => addGumnut(scene, random.range(0, 0.5)),
+    addFruit: (scene) => addGumnut(scene, random.sampleRange(0, 0.5)),
     collisionRadiusMm: fruit.widthMm * 0.56,
     addDetail: (scene) => {
       scene.addGroup({ rotate: [20, 0, 8] }, () => addGumnut(scene, 0.1));

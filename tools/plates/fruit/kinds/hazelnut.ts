@@ -26,15 +26,15 @@ function addInvolucre(
   ripeness: number,
 ): void {
   const isLaciniate = fruit.involucre === 'laciniate';
-  const noiseOffset = random.range(0, 100);
+  const noiseOffset = random.sampleRange(0, 100);
   const radiusMm = seed.widthMm * 0.55;
   const heightMm = seed.lengthMm * (isLaciniate ? 0.75 : 0.98);
-  const profile: Profile = (v) => [
+  const sampleProfile: Profile = (v) => [
     radiusMm * (Math.sin(Math.min(1, v * 2) * (Math.PI / 2)) ** 0.6 + 0.36 * smoothstep(0.65, 1.1, v)),
     heightMm * v ** 1.5 - 1,
   ];
   const getPoint = (u: number, v: number): Vec3 => {
-    const [x, y, z] = getProfilePoint(profile, u, v);
+    const [x, y, z] = getProfilePoint(sampleProfile, u, v);
     const factor =
       1 +
       v * v * (0.04 * Math.cos(u * TAU * LOBE_COUNT) + 0.1 * noise.sample3D(x * 0.2, noiseOffset, z * 0.2));
@@ -58,15 +58,15 @@ function addInvolucre(
   });
   const material: Material = {
     color: (point) => scaleColor(getColor(point), 1 + 0.09 * getVein(point)),
-    bump: (point) => 0.1 * getVein(point),
+    getBump: (point) => 0.1 * getVein(point),
     velvet: 0.25,
     translucency: 0.3,
   };
   scene.addSurface({
-    point: getPoint,
+    getPoint,
     segments: [78, 24],
     isClosed: true,
-    material: { ...material, mask: isLaciniate ? undefined : (u, v) => v < rimHeights[Math.round(u * 400)]! },
+    material: { ...material, isCovered: isLaciniate ? undefined : (u, v) => v < rimHeights[Math.round(u * 400)]! },
   });
   addPubescence(scene, random, (u, v) => getPoint(u, v * 0.6), 0.9, 500);
   for (let index = 0; isLaciniate && index < LOBE_COUNT + 3; index++) {
@@ -75,17 +75,17 @@ function addInvolucre(
     scene.addGroup(
       {
         at: addScaled([0, heightMm - 2.5, 0], facing, radiusMm * 1.2),
-        toward: getDirection(random.range(12, 40), azimuthDegrees),
+        toward: getDirection(random.sampleRange(12, 40), azimuthDegrees),
         facing,
       },
       () => {
         const getLobePoint = addBlade(scene, {
-          lengthMm: random.range(14, 23),
+          lengthMm: random.sampleRange(14, 23),
           widthMm: 4.4,
           outline: [1, 0.66, 0.44, 0.25, 0],
-          bend: random.range(20, 170),
-          twist: random.jitter(90),
-          sweep: random.jitter(0.35),
+          bend: random.sampleRange(20, 170),
+          twist: random.sampleJitter(90),
+          sweep: random.sampleJitter(0.35),
           cup: -60,
           segments: [4, 16],
           material: {
@@ -111,7 +111,7 @@ export function createHazelnutModel(specimen: Specimen<'hazelnut'>): FruitModel 
     addInvolucre(scene, specimen, ripeness);
   };
   return {
-    addFruit: (scene) => addHazelnut(scene, random.range(0.1, 0.7)),
+    addFruit: (scene) => addHazelnut(scene, random.sampleRange(0.1, 0.7)),
     collisionRadiusMm: specimen.fruit.widthMm * 0.56,
     addDetail: (scene) => scene.addGroup({ rotate: [24, 0, -12] }, () => addHazelnut(scene, 1)),
   };

@@ -39,10 +39,10 @@ export function createLimeNutModel(specimen: Specimen<'limeNut'>): FruitModel {
         side: [1, 0],
       });
     },
-    addBract: (scene, peduncle) => {
+    addBract: (scene, getPedunclePoint) => {
       const bractColor = parseHexColor(fruit.bractColor);
       const veins = Array.from({ length: 26 }, (_, index) => {
-        const y = (bractLengthMm * (index + random.jitter(0.5))) / 28;
+        const y = (bractLengthMm * (index + random.sampleJitter(0.5))) / 28;
         const x = bractWidthMm * (index % 2 ? 0.5 : -0.5);
         return createVein([0, y], [x * 0.6, y + bractWidthMm * 0.2], [x, y + bractWidthMm * 0.7], 0.24);
       });
@@ -54,30 +54,30 @@ export function createLimeNutModel(specimen: Specimen<'limeNut'>): FruitModel {
         areoleMm: 1.7,
       });
       const forkT = Math.min(0.9, 0.12 + (bractLengthMm * FUSED_FRACTION) / fruit.cluster.peduncleMm);
-      const heading = getTangent(peduncle, forkT);
-      const outward = normalize(cross([0, 0, Math.sign(getTangent(peduncle, 0)[0])], heading));
-      const midrib = createCurve([
-        ...[0.12, (0.12 + forkT) / 2, forkT].map(peduncle),
+      const heading = getTangent(getPedunclePoint, forkT);
+      const outward = normalize(cross([0, 0, Math.sign(getTangent(getPedunclePoint, 0)[0])], heading));
+      const getMidribPoint = createCurve([
+        ...[0.12, (0.12 + forkT) / 2, forkT].map(getPedunclePoint),
         ...[0.2, 0.4, 0.6].map((reach) =>
           addScaled(
-            peduncle(forkT),
+            getPedunclePoint(forkT),
             normalize(addScaled(heading, outward, 0.35 + reach * 1.2)),
             reach * bractLengthMm,
           ),
         ),
       ]);
       addMembrane(scene, {
-        paint: (x, y) =>
+        getColor: (x, y) =>
           mixColors(
             bractColor,
             flushColor,
             0.55 * smoothstep(0.3, 1.3, y / bractLengthMm + 0.3 * noise.sample2D(x * 0.1, y * 0.06)),
           ),
-        warp: (x, y) => {
+        warpPoint: (x, y) => {
           const t = y / bractLengthMm;
-          const across = normalize(cross(getTangent(midrib, t), [0, 0, 1]));
+          const across = normalize(cross(getTangent(getMidribPoint, t), [0, 0, 1]));
           return addScaled(
-            addScaled(midrib(t), across, x),
+            addScaled(getMidribPoint(t), across, x),
             [0, 0, 1],
             Math.abs(x) * 0.22 * noise.sample2D(Math.sign(x), t * 5) - 0.4,
           );

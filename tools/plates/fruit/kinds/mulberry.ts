@@ -18,22 +18,22 @@ export function createMulberryModel(specimen: Specimen): FruitModel {
   const addMulberry = (scene: Scene, unripeness: number) => {
     addEllipsoid(scene, { center: [0, fruit.lengthMm / 2, 0], radius: radii, material: { color } });
     for (const normal of getSpherePoints(DRUPELET_COUNT)) {
-      const fullness = (1 - normal[1] ** 2) ** -0.15;
+      const radialScale = (1 - normal[1] ** 2) ** -0.15;
       const at: Vec3 = [
-        normal[0] * radii[0] * fullness,
+        normal[0] * radii[0] * radialScale,
         fruit.lengthMm / 2 + normal[1] * radii[1],
-        normal[2] * radii[2] * fullness,
+        normal[2] * radii[2] * radialScale,
       ];
       scene.addGroup(
-        { at, toward: normal, roll: random.jitter(40), scale: drupeletMm * random.range(0.88, 1.1) },
+        { at, toward: normal, roll: random.sampleJitter(40), scale: drupeletMm * random.sampleRange(0.88, 1.1) },
         () => {
           addEllipsoid(scene, {
             radius: [0.95, 1.1, 1.05],
             // Four swollen sepals enclose each true fruit.
-            displace: (u, v) => -0.11 * Math.cos(u * TAU * 2) ** 8 * Math.sin(v * Math.PI) ** 0.5,
+            getDisplacement: (u, v) => -0.11 * Math.cos(u * TAU * 2) ** 8 * Math.sin(v * Math.PI) ** 0.5,
             segments: [32, 14],
             material: {
-              color: mixColors(color, flushColor, clamp(unripeness + random.jitter(0.16))),
+              color: mixColors(color, flushColor, clamp(unripeness + random.sampleJitter(0.16))),
               gloss: 0.9,
             },
           });

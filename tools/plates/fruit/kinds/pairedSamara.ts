@@ -35,12 +35,12 @@ function createHalfShape({ fruit, seed, random, noise }: Specimen<'pairedSamara'
     [0, getWingY(0.72)],
   ]);
   const veins = Array.from({ length: VEIN_COUNT }, (_, index) => {
-    const fraction = (index + 0.5 + random.jitter(0.45)) / VEIN_COUNT;
+    const fraction = (index + 0.5 + random.sampleJitter(0.45)) / VEIN_COUNT;
     const end = getMargin(lerp(0.2, 0.88, fraction));
-    const startY = Math.max(nutlet[1] * 0.3, end[1] - lengthMm * random.range(0.48, 0.58));
+    const startY = Math.max(nutlet[1] * 0.3, end[1] - lengthMm * random.sampleRange(0.48, 0.58));
     return createVein(
       [nutlet[0] * (1 - fraction) ** 4, startY],
-      [end[0] * random.range(0.18, 0.24), lerp(startY, end[1], 0.78)],
+      [end[0] * random.sampleRange(0.18, 0.24), lerp(startY, end[1], 0.78)],
       end,
       lengthMm * (index % 3 ? 0.0026 : 0.005),
     );
@@ -70,12 +70,12 @@ export function createPairedSamaraModel(specimen: Specimen<'pairedSamara'>): Fru
     smoothstep(widthMm * lerp(0.26, 0.02, y / lengthMm), 0, x);
 
   const addHalf = (scene: Scene, segmentCount: number) => {
-    const noiseOffset = random.range(0, 100);
-    const flushStrength = random.range(0.55, 1);
-    const bow = random.jitter(0.12);
+    const noiseOffset = random.sampleRange(0, 100);
+    const flushStrength = random.sampleRange(0.55, 1);
+    const bow = random.sampleJitter(0.12);
     // The half is a single sheet, so its nutlet swells on whichever side is in view.
     const side = Math.sign(scene.toLocalDirection([0, 0, 1])[2]);
-    const warp = (x: number, y: number): Vec3 => {
+    const warpPoint = (x: number, y: number): Vec3 => {
       const reach = Math.max(0, y - nutlet[1]) / lengthMm;
       const ripple =
         noise.sample2D(((y - x * 0.6) / lengthMm) * 7, noiseOffset) * 0.045 * x * smoothstep(0.1, 0.4, reach);
@@ -91,7 +91,7 @@ export function createPairedSamaraModel(specimen: Specimen<'pairedSamara'>): Fru
           bow * reach * reach * lengthMm,
       ];
     };
-    const paint = (x: number, y: number) => {
+    const getColor = (x: number, y: number) => {
       const flush = smoothstep(
         0.1,
         1,
@@ -110,7 +110,7 @@ export function createPairedSamaraModel(specimen: Specimen<'pairedSamara'>): Fru
         1 - down,
       );
     };
-    addMembrane(scene, { paint, warp, segments: [segmentCount / 2, segmentCount] });
+    addMembrane(scene, { getColor, warpPoint, segments: [segmentCount / 2, segmentCount] });
   };
   const addPair = (scene: Scene, segmentCount: number) => {
     for (const side of [-1, 1]) {

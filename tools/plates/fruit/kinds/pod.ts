@@ -60,9 +60,9 @@ function createWallMaterial({ fruit, color, flushColor, noise, random }: Specime
 function addClosedPod(scene: Scene, specimen: Specimen<'pod'>): void {
   const { fruit, color, random, noise } = specimen;
   const { depthRatio, swelling, bow, twistTurns } = FORMS[fruit.form];
-  const lengthMm = fruit.lengthMm * random.range(0.85, 1.05);
-  const bowMm = lengthMm * bow * random.range(0.5, 1) * random.pick([-1, 1]);
-  const twist = twistTurns * TAU * random.range(0.6, 1.2);
+  const lengthMm = fruit.lengthMm * random.sampleRange(0.85, 1.05);
+  const bowMm = lengthMm * bow * random.sampleRange(0.5, 1) * random.pickItem([-1, 1]);
+  const twist = twistTurns * TAU * random.sampleRange(0.6, 1.2);
   const getPoint = (u: number, v: number): Vec3 => {
     const halfWidthMm = getHalfWidth(specimen, v);
     const x = -Math.sin(u * TAU) * halfWidthMm;
@@ -78,7 +78,7 @@ function addClosedPod(scene: Scene, specimen: Specimen<'pod'>): void {
     ];
   };
   scene.addSurface({
-    point: getPoint,
+    getPoint,
     segments: [24, 120],
     isClosed: true,
     material: createWallMaterial(specimen),
@@ -118,7 +118,7 @@ function addOpenValve(scene: Scene, specimen: Specimen<'pod'>, startT: number, h
     ];
   };
   scene.addSurface({
-    point: getPoint,
+    getPoint,
     segments: [16, 120],
     material: {
       ...lining,
@@ -139,7 +139,7 @@ function addOpenValve(scene: Scene, specimen: Specimen<'pod'>, startT: number, h
     scene.addGroup(
       {
         at: [0, getPoint(0.5, v)[1], seed.wing ? 0.3 + index * 0.05 : -seed.thicknessMm * 0.3],
-        rotate: [0, 0, (fruit.form === 'curved' ? -20 : 76) + random.jitter(8)],
+        rotate: [0, 0, (fruit.form === 'curved' ? -20 : 76) + random.sampleJitter(8)],
       },
       () =>
         scene.addGroup({ at: [0, -seed.lengthMm / 2, 0] }, () =>

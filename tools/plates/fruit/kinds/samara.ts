@@ -27,7 +27,7 @@ function createVeins({ fruit, random }: Specimen<'samara'>, getMargin: (t: numbe
   const midrib = createVein([0, 0], [0, seedY], [0, lengthMm], lengthMm * 0.011);
   const veins = Array.from({ length: wing === 'encircling' ? 36 : 17 }, (_, index): Vein => {
     if (wing === 'encircling') {
-      const [x, y] = getMargin(0.14 + (0.76 * index) / 36 + random.jitter(0.01));
+      const [x, y] = getMargin(0.14 + (0.76 * index) / 36 + random.sampleJitter(0.01));
       const side = index % 2 ? 1 : -1;
       return createVein(
         [0, lerp(seedY, y, 0.3)],
@@ -36,7 +36,7 @@ function createVeins({ fruit, random }: Specimen<'samara'>, getMargin: (t: numbe
         lengthMm * 0.0045,
       );
     }
-    const across = (index - 8 + random.jitter(0.3)) / 8.5;
+    const across = (index - 8 + random.sampleJitter(0.3)) / 8.5;
     return {
       widthMm: lengthMm * 0.0042,
       points: samplePoints(24, (t) => [
@@ -53,10 +53,10 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
   const { fruit, seed, color, flushColor, random, noise } = specimen;
   const { lengthMm, widthMm, wing } = fruit;
   const isDisc = wing === 'encircling';
-  const profile = createProfile(lengthMm, widthMm, getOutlineShape(fruit));
+  const sampleProfile = createProfile(lengthMm, widthMm, getOutlineShape(fruit));
   const notchMm = fruit.apex === 'notched' ? lengthMm * (isDisc ? fruit.seedPosition * 0.5 - 0.13 : 0.03) : 0;
   const getMargin = (t: number): Point => {
-    const [x, y] = profile(t);
+    const [x, y] = sampleProfile(t);
     return [
       x * (1 + 0.025 * noise.sample2D(t * 9, 3)),
       y - notchMm * smoothstep(isDisc ? 0.945 : 0.9, 1.01, t),
@@ -71,12 +71,12 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
   const getSeedDistance = (x: number, y: number) =>
     2 * Math.hypot(x / seed.widthMm, (y - seedY) / seed.lengthMm);
   const addSamara = (scene: Scene, twistRatio: number, side: number, segments: readonly [number, number]) => {
-    const noiseOffset = random.range(0, 100);
-    const ripeness = random.range(0, isDisc ? 0.18 : 0.9);
-    const tone = random.range(0.92, 1.08);
+    const noiseOffset = random.sampleRange(0, 100);
+    const ripeness = random.sampleRange(0, isDisc ? 0.18 : 0.9);
+    const tone = random.sampleRange(0.92, 1.08);
     addMembrane(scene, {
       segments,
-      paint: (x, y) => {
+      getColor: (x, y) => {
         const wingColor = mixColors(
           color,
           flushColor,
@@ -91,7 +91,7 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
           tone,
         );
       },
-      warp: (x, y) => {
+      warpPoint: (x, y) => {
         const twist = toRadians(TWIST_DEGREES[wing]) * twistRatio * (y / lengthMm) ** 3;
         const z =
           side * seed.thicknessMm * 0.6 * smoothstep(1.3, 0.2, getSeedDistance(x, y)) +
@@ -112,7 +112,7 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
         ],
         segments: [16, 4],
         material: {
-          mask: (u, v) => v < 0.7 + 0.3 * Math.abs(Math.sin(u * Math.PI * 5)),
+          isCovered: (u, v) => v < 0.7 + 0.3 * Math.abs(Math.sin(u * Math.PI * 5)),
           color: createGradient(scaleColor(color, 0.7), [0.45, 0.27, 0.18]),
         },
       });
@@ -122,7 +122,7 @@ export function createSamaraModel(specimen: Specimen<'samara'>): FruitModel {
     addStalkStub(scene, { ...specimen, fruit: { ...fruit, lengthMm: lengthMm * 0.4 } });
   };
   return {
-    addFruit: (scene) => addSamara(scene, random.jitter(1), 1, [14, 28]),
+    addFruit: (scene) => addSamara(scene, random.sampleJitter(1), 1, [14, 28]),
     collisionRadiusMm: widthMm * (isDisc ? 0.3 : 0.5),
     addDiaspore: addSingle,
     addDetail: (scene) => scene.addGroup({ rotate: [0, 0, isDisc ? -8 : 188] }, () => addSingle(scene)),

@@ -29,12 +29,12 @@ function createArmature({ fruit, color, flushColor, random }: HuskSpecimen): Hus
         const tip = addScaled(
           root,
           normalize(add(normal, createJitter(random, 0.62))),
-          spineLengthMm * random.range(0.6, 1),
+          spineLengthMm * random.sampleRange(0.6, 1),
         );
         scene.addHair({
           points: [root, tip],
           widthMm: 0.5,
-          color: scaleColor(mixColors(color, flushColor, random.next()), random.range(0.62, 1.3)),
+          color: scaleColor(mixColors(color, flushColor, random.next()), random.sampleRange(0.62, 1.3)),
         });
       }
     };
@@ -51,7 +51,7 @@ function createArmature({ fruit, color, flushColor, random }: HuskSpecimen): Hus
       addSpine(scene, {
         start: addScaled(root, normal, -spineLengthMm * 0.06),
         direction: add(normal, createJitter(random, 0.2)),
-        lengthMm: spineLengthMm * random.range(0.65, 1.1),
+        lengthMm: spineLengthMm * random.sampleRange(0.65, 1.1),
         radiusMm: spineLengthMm * (isConker ? 0.27 : spineCount ? 0.12 : 0.55),
         taperExponent: isConker ? 2 : 0.8,
         curl: add(createJitter(random, isConker ? 0.08 : 0.55), [0, isConker ? 0 : 0.6, 0]),
@@ -85,7 +85,7 @@ export function createSpinyHuskModel(specimen: HuskSpecimen): FruitModel {
   const liningColor = parseHexColor(fruit.liningColor);
   const husk: HuskOptions = {
     ...walls,
-    profile: createProfile(fruit.lengthMm, fruit.widthMm, shape),
+    sampleProfile: createProfile(fruit.lengthMm, fruit.widthMm, shape),
     sutureDepth: 0.035,
     material: createTissue(noise, {
       color: scaleColor(color, fruit.kind === 'burr' ? 0.6 : 1),

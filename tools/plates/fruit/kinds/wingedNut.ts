@@ -31,16 +31,16 @@ export function createWingedNutModel(specimen: Specimen): FruitModel {
         [0, seed.lengthMm * 0.4],
         [x * 0.6, seed.lengthMm * 0.3 + y * 0.25],
         [x, y],
-        random.range(0.05, 0.13),
+        random.sampleRange(0.05, 0.13),
       ),
     );
   const addMembrane = createMembrane(specimen, { outline, veins });
   const addWingedNut = (scene: Scene, segmentCount: number) => {
     const ripeness = random.next();
     addMembrane(scene, {
-      paint: (x) =>
+      getColor: (x) =>
         mixColors(color, flushColor, ripeness * smoothstep(0.1, 0.5, Math.abs(x) / fruit.widthMm)),
-      warp: (x, y) => [x, y, Math.abs(x) * (0.25 + 0.08 * noise.sample2D(x * 0.1 + ripeness * 50, y * 0.3))],
+      warpPoint: (x, y) => [x, y, Math.abs(x) * (0.25 + 0.08 * noise.sample2D(x * 0.1 + ripeness * 50, y * 0.3))],
       segments: [segmentCount, segmentCount],
     });
     addSeedBody(scene, specimen, { segmentCount, color: scaleColor(color, 0.8) });
