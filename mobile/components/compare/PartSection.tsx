@@ -10,6 +10,7 @@ import { SpringPressable } from '../base/SpringPressable';
 import { StatusChip } from '../base/StatusChip';
 import { Text } from '../base/Text';
 import { PART_LABELS } from '../guide/labels';
+import { PlateCaption } from '../guide/PlateCaption';
 import { getPlateSource, SpeciesImage } from '../guide/SpeciesImage';
 import { Columns, type ColumnIndex } from './Columns';
 import { DifferenceTable } from './DifferenceTable';
@@ -64,7 +65,9 @@ export function PartSection({ speciesIds, comparison: { parts, differences } }: 
           source={getPlateSource(speciesIds[zoomedIndex], parts[zoomedIndex], 'full')}
           title={describePlate(zoomedIndex)}
           onClose={() => setZoomedIndex(undefined)}
-        />
+        >
+          <PlateCaption speciesId={speciesIds[zoomedIndex]} part={parts[zoomedIndex]} />
+        </ImageViewer>
       )}
     </View>
   );

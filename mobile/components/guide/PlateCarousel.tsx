@@ -11,6 +11,7 @@ import { ImageViewer } from '../base/ImageViewer';
 import { SegmentedTabs } from '../base/SegmentedTabs';
 import { Text } from '../base/Text';
 import { PART_LABELS } from './labels';
+import { PlateCaption } from './PlateCaption';
 import { getPlateSource, SpeciesImage } from './SpeciesImage';
 
 const PLATE_CREDIT = 'Computer-drawn illustration by Leafmark';
@@ -78,6 +79,7 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
         <View aria-live="polite" style={styles.caption}>
           {part === 'petiole' && <Text variant="label">Winter twig, buds and leaf stalk</Text>}
           {note !== undefined && <Text variant="note">{note}</Text>}
+          <PlateCaption speciesId={species.id} part={part} />
           <Text variant="caption" color="eyebrow">
             {PLATE_CREDIT}
           </Text>
@@ -90,6 +92,7 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
           title={describePlate(part)}
           onClose={() => setIsViewerOpen(false)}
         >
+          <PlateCaption speciesId={species.id} part={part} />
           <Text variant="caption">{PLATE_CREDIT}. Pinch or double-tap to zoom.</Text>
         </ImageViewer>
       )}
