@@ -65,8 +65,11 @@ describe('bundled plates', () => {
   it('has a caption for exactly the plates that exist', () => {
     const captions = JSON.parse(readFileSync(resolveAsset('captions.json'), 'utf8'));
     const sentence = expect.stringMatching(/^(?!.*undefined)[A-Z].*\.$/);
-    const getExpectedCaptions = (species) => Object.fromEntries(getSpeciesParts(species).map((part) => [part, sentence]));
-    expect(captions).toEqual(Object.fromEntries(SPECIES.map((species) => [species.id, getExpectedCaptions(species)])));
+    const getExpectedCaptions = (species) =>
+      Object.fromEntries(getSpeciesParts(species).map((part) => [part, sentence]));
+    expect(captions).toEqual(
+      Object.fromEntries(SPECIES.map((species) => [species.id, getExpectedCaptions(species)])),
+    );
   });
 
   it('has no blank image', () => {

@@ -1,5 +1,5 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
-import { mean, standardDeviation } from 'simple-statistics';
+import { mean } from 'simple-statistics';
 import { describe, expect, it } from 'vitest';
 import { renderArtwork } from './registry.ts';
 
@@ -18,11 +18,18 @@ function getColumn({ pixels }, x) {
 }
 
 describe('field marks on plates', () => {
-  it.each(['fraxinus-excelsior', 'acer-pseudoplatanus'])('shows smooth young bark beside mature %s', async (speciesId) => {
-    const artwork = await renderPart(speciesId, 'bark');
-    const getRoughness = (x) => standardDeviation(getColumn(artwork, x).map(([, green]) => green));
-    expect(getRoughness(0.8)).toBeLessThan(getRoughness(0.3) / 2);
-  });
+  it.each(['fraxinus-excelsior', 'acer-pseudoplatanus'])(
+    'shows smooth young bark beside mature %s',
+    async (speciesId) => {
+      const artwork = await renderPart(speciesId, 'bark');
+      const countFissurePixels = (x) =>
+        [-3, -2, -1, 0, 1, 2, 3]
+          .flatMap((step) => getColumn(artwork, x + step * 0.02))
+          .filter(([, green]) => green < 100).length;
+      expect(countFissurePixels(0.3)).toBeGreaterThan(8);
+      expect(countFissurePixels(0.78)).toBeLessThan(countFissurePixels(0.3) / 4);
+    },
+  );
 
   it('shows orange only on the upper trunk of Scots pine', async () => {
     const artwork = await renderPart('pinus-sylvestris', 'bark');
@@ -33,6 +40,8 @@ describe('field marks on plates', () => {
 
   it('shows a purple leaf of cherry plum', async () => {
     const column = getColumn(await renderPart('prunus-cerasifera', 'leaf'), 0.65);
-    expect(column.filter(([red, green, blue, alpha]) => alpha > 200 && red > green && blue > green).length).toBeGreaterThan(15);
+    expect(
+      column.filter(([red, green, blue, alpha]) => alpha > 200 && red > green && blue > green).length,
+    ).toBeGreaterThan(15);
   });
 });

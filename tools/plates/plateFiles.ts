@@ -52,16 +52,28 @@ export async function writePlateFiles(
   );
 }
 
-export async function writeCutoutFile(pixels: Uint8ClampedArray, outputDirectory: string, speciesId: string): Promise<void> {
+export async function writeCutoutFile(
+  pixels: Uint8ClampedArray,
+  outputDirectory: string,
+  speciesId: string,
+): Promise<void> {
   await sharp(pixels, { raw: { width: CUTOUT_SIZE_PX, height: CUTOUT_SIZE_PX, channels: 4 } })
     .webp({ quality: 45, alphaQuality: 20 })
     .toFile(path.join(outputDirectory, getCutoutPath(speciesId)));
 }
 
 /** Merges the caption into `captions.json`, so that a partial run keeps the captions of the other plates. */
-export async function writeCaption(caption: string, outputDirectory: string, speciesId: string, part: SpeciesPart): Promise<void> {
+export async function writeCaption(
+  caption: string,
+  outputDirectory: string,
+  speciesId: string,
+  part: SpeciesPart,
+): Promise<void> {
   const filePath = path.join(outputDirectory, 'captions.json');
-  const captions = (existsSync(filePath) ? JSON.parse(await readFile(filePath, 'utf8')) : {}) as Record<string, object>;
+  const captions = (existsSync(filePath) ? JSON.parse(await readFile(filePath, 'utf8')) : {}) as Record<
+    string,
+    object
+  >;
   captions[speciesId] = { ...captions[speciesId], [part]: caption };
   await writeFile(filePath, `${JSON.stringify(captions, undefined, 2)}\n`);
 }

@@ -80,7 +80,10 @@ export function drawSpray(
   const { width, height } = context.canvas;
   const scale = (relativeSize * Math.max(width, height)) / spray.height;
   context.save();
-  context.translate(width * (0.5 + random.sampleJitter(scatter)), height * (0.5 + random.sampleJitter(scatter)));
+  context.translate(
+    width * (0.5 + random.sampleJitter(scatter)),
+    height * (0.5 + random.sampleJitter(scatter)),
+  );
   context.rotate(random.sampleJitter(Math.PI));
   context.scale(scale * random.pickItem([-1, 1]) * random.sampleRange(0.8, 1), scale);
   context.drawImage(spray, -spray.width / 2, -spray.height / 2);

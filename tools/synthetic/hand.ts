@@ -44,7 +44,8 @@ export function drawHand(target: SKRSContext2D, sizePx: number, random: Random):
   const image = context.getImageData(0, 0, SIZE_PX, SIZE_PX);
   const mask = new Float32Array(SIZE_PX * SIZE_PX).map((_, index) => image.data[index * 4 + 3]! / 255);
   blurField(mask, canvas, 6).forEach((thickness, index) => {
-    const tone = 0.3 + 0.72 * thickness + 2.5 * (thickness - (mask[index - 1] ?? 0)) + random.sampleJitter(0.025);
+    const tone =
+      0.3 + 0.72 * thickness + 2.5 * (thickness - (mask[index - 1] ?? 0)) + random.sampleJitter(0.025);
     // Light scattered under the skin keeps its shadows red.
     image.data[index * 4]! *= 0.25 + 0.75 * tone;
     image.data[index * 4 + 1]! *= tone;

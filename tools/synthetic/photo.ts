@@ -64,7 +64,11 @@ export async function renderSyntheticPhoto(
   if (setting === 'flower' || setting === 'fruit' || setting === 'bud') {
     const part = species.group === 'conifer' && setting !== 'flower' ? 'cone' : setting;
     drawPartScene(context, await renderPartSubject(species, part, LONG_SIDE_PX, random), part, random);
-    return { jpeg: await encodePhoto(context, random.sampleRange(0, 0.2), random), background: 'natural', part };
+    return {
+      jpeg: await encodePhoto(context, random.sampleRange(0, 0.2), random),
+      background: 'natural',
+      part,
+    };
   }
   if (setting === 'foliage') {
     const spray =

@@ -7,7 +7,11 @@ import type { Subject } from './subjects.ts';
 import { drawSurface, type Surface } from './surfaces.ts';
 
 export function drawBackground(context: SKRSContext2D, setting: Surface | 'hand', random: Random): void {
-  drawSurface(context, setting === 'hand' ? random.pickItem(['grass', 'pavement'] as const) : setting, random);
+  drawSurface(
+    context,
+    setting === 'hand' ? random.pickItem(['grass', 'pavement'] as const) : setting,
+    random,
+  );
   if (setting !== 'hand') return;
   const { width, height } = context.canvas;
   context.save();

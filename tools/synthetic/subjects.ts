@@ -41,8 +41,14 @@ export function createVariedSpecimen(species: Species, random: Random): Specimen
       // Stipules usually stay on the twig when a leaf is picked.
       petiole: { ...traits.petiole, stipules: traits.petiole.stipules && random.next() < 0.12 },
       widestAt: traits.widestAt + random.sampleJitter(0.04),
-      veins: { ...traits.veins, pairCount: Math.round(traits.veins.pairCount * random.sampleRange(0.85, 1.15)) },
-      teeth: traits.teeth && { ...traits.teeth, depthMm: traits.teeth.depthMm * random.sampleRange(0.6, 1.1) },
+      veins: {
+        ...traits.veins,
+        pairCount: Math.round(traits.veins.pairCount * random.sampleRange(0.85, 1.15)),
+      },
+      teeth: traits.teeth && {
+        ...traits.teeth,
+        depthMm: traits.teeth.depthMm * random.sampleRange(0.6, 1.1),
+      },
     },
     variation: 2.6,
     random,

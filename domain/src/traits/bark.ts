@@ -110,7 +110,10 @@ const stemSchema = z.strictObject({
 
 export const barkTraitsSchema = stemSchema.extend({
   /** Bark that looks quite different on a young tree or high on the trunk. It is drawn at the same scale. */
-  secondStem: stemSchema.omit({ stemDiameterMm: true }).extend({ stage: z.enum(['young', 'upper']) }).optional(),
+  secondStem: stemSchema
+    .omit({ stemDiameterMm: true })
+    .extend({ stage: z.enum(['young', 'upper']) })
+    .optional(),
 });
 
 export type BarkTraits = z.infer<typeof barkTraitsSchema>;

@@ -42,7 +42,8 @@ export const renderBarkPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const { secondStem, stemDiameterMm } = traits;
   const random = createRandom(species.id, 'bark', seed);
   const artwork = renderStem(traits, random, sizePx);
-  if (!secondStem) return { ...artwork, caption: `The bark of a stem ${Math.round(stemDiameterMm / 10)} cm thick.` };
+  if (!secondStem)
+    return { ...artwork, caption: `The bark of a stem ${Math.round(stemDiameterMm / 10)} cm thick.` };
   addSecondStem(artwork.pixels, renderStem({ ...secondStem, stemDiameterMm }, random, sizePx).pixels, sizePx);
   return { ...artwork, caption: SECOND_STEM_CAPTIONS[secondStem.stage] };
 };

@@ -68,10 +68,13 @@ export function addSplits(surface: BarkSurface, splits: NonNullable<BarkTraits['
       scaleAlbedo(
         surface,
         index,
-        1 + coverage * (0.15 + 0.25 * fineNoise + 0.16 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
+        1 +
+          coverage *
+            (0.15 + 0.25 * fineNoise + 0.16 * crust.tone + 0.4 * crust.getFacetHeight() - 0.4 * cleft),
       );
       heightMm[index]! +=
-        coverage * grainMm * (0.9 + 0.5 * fineNoise + 2 * crust.getFacetHeight()) - cleft * splits.widthMm * 0.14;
+        coverage * grainMm * (0.9 + 0.5 * fineNoise + 2 * crust.getFacetHeight()) -
+        cleft * splits.widthMm * 0.14;
       surface.gloss[index]! *= 1 - coverage;
     });
   }

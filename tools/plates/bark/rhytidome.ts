@@ -25,7 +25,10 @@ export function addRhytidome(surface: BarkSurface, sampleFissures: FissureSample
     const v = surface.v[index]!;
     fineCells.locateCell(u, v);
     // Pulling each point towards its cell's site makes edges break along the cells.
-    coarseCells.locateCell(u - fineCells.offsetU * cellWidthMm * 0.2, v - fineCells.offsetV * cellLengthMm * 0.15);
+    coarseCells.locateCell(
+      u - fineCells.offsetU * cellWidthMm * 0.2,
+      v - fineCells.offsetV * cellLengthMm * 0.15,
+    );
     const brokenU = u - coarseCells.offsetU * cellWidthMm * 0.35;
     const brokenV = v - coarseCells.offsetV * cellLengthMm * 0.2;
     sampleFissures(brokenU, brokenV, sample);
@@ -37,7 +40,8 @@ export function addRhytidome(surface: BarkSurface, sampleFissures: FissureSample
     );
     const erosion = smoothstep(-0.7, 0.7, noise.sample2D(u / grainMm / 28, v / grainMm / 45 + 20));
     const facetHeight =
-      lerp(0.25, 1, erosion) * coarseCells.getFacetHeight() + lerp(0.08, 0.34, erosion) * fineCells.getFacetHeight();
+      lerp(0.25, 1, erosion) * coarseCells.getFacetHeight() +
+      lerp(0.08, 0.34, erosion) * fineCells.getFacetHeight();
     heightMm[index]! += sample.heightMm + grainMm * (1.05 * facetHeight + 0.85 * layer + 0.35 * strata);
 
     const layerTone = Math.sin(Math.round(layer) * 2.4);

@@ -10,7 +10,11 @@ const STEM_END = 0.965;
  * Replaces the right of `pixels` with a whole, slender stem on the paper. `barkPixels` has the same size and scale,
  * and is wrapped round that stem.
  */
-export function addSecondStem(pixels: PlateArtwork['pixels'], barkPixels: PlateArtwork['pixels'], sizePx: number): void {
+export function addSecondStem(
+  pixels: PlateArtwork['pixels'],
+  barkPixels: PlateArtwork['pixels'],
+  sizePx: number,
+): void {
   const centerX = ((STEM_START + STEM_END) / 2) * sizePx;
   const radiusPx = ((STEM_END - STEM_START) / 2) * sizePx;
   for (let x = Math.round(MAIN_STEM_END * sizePx); x < sizePx; x++) {
@@ -20,7 +24,8 @@ export function addSecondStem(pixels: PlateArtwork['pixels'], barkPixels: PlateA
     const alpha = 255 * clamp(radiusPx - Math.abs(x - centerX));
     for (let y = 0; y < sizePx; y++) {
       const [offset, sourceOffset] = [(y * sizePx + x) * 4, (y * sizePx + sourceX) * 4];
-      for (let channel = 0; channel < 3; channel++) pixels[offset + channel] = barkPixels[sourceOffset + channel]! * tone;
+      for (let channel = 0; channel < 3; channel++)
+        pixels[offset + channel] = barkPixels[sourceOffset + channel]! * tone;
       pixels[offset + 3] = alpha;
     }
   }

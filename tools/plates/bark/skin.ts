@@ -28,7 +28,8 @@ export function addSkin(surface: BarkSurface): void {
     blendAlbedo(surface, index, mottleColor, smoothstep(-0.22, 0.32, mottle));
     const streakNoise = noise.sampleFractal2D(u / 34 - 12, v / 330, 2, 0.7);
     const swelling = noise.sample2D(u / 170 - 31, v / 800);
-    const flecks = smoothstep(0.42, 0.62, fineNoise - 0.4 * mottle) - smoothstep(0.46, 0.66, 0.4 * mottle - fineNoise);
+    const flecks =
+      smoothstep(0.42, 0.62, fineNoise - 0.4 * mottle) - smoothstep(0.46, 0.66, 0.4 * mottle - fineNoise);
     scaleAlbedo(
       surface,
       index,

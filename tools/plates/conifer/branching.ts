@@ -162,7 +162,8 @@ export function growSpray({ traits, random }: Specimen, lengthMm: number): Shoot
         const direction = rotateAround(inPlane, tangent, random.sampleJitter(habit.rollDeg));
         const pull = add(scale(tangent, random.sampleRange(0.1, 0.5)), [0, 0, random.sampleJitter(0.1)]);
         const branchMm =
-          Math.min(fullLengthMm + (habit.extraLengthMm ?? 0), habit.maxLengthMm) * random.sampleRange(0.8, 1.12);
+          Math.min(fullLengthMm + (habit.extraLengthMm ?? 0), habit.maxLengthMm) *
+          random.sampleRange(0.8, 1.12);
         const branch = createAxis(parent.getCurvePoint(t), direction, branchMm, pull, parent.order + 1);
         axes.push(
           traits.foliage.posture === 'flatSprays'

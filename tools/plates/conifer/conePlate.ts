@@ -58,7 +58,11 @@ function addStalkedCone(specimen: Specimen, spec: ConeSpec, start: Vec3, toward:
     color,
   });
   specimen.scene.addGroup(
-    { at: stalk.getCurvePoint(0.85), toward, roll: cone.oblique || cone.curved ? 0 : specimen.random.sampleRange(20, 70) },
+    {
+      at: stalk.getCurvePoint(0.85),
+      toward,
+      roll: cone.oblique || cone.curved ? 0 : specimen.random.sampleRange(20, 70),
+    },
     () => addCone(specimen, spec),
   );
 }
@@ -87,7 +91,12 @@ function addConeGroup(specimen: Specimen): void {
       )
     )
       continue;
-    addStalkedCone(specimen, createConeSpec(specimen, centers.length % 3 !== 2), axis.getCurvePoint(t), toward);
+    addStalkedCone(
+      specimen,
+      createConeSpec(specimen, centers.length % 3 !== 2),
+      axis.getCurvePoint(t),
+      toward,
+    );
     centers.push(center);
   }
 }
@@ -152,11 +161,12 @@ function addConePair(specimen: Specimen): void {
       0.26 * direction - 0.08,
       0.26,
     ]);
-    addStalkedCone(specimen, createConeSpec(specimen, false), twig.getCurvePoint(isFeathery(foliage) ? 0.86 : 0.76), [
-      -direction,
-      0.26 * direction + 0.08,
-      0.26,
-    ]);
+    addStalkedCone(
+      specimen,
+      createConeSpec(specimen, false),
+      twig.getCurvePoint(isFeathery(foliage) ? 0.86 : 0.76),
+      [-direction, 0.26 * direction + 0.08, 0.26],
+    );
   });
 }
 

@@ -159,9 +159,14 @@ function addSpurCones(specimen: Specimen): void {
   const twig = createAxis([0, 0, 0], [1, 0.9, 0], 58, [0.2, 0, 0]);
   addStem(specimen, { ...twig, diameterMm: traits.shoot.diameterMm });
   for (const t of [0.14, 0.32, 0.5, 0.68, 0.86])
-    addPollenCone(specimen, { at: twig.getCurvePoint(t), toward: [specimen.random.sampleRange(0.2, 0.9), -1, 0.4] });
+    addPollenCone(specimen, {
+      at: twig.getCurvePoint(t),
+      toward: [specimen.random.sampleRange(0.2, 0.9), -1, 0.4],
+    });
   for (const t of [0.24, 0.6, 0.97])
-    scene.addGroup({ at: twig.getCurvePoint(t), toward: [t - 0.9, 1, 0.2] }, () => addRosette(specimen, 0.36));
+    scene.addGroup({ at: twig.getCurvePoint(t), toward: [t - 0.9, 1, 0.2] }, () =>
+      addRosette(specimen, 0.36),
+    );
 }
 
 function addFloweringSpray(specimen: Specimen): void {
@@ -204,7 +209,8 @@ function addFloweringSpray(specimen: Specimen): void {
 function addTerminalCluster(specimen: Specimen): void {
   const twig = createAxis([0, 0, 0], [1, -0.1, 0], 1.3 * specimen.traits.pollenCone.lengthMm, [0, -0.7, 0]);
   addShoot(specimen, twig);
-  for (const x of [-0.55, 0.3, 1.6]) addPollenCone(specimen, { at: twig.getCurvePoint(1), toward: [x, -1, 0.3] });
+  for (const x of [-0.55, 0.3, 1.6])
+    addPollenCone(specimen, { at: twig.getCurvePoint(1), toward: [x, -1, 0.3] });
 }
 
 /** Shows the pollen cones on their shoot, with a young seed cone as the inset. */

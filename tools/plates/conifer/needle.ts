@@ -30,14 +30,18 @@ interface NeedleOptions {
 }
 
 export function pickLeafColor({ traits, random }: Specimen, immaturity: number): Rgb {
-  const tint = (immaturity * 0.24 + random.sampleRange(0, 0.1)) * (traits.foliage.colorName === 'blueGreen' ? 0.4 : 1);
+  const tint =
+    (immaturity * 0.24 + random.sampleRange(0, 0.1)) * (traits.foliage.colorName === 'blueGreen' ? 0.4 : 1);
   return scaleColor(
     mixColors(parseHexColor(traits.foliage.color), NEW_GROWTH_COLOR, tint),
     random.sampleRange(0.9, 1.12) + 0.08 * immaturity,
   );
 }
 
-function addFlatNeedle(specimen: Specimen, { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions): void {
+function addFlatNeedle(
+  specimen: Specimen,
+  { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions,
+): void {
   const { widthMm, tip, underside, bandedAbove, attachment, deciduous } = specimen.traits.foliage;
   const color = pickLeafColor(specimen, immaturity);
   const backColor = mixColors(color, NEW_GROWTH_COLOR, 0.22);
@@ -87,7 +91,10 @@ function addFlatNeedle(specimen: Specimen, { lengthMm, immaturity, bend = 0, swe
   });
 }
 
-function addSolidNeedle(specimen: Specimen, { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions): void {
+function addSolidNeedle(
+  specimen: Specimen,
+  { lengthMm, immaturity, bend = 0, sweep = 0 }: NeedleOptions,
+): void {
   const { widthMm, form, tip, underside, twisted, attachment } = specimen.traits.foliage;
   const color = pickLeafColor(specimen, immaturity);
   const lineStrength = underside === 'whiteLines' ? 0.4 : underside === 'paleBands' ? 0.26 : 0.13;

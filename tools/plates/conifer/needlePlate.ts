@@ -44,7 +44,8 @@ function addNeedleDetail(specimen: Specimen): void {
         toward: getDirection(polarDeg, 78),
         facing: [-0.2, 0.2, index === 2 ? 1 : -1],
       },
-      () => addAttachedNeedle(specimen, { lengthMm, immaturity: 0.2, sweep: specimen.random.sampleJitter(0.05) }),
+      () =>
+        addAttachedNeedle(specimen, { lengthMm, immaturity: 0.2, sweep: specimen.random.sampleJitter(0.05) }),
     );
   }
 }
@@ -110,7 +111,10 @@ export function renderNeedlePlate(request: PlateRequest): CaptionedArtwork {
         addBundle({ ...specimen, scene, meshDetail: 2 }, getMidpoint(lengthMm), 0.3, 11),
       ),
     );
-    return { ...renderPlate(specimen.scene, request.sizePx), caption: 'A shoot. Beside it: one bundle of needles.' };
+    return {
+      ...renderPlate(specimen.scene, request.sizePx),
+      caption: 'A shoot. Beside it: one bundle of needles.',
+    };
   }
   const detail = createSpecimen(request, 'detail', 5);
   const caption = `A spray. Beside it: ${addFoliageDetail(detail)}.`;

@@ -40,7 +40,8 @@ function getSites({ traits, random }: Specimen, { cone }: ConeSpec, body: ConeBo
   const isDecussate = traits.foliage.form === 'scale' || traits.foliage.opposite;
   return Array.from({ length: cone.scaleCount }, (_, index) => {
     const pairIndex = index >> 1;
-    const fraction = (isDecussate ? 2 * pairIndex + 1 + random.sampleJitter(0.15) : index + 0.5) / cone.scaleCount;
+    const fraction =
+      (isDecussate ? 2 * pairIndex + 1 + random.sampleJitter(0.15) : index + 0.5) / cone.scaleCount;
     const azimuthDeg = isDecussate ? pairIndex * 90 + index * 180 : index * GOLDEN_ANGLE_DEGREES;
     return { arc: body.getScaleArc(fraction), azimuthDeg: azimuthDeg + random.sampleJitter(2) };
   });
@@ -66,7 +67,9 @@ function traceRim(
     for (let distanceMm = 1.5 * sizeMm, stepMm = distanceMm / 2; stepMm > sizeMm / 200; stepMm /= 2) {
       const candidate = body.projectPoint(addScaled(center, direction, distanceMm));
       const centerDistance = getDistance(candidate, center);
-      distanceMm += neighbors.some((other) => getDistance(candidate, other) < centerDistance) ? -stepMm : stepMm;
+      distanceMm += neighbors.some((other) => getDistance(candidate, other) < centerDistance)
+        ? -stepMm
+        : stepMm;
       point = candidate;
     }
     return point;

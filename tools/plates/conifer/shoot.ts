@@ -125,7 +125,12 @@ function addNodeLeaves(specimen: Specimen, node: ShootNode): void {
         roll: random.sampleJitter(60),
       },
       () =>
-        addBundle(specimen, lengthMm, node.immaturity, random.sampleRange(2, foliage.arrangement === 'fives' ? 9 : 6)),
+        addBundle(
+          specimen,
+          lengthMm,
+          node.immaturity,
+          random.sampleRange(2, foliage.arrangement === 'fives' ? 9 : 6),
+        ),
     );
   } else if (foliage.attachment === 'spur') {
     const toward = getDirection(

@@ -79,11 +79,13 @@ interface ScalyBodyOptions {
 
 /** Adds a bud, spur or pollen cone along +y: one surface embossed with scales. */
 export function addScalyBody({ scene, noise }: Specimen, options: ScalyBodyOptions): void {
-  const { lengthMm, widthMm, getOutlineWidth, scalesAround, scalesAlong, color, gapColor, gloss, segments } = options;
+  const { lengthMm, widthMm, getOutlineWidth, scalesAround, scalesAlong, color, gapColor, gloss, segments } =
+    options;
   const reliefMm = (0.6 * widthMm) / scalesAround;
   addLathe(scene, {
     profile: (v) => [0.5 * widthMm * getOutlineWidth(v), v * lengthMm],
-    getDisplacement: (u, v) => reliefMm * getOutlineWidth(v) * (getScaleRelief(u * scalesAround, v * scalesAlong) - 0.5),
+    getDisplacement: (u, v) =>
+      reliefMm * getOutlineWidth(v) * (getScaleRelief(u * scalesAround, v * scalesAlong) - 0.5),
     segments,
     material: {
       color: ({ u, v, noiseOffset }) =>

@@ -90,7 +90,9 @@ function layOutRaceme({ cluster, getRachisPoint, peduncleEnd, random }: Architec
       lerp(peduncleEnd, 1, fraction),
       index * GOLDEN_ANGLE_DEGREES + random.sampleJitter(18),
     );
-    const direction = normalize(addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.sampleJitter(0.15)));
+    const direction = normalize(
+      addScaled(normal, axis, 0.3 + 1.4 * fraction ** 8 + random.sampleJitter(0.15)),
+    );
     const lengthMm = cluster.pedicelMm * lerp(1.1, 0.55, fraction ** 2) * random.sampleRange(0.8, 1.1);
     return {
       origin: position,
@@ -118,7 +120,9 @@ function layOutCorymb({ cluster, getRachisPoint, random }: Architecture): Floret
     );
     return {
       position: add(add(getRachisPoint(1), offset), getScatter(random, floretMm * 0.22)),
-      direction: normalize(add(alignToRachis(getDomeAxisPoint, [x, y + 0.25, z], rollDeg), getScatter(random, 0.25))),
+      direction: normalize(
+        add(alignToRachis(getDomeAxisPoint, [x, y + 0.25, z], rollDeg), getScatter(random, 0.25)),
+      ),
       openingOrder: random.next() * 0.94,
     };
   });

@@ -43,7 +43,12 @@ function createVeinedMaterial({ noise }: TwigContext, hex: string): Material {
 }
 
 /** Adds the opened scales of the bud from which `rachis` grew. */
-export function addBudScales(context: TwigContext, getRachisPoint: Curve, lengthMm: number, hex: string): void {
+export function addBudScales(
+  context: TwigContext,
+  getRachisPoint: Curve,
+  lengthMm: number,
+  hex: string,
+): void {
   const material = createTissueMaterial(context, hex);
   context.scene.addGroup({ at: getRachisPoint(0), toward: getTangent(getRachisPoint, 0) }, () => {
     for (let index = 0; index < 6; index++) {
@@ -64,7 +69,11 @@ export function addBudScales(context: TwigContext, getRachisPoint: Curve, length
   });
 }
 
-export function addBracts(context: TwigContext, { kind, lengthMm, color }: BractTraits, getRachisPoint: Curve): void {
+export function addBracts(
+  context: TwigContext,
+  { kind, lengthMm, color }: BractTraits,
+  getRachisPoint: Curve,
+): void {
   const { scene, random } = context;
   if (kind === 'scales') return addBudScales(context, getRachisPoint, lengthMm, color);
   const material = createVeinedMaterial(context, color);

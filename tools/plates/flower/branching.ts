@@ -69,7 +69,12 @@ function addPedicel(
 }
 
 /** Also moves the sites of a large group towards their centroid, which separates the groups. */
-function addSharedStalk(scene: Scene, style: StalkStyle, origin: Vec3, sites: readonly FloretSite[]): Attachment {
+function addSharedStalk(
+  scene: Scene,
+  style: StalkStyle,
+  origin: Vec3,
+  sites: readonly FloretSite[],
+): Attachment {
   const center = getCentroid(sites);
   for (const site of sites) site.position = lerpVectors(site.position, center, sites.length > 8 ? 0.06 : 0);
   const fork = lerpVectors(origin, center, 0.52);

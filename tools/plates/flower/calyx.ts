@@ -70,6 +70,11 @@ export function addCalyx(context: TwigContext, calyx: CalyxTraits, detail: Detai
       widthMm * random.sampleRange(0.25, 0.4),
       normal,
     );
-    addTube(scene, { path: getPathPoint, radius: (along) => widthMm * 0.04 * (1 - along), segments: [4, 4], material });
+    addTube(scene, {
+      path: getPathPoint,
+      radius: (along) => widthMm * 0.04 * (1 - along),
+      segments: [4, 4],
+      material,
+    });
   }
 }

@@ -9,7 +9,9 @@ import {
   scale,
   toRadians,
   type Curve,
-  GOLDEN_ANGLE_DEGREES, type Attachment } from '../scene/index.ts';
+  GOLDEN_ANGLE_DEGREES,
+  type Attachment,
+} from '../scene/index.ts';
 import { getTubePoint } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addBudScales } from './bracts.ts';
@@ -99,7 +101,9 @@ export function addCatkin(
         random.sampleJitter(7),
     );
     const sizeRatio =
-      lerp(0.78, 1, smoothstep(0, 0.6, fromBase)) * lerp(1, 0.8, fraction ** 3) * random.sampleRange(0.92, 1.08);
+      lerp(0.78, 1, smoothstep(0, 0.6, fromBase)) *
+      lerp(1, 0.8, fraction ** 3) *
+      random.sampleRange(0.92, 1.08);
     const toward = addScaled(scale(axis, Math.cos(polar)), normal, Math.sin(polar));
     scene.addGroup({ at: position, toward, facing: scale(axis, -1), scale: sizeRatio }, () =>
       CATKIN_FLORET_BUILDERS[catkin.structure](context, floretTraits, detail),
@@ -124,11 +128,18 @@ export function addCatkins(
             -0.15,
             (index % 2) - 0.3,
           ] as const)
-        : normalize(rotateAround(direction, [0, 0, 1], offset * 26 * catkin.countPerNode + random.sampleJitter(6)));
+        : normalize(
+            rotateAround(direction, [0, 0, 1], offset * 26 * catkin.countPerNode + random.sampleJitter(6)),
+          );
     // Catkins of one cluster stand at different heights on their stalks.
     const peduncleMm = catkin.peduncleMm * (index % 2 ? 1.35 : 0.9);
     const getRachisPoint = addCatkin(context, { ...catkin, peduncleMm }, { position, direction: heading }, 1);
     if (index === 0 && catkin.structure !== 'scaly')
-      addBudScales(context, getRachisPoint, Math.min(catkin.widthMm * 0.45, twig.bud.lengthMm), twig.bud.color);
+      addBudScales(
+        context,
+        getRachisPoint,
+        Math.min(catkin.widthMm * 0.45, twig.bud.lengthMm),
+        twig.bud.color,
+      );
   }
 }

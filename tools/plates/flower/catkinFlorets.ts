@@ -58,7 +58,10 @@ function addSilk(
   const radiusMm = catkin.widthMm / 2;
   const color = parseHexColor(catkin.hairColor);
   for (let index = 0; index < (detail === 2 ? 60 : 18); index++) {
-    const root = scale([random.sampleJitter(0.09), height * random.sampleRange(0.6, 1), 0.2 - height * 0.22], radiusMm);
+    const root = scale(
+      [random.sampleJitter(0.09), height * random.sampleRange(0.6, 1), 0.2 - height * 0.22],
+      radiusMm,
+    );
     const direction = normalize([random.sampleJitter(1.1), 1, random.sampleRange(-1.3, 0.5)]);
     const middle = addScaled(root, direction, (radiusMm * length) / 2);
     const tip = addScaled(

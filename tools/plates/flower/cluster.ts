@@ -1,6 +1,17 @@
 import type { FloretTraits, FlowerClusterTraits } from '@leafmark/domain/traits';
 import { clamp, lerp } from '../interpolation.ts';
-import { add, addEllipsoid, addScaled, addForkingStalk, addStalkFork, addTube, lerpVectors, normalize, type Vec3, type Attachment } from '../scene/index.ts';
+import {
+  add,
+  addEllipsoid,
+  addScaled,
+  addForkingStalk,
+  addStalkFork,
+  addTube,
+  lerpVectors,
+  normalize,
+  type Vec3,
+  type Attachment,
+} from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { LAYOUTS, separateSites, type FloretSite } from './architecture.ts';
 import { addBracts } from './bracts.ts';
@@ -60,7 +71,12 @@ export function addCluster(
   const isElongated = type === 'raceme' || type === 'panicle';
   const rachisMm = Math.max(0.5, cluster.peduncleMm + (isElongated ? cluster.lengthMm * 0.9 : 0));
   const getRachisPoint = createRachis(attachment, rachisMm, cluster.posture);
-  const groups = LAYOUTS[type]({ cluster, getRachisPoint, peduncleEnd: cluster.peduncleMm / rachisMm, random });
+  const groups = LAYOUTS[type]({
+    cluster,
+    getRachisPoint,
+    peduncleEnd: cluster.peduncleMm / rachisMm,
+    random,
+  });
   const sites = groups.flatMap((group) => group.sites);
   if (floret.petals && cluster.pedicelMm > 1) separateSites(sites, getFloretWidth(floret) * 0.72);
   for (const site of sites) poseSite(site, floret);

@@ -72,9 +72,12 @@ function needsDetail(inflorescence: Inflorescence, sprayMm: number): boolean {
 
 function describeDetail(inflorescence: Inflorescence): string {
   const prefix = inflorescence.sex === 'bisexual' ? 'one' : `a ${inflorescence.sex}`;
-  if (inflorescence.type === 'catkin') return inflorescence.structure === 'scaly' ? `${inflorescence.sex} flowers` : `${prefix} flower`;
+  if (inflorescence.type === 'catkin')
+    return inflorescence.structure === 'scaly' ? `${inflorescence.sex} flowers` : `${prefix} flower`;
   if (inflorescence.type === 'head') return `${prefix} flower head`;
-  return inflorescence.floret.form === 'syconium' ? 'a fig cut open to show the flowers inside' : `${prefix} flower`;
+  return inflorescence.floret.form === 'syconium'
+    ? 'a fig cut open to show the flowers inside'
+    : `${prefix} flower`;
 }
 
 /** A magnified floret of each sex that is too small to make out on a spray of `sprayMm`. */
@@ -94,7 +97,14 @@ export function createDetailFigures(
         pair.mergeScene(scene, [rightMm - measureBounds(scene).min[0], 0, 0]);
       }
     };
-    return [{ buildFigure, maxSize: [0.4, 0.21], side: [1, -1], description: subjects.map(describeDetail).join(' beside ') }];
+    return [
+      {
+        buildFigure,
+        maxSize: [0.4, 0.21],
+        side: [1, -1],
+        description: subjects.map(describeDetail).join(' beside '),
+      },
+    ];
   }
   const size = subjects.length > 1 ? 0.2 : 0.3;
   return subjects.map((subject) => ({

@@ -58,10 +58,14 @@ export const renderFlowerPlate: PlateRenderer = (request) => {
     addInflorescence(context, panicle, { position: [0, 0, 0], direction: [0.1, 1, 0.7] }, getExtent(panicle));
   } else if (flower.sexuality === 'dioecious' && flower.inflorescences.length > 1) {
     const sprays = flower.inflorescences.map((inflorescence) => {
-      const [x] = addFigure(context.scene, (scene) => addSpray({ ...context, scene }, [inflorescence], leaves, true), {
-        side: [2, inflorescence.posture === 'pendent' ? -0.8 : 0],
-        gap: 0.07,
-      });
+      const [x] = addFigure(
+        context.scene,
+        (scene) => addSpray({ ...context, scene }, [inflorescence], leaves, true),
+        {
+          side: [2, inflorescence.posture === 'pendent' ? -0.8 : 0],
+          gap: 0.07,
+        },
+      );
       return { sex: inflorescence.sex, x };
     });
     const sexes = sprays.toSorted((a, b) => a.x - b.x).map(({ sex }) => sex);
@@ -72,6 +76,9 @@ export const renderFlowerPlate: PlateRenderer = (request) => {
   const sprayMm = measureExtent(context.scene);
   const details = createDetailFigures(context, flower, sprayMm);
   const artwork = renderFigures(context.scene, details, sizePx);
-  const sentences = details.map(({ description }, index) => `${describePosition(artwork.insetScales![index]!)}, close up: ${description}.`);
+  const sentences = details.map(
+    ({ description }, index) =>
+      `${describePosition(artwork.insetScales![index]!)}, close up: ${description}.`,
+  );
   return { ...artwork, caption: [sprayCaption, ...sentences].join(' ') };
 };

@@ -47,7 +47,12 @@ function addCarpelCone(context: TwigContext, { lengthMm, color }: PistilTraits):
   }
 }
 
-function addPapillae({ scene, random }: TwigContext, getPathPoint: Curve, radiusMm: number, hex: string): void {
+function addPapillae(
+  { scene, random }: TwigContext,
+  getPathPoint: Curve,
+  radiusMm: number,
+  hex: string,
+): void {
   for (let index = 0; index < 160; index++) {
     const t = random.sampleRange(0.15, 1);
     const { position, normal } = getTubePoint(
@@ -103,7 +108,12 @@ export function addPistil(context: TwigContext, pistil: PistilTraits, detail: De
       stigma === 'feathery' ? 115 : 90,
       styleCount > 5 ? index * GOLDEN_ANGLE_DEGREES : azimuthDeg,
     );
-    const getPathPoint = createArc([0, 0, 0], direction, lengthMm * random.sampleRange(0.88, 1.05), scale(outward, curl));
+    const getPathPoint = createArc(
+      [0, 0, 0],
+      direction,
+      lengthMm * random.sampleRange(0.88, 1.05),
+      scale(outward, curl),
+    );
     const radiusMm =
       stigma === 'feathery' ? 0.16 + lengthMm * 0.06 : (stigma === 'thread' ? 0.13 : 0.08) + lengthMm * 0.014;
     const isFeathery = stigma === 'feathery';

@@ -1,5 +1,12 @@
 import type { FlowerTraits } from '@leafmark/domain/traits';
-import { addScaled, createArc, getDirection, getTangent, normalize, type Attachment } from '../scene/index.ts';
+import {
+  addScaled,
+  createArc,
+  getDirection,
+  getTangent,
+  normalize,
+  type Attachment,
+} from '../scene/index.ts';
 import { addAxilThorns, addSpur } from '../twig/appendages.ts';
 import { createShootAxis, getTubePoint, type Axil, type ShootAxis } from '../twig/axis.ts';
 import type { TwigContext } from '../twig/context.ts';
@@ -120,7 +127,12 @@ function addAxilLeaf(
   t: number,
   turnDeg: number,
 ): void {
-  addSprayLeaf(context, leaves, { position: axis.getPathPoint(t), direction: getTangent(axis.getPathPoint, t) }, turnDeg);
+  addSprayLeaf(
+    context,
+    leaves,
+    { position: axis.getPathPoint(t), direction: getTangent(axis.getPathPoint, t) },
+    turnDeg,
+  );
 }
 
 function addSprayTip(

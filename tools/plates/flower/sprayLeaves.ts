@@ -1,5 +1,14 @@
 import { lerp } from '../interpolation.ts';
-import { add, toRadians, addTube, createArc, getTangent, rotateAround, type Vec3, type Attachment } from '../scene/index.ts';
+import {
+  add,
+  toRadians,
+  addTube,
+  createArc,
+  getTangent,
+  rotateAround,
+  type Vec3,
+  type Attachment,
+} from '../scene/index.ts';
 import type { TwigContext } from '../twig/context.ts';
 import { addLeafBlade, type Foliage } from '../twig/foliage.ts';
 import { createTissueMaterial } from './tissue.ts';
@@ -50,6 +59,11 @@ export function addSprayLeaf(
       roll,
       scale: sizeRatio,
     },
-    () => addLeafBlade(scene, foliage, { bend: random.sampleRange(-18, 22), fold, sweep: random.sampleJitter(0.07) }),
+    () =>
+      addLeafBlade(scene, foliage, {
+        bend: random.sampleRange(-18, 22),
+        fold,
+        sweep: random.sampleJitter(0.07),
+      }),
   );
 }

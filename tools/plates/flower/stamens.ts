@@ -38,7 +38,8 @@ export function addAnther(
     translucency: 0.35,
   };
   if (detail === 2)
-    material.getBump = ({ u, v, noiseOffset }) => lengthMm * 0.006 * noise.sample2D(u * 14 + noiseOffset, v * 9);
+    material.getBump = ({ u, v, noiseOffset }) =>
+      lengthMm * 0.006 * noise.sample2D(u * 14 + noiseOffset, v * 9);
   const radiusMm = Math.min(lengthMm * 0.38, 0.42 + lengthMm * 0.05);
   scene.addGroup({ at: center, toward: direction, roll: random.sampleJitter(50) }, () => {
     if (detail < 2)
@@ -93,7 +94,11 @@ export function addStamen(
   }
   const jitterAmplitude = stamens.antherMm > 2 ? 0.12 : 0.7;
   const antherDirection = normalize(
-    addScaled(heading, [random.sampleJitter(1), random.sampleJitter(1), random.sampleJitter(1)], jitterAmplitude),
+    addScaled(
+      heading,
+      [random.sampleJitter(1), random.sampleJitter(1), random.sampleJitter(1)],
+      jitterAmplitude,
+    ),
   );
   const center = addScaled(tip, antherDirection, stamens.antherMm * 0.4);
   addAnther(context, { center, direction: antherDirection, lengthMm: stamens.antherMm, color, detail });

@@ -5,7 +5,12 @@ import type { Specimen } from './specimen.ts';
 import { createTissue } from './tissue.ts';
 
 /** Adds a five-lobed persistent calyx that clasps `profile` from its base to v = `reach`. */
-export function addBasalCup(scene: Scene, { fruit, noise }: Specimen, sampleProfile: Profile, reach: number): void {
+export function addBasalCup(
+  scene: Scene,
+  { fruit, noise }: Specimen,
+  sampleProfile: Profile,
+  reach: number,
+): void {
   scene.addSurface({
     segments: [30, 5],
     isClosed: true,

@@ -131,7 +131,9 @@ export function addCluster(
     -DROOP[carriage] * Math.min(3.2, axisMm / 16),
     0,
   ]);
-  const placements = Array.from({ length: fruitCount }, (_, index) => createPlacement(specimen, getAxisPoint, index));
+  const placements = Array.from({ length: fruitCount }, (_, index) =>
+    createPlacement(specimen, getAxisPoint, index),
+  );
   if (fruitCount <= MAX_RELAXED_COUNT)
     relaxPlacements(placements, obstacles, getAxisPoint, 2 * (model.collisionRadiusMm ?? fruit.widthMm / 2));
 

@@ -17,5 +17,8 @@ export const renderFruitPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const aspectRatio = (max[0] - min[0]) / (max[1] - min[1]);
   // A slender detail is drawn longer, so that every detail has about the same visual weight.
   const sizeRatio = Math.min(0.68, 0.48 * Math.max(aspectRatio, 1 / aspectRatio) ** 0.3);
-  return { ...renderWithInset(scene, detail, sizePx, sizeRatio), caption: describeFruitPlate(specimen.fruit) };
+  return {
+    ...renderWithInset(scene, detail, sizePx, sizeRatio),
+    caption: describeFruitPlate(specimen.fruit),
+  };
 };

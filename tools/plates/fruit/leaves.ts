@@ -71,9 +71,14 @@ function selectLeafPoses(
       const toward = rotateAround(
         getTangent(axis.getPathPoint, t),
         [0, 0, 1],
-        ((index + attempt) % 2 ? 1 : -1) * random.sampleRange(22, fruit.cluster.carriage === 'pendent' ? 112 : 88),
+        ((index + attempt) % 2 ? 1 : -1) *
+          random.sampleRange(22, fruit.cluster.carriage === 'pendent' ? 112 : 88),
       );
-      return { at: axis.getPathPoint(t), toward, center: addScaled(axis.getPathPoint(t), toward, petioleMm + lengthMm / 2) };
+      return {
+        at: axis.getPathPoint(t),
+        toward,
+        center: addScaled(axis.getPathPoint(t), toward, petioleMm + lengthMm / 2),
+      };
     });
     const extremes = poses.flatMap(({ center, toward }) => [
       addScaled(center, toward, lengthMm / 2),

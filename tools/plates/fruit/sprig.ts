@@ -95,8 +95,11 @@ export function addSprig(scene: Scene, specimen: Specimen, model: FruitModel, si
     const direction = normalize(
       add(rotateAround(tangent, [0, 0, 1], divergenceDegrees * handedness), [0, 0, forward]),
     );
-    obstacles.push(...addCluster(scene, specimen, model, { origin: axis.getPathPoint(t), direction, obstacles }));
+    obstacles.push(
+      ...addCluster(scene, specimen, model, { origin: axis.getPathPoint(t), direction, obstacles }),
+    );
   }
-  const stalkMidpoints = peduncleMm > fruit.lengthMm ? [lerpVectors(axis.getPathPoint(1), obstacles[0]!, 0.5)] : [];
+  const stalkMidpoints =
+    peduncleMm > fruit.lengthMm ? [lerpVectors(axis.getPathPoint(1), obstacles[0]!, 0.5)] : [];
   addLeaves(scene, specimen, { axis, nodePositions, focalPoints: [...obstacles, ...stalkMidpoints] }, sizePx);
 }

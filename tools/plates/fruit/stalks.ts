@@ -72,7 +72,9 @@ function createConnection(start: Attachment, end: Attachment): Curve {
 /** Halves `tips` along the axis on which they spread furthest. */
 function splitTips(tips: readonly Attachment[]): Attachment[][] {
   const spreads = ([0, 1, 2] as const).map(
-    (axis) => Math.max(...tips.map(({ position }) => position[axis])) - Math.min(...tips.map(({ position }) => position[axis])),
+    (axis) =>
+      Math.max(...tips.map(({ position }) => position[axis])) -
+      Math.min(...tips.map(({ position }) => position[axis])),
   );
   const axis = spreads.indexOf(Math.max(...spreads));
   const sorted = tips.toSorted((a, b) => a.position[axis]! - b.position[axis]!);
@@ -93,6 +95,7 @@ export function createFruitBranching(scene: Scene, specimen: Specimen): StalkBra
       addStalk(scene, specimen, createConnection(start, fork), radiusMm, radiusMm * 0.8);
       return fork;
     },
-    addPedicel: (start, tip) => addStalk(scene, specimen, createConnection(start, tip), getStalkRadius(specimen, 1)),
+    addPedicel: (start, tip) =>
+      addStalk(scene, specimen, createConnection(start, tip), getStalkRadius(specimen, 1)),
   };
 }

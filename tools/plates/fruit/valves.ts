@@ -26,7 +26,8 @@ export interface HuskOptions {
 
 /** Adds a capsule or husk whose valves hinge outward at the base by `openDegrees`. */
 export function addHusk(scene: Scene, options: HuskOptions, openDegrees: number): void {
-  const { sampleProfile, valveCount, wallRatio, sutureDepth, material, lining, armature, decorateValve } = options;
+  const { sampleProfile, valveCount, wallRatio, sutureDepth, material, lining, armature, decorateValve } =
+    options;
   const center: Vec3 = [0, sampleProfile(1)[1] * 0.5, 0];
   const getOuterPoint = (u: number, v: number): Vec3 => {
     const [x, y, z] = getProfilePoint(sampleProfile, 0.5 + (u - 0.5) / valveCount, v);

@@ -96,7 +96,8 @@ export function createBlade(specimen: Specimen): Blade {
   const getHeight = createHeightFunction(specimen);
   const noise = createNoise(random);
   const widthScale = 1 + random.sampleJitter(0.07 * (variation - 1));
-  const bend = random.pickItem([-1, 1]) * random.sampleRange(0.4, 1) * (traits.widthRatio < 0.32 ? 0.1 : 0.045);
+  const bend =
+    random.pickItem([-1, 1]) * random.sampleRange(0.4, 1) * (traits.widthRatio < 0.32 ? 0.1 : 0.045);
   const getMidribX = (y: number) => bend * Math.max(0, y) ** 2.6;
 
   const [right, left] = [1, -1].map((side) => {

@@ -69,7 +69,10 @@ function createRelief(raster: BladeRaster, { traits, face, random }: LeafAppeara
     // d - d² / 2r has slope 1 at the vein and levels off at radius r.
     heights[index] =
       foldSlope * fold[index]! * (1 - fold[index]! / (2 * foldRadius)) +
-      reliefScale * slopes.secondary * veinDistances[index]! * (1 - veinDistances[index]! / (2 * maxVeinDistancePx)) +
+      reliefScale *
+        slopes.secondary *
+        veinDistances[index]! *
+        (1 - veinDistances[index]! / (2 * maxVeinDistancePx)) +
       reliefScale * tertiarySlope * areoles[index]! * (1 - areoles[index]! / (2 * areoleRadius)) +
       ribHeight * ribs[index]! +
       grain * random.next();

@@ -30,7 +30,8 @@ function arrangeRadially(specimen: Specimen, leaflets: Leaflets, lengthMm: numbe
   return [...ranks.flat(), 0].map((rank) => ({
     origin: ORIGIN,
     heading:
-      (rank * leaflets.angleDegrees + specimen.random.sampleJitter(2.5 * specimen.variation)) * RADIANS_PER_DEGREE,
+      (rank * leaflets.angleDegrees + specimen.random.sampleJitter(2.5 * specimen.variation)) *
+      RADIANS_PER_DEGREE,
     scale:
       lengthMm *
       lerp(1, smallestScale, (Math.abs(rank) / pairCount) ** 1.7) *
@@ -54,7 +55,12 @@ function arrangePinnately(
     leafletWidthMm * (isTerminalLarger ? 0.85 : 0.98),
   );
   const intervalCount = pairCount - 1 + (leaflets.terminal === 'absent' ? 0 : 0.45);
-  const rachis = sampleArc(ORIGIN, 0, intervalMm * intervalCount, random.sampleJitter(0.12 + 0.08 * variation));
+  const rachis = sampleArc(
+    ORIGIN,
+    0,
+    intervalMm * intervalCount,
+    random.sampleJitter(0.12 + 0.08 * variation),
+  );
   const placements = Array.from({ length: pairCount }, (_, index) => {
     const fraction = pairCount > 1 ? index / (pairCount - 1) : 1;
     const size = isTerminalLarger

@@ -32,7 +32,8 @@ export function paintDamage(
   for (let count = Math.round((damage * random.sampleRange(0, 50) * width) / height); count > 0; count--) {
     const isHole = random.next() < 0.08;
     const center = { x: random.next() * width, y: random.next() * height };
-    const radius = pxPerUnit * (isHole ? random.sampleRange(0.008, 0.035) : 0.002 + 0.012 * random.next() ** 4);
+    const radius =
+      pxPerUnit * (isHole ? random.sampleRange(0.008, 0.035) : 0.002 + 0.012 * random.next() ** 4);
     const lesion = createLesionOutline(center, radius, random);
     context.globalCompositeOperation = 'source-atop';
     strokePolylines(

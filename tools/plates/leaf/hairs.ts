@@ -32,7 +32,11 @@ function paintSurfaceHairs(
     const root = { x: random.next() * width, y: random.next() * height };
     return [
       root,
-      movePoint(root, random.sampleJitter(indument.scatter), indument.length * pxPerUnit * random.sampleRange(0.5, 1.3)),
+      movePoint(
+        root,
+        random.sampleJitter(indument.scatter),
+        indument.length * pxPerUnit * random.sampleRange(0.5, 1.3),
+      ),
     ];
   });
   const highlight = formatColor(
@@ -91,7 +95,11 @@ function paintAxilTufts(
       const root = mixPoints(start, axil, random.sampleRange(0.6, 1.45));
       return [
         root,
-        movePoint(root, getHeading(start, axil) + random.sampleJitter(1.7), pxPerUnit * random.sampleRange(0.005, 0.022)),
+        movePoint(
+          root,
+          getHeading(start, axil) + random.sampleJitter(1.7),
+          pxPerUnit * random.sampleRange(0.005, 0.022),
+        ),
       ];
     });
   });
@@ -112,7 +120,11 @@ export function paintCilia(
     const { point, heading } = getPoseAt(outline, random.next());
     return [
       point,
-      movePoint(point, heading + Math.PI / 2 + random.sampleJitter(0.6), pxPerUnit * random.sampleRange(0.006, 0.013)),
+      movePoint(
+        point,
+        heading + Math.PI / 2 + random.sampleJitter(0.6),
+        pxPerUnit * random.sampleRange(0.006, 0.013),
+      ),
     ];
   });
   strokePolylines(context, hairs, pxPerUnit * 0.0007, formatColor(scaleColor(HAIR_COLOR, 0.68), 0.85));

@@ -43,7 +43,9 @@ export function createPetiole(specimen: Specimen, widthMm: number): Stalk {
   const { traits, random, variation } = specimen;
   const lengthMm = sampleRange(traits.petiole.lengthMm, specimen);
   const turn =
-    random.pickItem([-1, 1]) * random.sampleRange(0.25, 0.3 + 0.2 * variation) * Math.min(1, lengthMm / widthMm / 16);
+    random.pickItem([-1, 1]) *
+    random.sampleRange(0.25, 0.3 + 0.2 * variation) *
+    Math.min(1, lengthMm / widthMm / 16);
   return {
     points: sampleArc({ x: 0, y: widthMm }, Math.PI, lengthMm + widthMm, turn),
     startWidthMm: widthMm,

@@ -62,7 +62,10 @@ function selectDetailContent(main: PlateFigure, secondForm: Specimen): PlateCont
       { ...main, model, face, scale, heading: 0.3, alignment: { x: 1, y: 0 }, isInset: true },
     ],
     maxOverlap: 0,
-    caption: main.traits.outline === 'scale' ? 'A leafy spray. Bottom right, close up: its tiny leaves.' : `One whole leaf. Bottom right: ${SECOND_FORM_DESCRIPTIONS[secondForm.speciesId] ?? leaflet}.`,
+    caption:
+      main.traits.outline === 'scale'
+        ? 'A leafy spray. Bottom right, close up: its tiny leaves.'
+        : `One whole leaf. Bottom right: ${SECOND_FORM_DESCRIPTIONS[secondForm.speciesId] ?? leaflet}.`,
   };
 }
 
@@ -84,7 +87,8 @@ function selectShootContent(main: PlateFigure, underside: PlateFigure, secondFor
   };
   const leaf = { ...main, heading: -0.04, alignment: { x: 0, y: 0.4 } };
   const shootCaption = `Right: ${SECOND_FORM_DESCRIPTIONS[secondForm.speciesId] ?? 'how the leaves grow on the shoot'}.`;
-  if (isRosette || traits.widthRatio > 0.28) return { figures: [leaf, shoot], maxOverlap: 0, caption: `Left: one leaf. ${shootCaption}` };
+  if (isRosette || traits.widthRatio > 0.28)
+    return { figures: [leaf, shoot], maxOverlap: 0, caption: `Left: one leaf. ${shootCaption}` };
   return {
     figures: [leaf, { ...underside, heading: 0.04, scale: 0.86, alignment: { x: 0.29, y: 0.1 } }, shoot],
     maxOverlap: 0.01,

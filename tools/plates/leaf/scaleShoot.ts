@@ -14,7 +14,11 @@ function createBranchlet({ traits, random }: Specimen, axis: Point[], lengthMm: 
   return Array.from({ length: scaleCount }, (_, index) => {
     const fraction = 1 - (index + 1) / scaleCount;
     const { point, heading } = getPoseAt(axis, fraction);
-    const tip = movePoint(point, heading + (index % 2 ? 1 : -1) * random.sampleRange(0.1, 0.28), scaleLengthMm);
+    const tip = movePoint(
+      point,
+      heading + (index % 2 ? 1 : -1) * random.sampleRange(0.1, 0.28),
+      scaleLengthMm,
+    );
     return {
       points: [tip, point],
       startWidthMm: 0.08,

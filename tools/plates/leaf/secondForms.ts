@@ -30,7 +30,14 @@ export const SECOND_FORMS: Record<string, Partial<LeafTraits> | undefined> = {
   },
   // The purple-leaved cultivars of streets and gardens.
   'prunus-cerasifera': {
-    petiole: { lengthMm: [7, 14], color: '#7a2c3a', flattened: false, glands: false, stipules: false, milkySap: false },
+    petiole: {
+      lengthMm: [7, 14],
+      color: '#7a2c3a',
+      flattened: false,
+      glands: false,
+      stipules: false,
+      milkySap: false,
+    },
     colors: { upper: '#532637', underside: '#7c4052' },
   },
   // Young trees and low shoots.

@@ -60,12 +60,18 @@ export function drawStalk(
 export function drawStalkHairs(context: SKRSContext2D, { points, endWidthMm }: Stalk): void {
   const lengthMm = getDistance(points[0]!, points.at(-1)!);
   const random = createRandom('stalk hairs', lengthMm);
-  for (const [tone, rootOffset] of [[0.62, 0.42], [1, 0.1]] as const) {
+  for (const [tone, rootOffset] of [
+    [0.62, 0.42],
+    [1, 0.1],
+  ] as const) {
     const hairs = Array.from({ length: (16 * lengthMm) / endWidthMm }, () => {
       const { point, heading } = getPoseAt(points, random.next());
       const outward = heading + (random.pickItem([-1, 1]) * Math.PI) / 2;
       const root = movePoint(point, outward, endWidthMm * rootOffset);
-      return [root, movePoint(root, outward + random.sampleJitter(0.6), endWidthMm * random.sampleRange(0.3, 0.85))];
+      return [
+        root,
+        movePoint(root, outward + random.sampleJitter(0.6), endWidthMm * random.sampleRange(0.3, 0.85)),
+      ];
     });
     strokePolylines(context, hairs, endWidthMm * 0.055, formatColor(scaleColor(HAIR_COLOR, tone), 0.85));
   }

@@ -44,7 +44,17 @@ export function createOutline(
 
 /** Adds a thin two-sided blade along +y. Returns its surface function, for attaching hairs or other parts. */
 export function addBlade(scene: Scene, options: BladeOptions): (u: number, v: number) => Vec3 {
-  const { lengthMm, widthMm, bend = 0, fold = 0, cup = 0, twist = 0, sweep = 0, undulation, getDisplacement } = options;
+  const {
+    lengthMm,
+    widthMm,
+    bend = 0,
+    fold = 0,
+    cup = 0,
+    twist = 0,
+    sweep = 0,
+    undulation,
+    getDisplacement,
+  } = options;
   const { outline = createOutline(0.5, 0.5, 0.5), segments = [8, 32], material } = options;
   const getWidth = typeof outline === 'function' ? outline : createSpline(outline);
   const getPitch = (v: number): number => toRadians(typeof bend === 'number' ? bend * v : bend(v));

@@ -17,6 +17,12 @@ export { addInset, renderPlate, renderWithInset } from './renderPlate.ts';
 export { getSpherePoints, GOLDEN_ANGLE_DEGREES } from './scatter.ts';
 export { Scene } from './scene.ts';
 export { addEllipsoid, addLathe, addTube } from './solids.ts';
-export { addForkingStalk, addStalkFork, getCentroid, type Attachment, type StalkBranching } from './stalks.ts';
+export {
+  addForkingStalk,
+  addStalkFork,
+  getCentroid,
+  type Attachment,
+  type StalkBranching,
+} from './stalks.ts';
 export type { Pose } from './transform.ts';
 export * from './vector.ts';

@@ -37,7 +37,11 @@ export interface FigureOptions {
  * Builds a separate figure (a section, a second view) and moves it into the free space of `scene` where it
  * enlarges the square frame least. Returns the translation applied.
  */
-export function addFigure(scene: Scene, buildFigure: (figure: Scene) => void, options: FigureOptions = {}): Vec3 {
+export function addFigure(
+  scene: Scene,
+  buildFigure: (figure: Scene) => void,
+  options: FigureOptions = {},
+): Vec3 {
   const figure = new Scene();
   buildFigure(figure);
   const offset: Vec3 = scene.meshes.length === 0 ? [0, 0, 0] : findFreeOffset(scene, figure, options);
@@ -64,7 +68,9 @@ function findFreeOffset(scene: Scene, figure: Scene, { side = [1, -1], gap = 0.0
       blocked.fill(1, center - reach, center + reach + 1);
     }
   }
-  const figureOffsets = getOccupiedCells(figure, figureBounds, cellMm).map(([column, row]) => row * stride + column);
+  const figureOffsets = getOccupiedCells(figure, figureBounds, cellMm).map(
+    ([column, row]) => row * stride + column,
+  );
   let best = { cost: Infinity, column: 0, row: 0 };
   for (let row = -padding; row <= padding; row++) {
     for (let column = -padding; column <= padding; column++) {

@@ -78,7 +78,15 @@ interface TubeOptions extends SolidOptions {
 }
 
 export function addTube(scene: Scene, options: TubeOptions): void {
-  const { path, radius, getDisplacement, depthRatio = 1, segments = [10, 16], material, endMaterial } = options;
+  const {
+    path,
+    radius,
+    getDisplacement,
+    depthRatio = 1,
+    segments = [10, 16],
+    material,
+    endMaterial,
+  } = options;
   const getCurvePoint = typeof path === 'function' ? path : createCurve(path);
   const rowCount = Math.ceil(segments[1]);
   let front: Vec3 = Math.abs(getTangent(getCurvePoint, 0)[2]) > 0.999 ? [0, 1, 0] : [0, 0, 1];

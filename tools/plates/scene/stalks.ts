@@ -19,12 +19,20 @@ export const getCentroid = (tips: readonly Attachment[]): Vec3 =>
   scale(tips.map(({ position }) => position).reduce(add), 1 / tips.length);
 
 /** Joins `start` to every tip by one stalk that forks repeatedly. */
-export function addForkingStalk<Tip extends Attachment>(branching: StalkBranching<Tip>, start: Attachment, tips: readonly Tip[]): void {
+export function addForkingStalk<Tip extends Attachment>(
+  branching: StalkBranching<Tip>,
+  start: Attachment,
+  tips: readonly Tip[],
+): void {
   if (tips.length === 1) branching.addPedicel(start, tips[0]!);
   else addStalkFork(branching, branching.addSharedStalk(start, tips), tips);
 }
 
 /** Joins `start` to every tip by several forking stalks that leave `start` itself. */
-export function addStalkFork<Tip extends Attachment>(branching: StalkBranching<Tip>, start: Attachment, tips: readonly Tip[]): void {
+export function addStalkFork<Tip extends Attachment>(
+  branching: StalkBranching<Tip>,
+  start: Attachment,
+  tips: readonly Tip[],
+): void {
   for (const group of branching.partitionTips(tips)) addForkingStalk(branching, start, group);
 }

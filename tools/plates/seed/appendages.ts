@@ -156,7 +156,10 @@ function addPlume(
   for (let index = 0; index < hairCount; index++) {
     // Tamarisk hairs rise from an awn above the seed; the others from a ring around its base.
     const rootY = plume.form === 'apical' ? seed.lengthMm + plume.lengthMm * 0.4 * random.next() ** 2 : 0;
-    const polarDegrees = random.sampleRange(plume.form === 'apical' ? 4 : 20, plume.form === 'cottony' ? 70 : 42);
+    const polarDegrees = random.sampleRange(
+      plume.form === 'apical' ? 4 : 20,
+      plume.form === 'cottony' ? 70 : 42,
+    );
     const [x, y, z] = getDirection(polarDegrees, random.sampleRange(35, 325));
     scene.addHair({
       points: traceFiber(

@@ -3,7 +3,7 @@ import { mixColors, parseHexColor, type Rgb } from '../color.ts';
 import { addPubescence } from '../fruit/hairs.ts';
 import { toAxialFraction, type OutlineShape } from '../fruit/profile.ts';
 import type { Specimen } from '../fruit/specimen.ts';
- import { createGradient, deepenColor } from '../fruit/tissue.ts';
+import { createGradient, deepenColor } from '../fruit/tissue.ts';
 import { lerp, smoothstep } from '../interpolation.ts';
 import {
   addLathe,

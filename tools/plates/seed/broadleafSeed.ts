@@ -38,13 +38,19 @@ export function selectBroadleafContent(specimen: Specimen): SeedPlateContent {
     return {
       views: addDiaspore ? [plumed, [{ rotate: [0, 0, -8] }, addDiaspore]] : [plumed],
       caption: `A seed with and without its hairs${addDiaspore ? ', and an open capsule' : ''}.`,
-      addDetail: (scene) => scene.addGroup({ rotate: [0, 0, -8] }, () => addSeedBody(scene, specimen, { segmentCount: SEGMENT_COUNT })),
+      addDetail: (scene) =>
+        scene.addGroup({ rotate: [0, 0, -8] }, () =>
+          addSeedBody(scene, specimen, { segmentCount: SEGMENT_COUNT }),
+        ),
     };
   }
   if (addDiaspore) {
     const diaspore: SeedView = [{ rotate: [0, 0, 6] }, addDiaspore];
     if (fruit.kind === 'birchCatkin')
-      return { views: [diaspore, reverse, face], caption: 'A three-lobed catkin scale, and both sides of a winged seed.' };
+      return {
+        views: [diaspore, reverse, face],
+        caption: 'A three-lobed catkin scale, and both sides of a winged seed.',
+      };
     return {
       views: [diaspore, [{ rotate: [0, 0, -7], roll: 160 }, addDiaspore], face],
       caption: 'Both sides of the winged fruit as it falls, and the seed without the wing.',
@@ -54,7 +60,10 @@ export function selectBroadleafContent(specimen: Specimen): SeedPlateContent {
   const subject = `The ${seed.kind === 'nutlet' ? 'seed' : seed.kind}`;
   const caption = `${subject} from different sides${shellMm ? ', and cut open' : ''}.`;
   if (seed.wing) {
-    const oblique: SeedView = [{ rotate: [-25, 0, 12], roll: seed.wing.form === 'fringed' ? 20 : 58 }, addSeed];
+    const oblique: SeedView = [
+      { rotate: [-25, 0, 12], roll: seed.wing.form === 'fringed' ? 20 : 58 },
+      addSeed,
+    ];
     return { views: [face, reverse, oblique], caption };
   }
   if (seed.arilColor) {
@@ -67,7 +76,8 @@ export function selectBroadleafContent(specimen: Specimen): SeedPlateContent {
   const section: SeedView | undefined = shellMm
     ? [{ rotate: [-6, 0, -4], roll: -16 }, (scene) => addSeedSection(scene, specimen, shellMm)]
     : undefined;
-  if (seed.lengthMm > seed.widthMm * (section ? 2 : 1.4)) return { views: [face, edge, section ?? reverse], caption };
+  if (seed.lengthMm > seed.widthMm * (section ? 2 : 1.4))
+    return { views: [face, edge, section ?? reverse], caption };
   const base: SeedView = [{ rotate: [-62, 0, 35] }, addSeed];
   // The edge view of a round body would only repeat its face.
   if (seed.thicknessMm > seed.widthMm * 0.76 && seed.section === 'elliptic')

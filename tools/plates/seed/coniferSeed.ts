@@ -93,7 +93,11 @@ function addWing({ scene, traits: { seed }, noise, random }: Specimen, wing: Win
 }
 
 function addSeed(specimen: Specimen): void {
-  addSeedBody(specimen.scene, { ...specimen, seed: toSeedTraits(specimen.traits.seed) }, { segmentCount: SEGMENT_COUNT });
+  addSeedBody(
+    specimen.scene,
+    { ...specimen, seed: toSeedTraits(specimen.traits.seed) },
+    { segmentCount: SEGMENT_COUNT },
+  );
   if (specimen.traits.seed.wing) addWing(specimen, specimen.traits.seed.wing);
 }
 
@@ -150,7 +154,8 @@ export function selectConiferContent(specimen: Specimen): SeedPlateContent {
     { rotate: [0, specimen.random.sampleJitter(20), tiltDeg] },
     (scene) => addSeed({ ...specimen, scene }),
   ];
-  if (!wing || wing.form === 'lateral') return { views: [16, -20, -68].map(createSeedView), caption: 'Three seeds.' };
+  if (!wing || wing.form === 'lateral')
+    return { views: [16, -20, -68].map(createSeedView), caption: 'Three seeds.' };
   const addScale = (scene: Scene) => addSeedScale({ ...specimen, scene }, wing);
   return {
     views: [[{ rotate: [0, 0, 8] }, addScale], ...[-10, -78].map(createSeedView)],

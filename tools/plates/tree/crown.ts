@@ -10,7 +10,8 @@ export function getTreeSize({ heightM, spreadM }: TreeForm): number {
 /** Returns the crown's radius in metres at `level`, which is 0 at its base and 1 at its apex. */
 export function getCrownRadius({ spreadM, crown }: TreeForm, level: number): number {
   const { widestAt, apexExponent } = crown;
-  if (level < widestAt) return (spreadM / 2) * (1 - Math.min(0.8, 3 * widestAt ** 2 + 0.05) * (1 - level / widestAt) ** 2);
+  if (level < widestAt)
+    return (spreadM / 2) * (1 - Math.min(0.8, 3 * widestAt ** 2 + 0.05) * (1 - level / widestAt) ** 2);
   const rise = clamp((level - widestAt) / (1 - widestAt));
   return (spreadM / 2) * (1 - rise ** apexExponent) ** (1 / apexExponent);
 }

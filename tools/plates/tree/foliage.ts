@@ -32,7 +32,11 @@ function sampleLeaf({ form, leafSites }: TreeModel, lengthM: number, random: Ran
     return { center: addScaled(node.position, axis, lengthM / 2), axis, normal: axis };
   }
   const anchor = lerpVectors(node.parent!.position, node.position, random.next());
-  const center = addScaled(anchor, offset, lengthM * random.next() ** 0.6 * (posture === 'aligned' ? 0.55 : posture === 'level' ? 0.8 : 1.9));
+  const center = addScaled(
+    anchor,
+    offset,
+    lengthM * random.next() ** 0.6 * (posture === 'aligned' ? 0.55 : posture === 'level' ? 0.8 : 1.9),
+  );
   const normal = normalize(subtract(center, massCenter));
   const axis: Vec3 =
     posture === 'aligned'
@@ -50,7 +54,12 @@ function shadeLeaf(color: Rgb, light: number): Rgb {
     : mixColors(color, mixColors(scaleColor(color, 1.22), SUN_TINT, 0.34), light * 2 - 1);
 }
 
-function createLeafStroke({ center, axis }: LeafPlacement, lengthM: number, widthM: number, color: Rgb): Stroke {
+function createLeafStroke(
+  { center, axis }: LeafPlacement,
+  lengthM: number,
+  widthM: number,
+  color: Rgb,
+): Stroke {
   return {
     kind: 'leaf',
     start: addScaled(center, axis, -lengthM / 2),
@@ -63,14 +72,22 @@ function createLeafStroke({ center, axis }: LeafPlacement, lengthM: number, widt
 }
 
 /** Lengths are multiples of 1% of the tree's size. */
-const DISPLAY_SHAPES: Record<NonNullable<TreeForm['display']>['shape'], { axis: Vec3; length: number; width: number }> = {
+const DISPLAY_SHAPES: Record<
+  NonNullable<TreeForm['display']>['shape'],
+  { axis: Vec3; length: number; width: number }
+> = {
   round: { axis: [1, 0, 0], length: 1, width: 0.95 },
   flat: { axis: [1, 0, 0], length: 2.3, width: 1.25 },
   erect: { axis: UP, length: 2.3, width: 1.05 },
   pendent: { axis: [0, -1, 0], length: 3, width: 0.8 },
 };
 
-function createDisplayStrokes(tree: TreeModel, crownAreaM2: number, getLight: LightField, random: Random): Stroke[] {
+function createDisplayStrokes(
+  tree: TreeModel,
+  crownAreaM2: number,
+  getLight: LightField,
+  random: Random,
+): Stroke[] {
   const { display } = tree.form;
   if (!display) return [];
   const unitM = getTreeSize(tree.form) / 100;
@@ -80,9 +97,17 @@ function createDisplayStrokes(tree: TreeModel, crownAreaM2: number, getLight: Li
   return Array.from({ length: count }, () => {
     const { center: anchor, normal } = sampleLeaf(tree, unitM, random);
     // The offset towards the viewer brings the organ out from among the leaves of its own twig.
-    const center = addScaled(addScaled(anchor, add(normal, [0, 0, 1.5]), unitM * 1.5), axis, (length * unitM) / 3);
+    const center = addScaled(
+      addScaled(anchor, add(normal, [0, 0, 1.5]), unitM * 1.5),
+      axis,
+      (length * unitM) / 3,
+    );
     const sizeM = unitM * random.sampleRange(0.7, 1.2);
-    const shaded = mixColors(SHADOW_TINT, color, clamp(0.62 + 0.62 * getLight(center) + random.sampleJitter(0.07)));
+    const shaded = mixColors(
+      SHADOW_TINT,
+      color,
+      clamp(0.62 + 0.62 * getLight(center) + random.sampleJitter(0.07)),
+    );
     return createLeafStroke({ center, axis, normal }, length * sizeM, width * sizeM, shaded);
   });
 }
@@ -109,12 +134,19 @@ export function createFoliage(
   const strokes = leaves.map((leaf) => {
     const [x, , z] = leaf.center;
     const diffuse = 0.5 + 0.5 * dot(leaf.normal, SUN_DIRECTION) - (0.45 * x) / spreadM;
-    const light = clamp(getLight(leaf.center) ** 0.8 * (0.42 + 0.78 * diffuse) + 0.04 + random.sampleJitter(0.1));
+    const light = clamp(
+      getLight(leaf.center) ** 0.8 * (0.42 + 0.78 * diffuse) + 0.04 + random.sampleJitter(0.1),
+    );
     const color = mixColors(appearance.leafColor, appearance.undersideColor, 0.1 + 0.4 * random.next() ** 3);
     // Larger strokes behind the center stand for the leaves that make a dense crown opaque.
     const backdrop = z < 0 && !isRosette ? foliage.density ** 2 * smoothstep(0.4, 0.1, light) : 0;
     const factor = random.sampleRange(0.7, 1.3) * (1 + 1.3 * backdrop);
-    return createLeafStroke(leaf, lengthM * factor, widthM * factor, shadeLeaf(mixColors(color, HAZE_TINT, 0.16), light));
+    return createLeafStroke(
+      leaf,
+      lengthM * factor,
+      widthM * factor,
+      shadeLeaf(mixColors(color, HAZE_TINT, 0.16), light),
+    );
   });
   return { strokes: strokes.concat(createDisplayStrokes(tree, crownAreaM2, getLight, random)), getLight };
 }

@@ -4,7 +4,13 @@ import { createNoise } from '../noise.ts';
 import type { Random } from '../random.ts';
 import { add, toRadians, type Vec3 } from '../scene/vector.ts';
 import { getAxisX, getCrownRadius, getTreeSize } from './crown.ts';
-import { sampleDirection, type BranchShape, type Skeleton, type TreeNode, type TwigSite } from './skeleton.ts';
+import {
+  sampleDirection,
+  type BranchShape,
+  type Skeleton,
+  type TreeNode,
+  type TwigSite,
+} from './skeleton.ts';
 
 const MASS_CANDIDATE_COUNT = 2500;
 /** Least cost of a metre along a limb. Without it, branches near 90° would chain from mass to mass. */
@@ -40,7 +46,8 @@ function sampleMasses(form: TreeForm, random: Random): FoliageMass[] {
     const envelopeM = getCrownRadius(form, level);
     const radiusM = meanRadiusM * random.sampleRange(0.65, 1.3) * lerp(0.75, 1, (2 * envelopeM) / spreadM);
     const bulge = 1 + 0.4 * crown.irregularity * noise.sample3D(cosine * 0.9, level * 3.2, sine * 0.5);
-    const depth = index < MASS_CANDIDATE_COUNT * 0.97 ? random.sampleRange(0.86, 1) : random.sampleRange(0.3, 0.7);
+    const depth =
+      index < MASS_CANDIDATE_COUNT * 0.97 ? random.sampleRange(0.86, 1) : random.sampleRange(0.3, 0.7);
     const distanceM = envelopeM * (1 - foliage.massWidth * 0.8) * bulge * depth;
     const y =
       lerp(crown.startsAt * heightM + halfHeightM, heightM - halfHeightM, level) +
@@ -91,7 +98,10 @@ function connectTargets(
     }
     const limbStartM = origin.node.pathLengthM - origin.limbLengthM;
     branches[targetIndex] = skeleton.addBranch(origin.node, target, shape);
-    newCandidates = branches[targetIndex].map((node) => ({ node, limbLengthM: node.pathLengthM - limbStartM }));
+    newCandidates = branches[targetIndex].map((node) => ({
+      node,
+      limbLengthM: node.pathLengthM - limbStartM,
+    }));
     clearances[targetIndex] = -1;
   }
   return branches;
@@ -126,7 +136,11 @@ export function growForkingCrown(skeleton: Skeleton, stems: TreeNode[], form: Tr
       const [x, y, z] = sampleDirection(random);
       const distanceM = radiusM * random.sampleRange(0.6, 1.05);
       // A mass is domed above and flatter below.
-      return add(center, [x * distanceM, y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1), z * distanceM]);
+      return add(center, [
+        x * distanceM,
+        y * distanceM * foliage.massAspect * (y < 0 ? 0.55 : 1),
+        z * distanceM,
+      ]);
     });
     return connectTargets(skeleton, origins, targets, shootShape).flatMap((shoot) =>
       shoot.slice(-3).map((node) => ({ node, massCenter: center })),

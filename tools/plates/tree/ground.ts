@@ -10,7 +10,15 @@ const GRASS_COLORS = {
 };
 
 /** A walker 1.75 m tall, from back to front. Lengths are in metres. */
-const FIGURE_SEGMENTS: readonly [x0: number, y0: number, x1: number, y1: number, r0: number, r1: number, color: string][] = [
+const FIGURE_SEGMENTS: readonly [
+  x0: number,
+  y0: number,
+  x1: number,
+  y1: number,
+  r0: number,
+  r1: number,
+  color: string,
+][] = [
   [0.02, 1.4, 0.2, 0.92, 0.055, 0.04, '#7E3B29'],
   [0.02, 0.92, 0.08, 0.5, 0.09, 0.065, '#2F3A4A'],
   [0.08, 0.5, 0.25, 0.07, 0.065, 0.045, '#2F3A4A'],
@@ -47,7 +55,9 @@ export function createGroundStrokes(
 ): { background: Stroke[]; foreground: Stroke[] } {
   const { lit, shaded } = GRASS_COLORS[season];
   const createStroke = (center: Vec3, extent: Vec3, strokeRadiusM: number, opacity: number): Stroke => {
-    const shadow = clamp(1.5 - 2.2 * Math.hypot(center[0] / radiusM - 0.14, center[2] / radiusM) + random.sampleJitter(0.25));
+    const shadow = clamp(
+      1.5 - 2.2 * Math.hypot(center[0] / radiusM - 0.14, center[2] / radiusM) + random.sampleJitter(0.25),
+    );
     return {
       kind: 'leaf',
       start: add(center, [-extent[0], 0, 0]),
@@ -63,8 +73,17 @@ export function createGroundStrokes(
     return createStroke(center, [radiusM * random.sampleRange(0.04, 0.15), 0, 0], sizeM * 0.0028, 0.3);
   });
   const foreground = Array.from({ length: 420 }, () => {
-    const center: Vec3 = [random.sampleJitter(radiusM * 0.9) * random.next() ** 1.5, 0, radiusM * random.sampleRange(0.1, 0.35)];
-    return createStroke(center, [random.sampleJitter(sizeM * 0.002), sizeM * random.sampleRange(0.006, 0.018), 0], sizeM * 0.0009, 0.8);
+    const center: Vec3 = [
+      random.sampleJitter(radiusM * 0.9) * random.next() ** 1.5,
+      0,
+      radiusM * random.sampleRange(0.1, 0.35),
+    ];
+    return createStroke(
+      center,
+      [random.sampleJitter(sizeM * 0.002), sizeM * random.sampleRange(0.006, 0.018), 0],
+      sizeM * 0.0009,
+      0.8,
+    );
   });
   return { background, foreground };
 }

@@ -29,13 +29,28 @@ function createViews(speciesId: string, form: TreeForm, random: Random): TreeVie
     season,
     strokes: sortByDepth(strokes, getTreeSize(form) / 300),
   });
-  const views = [createView('summer', createWoodStrokes(tree, appearance, foliage.getLight, random).concat(foliage.strokes))];
-  if (appearance.isDeciduous) views.push(createView('winter', createWoodStrokes(tree, appearance, () => WINTER_LIGHT, random)));
+  const views = [
+    createView(
+      'summer',
+      createWoodStrokes(tree, appearance, foliage.getLight, random).concat(foliage.strokes),
+    ),
+  ];
+  if (appearance.isDeciduous)
+    views.push(
+      createView(
+        'winter',
+        createWoodStrokes(tree, appearance, () => WINTER_LIGHT, random),
+      ),
+    );
   return views;
 }
 
 function translateStrokes(strokes: Stroke[], x: number): Stroke[] {
-  return strokes.map((stroke) => ({ ...stroke, start: add(stroke.start, [x, 0, 0]), end: add(stroke.end, [x, 0, 0]) }));
+  return strokes.map((stroke) => ({
+    ...stroke,
+    start: add(stroke.start, [x, 0, 0]),
+    end: add(stroke.end, [x, 0, 0]),
+  }));
 }
 
 function addGround({ form, season, strokes }: TreeView, hasFigure: boolean, random: Random): Stroke[] {
@@ -46,13 +61,21 @@ function addGround({ form, season, strokes }: TreeView, hasFigure: boolean, rand
   // The figure stands under a high crown, and beside a low one.
   const hasHeadroom = form.crown.startsAt * form.heightM - form.twigs.lengthM > (sizeM > 15 ? 1 : 1.8);
   const figureX = hasHeadroom ? form.spreadM * 0.36 : form.spreadM * 0.48 + 0.7;
-  const figureGround = createGroundStrokes(0.7 + sizeM * 0.06, sizeM * 0.6, season, random).background.slice(-160);
-  return background.concat(strokes, foreground, translateStrokes([...figureGround, ...createFigureStrokes()], figureX));
+  const figureGround = createGroundStrokes(0.7 + sizeM * 0.06, sizeM * 0.6, season, random).background.slice(
+    -160,
+  );
+  return background.concat(
+    strokes,
+    foreground,
+    translateStrokes([...figureGround, ...createFigureStrokes()], figureX),
+  );
 }
 
 /** Returns one drawing with `second` to the right of `first`, on the same ground line. */
 function joinDrawings(first: Stroke[], second: Stroke[]): Stroke[] {
-  return first.concat(translateStrokes(second, measureSilhouette(first).right - measureSilhouette(second).left + 0.5));
+  return first.concat(
+    translateStrokes(second, measureSilhouette(first).right - measureSilhouette(second).left + 0.5),
+  );
 }
 
 function paintCutout(strokes: Stroke[]): Uint8ClampedArray {
@@ -64,7 +87,11 @@ function paintCutout(strokes: Stroke[]): Uint8ClampedArray {
 }
 
 function describePlate({ heightM, display, cultivar }: HabitTraits, isDeciduous: boolean): string {
-  const state = isDeciduous ? `, in ${display?.organ ?? 'leaf'} and in winter` : display ? `, in ${display.organ}` : '';
+  const state = isDeciduous
+    ? `, in ${display?.organ ?? 'leaf'} and in winter`
+    : display
+      ? `, in ${display.organ}`
+      : '';
   const cultivarSentence = cultivar ? ` Far left and far right: the ${cultivar.name}.` : '';
   return `Grown in the open to ${heightM} m${state}, with a walker for scale.${cultivarSentence}`;
 }

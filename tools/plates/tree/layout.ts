@@ -69,15 +69,23 @@ function hasOverlap(silhouettes: Silhouette[], viewports: Viewport[]): boolean {
       y: originY - (bottom + ((top - bottom) * index) / (ROW_COUNT - 1)) * pxPerM,
     }));
   });
-  return first.some((a) => second.some((b) => Math.abs(a.y - b.y) < CLEARANCE && a.right + CLEARANCE > b.left));
+  return first.some((a) =>
+    second.some((b) => Math.abs(a.y - b.y) < CLEARANCE && a.right + CLEARANCE > b.left),
+  );
 }
 
 /** Returns a viewport for each tree on a plate of side 1, at the largest common scale. */
 export function arrangeTrees(silhouettes: Silhouette[]): Viewport[] {
   const row = arrangeInRow(silhouettes);
   if (silhouettes.length !== 2) return row;
-  const extentM = Math.max(...silhouettes.flatMap(({ left, right, bottom, top }) => [right - left, top - bottom]));
-  for (let pxPerM = (BOTTOM - 2 * MARGIN) / extentM; pxPerM > row[0]!.pxPerM * MIN_STAGGER_GAIN; pxPerM *= 0.99) {
+  const extentM = Math.max(
+    ...silhouettes.flatMap(({ left, right, bottom, top }) => [right - left, top - bottom]),
+  );
+  for (
+    let pxPerM = (BOTTOM - 2 * MARGIN) / extentM;
+    pxPerM > row[0]!.pxPerM * MIN_STAGGER_GAIN;
+    pxPerM *= 0.99
+  ) {
     const viewports = arrangeInCorners(silhouettes, pxPerM);
     if (!hasOverlap(silhouettes, viewports)) return viewports;
   }

@@ -30,7 +30,11 @@ export function createLightField(occluders: Vec3[], occluderAreaM2: number, voxe
   const transmittances = new Float32Array(voxelCount).fill(1);
   const occluderTransmittance = Math.exp(-occluderAreaM2 / voxelM ** 2);
   for (const [x, y, z] of occluders) {
-    const index = getIndex(Math.round(x / voxelM), Math.round(Math.max(0, y) / voxelM), Math.round(z / voxelM));
+    const index = getIndex(
+      Math.round(x / voxelM),
+      Math.round(Math.max(0, y) / voxelM),
+      Math.round(z / voxelM),
+    );
     transmittances[originIndex + index]! *= occluderTransmittance;
   }
 
@@ -41,13 +45,17 @@ export function createLightField(occluders: Vec3[], occluderAreaM2: number, voxe
     for (let index = voxelCount - 1; index >= 0; index--) {
       const column = index % rowStride;
       const isBoundary =
-        index + step >= voxelCount || column === 0 || column === rowStride - 1 || index % layerStride >= layerStride - rowStride;
+        index + step >= voxelCount ||
+        column === 0 ||
+        column === rowStride - 1 ||
+        index % layerStride >= layerStride - rowStride;
       incoming[index] = isBoundary ? 1 : incoming[index + step]! * transmittances[index + step]!;
       totals[index]! += weight * incoming[index]!;
     }
   }
 
-  const sampleRow = (index: number, fraction: number) => lerp(totals[index] ?? 1, totals[index + 1] ?? 1, fraction);
+  const sampleRow = (index: number, fraction: number) =>
+    lerp(totals[index] ?? 1, totals[index + 1] ?? 1, fraction);
   return (position) => {
     const x = position[0] / voxelM + center;
     const y = Math.max(0, position[1]) / voxelM;

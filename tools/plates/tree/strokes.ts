@@ -54,7 +54,8 @@ function paintStroke(canvas: Float32Array, sizePx: number, stroke: Stroke, viewp
       const t = clamp(along / length);
       // Caps are short on thin lines, whose overlapping joints would otherwise show as dots.
       const overshoot = (along - t * length) * (startRadius < 0.5 ? 2 : 1);
-      const radius = (startRadius + (endRadius - startRadius) * t) * (kind === 'leaf' ? 0.15 + 3.4 * t * (1 - t) : 1);
+      const radius =
+        (startRadius + (endRadius - startRadius) * t) * (kind === 'leaf' ? 0.15 + 3.4 * t * (1 - t) : 1);
       const distance = Math.sqrt(across * across + overshoot * overshoot);
       const alpha = clamp(Math.max(radius, 0.5) + 0.5 - distance) * Math.min(1, 2 * radius) * opacity;
       if (alpha <= 0) continue;
@@ -62,7 +63,10 @@ function paintStroke(canvas: Float32Array, sizePx: number, stroke: Stroke, viewp
       if (isCylinder) {
         const offset = clamp(across / radius, -1, 1);
         const diffuse = 0.62 * offset * (axisY - axisX) + 0.6 * Math.sqrt(1 - offset * offset);
-        const furrow = GRAIN_TILE[getTileIndex(Math.round(across * 1.4 + 200), Math.round((x * Math.abs(axisX) + y) / 4))]!;
+        const furrow =
+          GRAIN_TILE[
+            getTileIndex(Math.round(across * 1.4 + 200), Math.round((x * Math.abs(axisX) + y) / 4))
+          ]!;
         tone *= (0.5 + 0.72 * Math.max(0, diffuse)) * (1 + 0.2 * furrow) * (1 - 0.42 * offset ** 6);
       }
       const index = (y * sizePx + x) * 4;
@@ -87,7 +91,10 @@ export function sortByDepth(strokes: Stroke[], resolutionM: number): Stroke[] {
 }
 
 /** Paints each layer's strokes in order and returns RGBA bytes with straight alpha. */
-export function paintLayers(layers: { strokes: Stroke[]; viewport: Viewport }[], sizePx: number): Uint8ClampedArray {
+export function paintLayers(
+  layers: { strokes: Stroke[]; viewport: Viewport }[],
+  sizePx: number,
+): Uint8ClampedArray {
   const canvas = new Float32Array(sizePx * sizePx * 4);
   for (const { strokes, viewport } of layers) {
     for (const stroke of strokes) paintStroke(canvas, sizePx, stroke, viewport);
@@ -96,7 +103,8 @@ export function paintLayers(layers: { strokes: Stroke[]; viewport: Viewport }[],
   for (let index = 0; index < canvas.length; index += 4) {
     const alpha = canvas[index + 3]!;
     if (alpha === 0) continue;
-    for (let channel = 0; channel < 3; channel++) pixels[index + channel] = (255 * canvas[index + channel]!) / alpha;
+    for (let channel = 0; channel < 3; channel++)
+      pixels[index + channel] = (255 * canvas[index + channel]!) / alpha;
     pixels[index + 3] = 255 * alpha;
   }
   return pixels;

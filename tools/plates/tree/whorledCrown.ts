@@ -22,7 +22,8 @@ function growSpray(skeleton: Skeleton, branch: TreeNode[], azimuthDeg: number, f
       if (random.next() > lerp(0.15, 0.9, twigs.density)) return [];
       const heading = getDirection(90, azimuthDeg + side * random.sampleRange(35, 65));
       const slope = foliage.massAspect * (random.sampleJitter(0.7) + 0.4 * Math.sign(twigs.tropism));
-      const shootLengthM = lengthM * foliage.massWidth * Math.min(1.2, 0.2 + 2.4 * (1 - t)) * random.sampleRange(0.6, 1.2);
+      const shootLengthM =
+        lengthM * foliage.massWidth * Math.min(1.2, 0.2 + 2.4 * (1 - t)) * random.sampleRange(0.6, 1.2);
       const target = addScaled(node.position, normalize(addScaled(heading, UP, slope)), shootLengthM);
       return skeleton.addBranch(node, target, shape);
     });
@@ -44,9 +45,11 @@ export function growWhorledCrown(skeleton: Skeleton, stem: TreeNode[], form: Tre
       if (random.next() < crown.irregularity * 0.3) continue;
       const level = ((tier + 0.5 + random.sampleJitter(branches.tierCount ? 0.1 : 0.5)) / tierCount) ** 0.9;
       const y = lerp(crown.startsAt, 0.98, level) * heightM;
-      const angleDeg = branches.angleDeg * lerp(1.1, 0.66, level ** 2) + random.sampleJitter(3 + 9 * crown.irregularity);
+      const angleDeg =
+        branches.angleDeg * lerp(1.1, 0.66, level ** 2) + random.sampleJitter(3 + 9 * crown.irregularity);
       const reachM =
-        (getCrownRadius(form, level) + 0.008 * heightM) * (0.95 + random.sampleJitter(0.08 + 0.4 * crown.irregularity));
+        (getCrownRadius(form, level) + 0.008 * heightM) *
+        (0.95 + random.sampleJitter(0.08 + 0.4 * crown.irregularity));
       const originY = Math.max(y - reachM / Math.tan(toRadians(angleDeg)), form.trunk.branchesFrom * heightM);
       const origin = stem.find(({ position }) => position[1] >= originY) ?? stem.at(-1)!;
       const azimuthDeg = phaseDeg + ((index + random.sampleJitter(0.3)) * 360) / branchCount;

@@ -23,14 +23,21 @@ export function createWoodStrokes(
   for (const { parent, position, radiusM } of nodes) {
     if (!parent) continue;
     const maturity = smoothstep(0.0005, 0.0032, radiusM / sizeM);
-    const barkColor = mixColors(trunkColor, limbColor, smoothstep(0.2, 1, position[1] / (form.heightM * form.trunk.branchesFrom)));
+    const barkColor = mixColors(
+      trunkColor,
+      limbColor,
+      smoothstep(0.2, 1, position[1] / (form.heightM * form.trunk.branchesFrom)),
+    );
     strokes.push({
       kind: 'wood',
       start: parent.position,
       end: position,
       startRadiusM: Math.min(parent.radiusM, radiusM * 1.25),
       endRadiusM: radiusM,
-      color: scaleColor(mixColors(backlitTwigColor, barkColor, maturity), lerp(0.6, 1.15, getLight(position))),
+      color: scaleColor(
+        mixColors(backlitTwigColor, barkColor, maturity),
+        lerp(0.6, 1.15, getLight(position)),
+      ),
       opacity: 1,
     });
     if (splitColor && maturity === 1 && random.next() < 0.45) {

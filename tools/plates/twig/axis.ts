@@ -86,7 +86,8 @@ export function createShootAxis(
   };
   const [startOffsetMm, endOffsetMm] = [getOffset(0), getOffset(1)];
   return {
-    getPathPoint: (t) => getTubePoint(getPathPoint, getOffset(t) - lerp(startOffsetMm, endOffsetMm, t), t, 90).position,
+    getPathPoint: (t) =>
+      getTubePoint(getPathPoint, getOffset(t) - lerp(startOffsetMm, endOffsetMm, t), t, 90).position,
     lengthMm,
     radiusMm: twig.shoot.diameterMm / 2,
     axils,

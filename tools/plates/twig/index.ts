@@ -26,14 +26,26 @@ export const renderTwigPlate: PlateRenderer = ({ species, seed, sizePx }) => {
   const foliage = createFoliage(species.id, seed, sizePx * (petiole.glands ? 1.3 : 0.8));
   if (petiole.base === 'sheathing') {
     addRosette(context, foliage, 2);
-    return { ...renderFigures(context.scene, [], sizePx), caption: 'The top of a stem, with the leaf bases that clasp it.' };
+    return {
+      ...renderFigures(context.scene, [], sizePx),
+      caption: 'The top of a stem, with the leaf bases that clasp it.',
+    };
   }
   addWinterTwig(context, [0.04, 1, 0]);
   const figures: ScaledFigure[] = [
-    { buildFigure: (scene) => addLeafyNode({ ...context, scene }, foliage), maxSize: [0.68, 0.88], side: [1.2, 0] },
+    {
+      buildFigure: (scene) => addLeafyNode({ ...context, scene }, foliage),
+      maxSize: [0.68, 0.88],
+      side: [1.2, 0],
+    },
   ];
   let caption = 'Left: a twig in winter, with its buds. Right: a leaf on its stalk.';
-  if (diagnosticHair || petiole.glands || petiole.base === 'hollow' || foliage.bladeMm + foliage.petioleMm > LARGE_LEAF_MM) {
+  if (
+    diagnosticHair ||
+    petiole.glands ||
+    petiole.base === 'hollow' ||
+    foliage.bladeMm + foliage.petioleMm > LARGE_LEAF_MM
+  ) {
     caption += ` Close up: ${describeDetail(context.twig)}.`;
     const addDetail = petiole.glands ? addGlandDetail : addNodeDetail;
     figures.push({

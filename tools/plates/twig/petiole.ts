@@ -83,7 +83,12 @@ function addPetiole(
     endMaterial: petiole.base === 'hollow' ? undefined : { color },
   });
   const getRoot = (fraction: number, azimuthDeg: number) =>
-    getTubePoint(getPathPoint, getRadius(lerp(startT, endT, fraction)), lerp(startT, endT, fraction), azimuthDeg);
+    getTubePoint(
+      getPathPoint,
+      getRadius(lerp(startT, endT, fraction)),
+      lerp(startT, endT, fraction),
+      azimuthDeg,
+    );
   if (petiole.hairy)
     addHairCoat(context, {
       surface: 'hairy',
@@ -149,7 +154,10 @@ function addNode(context: TwigContext, foliage: Foliage, shootMm: number, maxPet
   if (stipules) {
     const pose =
       stipules.shape === 'collar'
-        ? { at: axis.getPathPoint(nodeT + 0.14), toward: addScaled(getTangent(axis.getPathPoint, nodeT), [0, 0, 1], 0.3) }
+        ? {
+            at: axis.getPathPoint(nodeT + 0.14),
+            toward: addScaled(getTangent(axis.getPathPoint, nodeT), [0, 0, 1], 0.3),
+          }
         : { at: addScaled(getPathPoint(0), [0, 0, 1], axis.radiusMm), toward: getTangent(getPathPoint, 0) };
     scene.addGroup(pose, () => addStipules(context, stipules));
   }

@@ -23,7 +23,8 @@ export function addLateralBud(
   const divergence = toRadians(bud.divergenceDeg + 5 + context.random.sampleJitter(3));
   // A bud much smaller than its shoot would sink into the leaf cushion.
   const radialOffsetRatio = lerp(1.24, 0.88, smoothstep(0.5, 1.6, bud.lengthMm / axis.radiusMm));
-  const offsetMm = getShootRadius(axis, axil.t) * radialOffsetRatio + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
+  const offsetMm =
+    getShootRadius(axis, axil.t) * radialOffsetRatio + bud.widthMm * 0.16 * Math.cos(divergence * 1.6);
   const root = getTubePoint(axis.getPathPoint, offsetMm, axil.t, axil.azimuthDeg);
   const toward = addScaled(scale(root.axis, Math.cos(divergence)), root.normal, Math.sin(divergence));
   context.scene.addGroup(
@@ -117,7 +118,9 @@ export function addWinterTwig(context: TwigContext, direction: Vec3): void {
   const axis = createShootAxis(context, {
     getPathPoint: createArc([0, 0, 0], direction, lengthMm, [random.sampleRange(-0.22, -0.08), 0, 0]),
     lengthMm,
-    nodePositions: (isAlternate ? [0.79, 0.56, 0.32] : [0.69, 0.34]).map((t) => t + random.sampleJitter(0.025)),
+    nodePositions: (isAlternate ? [0.79, 0.56, 0.32] : [0.69, 0.34]).map(
+      (t) => t + random.sampleJitter(0.025),
+    ),
   });
   const tipAzimuthsDeg = isAlternate ? [-48] : [-72, 108];
   const tipAxils = tipAzimuthsDeg.map((azimuthDeg) => ({

@@ -73,7 +73,10 @@ function addCup(scene: Scene, specimen: Specimen<'acorn'>): void {
     radiusMm * Math.sin((v * Math.PI) / 2) ** 0.75,
     depthMm * (1 - Math.cos((v * Math.PI) / 2)),
   ];
-  addLathe(scene, { profile: sampleProfile, material: { color: scaleColor(parseHexColor(fruit.cupColor), 0.75) } });
+  addLathe(scene, {
+    profile: sampleProfile,
+    material: { color: scaleColor(parseHexColor(fruit.cupColor), 0.75) },
+  });
   addLathe(scene, {
     profile: (v) => {
       const [radius, y] = sampleProfile(Math.min(1, v / 0.9));

@@ -152,7 +152,8 @@ export function createSamaraConeModel(specimen: Specimen): FruitModel {
     },
     addDetail: (scene) =>
       scene.addGroup({ rotate: [22, 0, -8] }, () => {
-        for (let index = 0; index < 15; index++) addSamara(scene, index, index / 200, random.sampleRange(10, 24));
+        for (let index = 0; index < 15; index++)
+          addSamara(scene, index, index / 200, random.sampleRange(10, 24));
         addSpine(scene, {
           start: [0, 0, 0],
           direction: [0, 1, 0],

@@ -66,7 +66,9 @@ export function createBirchCatkinModel(specimen: Specimen<'birchCatkin'>): Fruit
   const outline = mirrorOutline(smoothPoints(controls));
   const veins = outline
     .filter(([, y], index) => index % 3 === 0 && y > scaleMm * 0.42)
-    .map(([x, y]) => createVein([0, 0], [x * 0.12, y * 0.75], [x, y], scaleMm * random.sampleRange(0.003, 0.009)));
+    .map(([x, y]) =>
+      createVein([0, 0], [x * 0.12, y * 0.75], [x, y], scaleMm * random.sampleRange(0.003, 0.009)),
+    );
   const addMembrane = createMembrane(specimen, { outline, veins });
   const addScale = (scene: Scene, scaleTint: Rgb, segmentCount: number) =>
     addMembrane(scene, {

@@ -129,8 +129,16 @@ export function createBeakedCapsuleModel(specimen: Specimen): FruitModel {
     isOvoid ? [0.36, 0.5, 1.4] : [0.52, 0.5, 1.25],
   );
   return createDehiscentModel(specimen, 3, [12, 0, -6], (scene, isOpen) => {
-    const walls = createWalls(specimen, mixColors(color, flushColor, isOpen ? 1 : random.sampleRange(0, 0.6)), 3);
-    addHusk(scene, { ...walls, sampleProfile, valveCount: 2, wallRatio: 0.12, sutureDepth: 0.1 }, isOpen ? 13 : 0);
+    const walls = createWalls(
+      specimen,
+      mixColors(color, flushColor, isOpen ? 1 : random.sampleRange(0, 0.6)),
+      3,
+    );
+    addHusk(
+      scene,
+      { ...walls, sampleProfile, valveCount: 2, wallRatio: 0.12, sutureDepth: 0.1 },
+      isOpen ? 13 : 0,
+    );
     addBasalCup(scene, specimen, sampleProfile, isOvoid ? 0.34 : 0.22);
   });
 }

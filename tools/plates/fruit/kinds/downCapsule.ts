@@ -38,7 +38,8 @@ export function createDownCapsuleModel(specimen: Specimen<'downCapsule'>): Fruit
   const addClosedCapsule = (scene: Scene, detail: number) => {
     addLathe(scene, {
       profile: sampleProfile,
-      getDisplacement: (u, v) => -widthMm * 0.035 * getWidth(v) * Math.cos((u - 0.53) * Math.PI * valveCount) ** 60,
+      getDisplacement: (u, v) =>
+        -widthMm * 0.035 * getWidth(v) * Math.cos((u - 0.53) * Math.PI * valveCount) ** 60,
       segments: [12 * detail, 12 * detail],
       material: wall,
     });

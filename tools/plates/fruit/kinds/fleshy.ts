@@ -36,7 +36,12 @@ const CALYCES = {
 
 const SEPAL_TIP_COLOR = parseHexColor('#7d6c44');
 
-function addApex(scene: Scene, { fruit, seed, random }: FleshySpecimen, sampleProfile: Profile, color: Rgb): void {
+function addApex(
+  scene: Scene,
+  { fruit, seed, random }: FleshySpecimen,
+  sampleProfile: Profile,
+  color: Rgb,
+): void {
   const { apex, widthMm } = fruit;
   const start: Vec3 = [0, sampleProfile(1)[1] - widthMm * 0.01, 0];
   if (apex === 'styleScar') return;
@@ -147,7 +152,10 @@ function addSkinOutgrowths(
 }
 
 /** A small fruit is also shown whole, since its apex is too small to see on the sprig. */
-export function getFleshyDetailViews({ widthMm, apex, skin }: FleshySpecimen['fruit']): { hasWholeView: boolean; hasSection: boolean } {
+export function getFleshyDetailViews({ widthMm, apex, skin }: FleshySpecimen['fruit']): {
+  hasWholeView: boolean;
+  hasSection: boolean;
+} {
   return { hasWholeView: widthMm < 21 || apex === 'openCalyx', hasSection: skin !== 'bristly' };
 }
 
@@ -156,7 +164,10 @@ export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
   const sampleProfile = createFleshyProfile(fruit);
   const unripeColor = fruit.unripeColor ? parseHexColor(fruit.unripeColor) : specimen.color;
   const addWholeFruit = (scene: Scene, unripeness: number, segmentCount: number) => {
-    const color = deepenColor(mixColors(specimen.color, unripeColor, unripeness), random.sampleRange(0.9, 1.35));
+    const color = deepenColor(
+      mixColors(specimen.color, unripeColor, unripeness),
+      random.sampleRange(0.9, 1.35),
+    );
     const flushColor = mixColors(
       specimen.flushColor,
       mixColors(unripeColor, specimen.color, 0.35),
@@ -193,7 +204,10 @@ export function createFleshyModel(specimen: FleshySpecimen): FruitModel {
         });
       }
       if (hasSection)
-        addFigure(scene, (figure) => addFleshySection(figure, specimen, sampleProfile), { side: [1, 0], gap: 0.1 });
+        addFigure(scene, (figure) => addFleshySection(figure, specimen, sampleProfile), {
+          side: [1, 0],
+          gap: 0.1,
+        });
     },
   };
 }

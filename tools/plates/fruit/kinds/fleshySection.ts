@@ -159,6 +159,8 @@ export function addFleshySection(scene: Scene, specimen: FleshySpecimen, sampleP
   if (fruit.seedCount > 1 && (seed.kind === 'stone' || fruit.kind === 'berry')) {
     scene.addGroup({ rotate: [58, 0, 10] }, () => addTransverseSection(scene, specimen, sampleProfile));
   } else {
-    scene.addGroup({ rotate: [6, 0, 174], roll: 20 }, () => addLongitudinalSection(scene, specimen, sampleProfile));
+    scene.addGroup({ rotate: [6, 0, 174], roll: 20 }, () =>
+      addLongitudinalSection(scene, specimen, sampleProfile),
+    );
   }
 }

@@ -154,7 +154,8 @@ export function createSkinMaterial(
           0.6 * smoothstep(lenticelThreshold, lenticelThreshold + 0.14, grain),
         );
       if (fruit.hasSuture) result = scaleColor(result, 1 - 0.25 * Math.exp(-(((u - 0.57) / 0.007) ** 2)));
-      const apicalScarDistance = (1 - v) / apicalScarSize / (fruit.kind === 'pome' ? 1 + 0.16 * Math.cos(u * TAU * 5) : 1);
+      const apicalScarDistance =
+        (1 - v) / apicalScarSize / (fruit.kind === 'pome' ? 1 + 0.16 * Math.cos(u * TAU * 5) : 1);
       if (apicalScarDistance > 1.3) return result;
       const apicalScarColor =
         fruit.apex === 'openCalyx'

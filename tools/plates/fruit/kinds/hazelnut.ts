@@ -66,7 +66,10 @@ function addInvolucre(
     getPoint,
     segments: [78, 24],
     isClosed: true,
-    material: { ...material, isCovered: isLaciniate ? undefined : (u, v) => v < rimHeights[Math.round(u * 400)]! },
+    material: {
+      ...material,
+      isCovered: isLaciniate ? undefined : (u, v) => v < rimHeights[Math.round(u * 400)]!,
+    },
   });
   addPubescence(scene, random, (u, v) => getPoint(u, v * 0.6), 0.9, 500);
   for (let index = 0; isLaciniate && index < LOBE_COUNT + 3; index++) {

@@ -25,7 +25,12 @@ export function createMulberryModel(specimen: Specimen): FruitModel {
         normal[2] * radii[2] * radialScale,
       ];
       scene.addGroup(
-        { at, toward: normal, roll: random.sampleJitter(40), scale: drupeletMm * random.sampleRange(0.88, 1.1) },
+        {
+          at,
+          toward: normal,
+          roll: random.sampleJitter(40),
+          scale: drupeletMm * random.sampleRange(0.88, 1.1),
+        },
         () => {
           addEllipsoid(scene, {
             radius: [0.95, 1.1, 1.05],

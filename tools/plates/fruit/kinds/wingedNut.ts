@@ -40,7 +40,11 @@ export function createWingedNutModel(specimen: Specimen): FruitModel {
     addMembrane(scene, {
       getColor: (x) =>
         mixColors(color, flushColor, ripeness * smoothstep(0.1, 0.5, Math.abs(x) / fruit.widthMm)),
-      warpPoint: (x, y) => [x, y, Math.abs(x) * (0.25 + 0.08 * noise.sample2D(x * 0.1 + ripeness * 50, y * 0.3))],
+      warpPoint: (x, y) => [
+        x,
+        y,
+        Math.abs(x) * (0.25 + 0.08 * noise.sample2D(x * 0.1 + ripeness * 50, y * 0.3)),
+      ],
       segments: [segmentCount, segmentCount],
     });
     addSeedBody(scene, specimen, { segmentCount, color: scaleColor(color, 0.8) });
