@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createSampleFind, createSampleRecord } from '../../../test/support/sampleFinds.ts';
 import { sharedFindSchema } from '../api/index.ts';
-import { createUpload } from '../sync/index.ts';
+import { createUpload, DEFAULT_SETTINGS } from '../sync/index.ts';
 import {
   applyFindEdit,
   FindEditError,
@@ -20,7 +20,9 @@ describe('edits', () => {
     ['notes', 500],
   ] as const)('limits %s to %i code points, as the server does', (field, limit) => {
     const saved = applyFindEdit(find, { [field]: '🌳'.repeat(limit) }, NOW_MS);
-    expect(sharedFindSchema.safeParse(createUpload(saved, { shared: true }, 'km1')).success).toBe(true);
+    expect(sharedFindSchema.safeParse(createUpload(saved, { shared: true }, DEFAULT_SETTINGS)).success).toBe(
+      true,
+    );
     expect(validateFindEdit({ [field]: 'a'.repeat(limit + 1) })[field]).toContain(`${limit} characters`);
     expect(() => applyFindEdit(find, { [field]: 'a'.repeat(limit + 1) }, NOW_MS)).toThrow(FindEditError);
   });

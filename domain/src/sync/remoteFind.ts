@@ -8,6 +8,7 @@ import {
 import { getPositionFields, hasPosition, inferHistory, toTimestamp, type Find } from '../finds/index.ts';
 import type { LocationPrecision } from '../location/index.ts';
 import type { Sync } from './record.ts';
+import type { Settings } from './settings.ts';
 
 /** Returns all that leaves the device when `find` is shared, apart from its photo. */
 function toSharedFind(find: Find, precision: LocationPrecision): SharedFind {
@@ -24,14 +25,20 @@ function toSharedFind(find: Find, precision: LocationPrecision): SharedFind {
   };
 }
 
-/** Returns the body of the PUT that uploads `find`. `precision` is the account's current setting. */
-export function createUpload(find: Find, sync: Sync, precision: LocationPrecision): SharedFind {
-  const { chosenPrecision, confirmed, lineage, revision: baseRevision = 0 } = sync;
+function getUploadPrecision({ chosenPrecision }: Sync, settings: Settings): LocationPrecision {
+  // Storage version 1 has no `chosenPrecision`. Until the account has a precision, the setting is this device's own.
+  const isExactAllowed = chosenPrecision ? chosenPrecision === 'exact' : settings.precisionRevision === 0;
+  return isExactAllowed ? settings.locationPrecision : 'km1';
+}
+
+/** Returns the body of the PUT that uploads `find`. */
+export function createUpload(find: Find, sync: Sync, settings: Settings): SharedFind {
+  const { confirmed, lineage, revision: baseRevision = 0 } = sync;
   const ranges = [...(lineage?.skippedRevisions ?? [])];
   // A tombstone holds no content, so this copy may have missed the edits before it.
   if (!confirmed && baseRevision > 0) ranges.push([lineage?.revision ?? 0, baseRevision]);
   return {
-    ...toSharedFind(find, chosenPrecision === 'km1' ? 'km1' : precision),
+    ...toSharedFind(find, getUploadPrecision(sync, settings)),
     baseRevision,
     skippedRevisions: ranges.length > 0 ? ranges.slice(-MAX_SKIPPED_RANGES) : undefined,
   };

@@ -36,8 +36,8 @@ function mergeConflict(error: unknown): Outcome {
 
 function sendRecord({ token }: SyncSession, find: Find, sync: Sync): SharingThunk<Outcome> {
   return async (_dispatch, getState, { api }) => {
-    const { locationPrecision } = getSettings(getState().profile);
-    const remote = await api.putFind(token, find.id, createUpload(find, sync, locationPrecision));
+    const settings = getSettings(getState().profile);
+    const remote = await api.putFind(token, find.id, createUpload(find, sync, settings));
     return (record) => confirmUpload(record, find, remote);
   };
 }
