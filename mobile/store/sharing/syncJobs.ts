@@ -25,6 +25,8 @@ const STALL_FAILURE_COUNT = 3;
 /** The longest wait of a job that takes something off the server. */
 const WITHDRAWAL_DELAY_MS = 10_000;
 const PULL_DELAY_MS = 30_000;
+/** Downloads share one backoff. Otherwise a full device would request every photo again every few minutes. */
+const DOWNLOAD_JOB_KEY = 'download';
 
 const selectQueuedIds = createSelector([(state: SharingState) => state.finds], (finds) => ({
   withdrawalIds: listFindIds(finds, ({ sync }) => sync.withdrawal),
@@ -60,6 +62,12 @@ function uploadAfterPull(session: SyncSession, findId: string): SharingThunk {
   };
 }
 
+/** Takes another photo after each failure, so that one that always fails does not block the others. */
+function downloadNextPhoto(session: SyncSession, findIds: readonly string[]): SharingThunk {
+  return (dispatch, _getState, { backoff }) =>
+    dispatch(downloadPhoto(session, findIds[backoff.getFailureCount(DOWNLOAD_JOB_KEY) % findIds.length]!));
+}
+
 /** The sync loop, in order: what makes data more private, then the pull, uploads and photo downloads. */
 export function* listSyncJobs(state: SharingState): Generator<SyncJob> {
   const { finds, profile } = state;
@@ -88,6 +96,6 @@ export function* listSyncJobs(state: SharingState): Generator<SyncJob> {
     const maxDelayMs = isUrgent(findId) ? WITHDRAWAL_DELAY_MS : undefined;
     yield createSyncJob(getUploadJobKey(findId), (session) => uploadAfterPull(session, findId), maxDelayMs);
   }
-  for (const findId of downloadIds)
-    yield createSyncJob(`download:${findId}`, (session) => downloadPhoto(session, findId));
+  if (downloadIds.length > 0)
+    yield createSyncJob(DOWNLOAD_JOB_KEY, (session) => downloadNextPhoto(session, downloadIds));
 }
