@@ -96,6 +96,33 @@ describe('two accounts on one device', () => {
     await app.signIn();
     expect(app.server.getFinds(EMAIL).map(({ lat }) => lat)).toEqual([undefined]);
   });
+
+  it('withdraws a Find whose pin removal was unsent when the device was erased signed out', async () => {
+    const app = await launchSignedInApp();
+    const findId = await app.shareFind();
+    app.server.expireSessions();
+    await app.runAndSync(editFind(findId, { position: null }));
+    await app.runAndSync(deleteAllData());
+    await app.signIn();
+    expect(app.server.getFinds(EMAIL)).toEqual([]);
+  });
+
+  it('rounds kept Finds after 1 km is chosen signed out, though another account signs in first', async () => {
+    const { first, server } = await launchTwoDevices('exact');
+    await first.runAndSync(signOut({ keepFinds: true }));
+    await first.runAndSync(updateSettings({ locationPrecision: 'km1' }));
+    await first.signIn(OTHER_EMAIL);
+    await first.signIn();
+    expect(server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49 }]);
+  });
+
+  it('signs out and removes the Finds when storage is full', async () => {
+    const app = await launchSignedInApp();
+    await app.shareFind();
+    app.device.keyValueStorage.isFull = true;
+    await app.runAndSync(signOut({ keepFinds: false }));
+    expect([app.getFinds(), app.device.photoStorage.photos.size]).toEqual([[], 0]);
+  });
 });
 
 describe('a restored backup', () => {

@@ -1,12 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { selectAccount } from '../../mobile/store/index.ts';
 import { createFakeStoreServices } from '../fakes/storeServices.ts';
-import {
-  EMAIL,
-  launchApp,
-  launchTwoDevices,
-  type TestApp,
-} from '../support/storeHarness.ts';
+import { EMAIL, launchApp, launchTwoDevices, type TestApp } from '../support/storeHarness.ts';
 
 /** Starts a device on the account of `app`, with `find` and the default settings as 1.0.0 stored them. */
 async function launchUpgradedApp(app: TestApp, find, { hasQueuedDeletion = false } = {}) {

@@ -1,7 +1,13 @@
 // A device keeps one record of a Find for each account that has it, and at most one with no owner.
 import { mergeBackupRecord, toBackupRecord } from './backupRecord.ts';
 import { applyDeletion, applyLocalChange } from './localChanges.ts';
-import { createEmptyRecord, getSyncState, isEmptyRecord, type FindRecord } from './record.ts';
+import {
+  createEmptyRecord,
+  getSyncState,
+  hasOutdatedPosition,
+  isEmptyRecord,
+  type FindRecord,
+} from './record.ts';
 
 type Records = readonly FindRecord[];
 
@@ -46,10 +52,12 @@ export function claimUnownedRecord(records: Records, ownerId: string): Records {
     : claimed;
 }
 
-/** Removes a Find from this device only. An unsent withdrawal stays queued. */
-export function removeLocalCopy({ sync }: FindRecord): FindRecord {
-  return sync.withdrawal
-    ? { sync: { ...sync, shared: false, edits: undefined } }
+/** Removes a Find from this device. An unsent withdrawal stays queued, and an unsent change of pin becomes one. */
+export function removeLocalCopy(record: FindRecord): FindRecord {
+  const { sync } = record;
+  const withdrawal = sync.withdrawal ?? (hasOutdatedPosition(record) ? 'unshared' : undefined);
+  return withdrawal
+    ? { sync: { ...sync, shared: false, edits: undefined, withdrawal } }
     : createEmptyRecord(sync.ownerId);
 }
 

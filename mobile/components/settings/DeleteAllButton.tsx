@@ -7,19 +7,24 @@ import {
   describeError,
   selectAccount,
   selectAccountDeletionStatus,
+  selectExposure,
   selectHiddenFindCount,
 } from '../../store';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
 import { formatFindCount } from '../find/labels';
 
-function describeDeletion(email: string | undefined, hiddenFindCount: number): string {
+function describeDeletion(email: string | undefined, hiddenFindCount: number, removalCount: number): string {
   const hiddenFinds = `${formatFindCount(hiddenFindCount)} of another account`;
   if (email === undefined) {
     return [
       `On this device: every find, photo, score and setting is deleted${hiddenFindCount > 0 ? `, including ${hiddenFinds}` : ''}. It can’t be undone.`,
       'On the server: nothing is deleted, because you’re signed out. If you have an account, sign in first to delete it and what you’ve shared.',
-    ].join('\n\n');
+      removalCount > 0 &&
+        `You took back ${formatFindCount(removalCount)}, or changed the pin, and the server hasn’t heard. That sharing ends when you next sign in.`,
+    ]
+      .filter(Boolean)
+      .join('\n\n');
   }
   return [
     `On this device: your finds, photos, scores and settings are deleted, and you’re signed out.${hiddenFindCount > 0 ? ` That leaves ${hiddenFinds}.` : ''}`,
@@ -38,6 +43,7 @@ export function DeleteAllButton() {
   const { runAction, isRunning } = useExclusiveAction(showDeletionError);
   const [isConfirming, setIsConfirming] = useState(false);
   const hiddenFindCount = useAppSelector(selectHiddenFindCount);
+  const { withdrawalCount, outdatedPositionCount } = useAppSelector(selectExposure);
   const deletionStatus = useAppSelector(selectAccountDeletionStatus);
   const [deletedUserId, setDeletedUserId] = useState<string>();
 
@@ -64,7 +70,15 @@ export function DeleteAllButton() {
       {isConfirming && (
         <ConfirmSheet
           title="Delete all your data?"
-          message={isRunning ? 'Deleting…' : describeDeletion(account?.displayLabel, hiddenFindCount)}
+          message={
+            isRunning
+              ? 'Deleting…'
+              : describeDeletion(
+                  account?.displayLabel,
+                  hiddenFindCount,
+                  withdrawalCount + outdatedPositionCount,
+                )
+          }
           confirmLabel="Delete everything"
           cancelLabel="Keep my data"
           loading={isRunning}

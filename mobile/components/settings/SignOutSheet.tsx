@@ -1,19 +1,32 @@
 import { showToast } from '../../hooks/showToast';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectExposure, selectFinds, selectIsRoundingUnsent, selectOnlyCopies, signOut } from '../../store';
+import {
+  selectAccount,
+  selectExposure,
+  selectFinds,
+  selectIsRoundingUnsent,
+  selectOnlyCopies,
+  signOut,
+} from '../../store';
 import { Button } from '../base/Button';
 import { Notice } from '../base/Notice';
 import { Sheet } from '../base/Sheet';
 import { Text } from '../base/Text';
 import { formatFindCount } from '../find/labels';
 
-function describeRemoval({ findCount, positionCount }: ReturnType<typeof selectOnlyCopies>): string {
+function describeRemoval(
+  { findCount, positionCount }: ReturnType<typeof selectOnlyCopies>,
+  isSessionExpired: boolean,
+): string {
   const losses = [
     findCount > 0 && `${formatFindCount(findCount)} (private, or with unsent changes)`,
     positionCount > 0 && `the exact position of ${formatFindCount(positionCount)} shared at 1 km`,
   ].filter(Boolean);
-  const shared = 'Shared finds stay shared, and come back when you sign in.';
+  // Deleting the account on another device also ends this session.
+  const shared = isSessionExpired
+    ? 'Shared finds come back when you sign in, unless your account has been deleted. If it has, these may be the only copies.'
+    : 'Shared finds stay shared, and come back when you sign in.';
   if (losses.length === 0) return shared;
   return `This device has the only copy of ${losses.join(', and of ')}. Removing deletes that for good, unless you save a backup first. ${shared}`;
 }
@@ -21,6 +34,7 @@ function describeRemoval({ findCount, positionCount }: ReturnType<typeof selectO
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const hasFinds = useAppSelector((state) => selectFinds(state).length > 0);
+  const isSessionExpired = useAppSelector(selectAccount) === undefined;
   const onlyCopies = useAppSelector(selectOnlyCopies);
   const { withdrawalCount, outdatedPositionCount } = useAppSelector(selectExposure);
   const isRoundingUnsent = useAppSelector(selectIsRoundingUnsent);
@@ -51,7 +65,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
             that signs in, unless someone chooses to move them.
           </Text>
           <Button label="Keep finds and sign out" onPress={() => signOutAndConfirm(true)} />
-          <Text variant="note">{describeRemoval(onlyCopies)}</Text>
+          <Text variant="note">{describeRemoval(onlyCopies, isSessionExpired)}</Text>
           <Button
             label="Remove finds and sign out"
             variant="destructive"

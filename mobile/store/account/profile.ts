@@ -59,11 +59,10 @@ export function getSettings(profile: Profile): Settings {
   return getAccount(profile, profile.session?.userId)?.settings ?? profile.guestSettings;
 }
 
-export function setSettings(profile: Profile, settings: Settings): Profile {
-  const { session } = profile;
-  if (!session) return { ...profile, guestSettings: settings };
+export function setSettings(profile: Profile, settings: Settings, userId = profile.session?.userId): Profile {
+  if (userId === undefined) return { ...profile, guestSettings: settings };
   const accounts = profile.accounts.map((account) =>
-    account.userId === session.userId ? { ...account, settings } : account,
+    account.userId === userId ? { ...account, settings } : account,
   );
   return { ...profile, accounts };
 }

@@ -1,5 +1,5 @@
 import { hasOutdatedPosition, removeLocalCopy, setRecord } from '@leafmark/domain/sync';
-import { updateProfile } from '../account/profileUpdates';
+import { eraseFromProfile } from '../account/profileUpdates';
 import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
 import { settleRecords, updateStoredRecords } from '../finds/updateRecords';
@@ -15,7 +15,7 @@ export function signOut({ keepFinds }: { keepFinds: boolean }): SharingThunk {
     await dispatch(settleRecords());
     await locks.runExclusive(SESSION_LOCK, async () => {
       await dispatch(
-        updateProfile((profile) => ({
+        eraseFromProfile((profile) => ({
           ...profile,
           session: undefined,
           keptUserId: keepFinds ? userId : undefined,
