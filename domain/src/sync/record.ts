@@ -23,7 +23,7 @@ const syncSchema = z.object({
   shared: z.boolean(),
   /** Present while `shared` awaits a check, or the user's answer to these doubts. Empty until it is checked. */
   heldDoubts: z.optional(z.array(z.enum(DOUBTS))),
-  /** The setting at the user's last change. Learning later that the account is `exact` does not override `km1`. */
+  /** The setting at the user's unsent change, or else the server's record's. A later `exact` does not override `km1`. */
   chosenPrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
   /** The revision of the last record or tombstone that the server sent for this Find. */
   revision: z.optional(z.int()),
@@ -76,7 +76,7 @@ function needsPhotoUpload({ find, sync }: FindRecord): boolean {
 }
 
 export function needsPhotoDownload({ find, sync }: FindRecord): boolean {
-  if (!find || !sync.confirmed?.photoRemoteKey || sync.withdrawal) return false;
+  if (!find || !sync.confirmed?.photoRemoteKey) return false;
   return !sync.edits?.photoId && !hasCurrentPhoto(find);
 }
 

@@ -17,6 +17,7 @@ import {
 import { ConflictError, hasErrorCode, isRefusal, isUnauthorized } from '../../services/apiError';
 import { getSettings, setSettings, type Profile } from '../account/profile';
 import { syncRequested } from '../account/profileUpdates';
+import { downloadPhoto } from './pull';
 import type { SharingThunk } from './sharingSlice';
 import {
   readSessionRecord,
@@ -82,6 +83,8 @@ export function uploadFind(session: SyncSession, findId: string): SharingThunk {
 
 export function withdrawFind(session: SyncSession, findId: string): SharingThunk {
   return async (dispatch, _getState, { api }) => {
+    // The server may have the only copy of the photo. A failure must not block the withdrawal.
+    await dispatch(downloadPhoto(session, findId)).catch(() => {});
     const sync = (await dispatch(readSessionRecord(session, findId)))?.sync;
     if (!sync?.withdrawal) return;
     const outcome = await api.withdrawFind(session.token, findId, sync.withdrawal, sync.revision ?? 0).then(
