@@ -180,6 +180,15 @@ describe('precision', () => {
     await phone.signIn();
     expect(server.getFinds(EMAIL)).toMatchObject([EXACT_POSITION, { lat: 51.49 }]);
   });
+
+  it('keeps a rounded Find at 1 km through a deletion and undo after Exact is chosen again', async () => {
+    const { first, server, findId } = await launchTwoDevices('exact');
+    await first.runAndSync(updateSettings({ locationPrecision: 'km1' }));
+    await first.runAndSync(updateSettings({ locationPrecision: 'exact' }));
+    await first.runAndSync(deleteFind(findId));
+    await first.runAndSync(undoDeletion(findId));
+    expect(server.getFinds(EMAIL)).toMatchObject([{ lat: 51.49 }]);
+  });
 });
 
 describe('faults', () => {

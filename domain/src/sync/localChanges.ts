@@ -65,8 +65,8 @@ export function applyUndo(record: FindRecord, deleted: FindRecord): FindRecord {
   const mayHaveBeenSent = sync.ownerId !== undefined && (sync.withdrawal ?? sync.revision) !== undefined;
   if (!mayHaveBeenSent || sync.ownerId !== deleted.sync.ownerId) return deleted;
   const withdrawal = sync.withdrawal && 'unshared';
-  const { lineage, edits, heldDoubts } = deleted.sync;
-  return { ...deleted, sync: { ...sync, lineage, edits, heldDoubts, withdrawal } };
+  const { chosenPrecision, lineage, edits, heldDoubts } = deleted.sync;
+  return { ...deleted, sync: { ...sync, chosenPrecision, lineage, edits, heldDoubts, withdrawal } };
 }
 
 export function setChosenPrecision(record: FindRecord, chosenPrecision: LocationPrecision): FindRecord {

@@ -22,6 +22,11 @@ function isSafeToRepeat(ours: Find, field: Field): boolean {
   return field === 'notes' || (field === 'position' && !hasPosition(ours));
 }
 
+/** A label that the later record lacks, and the removal of the species, are taken to be the queued edit. */
+function isVersion1EditOutranked(ours: Find, theirs: Find, field: Field): boolean {
+  return field === 'label' ? theirs.label !== undefined : ours.status === 'identified';
+}
+
 function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
   const edits = sync.edits?.[field];
   const backupEdits = sync.unverified?.edits?.[field];
@@ -33,7 +38,8 @@ function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): Ch
   if (edits?.includes(UNKNOWN_CHECKSUM) && theirs.updatedAt <= ours.updatedAt) return 'ours';
   // Our value may have reached the server, from here or from the backup's device, and been replaced there.
   const mayHaveBeenSent = !edits || edits.at(-1) === getFieldChecksum(ours, field);
-  return mayHaveBeenSent && !isSafeToRepeat(ours, field) ? 'theirs' : 'both';
+  const isOutranked = edits?.at(-1) === UNKNOWN_CHECKSUM && isVersion1EditOutranked(ours, theirs, field);
+  return (mayHaveBeenSent || isOutranked) && !isSafeToRepeat(ours, field) ? 'theirs' : 'both';
 }
 
 /** A device that had missed this copy's last revisions has shared the Find again from an older copy. */
@@ -67,7 +73,7 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
   const withdrawal = sync.withdrawal ?? (isRolledBack && !sync.confirmed ? 'unshared' : undefined);
   const nextSync: Sync = {
     ownerId: sync.ownerId,
-    chosenPrecision: sync.chosenPrecision,
+    chosenPrecision: (sync.edits && sync.chosenPrecision) ?? remote.locationPrecision,
     shared: !withdrawal || (sync.shared && find !== undefined),
     heldDoubts: withdrawal && sync.heldDoubts,
     revision,

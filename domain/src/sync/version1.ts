@@ -1,7 +1,6 @@
 // Version 1 of device storage and of the backup kept a Find, its recognition and its sharing in one object.
 import * as z from 'zod/mini';
 import {
-  FIELDS,
   findSchema,
   hasPosition,
   inferHistory,
@@ -23,6 +22,8 @@ const version1FieldsSchema = z.object({
   remotePrecision: z.optional(z.enum(LOCATION_PRECISIONS)),
 });
 
+const EDITABLE_FIELDS: Field[] = ['identification', 'position', 'label', 'notes'];
+
 /** Version 1 did not record which fields were edited. A GPS fix never was. */
 function listPossibleEdits(
   find: Find,
@@ -31,16 +32,19 @@ function listPossibleEdits(
   if (syncState === 'synced') return [];
   if (syncState === 'local')
     return (['label', 'notes'] as const).filter((field) => find[field] !== undefined);
-  return FIELDS.filter((field) => field !== 'position' || find.positionSource === 'user' || !remotePrecision);
+  return EDITABLE_FIELDS.filter(
+    (field) => field !== 'position' || find.positionSource === 'user' || !remotePrecision,
+  );
 }
 
 /** Throws if `value` is not a version 1 Find. */
-export function migrateVersion1Find(value: unknown) {
+export function migrateVersion1Find(value: unknown, hasQueuedDeletion = false) {
   const find = inferHistory(findSchema.parse(value));
   const { candidates, recognitionRetryCount: retryCount, ...sharing } = version1FieldsSchema.parse(value);
   const { shared, syncState, ownerId, photoRemoteKey, remotePrecision } = sharing;
 
-  const editedFields = listPossibleEdits(find, sharing);
+  // A withdrawn Find became `local` at once, with its unsent edits.
+  const editedFields = listPossibleEdits(find, hasQueuedDeletion ? { syncState: 'queued' } : sharing);
   return {
     find,
     recognition: candidates.length > 0 || retryCount !== undefined ? { candidates, retryCount } : undefined,

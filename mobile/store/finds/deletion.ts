@@ -1,9 +1,10 @@
 import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
+import { syncRequested } from '../account/profileUpdates';
 import { StoreError } from '../core/errors';
 import { getFind } from './findsSlice';
 import { runWithPhotoLock, runWithRetainedPhotos } from './photos';
 import type { FindsThunk, UndoWindow } from './types';
-import { changeRecords, updateRecords } from './updateRecords';
+import { updateRecords } from './updateRecords';
 
 export const UNDO_WINDOW_MS = 5000;
 /** Accepts a tap on "Undo" while the toast, which appeared after the window opened, is still leaving. */
@@ -82,9 +83,11 @@ export function undoDeletion(findId: string): FindsThunk {
 
     undoWindow.stopTimer();
     try {
+      // Not `changeRecords`, which would give the Finds the current precision.
       await dispatch(
-        changeRecords([...deleted.keys()], (record, _profile, id) => applyUndo(record, deleted.get(id)!)),
+        updateRecords([...deleted.keys()], (record, _profile, id) => applyUndo(record, deleted.get(id)!)),
       );
+      dispatch(syncRequested());
       undoWindow.close();
     } catch (error) {
       undoWindow.restartTimer();

@@ -14,7 +14,7 @@ const version1Schema = z.object({
 
 function migrateVersion1(value: unknown) {
   const { find, remoteDeletions } = version1Schema.parse(value);
-  const record = find === undefined ? undefined : migrateVersion1Find(find);
+  const record = find === undefined ? undefined : migrateVersion1Find(find, remoteDeletions.length > 0);
   // Version 1 unbound an unshared Find from its account at once.
   if (record) record.sync.ownerId ??= remoteDeletions.at(-1)?.ownerId;
   let records: StoredRecords = record ? [record] : [];
