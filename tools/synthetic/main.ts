@@ -3,22 +3,10 @@ import { appendFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { SPECIES, type Species } from '@leafmark/domain/catalogue';
 import { program } from 'commander';
-import { stringify } from 'csv-stringify/sync';
 import { createIntegerParser, parseSpeciesList } from '../cliArguments.ts';
+import { formatManifestRow, MANIFEST_HEADER } from '../dataset/manifest.ts';
 import { renderEmptyPhoto, renderSyntheticPhoto, type SyntheticPhoto } from './photo.ts';
 
-const MANIFEST_COLUMNS = [
-  'file',
-  'speciesId',
-  'part',
-  'background',
-  'source',
-  'specimenGroup',
-  'labelOrigin',
-  'author',
-  'licence',
-  'origin',
-];
 const NON_LEAF_ID = '_non-leaf';
 const EMPTY_PHOTOS_PER_ROUND = 5;
 const CONSTANT_FIELDS = {
@@ -32,7 +20,7 @@ const options = program
   .name('npm run synthetic --')
   .description('Renders photo-like training images of every species, with a dataset manifest.')
   .requiredOption('--output <directory>', 'directory for the images and manifest.csv')
-  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 12)
+  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 15)
   .option('--seed <integer>', 'seed of the variation', createIntegerParser(0, 2 ** 32), 1)
   .option('--species <ids>', 'comma-separated species ids or genera (default: all)', parseSpeciesList)
   .parse()
@@ -41,7 +29,7 @@ const options = program
 const manifestPath = path.join(options.output, 'manifest.csv');
 if (existsSync(manifestPath)) program.error(`--output already holds a dataset: ${manifestPath} exists.`);
 await mkdir(options.output, { recursive: true });
-await writeFile(manifestPath, stringify([MANIFEST_COLUMNS]));
+await writeFile(manifestPath, MANIFEST_HEADER);
 
 async function writePhoto(
   speciesId: string,
@@ -59,7 +47,7 @@ async function writePhoto(
   };
   await mkdir(path.join(options.output, speciesId), { recursive: true });
   await writeFile(path.join(options.output, row.file), jpeg);
-  await appendFile(manifestPath, stringify([row], { columns: MANIFEST_COLUMNS }));
+  await appendFile(manifestPath, formatManifestRow(row));
 }
 
 // Species are the inner loop, so that an interrupted run leaves a balanced dataset.

@@ -10,7 +10,7 @@ import { BACKDROP_COLORS, drawSpray, tintCanvas } from './foliageScene.ts';
 import { createArtworkCanvas } from './subjects.ts';
 
 /** Values of the dataset manifest's `part` column. */
-export type SyntheticPart = 'flower' | 'fruit' | 'cone' | 'bud';
+export type SyntheticPart = 'flower' | 'fruit' | 'cone' | 'bud' | 'bark';
 
 const WINTER_COLORS = ['#3b352b', '#6b6150', '#8c8a74', '#5c6644', '#b9c4cf'];
 
@@ -57,7 +57,7 @@ export function drawPartScene(
   context.drawImage(backdrop.canvas, 0, 0);
   context.filter = 'none';
 
-  const sidePx = Math.min(width, height) * random.sampleRange(1.1, 1.35);
+  const sidePx = (part === 'bark' ? Math.max : Math.min)(width, height) * random.sampleRange(1.1, 1.35);
   context.save();
   context.translate(width / 2, height / 2 + (part === 'bud' ? (sidePx - Math.min(width, height)) / 2 : 0));
   context.rotate(random.sampleJitter(0.3));

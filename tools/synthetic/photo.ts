@@ -29,6 +29,9 @@ const SETTINGS = [
   'fallen',
   'paper',
   'bud',
+  'bark',
+  'fruit',
+  'flower',
   'hand',
   'table',
 ] as const;
@@ -61,8 +64,8 @@ export async function renderSyntheticPhoto(
   const random = createRandom(species.id, 'synthetic', seed, photoIndex);
   const setting = SETTINGS[photoIndex % SETTINGS.length]!;
   const context = createFrame(random);
-  if (setting === 'flower' || setting === 'fruit' || setting === 'bud') {
-    const part = species.group === 'conifer' && setting !== 'flower' ? 'cone' : setting;
+  if (setting === 'flower' || setting === 'fruit' || setting === 'bud' || setting === 'bark') {
+    const part = species.group === 'conifer' && (setting === 'fruit' || setting === 'bud') ? 'cone' : setting;
     drawPartScene(context, await renderPartSubject(species, part, LONG_SIDE_PX, random), part, random);
     return {
       jpeg: await encodePhoto(context, random.sampleRange(0, 0.2), random),
