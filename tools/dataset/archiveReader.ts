@@ -54,7 +54,8 @@ async function* readTable(entries: Entry[], table: TableDescriptor): AsyncGenera
     let headerLineCount = Number(table['@ignoreHeaderLines'] ?? 0);
     for await (const values of parser as AsyncIterable<string[]>) {
       if (headerLineCount-- > 0) continue;
-      const getValue = (field: FieldDescriptor) => values[Number(field['@index'])]?.trim() || field['@default'];
+      const getValue = (field: FieldDescriptor) =>
+        values[Number(field['@index'])]?.trim() || field['@default'];
       yield Object.fromEntries(fields.map((field, index) => [names[index], getValue(field)])) as ArchiveRow;
     }
   }
@@ -68,7 +69,8 @@ export async function openArchive(path: string) {
   const metaXml = await findFile(entries, 'meta.xml').getData(new TextWriter());
   const { core, extension = [] } = (convert(metaXml, { format: 'object' }) as Descriptor).archive ?? {};
   const multimedia = [extension].flat().find((table) => table['@rowType'] === MULTIMEDIA_ROW_TYPE);
-  if (!core || !multimedia) throw new Error(`meta.xml describes no core with a ${MULTIMEDIA_ROW_TYPE} extension`);
+  if (!core || !multimedia)
+    throw new Error(`meta.xml describes no core with a ${MULTIMEDIA_ROW_TYPE} extension`);
   return {
     readOccurrences: () => readTable(entries, core),
     readMultimedia: () => readTable(entries, multimedia),

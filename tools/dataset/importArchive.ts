@@ -62,13 +62,21 @@ async function downloadPhoto(url: string, path: string): Promise<void> {
 
 async function checkManifestIsReplaceable(path: string, rowsByUrl: Map<string, ManifestRow>): Promise<void> {
   if (!existsSync(path)) return;
-  const rows = Papa.parse<ManifestRow>(await readFile(path, 'utf8'), { header: true, skipEmptyLines: true }).data;
+  const rows = Papa.parse<ManifestRow>(await readFile(path, 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
   const otherRow = rows.find(({ origin = '' }) => !rowsByUrl.has(origin));
   if (otherRow) throw new Error(`${path} describes another dataset: this import lacks ${otherRow.file}`);
 }
 
 /** Writes a dataset directory. Photos that are already there are not downloaded again. */
-export async function importArchive({ archivePath, outputDirectory, maxPhotoCount, logWarning }: ImportOptions) {
+export async function importArchive({
+  archivePath,
+  outputDirectory,
+  maxPhotoCount,
+  logWarning,
+}: ImportOptions) {
   const archive = await openArchive(archivePath);
   const occurrences = new Map<string, ReturnType<typeof summarizeOccurrence>>();
   for await (const row of archive.readOccurrences()) occurrences.set(row.coreId, summarizeOccurrence(row));

@@ -1,6 +1,7 @@
 const RESTRICTION_PATTERN = /\b(nc|nd|sa)\b|non ?commercial|no ?deriv|share ?alike/;
 const CC0_PATTERN = /\bcc ?0\b|creativecommons\.org publicdomain zero\b/;
-const CC_BY_PATTERN = /(?:\bcc by|creativecommons\.org licenses by|creative commons attribution)\b(?: (\d)[. ](\d))?/;
+const CC_BY_PATTERN =
+  /(?:\bcc by|creativecommons\.org licenses by|creative commons attribution)\b(?: (\d)[. ](\d))?/;
 
 /** The short name of a CC0 or CC BY licence given as a URL, code or title; undefined for any other. */
 export function parseOpenLicense(text = ''): string | undefined {

@@ -5,7 +5,8 @@ const OTHER_SPECIES_ID = '_other-species';
 
 /** "genus-epithet", without authors, lower ranks or the hybrid sign; undefined for a genus or a cross. */
 function parseBinomial(name = ''): string | undefined {
-  const [, genus, epithet, rest = ''] = /^(\p{L}+)\s+(?:×\s*|x\s+)?([a-zë-]{4,})(?=\s|$)(.*)/u.exec(name) ?? [];
+  const [, genus, epithet, rest = ''] =
+    /^(\p{L}+)\s+(?:×\s*|x\s+)?(?!spp\b)([a-zë-]{3,})(?=\s|$)(.*)/u.exec(name) ?? [];
   return genus && !/×|\sx\s/.test(rest) ? `${genus.toLowerCase()}-${epithet}` : undefined;
 }
 

@@ -1,7 +1,8 @@
-// Gives training the server's own preprocessing: one base64 image per input line, raw pixels on stdout.
+// Gives training the server's own preprocessing: "SIZE_PX BASE64_IMAGE" per input line, raw pixels on stdout.
 import { createInterface } from 'node:readline';
 import { preprocessPhoto } from '../../server/src/recognition/preprocess.ts';
 
 for await (const line of createInterface({ input: process.stdin })) {
-  process.stdout.write(await preprocessPhoto(Buffer.from(line, 'base64')));
+  const [sizePx, image = ''] = line.split(' ');
+  process.stdout.write(await preprocessPhoto(Buffer.from(image, 'base64'), Number(sizePx)));
 }

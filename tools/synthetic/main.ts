@@ -20,7 +20,7 @@ const options = program
   .name('npm run synthetic --')
   .description('Renders photo-like training images of every species, with a dataset manifest.')
   .requiredOption('--output <directory>', 'directory for the images and manifest.csv')
-  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 15)
+  .option('--count <integer>', 'images per species', createIntegerParser(1, 10_000), 13)
   .option('--seed <integer>', 'seed of the variation', createIntegerParser(0, 2 ** 32), 1)
   .option('--species <ids>', 'comma-separated species ids or genera (default: all)', parseSpeciesList)
   .parse()

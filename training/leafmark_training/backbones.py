@@ -1,30 +1,36 @@
-"""The pretrained DINOv2 backbones."""
+"""The pretrained image encoders."""
 
 from dataclasses import dataclass
 from pathlib import Path
 
-import numpy as np
 from huggingface_hub import hf_hub_download
 
 WEIGHTS_FILE_NAME = "model.safetensors"
-LAYER_COUNT = 12
-PATCH_SIZE_PX = 14
-ATTENTION_HEAD_SIZE = 64
-PIXEL_MEAN = np.array([0.485, 0.456, 0.406], np.float32) * 255
-PIXEL_DEVIATION = np.array([0.229, 0.224, 0.225], np.float32) * 255
 
 
 @dataclass(frozen=True)
 class Backbone:
     repository: str
     revision: str
-    hidden_size: int
+    input_size_px: int = 224
+    pixel_mean: tuple[float, ...] = (0.485, 0.456, 0.406)
+    pixel_deviation: tuple[float, ...] = (0.229, 0.224, 0.225)
+    # Selects the image encoder's tensors in a checkpoint that also holds a text encoder.
+    tensor_prefix: str = ""
 
     def download_weights(self) -> Path:
         return Path(hf_hub_download(self.repository, WEIGHTS_FILE_NAME, revision=self.revision))
 
 
-BACKBONES = {
-    "large": Backbone("facebook/dinov2-base", "f9e44c814b77203eaa57a6bdbbd535f21ede1415", 768),
-    "built-in": Backbone("facebook/dinov2-small", "ed25f3a31f01632728cabb09d1542f84ab7b0056", 384),
-}
+DINO_SMALL = Backbone("facebook/dinov2-small", "ed25f3a31f01632728cabb09d1542f84ab7b0056")
+DINO_BASE = Backbone("facebook/dinov2-base", "f9e44c814b77203eaa57a6bdbbd535f21ede1415")
+SIGLIP = Backbone(
+    "google/siglip2-large-patch16-256",
+    "787800c8990e6f058423089178e718139608408c",
+    input_size_px=256,
+    pixel_mean=(0.5, 0.5, 0.5),
+    pixel_deviation=(0.5, 0.5, 0.5),
+    tensor_prefix="vision_model.",
+)
+
+BACKBONES = {"built-in": DINO_SMALL, "medium": DINO_BASE, "large": SIGLIP}

@@ -1,66 +1,128 @@
 """Rebuilds everything in server/models."""
 
-import json
-import subprocess
-from pathlib import Path
-from tempfile import TemporaryDirectory
+from collections.abc import Mapping
+from functools import partial
 
+import numpy as np
+
+from .arrays import Array
 from .backbones import BACKBONES
-from .calibration import fit_calibration
-from .catalogue import SPECIES_IDS
-from .cross_validation import fit_source_folds, fit_species_folds
-from .dataset import Domain, read_manifest, subsample_photos
-from .embeddings import embed_views
+from .dataset import NO_PLANT, Photo, hash_dataset
+from .embeddings import Encoder
 from .encoders import build_encoder
-from .gate import fit_gate
-from .head_graph import build_head, run_head
-from .paths import MODELS_DIRECTORY, REPOSITORY_ROOT
-from .prototypes import fit_prototypes
-from .report import FoldReport, print_rejection
+from .evidence_graph import compute_text_smoothing
+from .gate import fill_subjects, fit_gate
+from .heads import Tensors, build_built_in_evidence, build_large_evidence, build_medium_evidence, train_head
+from .model_files import write_model
+from .prompts import TEMPLATES, list_outside_prompts, list_species_prompts
+from .report import print_disputed_labels, print_tuning_accuracy
 from .samples import Samples, create_samples
-from .splits import select_benchmark_photos
-from .view_plan import plan_views
-from .views import Transform
+from .splits import Splits, split_photos
+from .text_encoder import embed_prompts
+from .view_plan import is_in_warm_start, plan_built_in_views, plan_medium_views
+from .views import View
+from .warm_start import read_warm_start
 
-SYNTHETIC_COMMAND = ["npm", "run", "synthetic", "--", "--count", "24", "--seed", "1", "--output"]
-
-
-def _train_head(model_name: str, samples: Samples) -> None:
-    source_folds, species_folds = fit_source_folds(samples), fit_species_folds(samples)
-    calibration = fit_calibration(source_folds, species_folds)
-    training = samples.select_rows(~samples.is_benchmark)
-    head = build_head(fit_prototypes(training), fit_gate(training), calibration)
-    (MODELS_DIRECTORY / model_name / "head.onnx").write_bytes(head)
-
-    print(f"\nModel: {model_name}")
-    source_report = FoldReport(source_folds, calibration)
-    source_report.print_accuracy("Source left out")
-    source_report.print_sources()
-    FoldReport(species_folds, calibration).print_accuracy("Real photos withheld")
-    source_report.print_calibration()
-    is_non_leaf_photo = (samples.domains == Domain.NON_LEAF) & (samples.transforms == Transform.NONE)
-    non_leaf = samples.select_rows(samples.is_benchmark & is_non_leaf_photo)
-    print_rejection("Non-leaf photos", run_head(head, non_leaf.embeddings))
-    source_report.print_species()
+LARGE_SKIP_SCORE = 0.9
 
 
-def build_models(dataset_directory: Path, synthetic_directory: Path | None, thread_count: int) -> None:
-    photos = read_manifest(dataset_directory)
-    benchmark_photos = set(select_benchmark_photos(photos))
-    for model_name in BACKBONES:
-        build_encoder(model_name, [photo for photo in photos if photo not in benchmark_photos])
+class HeadTrainer:
+    """Each model is calibrated on the held-out outputs of those before it, so they are trained in order."""
 
-    with TemporaryDirectory() as temporary_directory:
-        if synthetic_directory is None:
-            subprocess.run([*SYNTHETIC_COMMAND, temporary_directory], cwd=REPOSITORY_ROOT, check=True)
-            synthetic_directory = Path(temporary_directory)
-        views = plan_views(subsample_photos(photos) + read_manifest(synthetic_directory))
-        large_embeddings = embed_views("large", views, thread_count)
-        built_in_embeddings = embed_views("built-in", views, thread_count)
+    def __init__(self, splits: Splits, synthetic_photos: list[Photo], *, has_warm_start: bool) -> None:
+        self._splits = splits
+        self._synthetic_photos = synthetic_photos
+        self._has_warm_start = has_warm_start
+        self._outputs: dict[str, dict[View, Array]] = {}
+        self._texts = np.stack([embed_prompts(list_species_prompts(template)) for template in TEMPLATES])
+        self._smoothing = compute_text_smoothing(self._texts)
 
-    _train_head("large", create_samples(views, large_embeddings, None, benchmark_photos))
-    _train_head("built-in", create_samples(views, built_in_embeddings, large_embeddings, benchmark_photos))
-    (MODELS_DIRECTORY / "species.json").write_text(json.dumps(SPECIES_IDS, indent=2) + "\n")
-    (MODELS_DIRECTORY / "held-out.txt").write_text(
-        "".join(sorted(f"{photo.file}\n" for photo in benchmark_photos))
-    )
+    def train_built_in(self, encoder: Encoder) -> bytes:
+        views = plan_built_in_views(self._splits, self._synthetic_photos)
+        samples = create_samples(views, encoder.embed_views(views))
+        gate = fit_gate(samples)
+        subject_scores = gate.compute_scores(samples.embeddings)
+        samples = fill_subjects(samples, subject_scores)
+        warm_start = read_warm_start("built-in") if self._has_warm_start else None
+        validation = self._select_validation(samples)
+        build_evidence = partial(
+            build_built_in_evidence, gate=gate, smoothing=self._smoothing, warm_start=warm_start
+        )
+        head, outputs = train_head(build_evidence, samples, validation, {"embedding": validation.embeddings})
+        self._record_outputs("built-in", validation, outputs)
+        self._outputs["subjectScores"] = dict(zip(views, subject_scores, strict=True))
+        return head
+
+    def train_medium(self, encoder: Encoder) -> bytes:
+        views = plan_medium_views(self._splits, self._synthetic_photos, has_warm_start=self._has_warm_start)
+        samples = create_samples(views, encoder.embed_views(views))
+        samples = fill_subjects(samples, self._get_outputs(samples, "subjectScores")["subjectScores"])
+        warm_start = read_warm_start("medium") if self._has_warm_start else None
+        validation = self._select_validation(samples)
+        inputs = {
+            "embedding": validation.embeddings,
+            **self._get_outputs(validation, "subjectScores", "builtInEvidence"),
+        }
+        head, outputs = train_head(
+            partial(build_medium_evidence, smoothing=self._smoothing, warm_start=warm_start),
+            samples,
+            validation,
+            inputs,
+        )
+        self._record_outputs("medium", validation, outputs)
+        print_disputed_labels(validation, outputs["scores"])
+        return head
+
+    def train_large(self, encoder: Encoder) -> bytes:
+        views = [View(photo) for photo in self._splits.tuning]
+        samples = create_samples(views, encoder.embed_views(views))
+        outside_texts = embed_prompts(list_outside_prompts())
+        inputs = {
+            "imageTextEmbedding": samples.embeddings,
+            **self._get_outputs(samples, "subjectScores", "mediumLogits"),
+        }
+        head, outputs = train_head(
+            lambda _: build_large_evidence(self._texts, outside_texts),
+            samples,
+            samples,
+            inputs,
+        )
+        self._record_outputs("large", samples, outputs)
+        return head
+
+    def _select_validation(self, samples: Samples) -> Samples:
+        def is_usable(photo: Photo) -> bool:
+            is_seen = self._has_warm_start and is_in_warm_start(photo)
+            return photo in self._splits.tuning or not (
+                is_seen or photo.is_model_labelled or photo.species_id == NO_PLANT
+            )
+
+        usable = [is_usable(view.photo) for view in samples.views]
+        return samples.select_rows(samples.is_real & np.array(usable))
+
+    def _record_outputs(self, model_name: str, validation: Samples, outputs: Tensors) -> None:
+        self._outputs |= {
+            name: dict(zip(validation.views, rows, strict=True)) for name, rows in outputs.items()
+        }
+        print_tuning_accuracy(model_name, validation, outputs["scores"], self._splits.tuning)
+
+    def _get_outputs(self, samples: Samples, *names: str) -> Mapping[str, Array]:
+        return {name: np.stack([self._outputs[name][view] for view in samples.views]) for name in names}
+
+
+def build_models(
+    photos: list[Photo], synthetic_photos: list[Photo], thread_count: int, *, has_warm_start: bool
+) -> None:
+    splits = split_photos(photos)
+    built_in, medium, large = (build_encoder(name, splits.quantization, thread_count) for name in BACKBONES)
+    trainer = HeadTrainer(splits, synthetic_photos, has_warm_start=has_warm_start)
+    # The models depend on each other, so none is written until all are trained.
+    heads = trainer.train_built_in(built_in), trainer.train_medium(medium), trainer.train_large(large)
+    provenance = {
+        "datasetSha256": hash_dataset(photos),
+        "syntheticSha256": hash_dataset(synthetic_photos),
+        "hasWarmStart": has_warm_start,
+    }
+    write_model("built-in", built_in, heads[0], provenance)
+    write_model("medium", medium, heads[1], provenance)
+    write_model("large", large, heads[2], {"skipScore": LARGE_SKIP_SCORE, **provenance})

@@ -1,4 +1,4 @@
-"""Reads a photo manifest and assigns each photo its role."""
+"""Reads a photo manifest."""
 
 import csv
 import hashlib
@@ -9,25 +9,37 @@ from enum import StrEnum
 from itertools import chain, zip_longest
 from pathlib import Path
 
-NON_LEAF = "_non-leaf"
+NO_PLANT = "_non-leaf"
 OTHER_SPECIES = "_other-species"
 SYNTHETIC_SOURCE = "synthetic"
-FOLIAGE_PARTS = {"leaf", "needle", "unknown"}
-
-# Photos of one species in one source are near-duplicates, so more cost time and teach little.
-MAX_PHOTOS_PER_SPECIES_AND_SOURCE = 16
-MAX_OTHER_SPECIES_PHOTOS_PER_SOURCE = 60
+# Sources with one of these prefixes share trees and photographers, so they are held out together.
+SOURCE_FAMILIES = ("bark101", "imageclef", "leafsnap")
 
 
-class Domain(StrEnum):
-    PLAIN = "plain"
+class Subject(StrEnum):
+    """What a photo shows, in the order of PHOTO_SUBJECTS in domain/src/api/identify.ts."""
+
+    LEAF = "leaf"
     FOLIAGE = "foliage"
-    OTHER_PART = "other-part"
+    FLOWER = "flower"
+    FRUIT = "fruit"
+    TWIG = "twig"
     BARK = "bark"
-    SILHOUETTE = "silhouette"
-    SYNTHETIC_PLAIN = "synthetic-plain"
-    SYNTHETIC_FOLIAGE = "synthetic-foliage"
-    NON_LEAF = "non-leaf"
+    TREE = "tree"
+    NONE = "none"
+
+
+SUBJECTS_BY_PART = {
+    "leaf": Subject.FOLIAGE,
+    "needle": Subject.FOLIAGE,
+    "flower": Subject.FLOWER,
+    "fruit": Subject.FRUIT,
+    "cone": Subject.FRUIT,
+    "seed": Subject.FRUIT,
+    "bud": Subject.TWIG,
+    "bark": Subject.BARK,
+    "habit": Subject.TREE,
+}
 
 
 @dataclass(frozen=True)
@@ -36,8 +48,17 @@ class Photo:
     file: str
     species_id: str
     source: str
+    # One tree, or one photographer's photos of one species.
     specimen_group: str
-    domain: Domain
+    # None where the manifest does not name the part.
+    subject: Subject | None
+    author: str = ""
+    is_silhouette: bool = False
+    is_model_labelled: bool = False
+
+    @property
+    def source_family(self) -> str:
+        return next((family for family in SOURCE_FAMILIES if self.source.startswith(family)), self.source)
 
 
 def hash_text(text: str) -> int:
@@ -51,16 +72,16 @@ def group_photos(photos: Iterable[Photo], get_key: Callable[[Photo], Hashable]) 
     return list(groups.values())
 
 
-def _classify_domain(row: dict[str, str]) -> Domain:
-    if row["speciesId"] == NON_LEAF:
-        return Domain.NON_LEAF
-    if row["source"] == SYNTHETIC_SOURCE:
-        return Domain.SYNTHETIC_PLAIN if row["background"] == "plain" else Domain.SYNTHETIC_FOLIAGE
-    if row["background"] != "natural":
-        return Domain(row["background"])
-    if row["part"] in FOLIAGE_PARTS:
-        return Domain.FOLIAGE
-    return Domain.BARK if row["part"] == "bark" else Domain.OTHER_PART
+def interleave_groups(groups: Iterable[list[Photo]]) -> list[Photo]:
+    """Takes one photo from each group in turn."""
+    return [photo for photo in chain.from_iterable(zip_longest(*groups)) if photo]
+
+
+def _parse_subject(row: dict[str, str]) -> Subject | None:
+    if row["speciesId"] == NO_PLANT:
+        return Subject.NONE
+    subject = SUBJECTS_BY_PART.get(row["part"])
+    return Subject.LEAF if subject == Subject.FOLIAGE and row["background"] != "natural" else subject
 
 
 def read_manifest(directory: Path) -> list[Photo]:
@@ -73,20 +94,20 @@ def read_manifest(directory: Path) -> list[Photo]:
                 species_id=row["speciesId"],
                 source=row["source"],
                 specimen_group=f"{row['speciesId']}/{row['specimenGroup'] or row['file']}",
-                domain=_classify_domain(row),
+                subject=_parse_subject(row),
+                author=row.get("author", ""),
+                is_silhouette=row["background"] == "silhouette",
+                is_model_labelled=row.get("labelOrigin") == "model-labelled",
             )
             for row in csv.DictReader(file)
-            if row["part"] != "bud"
         ]
     return sorted(photos, key=lambda photo: hash_text(photo.file))
 
 
-def subsample_photos(photos: list[Photo]) -> list[Photo]:
-    """Caps each species in each source, taking from its specimen groups in turn."""
-    limits = {NON_LEAF: len(photos), OTHER_SPECIES: MAX_OTHER_SPECIES_PHOTOS_PER_SOURCE}
-    selected = []
-    for cell in group_photos(photos, lambda photo: (photo.species_id, photo.source)):
-        specimens = group_photos(cell, lambda photo: photo.specimen_group)
-        interleaved = [photo for photo in chain.from_iterable(zip_longest(*specimens)) if photo]
-        selected += interleaved[: limits.get(cell[0].species_id, MAX_PHOTOS_PER_SPECIES_AND_SOURCE)]
-    return selected
+def hash_dataset(photos: Iterable[Photo]) -> str:
+    """SHA-256 over each photo's file name, labels and content."""
+    digest = hashlib.sha256()
+    for photo in sorted(photos, key=lambda photo: photo.file):
+        digest.update(f"{photo.file},{photo.specimen_group},{photo.source},{photo.subject}\n".encode())
+        digest.update(photo.path.read_bytes())
+    return digest.hexdigest()

@@ -1,74 +1,72 @@
-"""Embeds views with an encoder graph, caching the results on disk."""
+"""Embeds views with an encoder, caching the results on disk."""
 
-import hashlib
-import sqlite3
-from collections.abc import Callable, Sequence
-from functools import cache, partial
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 import onnxruntime
 from tqdm import tqdm
 
 from .arrays import Array
-from .backbones import BACKBONES, WEIGHTS_FILE_NAME
-from .paths import CACHE_DIRECTORY, MODELS_DIRECTORY
-from .preprocessing import INPUT_SHAPE, preprocess_photo
+from .backbones import Backbone
+from .cache import get_or_compute, hash_bytes
+from .preprocessing import preprocess_photo
 from .views import View, render_view
+from .weight_storage import Checkpoint
 
-# Increment after changing the server's preprocessing or an augmentation.
-PIXELS_VERSION = 1
+# Increment after changing the preprocessing or an augmentation.
+PIXELS_VERSION = 2
 
 
-@cache
-def _open_cache() -> sqlite3.Connection:
-    CACHE_DIRECTORY.mkdir(parents=True, exist_ok=True)
-    connection = sqlite3.connect(CACHE_DIRECTORY / "cache.sqlite", timeout=60, isolation_level=None)
-    connection.executescript(
-        "PRAGMA journal_mode=WAL; PRAGMA synchronous=OFF;"
-        "CREATE TABLE IF NOT EXISTS cache (key PRIMARY KEY, value)"
+def _get_view_key(view: View) -> str:
+    return f"{PIXELS_VERSION}/{hash_bytes(view.photo.path.read_bytes())}/{view.transform}/{view.index}"
+
+
+def load_pixels(view: View, size_px: int) -> Array:
+    pixels = get_or_compute(
+        f"pixels/{size_px}/{_get_view_key(view)}", lambda: preprocess_photo(render_view(view), size_px)
     )
-    return connection
+    return np.frombuffer(pixels, np.uint8).reshape(size_px, size_px, 3)
 
 
-def _get_or_compute(key: str, compute_value: Callable[[], Array]) -> bytes:
-    row = _open_cache().execute("SELECT value FROM cache WHERE key = ?", [key]).fetchone()
-    if row:
-        return bytes(row[0])
-    value = compute_value().tobytes()
-    _open_cache().execute("INSERT OR REPLACE INTO cache VALUES (?, ?)", [key, value])
-    return value
+@dataclass(frozen=True)
+class Encoder:
+    backbone: Backbone
+    # Each graph's outputs are the next one's inputs.
+    graphs: Sequence[bytes]
+    thread_count: int
 
+    @cached_property
+    def _graph_hash(self) -> str:
+        return hash_bytes(b"".join(self.graphs))
 
-def _hash_bytes(content: bytes) -> str:
-    return hashlib.sha256(content).hexdigest()[:24]
+    @cached_property
+    def _sessions(self) -> list[onnxruntime.InferenceSession]:
+        options = onnxruntime.SessionOptions()
+        options.intra_op_num_threads = self.thread_count
+        checkpoint = Checkpoint(self.backbone)
+        if checkpoint.file_name.encode() in self.graphs[0]:
+            options.add_external_initializers_from_files_in_memory(
+                [checkpoint.file_name], [checkpoint.content], [len(checkpoint.content)]
+            )
+        return [onnxruntime.InferenceSession(graph, options) for graph in self.graphs]
 
+    def embed_pixels(self, pixels: Array) -> Array:
+        tensors = {"pixels": pixels[None]}
+        for session in self._sessions:
+            names = [output.name for output in session.get_outputs()]
+            tensors = dict(zip(names, session.run(names, tensors), strict=True))
+        (embedding,) = tensors.values()
+        return embedding
 
-def load_pixels(view: View) -> Array:
-    key = f"{PIXELS_VERSION}/{_hash_bytes(view.photo.path.read_bytes())}/{view.transform}/{view.index}"
-    pixels = _get_or_compute(key, lambda: preprocess_photo(render_view(view)))
-    return np.frombuffer(pixels, np.uint8).reshape(INPUT_SHAPE)
-
-
-def _create_session(model_name: str, graph: bytes, thread_count: int) -> onnxruntime.InferenceSession:
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = thread_count
-    if WEIGHTS_FILE_NAME.encode() in graph:
-        weights = np.fromfile(BACKBONES[model_name].download_weights(), np.uint8)
-        options.add_external_initializers_from_files_in_memory([WEIGHTS_FILE_NAME], [weights], [len(weights)])
-    return onnxruntime.InferenceSession(graph, options)
-
-
-def embed_views(model_name: str, views: Sequence[View], thread_count: int) -> Array:
-    graph = (MODELS_DIRECTORY / model_name / "encoder.onnx").read_bytes()
-    graph_hash = _hash_bytes(graph)
-    get_session = cache(partial(_create_session, model_name, graph, thread_count))
-
-    def embed_view(view: View) -> Array:
-        pixels = load_pixels(view)
-        key = f"{graph_hash}/{_hash_bytes(pixels.tobytes())}"
-        embedding = _get_or_compute(key, lambda: get_session().run(None, {"pixels": pixels[None]})[0])
+    def embed_view(self, view: View) -> Array:
+        embedding = get_or_compute(
+            f"embedding/{self._graph_hash}/{_get_view_key(view)}",
+            lambda: self.embed_pixels(load_pixels(view, self.backbone.input_size_px)).tobytes(),
+        )
         return np.frombuffer(embedding, np.float32)
 
-    return np.stack(
-        [embed_view(view) for view in tqdm(views, f"Embedding ({model_name})", mininterval=10, delay=10)]
-    )
+    def embed_views(self, views: Sequence[View]) -> Array:
+        progress = tqdm(views, self.backbone.repository, mininterval=10, delay=10)
+        return np.stack([self.embed_view(view) for view in progress])

@@ -1,47 +1,40 @@
-"""Builds each model's encoder.onnx from its pretrained backbone."""
+"""Builds each model's encoder graphs from its pretrained backbone."""
 
-import hashlib
-import json
-from pathlib import Path
+import pickle
 
-from .backbones import BACKBONES, WEIGHTS_FILE_NAME, Backbone
+import numpy as np
+
+from .backbones import BACKBONES, SIGLIP, Backbone
+from .cache import get_or_compute, hash_bytes
 from .dataset import Photo
-from .embeddings import load_pixels
-from .encoder_graph import EncoderGraph
-from .graph_builder import GraphBuilder
-from .paths import MODELS_DIRECTORY
+from .dino_graph import build_dino_graph
+from .embeddings import Encoder, load_pixels
+from .quantization import ActivationStatistics
 from .reference import collect_activation_statistics
+from .siglip_graph import build_siglip_graphs
 from .views import View
-from .weight_storage import ExternalWeights, PackedWeights
+from .weight_storage import Checkpoint, EmbeddedWeights, ExternalWeights
 
-RANGE_SAMPLE_COUNT = 24
-COVARIANCE_SAMPLE_COUNT = 80
-
-
-def _write_weights_manifest(backbone: Backbone, weights_path: Path, output_path: Path) -> None:
-    with weights_path.open("rb") as file:
-        manifest = {
-            "repository": backbone.repository,
-            "revision": backbone.revision,
-            "fileName": WEIGHTS_FILE_NAME,
-            "sha256": hashlib.file_digest(file, "sha256").hexdigest(),
-            "sizeBytes": weights_path.stat().st_size,
-        }
-    output_path.write_text(json.dumps(manifest, indent=2) + "\n")
+DINO_SAMPLE_COUNT = 16
+SIGLIP_SAMPLE_COUNT = 4
 
 
-def build_encoder(model_name: str, photos: list[Photo]) -> None:
+def _get_statistics(backbone: Backbone, photos: list[Photo]) -> list[ActivationStatistics]:
+    images = np.stack([load_pixels(View(photo), backbone.input_size_px) for photo in photos])
+    key = f"statistics/{backbone.revision}/{hash_bytes(images.tobytes())}"
+    content = get_or_compute(key, lambda: pickle.dumps(collect_activation_statistics(backbone, images)))
+    return list(pickle.loads(content))
+
+
+def build_encoder(model_name: str, photos: list[Photo], thread_count: int) -> Encoder:
     """Takes activation statistics, but no labels, from the first of `photos`."""
     backbone = BACKBONES[model_name]
-    is_packed = model_name == "built-in"
-    sample = photos[: COVARIANCE_SAMPLE_COUNT if is_packed else RANGE_SAMPLE_COUNT]
-    images = (load_pixels(View(photo)) for photo in sample)
-    statistics = collect_activation_statistics(backbone, images, with_covariance=is_packed)
-
-    weights_path = backbone.download_weights()
-    weights = (PackedWeights if is_packed else ExternalWeights)(GraphBuilder(), weights_path)
-    output_directory = MODELS_DIRECTORY / model_name
-    output_directory.mkdir(parents=True, exist_ok=True)
-    output_directory.joinpath("encoder.onnx").write_bytes(EncoderGraph(weights, statistics).build_model())
-    if not is_packed:
-        _write_weights_manifest(backbone, weights_path, output_directory / "weights.json")
+    checkpoint = Checkpoint(backbone)
+    if backbone == SIGLIP:
+        graphs = build_siglip_graphs(
+            backbone, checkpoint, _get_statistics(backbone, photos[:SIGLIP_SAMPLE_COUNT])
+        )
+    else:
+        weights = (EmbeddedWeights if model_name == "built-in" else ExternalWeights)(checkpoint)
+        graphs = [build_dino_graph(backbone, weights, _get_statistics(backbone, photos[:DINO_SAMPLE_COUNT]))]
+    return Encoder(backbone, graphs, thread_count)

@@ -1,45 +1,39 @@
-"""Summarises each species as a few cluster centres, for those with several looks (a needle and a shoot)."""
+"""Summarises each species as a few cluster centres, since it has several looks: a leaf, a cone, its bark."""
 
 from dataclasses import dataclass
 
 import numpy as np
 from scipy.cluster.hierarchy import fcluster, linkage
-from scipy.special import logsumexp
 
 from .arrays import Array
 from .catalogue import SPECIES_COUNT
 
-SHARPNESS = 20
+CLUSTER_COUNT = 24
 # At 1 a loose cluster would score as highly as a tight one; at 0 it would hardly score.
 NORMALIZATION_EXPONENT = 0.7
+EPSILON = 1e-9
 
 
 @dataclass(frozen=True)
 class Exemplars:
-    # Dimensions x (species x clusters).
+    # Species x clusters x dimensions.
     centers: Array
-    # Species x clusters.
-    log_weights: Array
-
-    def compute_similarities(self, directions: Array) -> Array:
-        """The soft maximum of the similarity to each species' clusters."""
-        similarities = (directions @ self.centers).reshape(*directions.shape[:-1], *self.log_weights.shape)
-        soft_maximum: Array = logsumexp(SHARPNESS * similarities + self.log_weights, axis=-1) / SHARPNESS
-        return soft_maximum
+    # Subjects x species x clusters. Each species' weights sum to 1.
+    weights: Array
 
 
-def fit_exemplars(directions: Array, labels: Array, weights: Array, cluster_count: int) -> Exemplars:
-    centers = np.zeros((SPECIES_COUNT, cluster_count, directions.shape[1]), np.float32)
-    totals = np.full((SPECIES_COUNT, cluster_count), 1e-9, np.float32)
+def fit_exemplars(directions: Array, labels: Array, weights: Array) -> Exemplars:
+    """`weights` is subjects x rows of `directions`."""
+    centers = np.zeros((SPECIES_COUNT, CLUSTER_COUNT, directions.shape[1]), np.float32)
+    totals = np.full((len(weights), SPECIES_COUNT, CLUSTER_COUNT), EPSILON, np.float32)
     for label in np.unique(labels):
-        rows, row_weights = directions[labels == label], weights[labels == label]
+        rows, row_weights = directions[labels == label], weights[:, labels == label]
         clusters = np.arange(len(rows))
-        if len(rows) > cluster_count:
-            clusters = fcluster(linkage(rows, "ward"), cluster_count, "maxclust") - 1
-        np.add.at(centers[label], clusters, rows * row_weights[:, None])
-        np.add.at(totals[label], clusters, row_weights)
-    centers /= totals[..., None]
-    centers /= (np.linalg.norm(centers, axis=2, keepdims=True) + 1e-9) ** NORMALIZATION_EXPONENT
-    return Exemplars(
-        centers.reshape(-1, directions.shape[1]).T, np.log(totals / totals.sum(axis=1, keepdims=True))
-    )
+        if len(rows) > CLUSTER_COUNT:
+            clusters = fcluster(linkage(rows, "ward"), CLUSTER_COUNT, "maxclust") - 1
+        membership = np.eye(CLUSTER_COUNT, dtype=np.float32)[clusters]
+        totals[:, label] += row_weights @ membership
+        shares = membership.T * row_weights.max(axis=0)
+        centers[label] = shares @ rows / (shares.sum(axis=1, keepdims=True) + EPSILON)
+    centers /= (np.linalg.norm(centers, axis=2, keepdims=True) + EPSILON) ** NORMALIZATION_EXPONENT
+    return Exemplars(centers, totals / totals.sum(axis=2, keepdims=True))

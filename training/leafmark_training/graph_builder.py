@@ -12,12 +12,13 @@ from .arrays import Array
 OPSET_VERSION = 20
 IR_VERSION = 9
 
-# A tensor name, an array or an int64 vector.
-Operand = str | Array | list[int]
+# A tensor name, an array, an int64 vector or a float32 scalar.
+Operand = str | Array | list[int] | float
 
 
 class GraphBuilder:
     def __init__(self) -> None:
+        self._inputs: list[onnx.ValueInfoProto] = []
         self._nodes: list[onnx.NodeProto] = []
         self._initializers: list[TensorProto] = []
 
@@ -26,9 +27,12 @@ class GraphBuilder:
         self._initializers.append(tensor)
         return str(tensor.name)
 
-    def add_half_constant(self, values: Array) -> str:
-        """Stores `values` as float16; the runtime folds the cast to float32 at load."""
-        return self.add_node("Cast", values.astype(np.float16), to=TensorProto.FLOAT)
+    def add_constant(self, values: Array) -> str:
+        return self.add_initializer(numpy_helper.from_array(values))
+
+    def add_input(self, name: str, shape: Sequence[int | None], data_type: int = TensorProto.FLOAT) -> str:
+        self._inputs.append(helper.make_tensor_value_info(name, data_type, shape))
+        return name
 
     def add_node(self, operator: str, *operands: Operand, **attributes: Any) -> str:
         return self.add_multi_output_node(operator, 1, *operands, **attributes)[0]
@@ -41,9 +45,7 @@ class GraphBuilder:
         self._nodes.append(helper.make_node(operator, inputs, outputs, **attributes))
         return outputs
 
-    def serialize_model(
-        self, graph_input: onnx.ValueInfoProto, outputs: Mapping[str, tuple[str, Sequence[int]]]
-    ) -> bytes:
+    def serialize_model(self, outputs: Mapping[str, tuple[str, Sequence[int | None]]]) -> bytes:
         """`outputs` maps each output name to its float32 tensor and shape."""
         aliases = [helper.make_node("Identity", [tensor], [name]) for name, (tensor, _) in outputs.items()]
         output_infos = [
@@ -51,7 +53,7 @@ class GraphBuilder:
             for name, (_, shape) in outputs.items()
         ]
         graph = helper.make_graph(
-            self._nodes + aliases, "leafmark", [graph_input], output_infos, self._initializers
+            self._nodes + aliases, "leafmark", self._inputs, output_infos, self._initializers
         )
         opsets = [helper.make_opsetid("", OPSET_VERSION)]
         return bytes(
@@ -61,6 +63,6 @@ class GraphBuilder:
     def _resolve_operand(self, operand: Operand) -> str:
         if isinstance(operand, str):
             return operand
-        if isinstance(operand, list):
-            operand = np.array(operand, np.int64)
-        return self.add_initializer(numpy_helper.from_array(operand))
+        if isinstance(operand, int | float):
+            return self.add_constant(np.array(operand, np.float32))
+        return self.add_constant(np.array(operand, np.int64) if isinstance(operand, list) else operand)

@@ -4,13 +4,7 @@ import base64
 import subprocess
 from functools import cache
 
-import numpy as np
-
-from .arrays import Array
 from .paths import REPOSITORY_ROOT
-
-INPUT_SIZE_PX = 224
-INPUT_SHAPE = (INPUT_SIZE_PX, INPUT_SIZE_PX, 3)
 
 
 @cache
@@ -20,12 +14,13 @@ def _start_preprocessor() -> subprocess.Popen[bytes]:
     return subprocess.Popen(command, cwd=REPOSITORY_ROOT, stdin=subprocess.PIPE, stdout=subprocess.PIPE)
 
 
-def preprocess_photo(photo: bytes) -> Array:
+def preprocess_photo(photo: bytes, size_px: int) -> bytes:
+    """Returns `size_px` x `size_px` interleaved RGB pixels."""
     process = _start_preprocessor()
     assert process.stdin is not None and process.stdout is not None
-    process.stdin.write(base64.b64encode(photo) + b"\n")
+    process.stdin.write(b"%d %b\n" % (size_px, base64.b64encode(photo)))
     process.stdin.flush()
-    pixels = process.stdout.read(INPUT_SIZE_PX * INPUT_SIZE_PX * 3)
+    pixels = process.stdout.read(size_px * size_px * 3)
     if not pixels:
         raise RuntimeError(f"preprocessStream.ts exited with code {process.wait()}")
-    return np.frombuffer(pixels, np.uint8).reshape(INPUT_SHAPE)
+    return pixels

@@ -1,4 +1,4 @@
-"""Fits one direction for each species and photo setting, pooling the evidence of every domain.
+"""Fits one direction for each species and subject, pooling the evidence of every subject.
 
 Most species have a handful of photos or none. A discriminative classifier learns that such species never
 occur in real photos; class means in a whitened space do not.
@@ -10,122 +10,113 @@ import numpy as np
 
 from .arrays import Array, count_equal_rows, normalize_rows
 from .catalogue import SPECIES_COUNT
-from .dataset import Domain
+from .dataset import Subject
 from .exemplars import Exemplars, fit_exemplars
-from .samples import Samples
+from .samples import PLANT_SUBJECTS, SUBJECTS, Samples
+from .warm_start import WarmStart
 
-SETTINGS = (Domain.PLAIN, Domain.FOLIAGE)
-
-# Each domain's weight in the prototypes of each setting. The settings' own domains come first.
-DOMAIN_WEIGHTS = {
-    Domain.PLAIN: (1.0, 0.4),
-    Domain.FOLIAGE: (0.5, 1.0),
-    Domain.OTHER_PART: (0.1, 0.4),
-    Domain.SILHOUETTE: (0.4, 0.1),
-    Domain.SYNTHETIC_PLAIN: (0.6, 0.3),
-    Domain.SYNTHETIC_FOLIAGE: (0.1, 0.3),
-}
-COVARIANCE_SHRINKAGE = 0.2
-DISTILLATION_RIDGE = 0.3
-TEACHER_WEIGHT = 0.5
-# Offsets the advantage of species that have real photos in the setting.
-EVIDENCE_PENALTY = 0.03
-CLUSTER_COUNT = 24
-# The built-in model must stay under 15 MB.
-DISTILLED_CLUSTER_COUNT = 3
+COVARIANCE_SHRINKAGE = 0.6
+DISCRIMINANT_EXPONENT = 0.4
+MAX_DISCRIMINANT_VARIANCE = 4
+# Above 1, this offsets the advantage of species whose few photos are much alike.
+NORMALIZATION_EXPONENT = 1.3
+SYNTHETIC_WEIGHT = 1.3
+# The weights of a photo in the prototypes of subjects other than its own.
+OTHER_SUBJECT_WEIGHT = 0.3
+FOLIAGE_WEIGHT = 0.5
+BARK_WEIGHT = 0.12
+# By subject: the weight of a warm start, and the typical length of the mean of its unit vectors.
+WARM_START_WEIGHTS = np.array([2.5, 3.5, 1.8, 1.8, 0.9, 0.4, 2.2], np.float32)
+WARM_START_LENGTH = 0.45
 EPSILON = 1e-9
 
 
 @dataclass(frozen=True)
 class Prototypes:
-    """All but `projection` are indexed by setting first."""
-
     projection: Array
+    # Subjects x dimensions.
     centers: Array
+    # Subjects x species x dimensions.
     directions: Array
-    offsets: Array
     exemplars: Exemplars
 
-    def compute_similarities(self, embeddings: Array) -> Array:
-        """Returns settings x embeddings x species."""
-        projected = normalize_rows((embeddings - self.centers) @ self.projection)
-        similarities: Array = projected @ self.directions + self.offsets
-        similarities += self.exemplars.compute_similarities(projected)
-        return similarities
 
+class _Decomposition:
+    """Splits embeddings into a domain centre, a species effect and a residual.
 
-class _SpeciesMeans:
-    """Decomposes embeddings into a domain centre, a species effect and a residual."""
+    A domain is a subject in real photos, synthetic photos or silhouettes.
+    """
 
-    def __init__(self, embeddings: Array, samples: Samples) -> None:
-        domains = (samples.domains[:, None] == np.array(list(DOMAIN_WEIGHTS))).argmax(axis=1)
+    def __init__(self, samples: Samples) -> None:
+        domains = samples.subjects + len(PLANT_SUBJECTS) * (samples.is_synthetic + 2 * samples.is_silhouette)
         # Views of one species in one source are correlated, so n of them count as sqrt(n).
-        weights = (
-            count_equal_rows(samples.labels, domains, samples.sources)[:, None].astype(np.float32) ** -0.5
-        )
-        sums = np.zeros((len(DOMAIN_WEIGHTS), SPECIES_COUNT, embeddings.shape[1]), np.float32)
-        totals = np.zeros_like(sums[..., :1])
-        np.add.at(sums, (domains, samples.labels), embeddings * weights)
+        weights = count_equal_rows(samples.labels, domains, samples.sources).astype(np.float32) ** -0.5
+        totals = np.zeros((3 * len(PLANT_SUBJECTS), SPECIES_COUNT), np.float32)
         np.add.at(totals, (domains, samples.labels), weights)
-        means = sums / (totals + EPSILON)
-        self.evidence = totals / (totals + 1)
+        # The weights of a species in a domain sum to less than 1, however many photos it has.
+        self.weights = weights / (totals[domains, samples.labels] + 1)
 
-        # Domains cover different species, so centres and species effects are estimated alternately.
-        effects = np.zeros_like(means[0])
-        for _ in range(8):
-            self.centers = _average(means - effects, self.evidence, axis=1)[:, None]
-            effects = (self.evidence * (means - self.centers)).sum(axis=0) / (self.evidence.sum(axis=0) + 0.3)
-        self.means = means - self.centers
-        self.centered = embeddings - self.centers[domains, 0]
-        self.weights = weights[:, 0]
-        self._residuals = (self.centered - effects[samples.labels]) * np.sqrt(weights)
+        design = np.hstack(
+            [np.eye(len(totals))[domains], np.eye(SPECIES_COUNT)[samples.labels]], dtype=np.float32
+        )
+        ridge = np.diag(np.repeat(np.array([0.1, 1], np.float32), totals.shape))
+        mean = samples.embeddings.mean(axis=0)
+        weighted = design.T * weights
+        coefficients = np.linalg.solve(weighted @ design + ridge, weighted @ (samples.embeddings - mean))
+        self.centers = coefficients[: len(totals)] + mean
+        self.effects = coefficients[len(totals) :]
+        self.centered = samples.embeddings - self.centers[domains]
+        residuals = samples.embeddings - self.effects[samples.labels]
+        self._residuals = (residuals - np.average(residuals, 0, weights)) * np.sqrt(weights)[:, None]
 
-    def compute_whitening(self) -> Array:
-        """Suppresses the directions along which one species varies: background, pose, light and source."""
+    def compute_projection(self) -> Array:
+        """Suppresses the directions along which one species varies, and stresses those between species."""
         covariance = self._residuals.T @ self._residuals
         covariance = covariance / np.diag(covariance).mean() + COVARIANCE_SHRINKAGE * np.eye(len(covariance))
-        return np.linalg.inv(np.linalg.cholesky(covariance)).T.astype(np.float32)
+        whitening = np.linalg.inv(np.linalg.cholesky(covariance)).T
+        effects = self.effects @ whitening
+        variances, axes = np.linalg.eigh(effects.T @ effects)
+        gains = (
+            np.minimum(variances / variances.mean() + 1, MAX_DISCRIMINANT_VARIANCE) ** DISCRIMINANT_EXPONENT
+        )
+        projection: Array = (whitening @ (axes * gains) @ axes.T).astype(np.float32)
+        return projection
 
 
-def _average(values: Array, weights: Array, axis: int) -> Array:
-    average: Array = (values * weights).sum(axis=axis) / (weights.sum(axis=axis) + EPSILON)
-    return average
+def _get_subject_affinities() -> Array:
+    """The subject of the photo being scored x the subject of a training photo."""
+    affinities = np.full((len(PLANT_SUBJECTS),) * 2, OTHER_SUBJECT_WEIGHT, np.float32)
+    affinities[:, SUBJECTS.index(Subject.FOLIAGE)] = FOLIAGE_WEIGHT
+    bark = SUBJECTS.index(Subject.BARK)
+    affinities[bark] = affinities[:, bark] = BARK_WEIGHT
+    np.fill_diagonal(affinities, 1)
+    return affinities
 
 
-def _pool_domains(means: Array, evidence: Array, setting_index: int) -> Array:
-    weights = evidence * np.array(list(DOMAIN_WEIGHTS.values()))[:, setting_index, None, None]
-    return normalize_rows(_average(means, weights, axis=0))
+def fit_prototypes(samples: Samples, warm_start: WarmStart | None = None) -> Prototypes:
+    """With `warm_start`, adds `samples` to its prototypes, in its space."""
+    samples = samples.select_rows(samples.labels >= 0)
+    parts = _Decomposition(samples)
+    projection = warm_start.projection if warm_start else parts.compute_projection()
+    rows, labels = normalize_rows(parts.centered @ projection), samples.labels
+    weights = _get_subject_affinities()[:, samples.subjects] * parts.weights
+    weights[:, ~samples.is_real] *= SYNTHETIC_WEIGHT
+    membership = np.eye(SPECIES_COUNT, dtype=np.float32)[labels].T
+    sums = np.stack([(membership * subject_weights) @ rows for subject_weights in weights])
+    totals = weights @ membership.T
+    centers = parts.centers[: len(PLANT_SUBJECTS)]
 
+    if warm_start:
+        centers = np.concatenate([warm_start.centers, centers[2:]])
+        directions = warm_start.directions[np.minimum(np.arange(len(PLANT_SUBJECTS)), 1)]
+        exemplar_weights = WARM_START_WEIGHTS[:, None, None] * warm_start.exemplar_weights
+        sums += WARM_START_WEIGHTS[:, None, None] * WARM_START_LENGTH * directions
+        totals += exemplar_weights.sum(axis=2)
+        rows = np.concatenate([rows, *warm_start.exemplars])
+        labels = np.concatenate([labels, np.arange(SPECIES_COUNT).repeat(exemplar_weights.shape[2])])
+        weights = np.hstack([weights, exemplar_weights.reshape(len(weights), -1)])
 
-def _distill(student: _SpeciesMeans, teacher: _SpeciesMeans) -> tuple[Array, Array]:
-    """Regresses the teacher's whitened embeddings on the student's. Returns projection and means."""
-    whitening = teacher.compute_whitening()
-    gram = student.centered.T @ student.centered
-    moments = student.centered.T @ teacher.centered @ whitening
-    regression = np.linalg.solve(gram + DISTILLATION_RIDGE * np.eye(len(gram)), moments)
-    # The predictions span only as many dimensions as the student has.
-    basis = np.linalg.qr(regression.T).Q
-    means = (1 - TEACHER_WEIGHT) * student.means @ regression + TEACHER_WEIGHT * teacher.means @ whitening
-    return regression @ basis, means @ basis
-
-
-def fit_prototypes(samples: Samples) -> Prototypes:
-    samples = samples.select_rows((samples.labels >= 0) & np.isin(samples.domains, list(DOMAIN_WEIGHTS)))
-    species = _SpeciesMeans(samples.embeddings, samples)
-    if samples.teacher_embeddings is None:
-        projection = species.compute_whitening()
-        means = species.means @ projection
-        cluster_count = CLUSTER_COUNT
-    else:
-        projection, means = _distill(species, _SpeciesMeans(samples.teacher_embeddings, samples))
-        cluster_count = DISTILLED_CLUSTER_COUNT
-    sample_directions = normalize_rows(species.centered @ projection)
-    return Prototypes(
-        projection=projection,
-        centers=species.centers[: len(SETTINGS)],
-        directions=np.stack(
-            [_pool_domains(means, species.evidence, index).T for index in range(len(SETTINGS))]
-        ),
-        offsets=-EVIDENCE_PENALTY * species.evidence[: len(SETTINGS)].transpose(0, 2, 1),
-        exemplars=fit_exemplars(sample_directions, samples.labels, species.weights, cluster_count),
-    )
+    means = sums / (totals[..., None] + EPSILON)
+    lengths = np.linalg.norm(means, axis=2, keepdims=True) + EPSILON
+    directions = means / lengths * (lengths / lengths.mean()) ** (1 - NORMALIZATION_EXPONENT)
+    return Prototypes(projection, centers, directions, fit_exemplars(rows, labels, weights))

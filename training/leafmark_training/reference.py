@@ -1,30 +1,30 @@
-"""The backbone in PyTorch fp32: the source of activation statistics and the baseline for speed."""
+"""A backbone in PyTorch fp32: the source of activation statistics and the baseline for speed."""
 
 from collections.abc import Iterable
 
+import numpy as np
 import torch
 from transformers import AutoModel
 
 from .arrays import Array
-from .backbones import PIXEL_DEVIATION, PIXEL_MEAN, Backbone
+from .backbones import Backbone
 from .quantization import ActivationStatistics
 
 
 def load_reference_model(backbone: Backbone) -> torch.nn.Module:
     model: torch.nn.Module = AutoModel.from_pretrained(backbone.repository, revision=backbone.revision)
-    return model.eval()
+    return model.get_submodule(backbone.tensor_prefix.rstrip(".")).eval()
 
 
-def compute_tokens(model: torch.nn.Module, pixels: Array) -> Array:
-    batch = torch.from_numpy((pixels - PIXEL_MEAN) / PIXEL_DEVIATION).permute(2, 0, 1)[None]
+def run_reference_model(model: torch.nn.Module, backbone: Backbone, pixels: Array) -> Array:
+    image = ((pixels / 255 - backbone.pixel_mean) / backbone.pixel_deviation).astype(np.float32)
     with torch.inference_mode():
-        tokens: Array = model(pixel_values=batch).last_hidden_state[0].numpy()
-    return tokens
+        output = model(pixel_values=torch.from_numpy(image).permute(2, 0, 1)[None])
+    embedding: Array = output.pooler_output[0].numpy()
+    return embedding
 
 
-def collect_activation_statistics(
-    backbone: Backbone, images: Iterable[Array], *, with_covariance: bool
-) -> list[ActivationStatistics]:
+def collect_activation_statistics(backbone: Backbone, images: Iterable[Array]) -> list[ActivationStatistics]:
     """Returns statistics of each distinct linear-layer input in execution order: four for each block."""
     model = load_reference_model(backbone)
     inputs: list[torch.Tensor] = []
@@ -41,10 +41,8 @@ def collect_activation_statistics(
     statistics: list[ActivationStatistics] = []
     for pixels in images:
         inputs.clear()
-        compute_tokens(model, pixels)
-        statistics = statistics or [
-            ActivationStatistics(tensor.shape[-1], with_covariance=with_covariance) for tensor in inputs
-        ]
+        run_reference_model(model, backbone, pixels)
+        statistics = statistics or [ActivationStatistics(tensor.shape[-1]) for tensor in inputs]
         for entry, tensor in zip(statistics, inputs, strict=True):
             entry.add_tokens(tensor[0].numpy())
     return statistics

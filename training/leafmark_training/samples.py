@@ -7,46 +7,43 @@ import numpy as np
 
 from .arrays import Array
 from .catalogue import SPECIES_IDS
-from .dataset import Photo
-from .splits import is_test_photo
+from .dataset import SYNTHETIC_SOURCE, Subject
 from .views import View
+
+SUBJECTS = list(Subject)
+PLANT_SUBJECTS = SUBJECTS[:-1]
+UNKNOWN = -1
 
 
 @dataclass(frozen=True)
 class Samples:
+    views: Array
     embeddings: Array
-    # The large model's embeddings of the same views, for a model that is distilled from it.
-    teacher_embeddings: Array | None
-    species_ids: Array
-    # Indexes into SPECIES_IDS, or -1 outside the catalogue.
+    # Indexes into SPECIES_IDS, or UNKNOWN outside the catalogue.
     labels: Array
-    domains: Array
+    # Indexes into SUBJECTS, or UNKNOWN.
+    subjects: Array
     sources: Array
-    specimen_groups: Array
-    transforms: Array
-    is_test: Array
-    is_benchmark: Array
+    is_synthetic: Array
+    is_silhouette: Array
 
-    def select_rows(self, mask: Array) -> Self:
-        return replace(
-            self, **{name: column[mask] for name, column in vars(self).items() if column is not None}
-        )
+    @property
+    def is_real(self) -> Array:
+        return ~self.is_synthetic & ~self.is_silhouette
+
+    def select_rows(self, rows: Array) -> Self:
+        return replace(self, **{name: column[rows] for name, column in vars(self).items()})
 
 
-def create_samples(
-    views: list[View], embeddings: Array, teacher_embeddings: Array | None, benchmark_photos: set[Photo]
-) -> Samples:
+def create_samples(views: list[View], embeddings: Array) -> Samples:
     photos = [view.photo for view in views]
     labels = {species_id: index for index, species_id in enumerate(SPECIES_IDS)}
     return Samples(
+        views=np.array(views),
         embeddings=embeddings,
-        teacher_embeddings=teacher_embeddings,
-        species_ids=np.array([photo.species_id for photo in photos]),
-        labels=np.array([labels.get(photo.species_id, -1) for photo in photos]),
-        domains=np.array([photo.domain for photo in photos]),
+        labels=np.array([labels.get(photo.species_id, UNKNOWN) for photo in photos]),
+        subjects=np.array([SUBJECTS.index(photo.subject) if photo.subject else UNKNOWN for photo in photos]),
         sources=np.array([photo.source for photo in photos]),
-        specimen_groups=np.array([photo.specimen_group for photo in photos]),
-        transforms=np.array([view.transform for view in views]),
-        is_test=np.array([is_test_photo(photo) for photo in photos]),
-        is_benchmark=np.array([photo in benchmark_photos for photo in photos]),
+        is_synthetic=np.array([photo.source == SYNTHETIC_SOURCE for photo in photos]),
+        is_silhouette=np.array([photo.is_silhouette for photo in photos]),
     )

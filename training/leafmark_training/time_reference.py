@@ -1,4 +1,4 @@
-"""For each line on stdin, prints the milliseconds of one PyTorch fp32 forward pass.
+"""For each line on stdin, prints the milliseconds of a PyTorch fp32 pass of every encoder up to a model.
 
 Usage: python -m leafmark_training.time_reference MODEL_NAME THREAD_COUNT
 """
@@ -10,18 +10,20 @@ import numpy as np
 import torch
 
 from .backbones import BACKBONES
-from .preprocessing import INPUT_SHAPE
-from .reference import compute_tokens, load_reference_model
+from .reference import load_reference_model, run_reference_model
 
 
 def main() -> None:
     _, model_name, thread_count = sys.argv
     torch.set_num_threads(int(thread_count))
-    model = load_reference_model(BACKBONES[model_name])
-    pixels = np.random.default_rng(0).integers(256, size=INPUT_SHAPE, dtype=np.uint8)
+    backbones = list(BACKBONES.values())[: list(BACKBONES).index(model_name) + 1]
+    models = {backbone: load_reference_model(backbone) for backbone in backbones}
+    random = np.random.default_rng(0)
     for _ in sys.stdin:
         start_time = time.perf_counter()
-        compute_tokens(model, pixels)
+        for backbone, model in models.items():
+            shape = (backbone.input_size_px, backbone.input_size_px, 3)
+            run_reference_model(model, backbone, random.integers(256, size=shape, dtype=np.uint8))
         print((time.perf_counter() - start_time) * 1000, flush=True)
 
 

@@ -10,7 +10,7 @@ from scipy import ndimage
 
 from .arrays import Array
 from .backgrounds import CANVAS_SIZE_PX, SURFACES, render_surface, render_texture
-from .dataset import Domain, Photo, hash_text
+from .dataset import Photo, Subject, hash_text
 
 CANVAS_SIZE = (CANVAS_SIZE_PX, CANVAS_SIZE_PX)
 SILHOUETTE_COLOR = (58, 88, 42)
@@ -21,7 +21,7 @@ MIN_LEAF_SIZE_PX = 20
 
 class Transform(StrEnum):
     NONE = "none"
-    CROP = "crop"
+    EMPTY_CORNER = "empty-corner"
     EMPTY_SURFACE = "empty-surface"
 
 
@@ -75,11 +75,15 @@ def _paste_leaf(leaf: Image.Image, canvas: Image.Image, random: np.random.Genera
     return canvas
 
 
-def _crop_randomly(image: Image.Image, random: np.random.Generator) -> Image.Image:
-    side = int(min(image.size) * random.uniform(0.55, 0.95))
-    left, top = (int((size - side) * random.beta(2, 2)) for size in image.size)
-    crop = image.crop((left, top, left + side, top + side))
-    return crop.transpose(Image.Transpose(int(random.integers(len(Image.Transpose)))))
+def _crop_empty_corner(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Real blank paper, with a real camera's shading and noise, from a photo of a leaf on it."""
+    side = int(min(image.size) * random.uniform(0.12, 0.22))
+    corners = [
+        image.crop((left, top, left + side, top + side))
+        for left in (0, image.width - side)
+        for top in (0, image.height - side)
+    ]
+    return min(corners, key=lambda corner: _measure_contrast(corner).max()).resize(CANVAS_SIZE)
 
 
 def _render_image(view: View) -> Image.Image:
@@ -88,13 +92,17 @@ def _render_image(view: View) -> Image.Image:
         return render_surface(random)
     image = Image.open(view.photo.path).convert("RGBA")
     image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
-    if view.photo.domain == Domain.SILHOUETTE:
+    if view.photo.is_silhouette:
         return _paste_leaf(
             _paint_silhouette(image, random), render_texture(random, *SURFACES["paper"]), random
         )
     if view.photo.source == "leafsnap-lab":
         image = _crop_rulers(image)
-    return _crop_randomly(image, random) if view.transform == Transform.CROP else image
+    if view.transform == Transform.EMPTY_CORNER:
+        return _crop_empty_corner(image, random)
+    # Bark-101's narrow strips would be padded, unlike any camera's photo of a trunk.
+    is_strip = view.photo.subject == Subject.BARK and view.photo.source_family == "bark101"
+    return ImageOps.fit(image, (min(image.size), min(image.size))) if is_strip else image
 
 
 def render_view(view: View) -> bytes:

@@ -42,6 +42,12 @@ function readProbabilities(outputs: ModelOutputs, name: string): number[] {
   );
 }
 
+/** The highest probability of any one species, or of no plant. */
+export function getDecisiveScore(outputs: ModelOutputs): number {
+  const noPlantScore = readProbabilities(outputs, 'subjectScores')[PHOTO_SUBJECTS.indexOf('none')] ?? 0;
+  return Math.max(noPlantScore, ...readProbabilities(outputs, 'scores'));
+}
+
 /** Scores are not renormalized: a shorter `speciesIds` list makes no remaining species more likely. */
 export function createIdentifyReply(
   outputs: ModelOutputs,

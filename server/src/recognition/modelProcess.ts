@@ -1,22 +1,35 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import type { Model } from './models.ts';
 import { PhotoDecodeError } from './recognizer.ts';
 
 export interface ModelOptions {
-  /** Directory name under server/models. */
-  modelName: 'built-in' | 'large';
+  model: Model;
   threadCount: number;
-  /** Holds the external data that the encoder graph addresses, if it has any. */
+  /** Holds the external data that the graphs address, if they have any. */
   weightsDirectory?: string;
 }
 
-export type WorkerReply = { scores: Float32Array } | { errorMessage: string; isDecodeError: boolean };
+/** Tensors of shape 1 x N, by name. */
+export type Vectors = Record<string, { data: Float32Array }>;
+
+export interface WorkerRequest {
+  photo: Uint8Array;
+  /** The outputs of the earlier models for this photo. */
+  inputs: Vectors;
+}
+
+export type WorkerReply = { outputs: Vectors } | { errorMessage: string; isDecodeError: boolean };
 
 export interface ModelProcess {
-  modelName: string;
+  model: Model;
+  isReady(): boolean;
+  /** Starts the worker unless it is running. */
   waitUntilReady(): Promise<void>;
-  /** Scores in the order of server/models/species.json. Calls must not overlap. */
-  scorePhoto(photo: Uint8Array): Promise<Float32Array>;
+  /** Resolves with the cause. */
+  waitForExit(): Promise<Error>;
+  /** Calls must not overlap. */
+  runModel(request: WorkerRequest): Promise<Vectors>;
   close(): Promise<void>;
 }
 
@@ -38,38 +51,43 @@ function startWorker(options: ModelOptions): Worker {
   return { child, exitSignal: exit.signal, ready: once(child, 'message', { signal: exit.signal }) };
 }
 
-/**
- * Runs a model in a child process, because ONNX Runtime blocks its calling thread while it loads and runs.
- * A worker that has crashed is restarted by the next call.
- */
+/** Runs a model in a child process, because ONNX Runtime blocks its calling thread while it loads and runs. */
 export function createModelProcess(options: ModelOptions): ModelProcess {
   let worker: Worker | undefined;
+  let readyWorker: Worker | undefined;
   let isClosed = false;
 
   async function getReadyWorker(): Promise<Worker> {
-    if (isClosed) throw new Error(`model "${options.modelName}" is closed`);
+    if (isClosed) throw new Error(`model "${options.model.name}" is closed`);
     if (!worker || worker.exitSignal.aborted) worker = startWorker(options);
     await worker.ready;
+    readyWorker = worker;
     return worker;
   }
 
+  async function waitForExit(): Promise<Error> {
+    if (worker && !worker.exitSignal.aborted) await once(worker.exitSignal, 'abort');
+    return worker?.exitSignal.reason as Error;
+  }
+
   return {
-    modelName: options.modelName,
+    model: options.model,
+    isReady: () => readyWorker?.exitSignal.aborted === false,
     async waitUntilReady() {
       await getReadyWorker();
     },
-    async scorePhoto(photo) {
+    waitForExit,
+    async runModel(request) {
       const { child, exitSignal } = await getReadyWorker();
-      child.send(photo);
+      child.send(request);
       const [reply] = (await once(child, 'message', { signal: exitSignal })) as [WorkerReply];
-      if ('scores' in reply) return reply.scores;
+      if ('outputs' in reply) return reply.outputs;
       throw reply.isDecodeError ? new PhotoDecodeError(reply.errorMessage) : new Error(reply.errorMessage);
     },
     async close() {
       isClosed = true;
-      if (!worker || worker.exitSignal.aborted) return;
-      worker.child.kill('SIGKILL');
-      await once(worker.exitSignal, 'abort');
+      worker?.child.kill('SIGKILL');
+      await waitForExit();
     },
   };
 }

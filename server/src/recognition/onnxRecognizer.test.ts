@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { getSpecies, SPECIES } from '@leafmark/domain/catalogue';
 import { isLowConfidence, MAX_CANDIDATES } from '@leafmark/domain/recognition';
 import sharp from 'sharp';
@@ -9,8 +10,8 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { startFakeModelHub } from '../../../test/fakes/fakeModelHub.ts';
 import { createNoiseImage } from '../../../test/support/apiRequests.ts';
 import { renderSyntheticPhoto } from '../../../tools/synthetic/photo.ts';
-import { speciesIds as modelSpeciesIds } from '../../models/built-in/model.json';
 import { createLogger } from '../logger.ts';
+import { MODELS } from './models.ts';
 import { createOnnxRecognizer } from './onnxRecognizer.ts';
 import { PhotoDecodeError } from './recognizer.ts';
 
@@ -30,7 +31,14 @@ function drawScene(background, shapes = '') {
 }
 
 test('the models score exactly the species of the catalogue', () => {
-  expect(modelSpeciesIds).toEqual(SPECIES_IDS.toSorted());
+  for (const { speciesIds } of MODELS) expect(speciesIds).toEqual(SPECIES_IDS.toSorted());
+});
+
+test('the built-in model compresses to at most 25 MB', async () => {
+  const files = MODELS[0].graphFiles.map((name) =>
+    readFile(new URL(`../../models/built-in/${name}`, import.meta.url)),
+  );
+  expect(gzipSync(Buffer.concat(await Promise.all(files))).length).toBeLessThanOrEqual(25_000_000);
 });
 
 describe('the built-in model', () => {
@@ -80,8 +88,9 @@ describe('the built-in model', () => {
         '<rect x="90" y="110" width="160" height="190" rx="22" fill="green"/><ellipse cx="170" cy="118" rx="80" ry="20" fill="#421"/><path d="M250 150c90 0 90 110 0 110" fill="none" stroke="green" stroke-width="20"/>',
       ),
     ],
-  ])('has low confidence in %s', async (_title, image) => {
-    const { candidates } = await recognizer.identify(await image.jpeg().toBuffer(), SPECIES_IDS);
+  ])('finds no plant in %s', async (_title, image) => {
+    const { candidates, subject } = await recognizer.identify(await image.jpeg().toBuffer(), SPECIES_IDS);
+    expect(subject).toBe('none');
     expect(isLowConfidence(candidates)).toBe(true);
   });
 
@@ -112,13 +121,13 @@ describe('while the large weights are unavailable', () => {
       hub.close();
       await rm(modelDirectory, { recursive: true });
     });
-    return { hub, modelDirectory, recognizer };
+    return { hub, recognizer };
   }
 
   test('the built-in model answers and the download is retried', async () => {
     const { hub, recognizer } = await startRecognizer((response) => response.destroy());
-    await expect.poll(() => hub.requestPaths.length, POLL_OPTIONS).toBeGreaterThan(1);
-    expect(hub.requestPaths[0]).toMatch(/^\/facebook\/dinov2-base\/resolve\/\w{40}\/model\.safetensors$/);
+    await expect.poll(() => hub.requestPaths.length, POLL_OPTIONS).toBeGreaterThan(2);
+    for (const path of hub.requestPaths) expect(path).toMatch(/\/resolve\/\w{40}\/model\.safetensors$/);
     expect(recognizer.getModelName()).toBe('built-in');
     const {
       candidates: [best],
@@ -126,12 +135,14 @@ describe('while the large weights are unavailable', () => {
     expect(best.speciesId).toBe('ginkgo-biloba');
   });
 
-  test('closing cancels a stalled download and removes its partial file', async () => {
-    const { modelDirectory, recognizer } = await startRecognizer((response) => response.write('weights'));
-    const listPartialFiles = async () =>
-      (await readdir(modelDirectory, { recursive: true })).filter((path) => path.endsWith('.partial'));
-    await expect.poll(listPartialFiles, POLL_OPTIONS).toHaveLength(1);
+  test('closing cancels a stalled download', async () => {
+    const responses = [];
+    const { recognizer } = await startRecognizer((response) => {
+      responses.push(response);
+      response.writeHead(206).write('weights');
+    });
+    await expect.poll(() => responses, POLL_OPTIONS).toHaveLength(2);
     await recognizer.close();
-    expect(await listPartialFiles()).toEqual([]);
+    await expect.poll(() => responses.map(({ destroyed }) => destroyed), POLL_OPTIONS).toEqual([true, true]);
   });
 });

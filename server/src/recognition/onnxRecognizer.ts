@@ -1,21 +1,19 @@
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
-import { createIdentifyReply } from '@leafmark/domain/api';
 import pRetry from 'p-retry';
 import type { Logger } from 'pino';
-import weights from '../../models/large/weights.json' with { type: 'json' };
-import builtInManifest from '../../models/built-in/model.json' with { type: 'json' };
-import largeManifest from '../../models/large/model.json' with { type: 'json' };
+import { createCascade } from './cascade.ts';
 import { createInferenceQueue } from './inferenceQueue.ts';
-import { createModelProcess } from './modelProcess.ts';
+import { createModelProcess, type ModelProcess } from './modelProcess.ts';
+import { MODELS, type Model } from './models.ts';
 import type { Recognizer } from './recognizer.ts';
 import { ensureWeights } from './weightsDownload.ts';
 
 interface OnnxRecognizerOptions {
   logger: Logger;
-  /** Where the large model's weights are read from, and downloaded to when absent. */
+  /** Where the publishers' weights are read from, and downloaded to when absent. */
   modelDirectory?: string;
-  /** Never downloads or loads the large model. */
+  /** Never downloads or loads another model. */
   builtInOnly?: boolean;
   hubUrl?: string;
   threadCount?: number;
@@ -25,7 +23,7 @@ const DEFAULT_MODEL_DIRECTORY = join(import.meta.dirname, '../../../.cache/model
 const MAX_THREAD_COUNT = 4;
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 
-/** Resolves once the built-in model answers. The large model replaces it when its weights have loaded. */
+/** Resolves once the built-in model answers. The other models join it as their weights load. */
 export async function createOnnxRecognizer({
   logger,
   modelDirectory = DEFAULT_MODEL_DIRECTORY,
@@ -33,55 +31,71 @@ export async function createOnnxRecognizer({
   hubUrl = 'https://huggingface.co',
   threadCount = Math.min(MAX_THREAD_COUNT, availableParallelism()),
 }: OnnxRecognizerOptions): Promise<Recognizer> {
-  const weightsDirectory = resolve(modelDirectory, weights.repository);
-  const builtInModel = createModelProcess({ modelName: 'built-in', threadCount });
-  const largeModel = createModelProcess({ modelName: 'large', threadCount, weightsDirectory });
-  const queue = createInferenceQueue();
-  const shutdown = new AbortController();
-  let activeModel = builtInModel;
-
-  async function activateLargeModel(): Promise<void> {
-    const url = `${hubUrl}/${weights.repository}/resolve/${weights.revision}/${weights.fileName}`;
-    const path = join(weightsDirectory, weights.fileName);
-    await ensureWeights({ ...weights, url, path, logger, signal: shutdown.signal });
-    await largeModel.waitUntilReady();
-    activeModel = largeModel;
-    logger.info('large model is active');
-    await queue.waitForQueuedTasks();
-    await builtInModel.close();
+  function createProcess(model: Model): ModelProcess {
+    const weightsDirectory = model.weights && resolve(modelDirectory, model.weights.repository);
+    return createModelProcess({ model, threadCount, weightsDirectory });
   }
 
-  async function retryActivationUntilShutdown(): Promise<void> {
+  const builtInProcess = createProcess(MODELS[0]);
+  const laterProcesses = builtInOnly ? [] : MODELS.slice(1).map(createProcess);
+  const processes = [builtInProcess, ...laterProcesses] as const;
+  const cascade = createCascade(processes, logger);
+  const queue = createInferenceQueue();
+  const shutdown = new AbortController();
+  const { signal: shutdownSignal } = shutdown;
+
+  /** Always rejects: when the download or the load fails, or when the worker exits. */
+  async function serveModel(modelProcess: ModelProcess): Promise<never> {
+    const { name, weights } = modelProcess.model;
+    if (weights) {
+      const url = `${hubUrl}/${weights.repository}/resolve/${weights.revision}/${weights.sourceFileName}`;
+      const path = resolve(modelDirectory, weights.repository, weights.fileName);
+      await ensureWeights({
+        ...weights,
+        url,
+        path,
+        logger: logger.child({ model: name }),
+        signal: shutdownSignal,
+      });
+    }
+    await modelProcess.waitUntilReady();
+    logger.info(`${name} model is loaded`);
+    throw await modelProcess.waitForExit();
+  }
+
+  async function serveModelUntilShutdown(modelProcess: ModelProcess): Promise<void> {
+    const { name } = modelProcess.model;
     try {
-      await pRetry(activateLargeModel, {
+      await pRetry(() => serveModel(modelProcess), {
         retries: Infinity,
         factor: 4,
         maxTimeout: MAX_RETRY_DELAY_MS,
-        signal: shutdown.signal,
+        signal: shutdownSignal,
         onFailedAttempt({ error, attemptNumber }) {
-          shutdown.signal.throwIfAborted();
-          logger.warn({ err: error, attemptNumber }, 'large model is unavailable; using the built-in model');
+          shutdownSignal.throwIfAborted();
+          logger.warn({ err: error, attemptNumber }, `${name} model is unavailable; using a faster one`);
         },
       });
     } catch (error) {
-      if (!shutdown.signal.aborted) logger.error({ err: error }, 'large model will not be retried');
+      if (!shutdownSignal.aborted) logger.error({ err: error }, `${name} model will not be retried`);
     }
   }
 
-  await builtInModel.waitUntilReady();
-  const activation = builtInOnly ? undefined : retryActivationUntilShutdown();
+  await builtInProcess.waitUntilReady();
+  const serving = Promise.all(laterProcesses.map(serveModelUntilShutdown));
 
   return {
-    getModelName: () => activeModel.modelName,
-    async identify(photo, speciesIds, signal) {
-      const scores = await queue.runTask(() => activeModel.scorePhoto(photo), signal);
-      const manifest = activeModel === largeModel ? largeManifest : builtInManifest;
-      return createIdentifyReply({ scores: { data: scores } }, manifest, speciesIds);
+    getModelName() {
+      const missingIndex = laterProcesses.findIndex((modelProcess) => !modelProcess.isReady());
+      // `processes` is offset by one, so this is the model before the missing one, or the last.
+      return (processes.at(missingIndex) ?? builtInProcess).model.name;
     },
+    identify: (photo, speciesIds, signal) =>
+      queue.runTask((getLoad) => cascade.identify({ photo, speciesIds, getLoad, signal }), signal),
     async close() {
       shutdown.abort();
       await queue.waitForQueuedTasks();
-      await Promise.all([builtInModel.close(), largeModel.close(), activation]);
+      await Promise.all([...processes.map((modelProcess) => modelProcess.close()), serving]);
     },
   };
 }

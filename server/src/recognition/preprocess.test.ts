@@ -48,6 +48,16 @@ test('pads a wide photo instead of cutting off the ends of the leaf', async () =
   expect(width / height).toBeCloseTo(2, 1);
 });
 
+test('crops wide scenery to a square instead of padding it', async () => {
+  const stripes = Array.from(
+    { length: 20 },
+    (_, index) => `<rect x="${index * 40}" width="20" height="600" fill="#208020"/>`,
+  );
+  const pixels = await preprocessPhoto(await drawScene(stripes.join('')).toBuffer());
+  const topRowReds = pixels.subarray(0, INPUT_SIZE_PX * 3).filter((_level, index) => index % 3 === 0);
+  expect(Math.max(...topRowReds) - Math.min(...topRowReds)).toBeGreaterThan(150);
+});
+
 test.each([2, 3, 4, 5, 6, 7, 8])('applies EXIF orientation %i', async (orientation) => {
   const scene = drawScene(drawLeaf(250, 200, 200) + drawLeaf(650, 480, 60));
   const tagged = await scene.withMetadata({ orientation }).toBuffer();
