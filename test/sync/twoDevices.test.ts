@@ -210,6 +210,21 @@ describe('faults', () => {
     },
   );
 
+  it('keeps a pin that was set after a removal whose reply was lost', async () => {
+    const app = await launchSignedInApp();
+    const findId = await app.shareFind();
+    app.server.beforeRequest = async () => {
+      if (app.server.getFinds(EMAIL)[0].lat === undefined) app.device.setOnline(false);
+    };
+    app.server.failNext('putFind', 'lostReply');
+    await app.runAndSync(editFind(findId, { position: null }));
+    await app.runAndSync(editFind(findId, { position: EDINBURGH }));
+    app.server.beforeRequest = undefined;
+    app.device.setOnline(true);
+    await app.advance(0);
+    expect([app.getFind(findId).lat, app.server.getFinds(EMAIL)[0].lat]).toEqual([EDINBURGH.lat, 55.95]);
+  });
+
   it('deletes a shared Find, here and on the server, when storage is full', async () => {
     const { first, second, server, findId } = await launchTwoDevices();
     await second.runAndSync(editFind(findId, { label: 'Gate' }));

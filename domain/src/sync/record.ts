@@ -38,6 +38,8 @@ const syncSchema = z.object({
   ),
   /** The base of a merge: the fields changed since `revision`, each starting with its confirmed value. */
   edits: z.optional(fieldHistorySchema),
+  /** The `updatedAt` of an upload that has had no reply. It identifies that upload in the change feed. */
+  sentUpdatedAt: z.optional(z.string()),
   /** Present until the server confirms this device's DELETE. */
   withdrawal: z.optional(withdrawalReasonSchema),
   refusal: z.optional(z.enum(['quotaExceeded', 'refused'])),

@@ -87,7 +87,8 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
   const theirs = fromRemoteFind(remote);
   if (!find) return { find: withdrawal ? undefined : theirs, sync: nextSync };
 
-  const isPinRemoved = !hasPosition(remote) && pinRemovalRevision > knownRevision;
+  const isOwnUpload = remote.updatedAt === sync.sentUpdatedAt;
+  const isPinRemoved = !hasPosition(remote) && pinRemovalRevision > knownRevision && !isOwnUpload;
   const compareField = isSkipped(sync, remote) ? compareWithHistory : compareWithBase;
   const merged = mergeFinds(find, theirs, (field) => {
     if (field === 'position' && isPinRemoved) return 'theirs';
@@ -131,7 +132,10 @@ export function markSent(record: FindRecord): FindRecord {
     const checksum = getFieldChecksum(find, field as Field);
     return [field, checksums.at(-1) === checksum ? checksums : checksums.concat(checksum)] as const;
   });
-  return { ...record, sync: { ...sync, edits: Object.fromEntries<number[]>(edits) } };
+  return {
+    ...record,
+    sync: { ...sync, edits: Object.fromEntries<number[]>(edits), sentUpdatedAt: find.updatedAt },
+  };
 }
 
 /** `remote` is the reply to the upload of `sent`. What the user has changed since then stays unsent. */
