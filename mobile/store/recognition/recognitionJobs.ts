@@ -13,6 +13,8 @@ import { runJob, type Job } from '../core/jobQueue';
 import { getRecord } from '../finds/findsSlice';
 import type { FindsContext } from '../finds/types';
 import { reloadRecord, updateRecords } from '../finds/updateRecords';
+import { reloadKeys } from '../storage/hydration';
+import { recognitionSettingsDocument } from './recognitionSettings';
 import {
   isRecognizing,
   recognitionEnded,
@@ -73,6 +75,8 @@ function scorePhotos(findId: string, source: RecognitionSource, isAutomatic: boo
       source === 'device' ||
       (!getState().recognitionSettings.isDeviceOnly && (!isAutomatic || canRetryAutomatically(record)));
     for (;;) {
+      // The state lacks the stored setting before hydration, and just after another tab has changed it.
+      if (source === 'server') await dispatch(reloadKeys([recognitionSettingsDocument.key]));
       // Another tab may have stored a reply, or the user may have added a photo.
       const record = await dispatch(reloadRecord(findId));
       const photo = findUnscoredPhoto(record, source);

@@ -14,6 +14,7 @@ export const recognitionSettingsDocument = defineDocument<RecognitionSettings>({
   schema: recognitionSettingsSchema,
   migrations: [],
   defaultValue: { isDeviceOnly: false },
+  unreadableValue: { isDeviceOnly: true },
 });
 
 export function setDeviceOnlyRecognition(isDeviceOnly: boolean): StorageThunk<unknown> {

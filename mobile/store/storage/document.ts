@@ -11,11 +11,13 @@ export const DEVICE_KEY_PREFIX = 'device:';
 interface StoredDocument<T> extends StoredFormat<T> {
   key: string;
   defaultValue: T;
+  /** Stands for stored text that cannot be read or decoded, where `defaultValue` would be unsafe. */
+  unreadableValue?: T;
 }
 
 export function defineDocument<T>(document: StoredDocument<T>) {
   const decodeText = (text: string | null | undefined): T =>
-    decodeValue(text, document) ?? document.defaultValue;
+    text === undefined ? document.defaultValue : (decodeValue(text, document) ?? document.unreadableValue ?? document.defaultValue);
   const reducer = (state = document.defaultValue, action: UnknownAction): T => {
     if (!valuesLoaded.match(action) || !action.payload.has(document.key)) return state;
     const value = decodeText(action.payload.get(document.key));
