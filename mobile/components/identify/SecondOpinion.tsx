@@ -12,7 +12,7 @@ import { Text } from '../base/Text';
 const SERVER_CAPTIONS = {
   recognizing: 'Getting a second opinion…',
   offline: 'Second opinion when you’re online',
-  retrying: 'Second opinion when you’re online',
+  retrying: 'Will retry for a second opinion',
   failed: 'No second opinion yet',
   ready: 'The second opinion added nothing',
   disabled: 'Second opinions are off in Settings',

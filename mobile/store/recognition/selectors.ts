@@ -85,5 +85,7 @@ export function selectRecognitionStatus(
   if (state.recognition.activeTasks.some((task) => task.findId === findId)) return 'recognizing';
   const serverStatus = selectServerRecognitionStatus(state, findId);
   if (serverStatus !== 'disabled') return serverStatus;
-  return state.recognition.deviceStatus === 'unavailable' ? 'failed' : 'retrying';
+  const { deviceStatus } = state.recognition;
+  if (deviceStatus === 'loading') return 'recognizing';
+  return deviceStatus === 'unavailable' ? 'failed' : 'retrying';
 }
