@@ -5,11 +5,16 @@ import { Text } from '../base/Text';
 import { OfflineReadyBadge } from './OfflineReadyBadge';
 
 const SCRIM_WIDTH = 1600;
+const TOP_EDGE = { top: -2, borderTopWidth: 4 };
+const RIGHT_EDGE = { right: -2, borderRightWidth: 4 };
+const BOTTOM_EDGE = { bottom: -2, borderBottomWidth: 4 };
+const LEFT_EDGE = { left: -2, borderLeftWidth: 4 };
+// Not one rotated shape: Chromium paints the scrim twice behind a corner that is rotated by 180°.
 const CORNER_STYLES = [
-  { top: -2, left: -2 },
-  { top: -2, right: -2, transform: [{ rotate: '90deg' }] },
-  { bottom: -2, right: -2, transform: [{ rotate: '180deg' }] },
-  { bottom: -2, left: -2, transform: [{ rotate: '270deg' }] },
+  { ...TOP_EDGE, ...LEFT_EDGE, borderTopLeftRadius: radii.panel },
+  { ...TOP_EDGE, ...RIGHT_EDGE, borderTopRightRadius: radii.panel },
+  { ...BOTTOM_EDGE, ...RIGHT_EDGE, borderBottomRightRadius: radii.panel },
+  { ...BOTTOM_EDGE, ...LEFT_EDGE, borderBottomLeftRadius: radii.panel },
 ];
 
 /** Dims the preview around a centred frame of `size`. */
@@ -53,9 +58,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: 44,
     height: 44,
-    borderTopWidth: 4,
-    borderLeftWidth: 4,
-    borderTopLeftRadius: radii.panel,
     borderColor: colors.onDark,
   },
   hint: {
