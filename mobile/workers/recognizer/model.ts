@@ -7,6 +7,7 @@ import { createEncoderInput } from './preprocessPhoto';
 /** Defined by tools/workers. */
 declare const MODEL_MANIFEST: ModelManifest;
 
+/** The caller owns the returned buffer, and detaches it. */
 export type ReadModelFile = (name: ModelFileName) => Promise<Uint8Array>;
 export type IdentifyImage = (image: RgbImage) => Promise<IdentifyReply>;
 
@@ -24,14 +25,28 @@ function limitHeapSize(): void {
   });
 }
 
+/** Frees the memory at once, whatever still refers to it. Safari before 17.4 has no `transfer`. */
+function releaseBytes({ buffer }: Uint8Array): void {
+  (buffer as { transfer?: (byteLength: number) => unknown }).transfer?.(0);
+}
+
+async function createSession(bytes: Uint8Array): Promise<InferenceSession> {
+  const session = await InferenceSession.create(bytes);
+  releaseBytes(bytes);
+  return session;
+}
+
 export async function loadModel(readFile: ReadModelFile): Promise<IdentifyImage> {
   limitHeapSize();
   // Threads need cross-origin isolation, which would block the encyclopedia's images.
   env.wasm.numThreads = 1;
-  env.wasm.wasmBinary = await readFile('runtime');
+  const runtimeBytes = await readFile('runtime');
+  env.wasm.wasmBinary = runtimeBytes;
   // The small session comes first, so that a device that cannot run it does not download the encoder.
-  const head = await InferenceSession.create(await readFile('head'));
-  const encoder = await InferenceSession.create(await readFile('encoder'));
+  const head = await createSession(await readFile('head'));
+  // The first session has compiled the runtime, which would otherwise keep its binary for good.
+  releaseBytes(runtimeBytes);
+  const encoder = await createSession(await readFile('encoder'));
   const [inputMetadata] = encoder.inputMetadata as [InferenceSession.TensorValueMetadata];
   const inputSizePx = Number(inputMetadata.shape[1]);
 

@@ -29,13 +29,25 @@ async function openCache(): Promise<Cache | undefined> {
   return 'caches' in globalThis ? caches.open(CACHE_NAME).catch(() => undefined) : undefined;
 }
 
+/** `new Response(bytes)` would copy them, and keep the copy until it is garbage-collected. */
+function createStreamedResponse(bytes: Uint8Array): Response {
+  return new Response(
+    new ReadableStream({
+      start(controller) {
+        controller.enqueue(bytes);
+        controller.close();
+      },
+    }),
+  );
+}
+
 /** Reads the stored copy of `file`, or downloads it and stores it if there is room. */
 export async function readModelFile(file: ModelFile, onProgress?: () => void): Promise<Uint8Array> {
   const cache = await openCache();
   const storedResponse = await cache?.match(file.path);
   if (storedResponse) return new Uint8Array(await storedResponse.arrayBuffer());
   const bytes = await downloadFile(file, onProgress);
-  await cache?.put(file.path, new Response(bytes)).catch(() => undefined);
+  await cache?.put(file.path, createStreamedResponse(bytes)).catch(() => undefined);
   return bytes;
 }
 
