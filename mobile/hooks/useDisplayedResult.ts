@@ -1,4 +1,5 @@
 import { rerankCandidates, type KeyResponse } from '@leafmark/domain/key';
+import { MAX_CANDIDATES } from '@leafmark/domain/recognition';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
@@ -48,10 +49,17 @@ export function useDisplayedResult(findId: string) {
     else if (!hasShownRetry) setHasShownRetry(true);
   }
 
-  const candidates = useMemo(
-    () => rerankCandidates(result?.candidates ?? [], keyResponse ? [keyResponse] : []),
+  const ranking = useMemo(
+    () =>
+      result
+        ? rerankCandidates(
+            [...result.candidates, ...result.remainingCandidates],
+            keyResponse ? [keyResponse] : [],
+          )
+        : [],
     [result, keyResponse],
   );
+  const candidates = useMemo(() => ranking.slice(0, MAX_CANDIDATES), [ranking]);
 
   // The guide, Compare and the key confirm a species on behalf of this screen.
   const modelVersion = result?.modelVersion;
@@ -70,7 +78,9 @@ export function useDisplayedResult(findId: string) {
   const revision = snapshot?.revision ?? 0;
   return {
     result,
-    /** The candidates of `result`, re-ranked by `keyResponse`. */
+    /** Every species that `result` scores, re-ranked by `keyResponse`. */
+    ranking,
+    /** The start of `ranking`. */
     candidates,
     keyResponse,
     setKeyResponse,

@@ -65,25 +65,32 @@ function combineSpeciesScores(photos: readonly PhotoScores[], exponent: number):
   return weights.map((weight) => weight * scale);
 }
 
-/** Ranks a tree from all its photos. One that shows no plant counts only if no photo shows one. */
+/** A photo that shows no plant counts only if no photo shows one. */
+function selectUsablePhotos(photos: readonly PhotoScores[]): PhotoScores[] {
+  const plantPhotos = photos.filter(
+    ({ scores, subject }) => subject !== 'none' && Object.keys(scores).length > 0,
+  );
+  return plantPhotos.length > 0 ? plantPhotos : photos.slice(0, 1);
+}
+
+/** Every species that a photo lists, in descending order of combined score. */
+export function rankSpecies(photos: readonly PhotoScores[], exponent = CORRELATION_EXPONENT): Candidate[] {
+  const usedPhotos = selectUsablePhotos(photos);
+  const speciesScores = combineSpeciesScores(usedPhotos, exponent);
+  return SPECIES.map(({ id }, index) => ({ speciesId: id, score: roundScore(speciesScores[index] ?? 0) }))
+    .filter(({ speciesId }) => usedPhotos.some(({ scores }) => speciesId in scores))
+    .sort((first, second) => second.score - first.score);
+}
+
+/** Ranks a tree from all its photos. */
 export function combinePhotoScores(
   photos: readonly PhotoScores[],
   exponent = CORRELATION_EXPONENT,
 ): CombinedScores {
-  const plantPhotos = photos.filter(
-    ({ scores, subject }) => subject !== 'none' && Object.keys(scores).length > 0,
-  );
-  const usedPhotos = plantPhotos.length > 0 ? plantPhotos : photos.slice(0, 1);
-  const speciesScores = combineSpeciesScores(usedPhotos, exponent);
-  const ranking = SPECIES.map(({ id }, index) => ({
-    speciesId: id,
-    score: roundScore(speciesScores[index] ?? 0),
-  }));
+  const usedPhotos = selectUsablePhotos(photos);
   const outsideScores = usedPhotos.flatMap(({ outsideScore }) => outsideScore ?? []);
   return {
-    candidates: normalizeCandidates(
-      ranking.filter(({ speciesId }) => usedPhotos.some(({ scores }) => speciesId in scores)),
-    ),
+    candidates: normalizeCandidates(rankSpecies(photos, exponent)),
     outsideScore: outsideScores.length > 0 ? roundScore(getMean(outsideScores)) : undefined,
     subject: usedPhotos[0]?.subject,
   };

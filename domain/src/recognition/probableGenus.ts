@@ -1,5 +1,5 @@
 import { getGenus, getSpecies } from '../catalogue/index.ts';
-import type { Candidate } from './candidates.ts';
+import { MAX_CANDIDATES, type Candidate } from './candidates.ts';
 
 /** The English name, with its article, of each genus that has several species in the catalogue. */
 const GENUS_NAMES: Readonly<Record<string, string>> = {
@@ -39,20 +39,23 @@ const SURE_SCORE = 0.8;
 
 export interface ProbableGenus {
   name: string;
-  /** The sum of its candidates' scores. */
+  /** The sum of its species' scores. */
   score: number;
   isSure: boolean;
   /** Its two leading species. */
   speciesIds: [string, string];
 }
 
-/** Returns the leader's genus when that is probable and the species is not sure. */
-export function findProbableGenus(candidates: readonly Candidate[]): ProbableGenus | undefined {
-  const [first] = candidates;
+/**
+ * Returns the leader's genus when that is probable and the species is not sure. `ranking` starts with the
+ * candidates, two of which must be in the genus.
+ */
+export function findProbableGenus(ranking: readonly Candidate[]): ProbableGenus | undefined {
+  const [first] = ranking;
   if (!first || first.score >= SURE_SCORE) return undefined;
 
   const genus = getGenus(getSpecies(first.speciesId));
-  const members = candidates.filter(({ speciesId }) => getGenus(getSpecies(speciesId)) === genus);
+  const members = ranking.filter(({ speciesId }) => getGenus(getSpecies(speciesId)) === genus);
   const score = Math.min(
     1,
     members.reduce((total, member) => total + member.score, 0),
@@ -60,6 +63,7 @@ export function findProbableGenus(candidates: readonly Candidate[]): ProbableGen
   const isSure = score >= SURE_SCORE;
   const isProbable = score >= Math.max(MIN_GENUS_SCORE, first.score + MIN_RELATIVES_SCORE);
   const name = GENUS_NAMES[genus];
-  if (name === undefined || !members[1] || !(isSure || isProbable)) return undefined;
-  return { name, score, isSure, speciesIds: [first.speciesId, members[1].speciesId] };
+  const second = ranking.slice(1, MAX_CANDIDATES).find((candidate) => candidate === members[1]);
+  if (name === undefined || !second || !(isSure || isProbable)) return undefined;
+  return { name, score, isSure, speciesIds: [first.speciesId, second.speciesId] };
 }

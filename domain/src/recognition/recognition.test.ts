@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { getGenus, SPECIES } from '../catalogue/index.ts';
-import { findProbableGenus, formatScore, isLowConfidence, normalizeCandidates } from './index.ts';
+import {
+  findProbableGenus,
+  formatScore,
+  isLowConfidence,
+  normalizeCandidates,
+  rankSpecies,
+} from './index.ts';
 
 const createCandidates = (...pairs) => pairs.map(([speciesId, score]) => ({ speciesId, score }));
 
@@ -45,6 +51,16 @@ it('sums a sure genus over its candidates, even if another genus is second', () 
     score: 0.8125,
     isSure: true,
     speciesIds: ['quercus-robur', 'quercus-petraea'],
+  });
+});
+
+it('includes the species after the five candidates in the score of a genus', () => {
+  const maples = SPECIES.filter((species) => getGenus(species) === 'Acer').slice(0, 7);
+  const scores = Object.fromEntries(maples.map(({ id }) => [id, 0.125]));
+  expect(findProbableGenus(rankSpecies([{ scores, otherScore: 0 }]))).toMatchObject({
+    name: 'a maple',
+    score: 0.875,
+    isSure: true,
   });
 });
 

@@ -15,7 +15,7 @@ import { NoPlantNotice, ResultNotices } from './ResultNotices';
 
 const LEADING_CARD_COUNT = 2;
 
-interface CandidateListProps extends Pick<DisplayedResult, 'candidates' | 'keyResponse'> {
+interface CandidateListProps extends Pick<DisplayedResult, 'candidates' | 'ranking' | 'keyResponse'> {
   findId: string;
   result: RecognitionResult;
   onRespond: (response: DisplayedResult['keyResponse']) => void;
@@ -26,6 +26,7 @@ export function CandidateList({
   findId,
   result,
   candidates,
+  ranking,
   keyResponse,
   onRespond,
   onRetake,
@@ -72,7 +73,7 @@ export function CandidateList({
         <NoPlantNotice onRetake={onRetake} />
       ) : (
         <ResultNotices
-          candidates={candidates}
+          ranking={ranking}
           isOutsideGuide={isOutsideGuide}
           hasQuestion={questionId !== undefined}
         />

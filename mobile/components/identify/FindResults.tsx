@@ -95,6 +95,7 @@ export function FindResults({ find, isNewCapture }: { find: Find; isNewCapture: 
             findId={findId}
             result={result}
             candidates={candidates}
+            ranking={display.ranking}
             keyResponse={keyResponse}
             onRespond={display.setKeyResponse}
             onRetake={isNewCapture && isPending ? retakePhoto : addPhoto}

@@ -56,14 +56,14 @@ export function NoPlantNotice({ onRetake }: { onRetake: (() => void) | undefined
 }
 
 interface ResultNoticesProps extends Pick<Assessment, 'isOutsideGuide'> {
-  candidates: readonly Candidate[];
+  ranking: readonly Candidate[];
   /** A question follows, which says what to check. */
   hasQuestion: boolean;
 }
 
-export function ResultNotices({ candidates, isOutsideGuide, hasQuestion }: ResultNoticesProps) {
-  const isUncertain = isLowConfidence(candidates);
-  const probableGenus = findProbableGenus(candidates);
+export function ResultNotices({ ranking, isOutsideGuide, hasQuestion }: ResultNoticesProps) {
+  const isUncertain = isLowConfidence(ranking);
+  const probableGenus = findProbableGenus(ranking);
 
   if (isOutsideGuide) {
     return (

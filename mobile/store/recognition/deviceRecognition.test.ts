@@ -114,21 +114,27 @@ it('sends nothing while recognition is device-only, even if the runtime is dead,
 
 it('sends nothing if the stored device-only setting has not reached the state', async () => {
   const app = await launchWithModel();
-  app.device.keyValueStorage.values.set(recognitionSettingsDocument.key, encodeValue({ isDeviceOnly: true }, recognitionSettingsDocument));
+  app.device.keyValueStorage.values.set(
+    recognitionSettingsDocument.key,
+    encodeValue({ isDeviceOnly: true }, recognitionSettingsDocument),
+  );
   await app.capture();
   await app.advance(HOUR_MS);
   expect(app.server.requests).toEqual([]);
 });
 
-it.each([null, '{"version":1,"isDevi', '{"version":99}'])('sends nothing if the stored setting is %s', async (text) => {
-  let app = await launchWithModel();
-  app.device.keyValueStorage.values.set(recognitionSettingsDocument.key, text);
-  app = await restartApp(app);
-  const findId = await app.capture();
-  await app.advance(HOUR_MS);
-  expect(getResult(app, findId)).toMatchObject(DEVICE_REPLY);
-  expect(app.server.requests).toEqual([]);
-});
+it.each([null, '{"version":1,"isDevi', '{"version":99}'])(
+  'sends nothing if the stored setting is %s',
+  async (text) => {
+    let app = await launchWithModel();
+    app.device.keyValueStorage.values.set(recognitionSettingsDocument.key, text);
+    app = await restartApp(app);
+    const findId = await app.capture();
+    await app.advance(HOUR_MS);
+    expect(getResult(app, findId)).toMatchObject(DEVICE_REPLY);
+    expect(app.server.requests).toEqual([]);
+  },
+);
 
 it('reports no failure while the model loads for a device-only Find', async () => {
   let app = await launchApp();

@@ -6,7 +6,12 @@ import {
   listRecognitionPhotos,
   type Recognition,
 } from '@leafmark/domain/finds';
-import { normalizeCandidates, type CombinedScores } from '@leafmark/domain/recognition';
+import {
+  normalizeCandidates,
+  rankSpecies,
+  type Candidate,
+  type CombinedScores,
+} from '@leafmark/domain/recognition';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord } from '../finds/selectors';
 import { isRecognizing, type RecognitionState } from './recognitionSlice';
@@ -15,6 +20,8 @@ import { isRecognizing, type RecognitionState } from './recognitionSlice';
 export type RecognitionStatus = 'recognizing' | 'ready' | 'offline' | 'retrying' | 'failed';
 
 export interface RecognitionResult extends CombinedScores, Pick<Recognition, 'modelVersion'> {
+  /** The scored species that follow `candidates`. */
+  remainingCandidates: Candidate[];
   scoredPhotoCount: number;
   /** The server has not scored every one of those photos. */
   isFromDevice: boolean;
@@ -47,6 +54,9 @@ export const selectRecognitionResult = createSelector(
     const isFromDevice = results.some(({ source }) => source === 'device');
     return {
       candidates,
+      remainingCandidates: rankSpecies(results).filter(({ speciesId }) =>
+        candidates.every((candidate) => candidate.speciesId !== speciesId),
+      ),
       modelVersion,
       subject,
       outsideScore,

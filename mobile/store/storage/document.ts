@@ -17,7 +17,9 @@ interface StoredDocument<T> extends StoredFormat<T> {
 
 export function defineDocument<T>(document: StoredDocument<T>) {
   const decodeText = (text: string | null | undefined): T =>
-    text === undefined ? document.defaultValue : (decodeValue(text, document) ?? document.unreadableValue ?? document.defaultValue);
+    text === undefined
+      ? document.defaultValue
+      : (decodeValue(text, document) ?? document.unreadableValue ?? document.defaultValue);
   const reducer = (state = document.defaultValue, action: UnknownAction): T => {
     if (!valuesLoaded.match(action) || !action.payload.has(document.key)) return state;
     const value = decodeText(action.payload.get(document.key));
