@@ -3,6 +3,7 @@ import {
   applyNewPhoto,
   applyPositionFix,
   getPhotoName,
+  INITIAL_RECOGNITION,
   type Find,
   type FindEdit,
   type Recognition,
@@ -80,17 +81,24 @@ export function attachPosition(findId: string, position: Position): FindsThunk<u
   return reviseFind(findId, (find, nowMs) => applyPositionFix(find, position, nowMs));
 }
 
-/** Gives a Find a photo, in place of any that it has. */
+/** Gives a Find a photo, in place of any that it has. A pending Find is recognized again. */
 export function replacePhoto(findId: string, photo: TemporaryPhoto): FindsThunk {
-  return (dispatch, _getState, { createId, photoStorage }) => {
+  return (dispatch, _getState, { clock, createId, photoStorage }) => {
     const photoId = createId();
     const name = getPhotoName(findId, photoId);
     const savePhoto = async () => {
       await photoStorage.move(name, photo).catch(throwStorageError);
-      const isFound = await dispatch(
-        reviseFind(findId, (find, nowMs) => applyNewPhoto(find, photoId, nowMs)),
+      await dispatch(
+        changeRecords([findId], (record) => {
+          const { find } = record;
+          if (!find) throw new StoreError('findMissing');
+          const recognition = find.status === 'pending' ? INITIAL_RECOGNITION : record.recognition;
+          return applyLocalChange(
+            { ...record, recognition },
+            applyNewPhoto(find, photoId, clock.getTimeMs()),
+          );
+        }),
       );
-      if (!isFound) throw new StoreError('findMissing');
     };
     return dispatch(runWithPhotoLock(findId, savePhoto, name));
   };

@@ -13,6 +13,7 @@ import {
   replacePhoto,
   selectCandidates,
   selectRecognitionPhotos,
+  selectRecognitionStatus,
   undoDeletion,
 } from '..';
 
@@ -106,6 +107,21 @@ it("starts again when a pending Find's photo is replaced", async () => {
   await app.advance(0);
   expect(selectCandidates(app.getState(), findId)).toEqual(app.server.candidates);
   expect(await app.device.photoStorage.listNames()).toEqual([app.getFind(findId)?.photoLocalUri]);
+});
+
+it('recognizes the replacement of a photo that used up its retries', async () => {
+  const app = await launchApp();
+  app.device.setOnline(false);
+  const findId = await app.capture();
+  await app.advance(0);
+  await app.device.photoStorage.remove(getPhotoName(findId));
+  app.device.setOnline(true);
+  await app.advance(HOUR_MS);
+  expect(selectRecognitionStatus(app.getState(), findId)).toBe('failed');
+
+  await app.dispatch(replacePhoto(findId, PHOTO));
+  await app.advance(0);
+  expect(selectCandidates(app.getState(), findId)).toEqual(app.server.candidates);
 });
 
 it('backs up the combined candidates without references to the extra photos', async () => {
