@@ -32,7 +32,7 @@ export {
 export * from './recognition/selectors';
 export type { RootState } from './rootReducer';
 export { dismissUnconfirmedDeletion } from './sharing/deleteAllData';
-export { checkHeldFinds } from './sharing/doubtChecks';
+export { checkHeldFinds, listAddedDoubts } from './sharing/doubtChecks';
 export { moveHiddenFinds } from './sharing/otherAccounts';
 export { refreshFinds, retrySharing } from './sharing/retry';
 export * from './sharing/selectors';

@@ -188,6 +188,20 @@ test('sharing a selection or one Find asks about the doubtful ones', async ({ pa
   await pollLabels().toEqual([{ label: 'Bark' }, { label: 'Gate' }]);
 });
 
+test('an edit that makes a shared Find doubtful asks before it is saved', async ({ page }) => {
+  const [find] = await seedBrowserFinds(page, [{ sync: { shared: true } }]);
+  await page.goto(`/find/${find.id}`);
+  await pressButton(page, 'Change species');
+  await page.getByRole('searchbox', { name: 'Search trees' }).fill('turkey oak');
+  await pressButton(page, /Quercus cerris/);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog', { name: 'Still share this find?' })).toBeVisible();
+  expect(await readBrowserFinds(page)).toMatchObject([{ speciesId: 'quercus-robur' }]);
+  await pressButton(page, 'Keep private');
+  await expectShareStatus(page, 'Private');
+  expect(await readBrowserFinds(page)).toMatchObject([{ speciesId: 'quercus-cerris' }]);
+});
+
 test('"Share new finds" waits for a late fix without asking, and asks about a photo with no position', async ({
   page,
   server,

@@ -57,7 +57,8 @@ export function SelectionActions({ finds, onFinish, ...barProps }: SelectionActi
   }
 
   async function deleteSelection(): Promise<void> {
-    if (await deleteFinds(findIds, subject)) onFinish();
+    // Last first, so that each batch does not mount a new screenful of rows.
+    if (await deleteFinds(findIds.slice().reverse(), subject)) onFinish();
   }
 
   async function moveSelection(site: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { getSavedTextLength, type Find, type FindEditErrors } from '@leafmark/domain/finds';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '@leafmark/domain/limits';
+import type { Doubt } from '@leafmark/domain/observation';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { showToast } from '../../hooks/showToast';
@@ -7,13 +8,15 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFindDraft } from '../../hooks/useFindDraft';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useAppDispatch } from '../../hooks/useStore';
+import { listAddedDoubts } from '../../store';
 import { BelowFold } from '../base/BelowFold';
 import { Button } from '../base/Button';
 import { ConfirmSheet } from '../base/ConfirmSheet';
 import { Row } from '../base/Row';
 import { ScrollScreen } from '../base/ScrollScreen';
 import { TextField } from '../base/TextField';
-import { DoubtNotice } from '../sharing/DoubtPrompts';
+import { DoubtfulEditSheet, DoubtNotice } from '../sharing/DoubtPrompts';
 import { NearbyTreeNotice } from '../tree/NearbyTreeNotice';
 import { SimilarTreeButton } from '../tree/SimilarTreeButton';
 import { TreeDetailsSection } from '../tree/TreeDetailsSection';
@@ -33,12 +36,14 @@ interface FindEditorProps {
 }
 
 export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
+  const dispatch = useAppDispatch();
   const goBack = useGoBack();
   const { texts, preview, choices, errors, isDirty, updateDraft, saveDraft } = useFindDraft(find);
   const { label, notes } = texts;
   const discardPrompt = useDiscardPrompt(isDirty && !isDeleting);
   const { runAction } = useExclusiveAction();
   const [isRefused, setIsRefused] = useState(false);
+  const [addedDoubts, setAddedDoubts] = useState<Doubt[]>([]);
   const inputsByField = useRef<Record<string, TextInput | null>>({});
   const getInputRef = (field: keyof FindEditErrors) => (input: TextInput | null) => {
     inputsByField.current[field] = input;
@@ -46,11 +51,16 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   const [invalidField] = Object.keys(errors);
   if (isRefused && invalidField === undefined) setIsRefused(false);
 
-  async function saveEdits(): Promise<void> {
+  /** `shared` is the answer to `addedDoubts`. */
+  async function saveEdits(shared?: boolean): Promise<void> {
     setIsRefused(invalidField !== undefined);
     if (invalidField !== undefined) inputsByField.current[invalidField]?.focus();
+    const needsCheck = shared === undefined && invalidField === undefined && preview !== find;
+    const doubts = needsCheck ? await dispatch(listAddedDoubts(preview)) : [];
+    setAddedDoubts(doubts);
+    if (doubts.length > 0) return;
     // Rejects an invalid draft, which also reports an error that the keyboard may be covering.
-    await saveDraft();
+    await saveDraft({ shared });
     Keyboard.dismiss();
     showToast('success', 'Changes saved');
   }
@@ -118,6 +128,13 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
           onPress={onDelete}
         />
       </BelowFold>
+      {addedDoubts.length > 0 && (
+        <DoubtfulEditSheet
+          doubts={addedDoubts}
+          onAnswer={(shared) => runAction(() => saveEdits(shared))}
+          onClose={() => setAddedDoubts([])}
+        />
+      )}
       {discardPrompt.isOpen && (
         <ConfirmSheet
           title="Discard your changes?"

@@ -57,20 +57,40 @@ export function DoubtNotice({ findId, onShare }: { findId: string; onShare: () =
   );
 }
 
-interface DoubtSheetProps {
+interface QuestionSheetProps {
   title: string;
-  findIds: readonly string[];
-  /** Closing the sheet answers `false`. */
+  lines: string[];
   onAnswer: (isShared: boolean) => void;
+  onClose: () => void;
 }
 
-export function DoubtSheet({ title, findIds, onAnswer }: DoubtSheetProps) {
+function QuestionSheet({ title, lines, onAnswer, onClose }: QuestionSheetProps) {
   return (
-    <Sheet title={title} onClose={() => onAnswer(false)}>
-      <Text>{useDoubtLines(findIds).join('\n')}</Text>
+    <Sheet title={title} onClose={onClose}>
+      <Text>{lines.join('\n')}</Text>
       <Text variant="caption">Researchers see a record like this marked as doubtful.</Text>
       <Button label="Keep private" onPress={() => onAnswer(false)} />
       <Button label="Share anyway" variant="secondary" onPress={() => onAnswer(true)} />
     </Sheet>
   );
+}
+
+interface DoubtSheetProps extends Pick<QuestionSheetProps, 'title' | 'onAnswer'> {
+  findIds: readonly string[];
+}
+
+/** Asks about held Finds. Closing it answers `false`. */
+export function DoubtSheet({ title, findIds, onAnswer }: DoubtSheetProps) {
+  const lines = useDoubtLines(findIds);
+  return <QuestionSheet title={title} lines={lines} onAnswer={onAnswer} onClose={() => onAnswer(false)} />;
+}
+
+interface DoubtfulEditSheetProps extends Pick<QuestionSheetProps, 'onAnswer' | 'onClose'> {
+  doubts: readonly Doubt[];
+}
+
+/** Asks before saving an edit that adds `doubts` to a shared Find. */
+export function DoubtfulEditSheet({ doubts, ...sheetProps }: DoubtfulEditSheetProps) {
+  const lines = doubts.map((doubt) => DOUBT_TEXTS[doubt].sentence);
+  return <QuestionSheet {...sheetProps} title="Still share this find?" lines={lines} />;
 }
