@@ -15,7 +15,7 @@ import { isSmallPlate, registerPlateCaches } from './plates';
 declare const BUILD_MANIFEST: PrecacheEntry[];
 declare const MODEL_FILES: ModelFiles;
 
-const API_PATH = /^\/(auth|finds|health|identify|me|research)([/?]|$)/i;
+const API_PATH = /^\/(auth|finds|health|identify|me|research|tiles)([/?]|$)/i;
 const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
 
 // Precaching is serial and all-or-nothing, so it holds only the shell and the plates and the model follow.

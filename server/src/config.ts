@@ -33,6 +33,7 @@ const configSchema = z
     PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
     MODEL_DIRECTORY: z.string().optional(),
+    MAP_TILES_FILE: z.string().optional(),
     RESEARCH_TOKEN: z
       .string()
       .min(MIN_RESEARCH_TOKEN_LENGTH, `must be at least ${MIN_RESEARCH_TOKEN_LENGTH} characters`)
@@ -47,6 +48,7 @@ const configSchema = z
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),
     modelDirectory: variables.MODEL_DIRECTORY,
+    mapTilesFile: variables.MAP_TILES_FILE,
     researchToken: variables.RESEARCH_TOKEN,
     trustProxy: variables.TRUST_PROXY,
     identifyRateLimitPerMinute: variables.IDENTIFY_RATE_LIMIT_PER_MINUTE,

@@ -12,6 +12,7 @@ import { createHealthRouter } from './routes/health.ts';
 import { createIdentifyRouter } from './routes/identify.ts';
 import { createOpenApiRouter } from './routes/openApi.ts';
 import { createResearchRouter } from './routes/research.ts';
+import { createTilesRouter } from './routes/tiles.ts';
 import { createWebRouter } from './routes/web.ts';
 
 export function createServer(dependencies: Dependencies): Express {
@@ -20,8 +21,8 @@ export function createServer(dependencies: Dependencies): Express {
   app.set('trust proxy', config.trustProxy);
   app.use(createSecurityHeaders(config.publicUrl), disableCaching, abandonOversizeBody, compression());
 
-  // These precede the request logger: probes are noise, and /identify leaves no record.
-  app.use(createHealthRouter(dependencies), createIdentifyRouter(dependencies));
+  // These precede the request logger: probes are noise, and /identify and /tiles leave no record.
+  app.use(createHealthRouter(dependencies), createIdentifyRouter(dependencies), createTilesRouter(dependencies));
 
   app.use(createRequestLogger(logger));
   app.use(createFindsRouter(dependencies), createAccountRouter(dependencies));

@@ -5,6 +5,7 @@ import { createDatabase } from './db/index.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createServer } from './http.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { openTileArchive } from './tiles/openTileArchive.ts';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -20,20 +21,22 @@ interface RunningServer {
 
 /** Connects to the database, migrates it and listens on every interface. */
 export async function startServer(
-  options: Omit<Dependencies, 'database' | 'mailer'>,
+  options: Omit<Dependencies, 'database' | 'mailer' | 'tileArchive'>,
   createListener: (dependencies: Dependencies) => RequestListener = createServer,
 ): Promise<RunningServer> {
   const { config, logger } = options;
+  const tileArchive = config.mapTilesFile ? await openTileArchive(config.mapTilesFile) : undefined;
   const database = createDatabase(config.databaseUrl, logger);
   const mailer = createSmtpMailer(config);
   const server = createHttpServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createListener({ ...options, database, mailer }),
+    createListener({ ...options, database, mailer, tileArchive }),
   );
   try {
     await database.migrateToLatest();
     await once(server.listen(config.port), 'listening');
   } catch (error) {
+    await tileArchive?.close();
     await database.close();
     throw error;
   }
@@ -55,6 +58,7 @@ export async function startServer(
       clearInterval(idleTimer);
       clearTimeout(drainTimer);
       mailer.close();
+      await tileArchive?.close();
       await database.close();
     },
   };

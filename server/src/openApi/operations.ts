@@ -7,6 +7,7 @@ import {
   savePhotoQuerySchema,
   withdrawFindQuerySchema,
 } from '../routes/findQueries.ts';
+import { tileParamsSchema } from '../routes/tiles.ts';
 
 /** A media type and its schema. Binary content has none. */
 export type Content = [mediaType: string, schema?: z.core.$ZodType];
@@ -135,6 +136,22 @@ export const OPERATIONS: Record<string, Operation> = {
     security: 'session',
     params: findParamsSchema,
     reply: ['image/jpeg'],
+    errors: ['not_found'],
+  },
+  getTileset: {
+    method: 'get',
+    path: '/tiles',
+    summary: 'Describe the street map',
+    reply: [JSON_TYPE, api.tilesetSchema],
+    noContent: 'The server has no street map',
+  },
+  getTile: {
+    method: 'get',
+    path: '/tiles/{z}/{x}/{y}.mvt',
+    summary: 'Download a vector tile of the street map',
+    params: tileParamsSchema,
+    reply: [api.VECTOR_TILE_TYPE],
+    noContent: 'The tile is empty',
     errors: ['not_found'],
   },
   exportOccurrences: {

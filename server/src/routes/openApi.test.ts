@@ -28,7 +28,7 @@ describe('GET /openapi.json', () => {
   });
 
   it('documents the status that each route gives an empty request', async () => {
-    expect(Object.keys(paths)).toHaveLength(11);
+    expect(Object.keys(paths)).toHaveLength(13);
     for (const [path, operations] of Object.entries(paths)) {
       for (const [method, { responses }] of Object.entries(operations)) {
         const response = await server.sendRequest(
