@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import MapView, { Marker } from 'react-native-maps';
 import { createFakeServices, pressControl } from '../test/renderApp';
 import { renderWithFinds } from '../test/renderWithFinds';
+import { injectJavaScript, postFromPage, queryWebView } from '../test/webView';
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
@@ -22,8 +23,16 @@ async function emitMapReady() {
   return map;
 }
 
+function emitRegion(map, { lat, lng }, span) {
+  const region = { latitude: lat, longitude: lng, latitudeDelta: span, longitudeDelta: span };
+  fireEvent(map, 'regionChangeComplete', { nativeEvent: { region } });
+}
+
 describe('with a Maps key', () => {
-  beforeEach(() => setHasMapsKey(true));
+  beforeEach(() => {
+    setHasMapsKey(true);
+    jest.spyOn(MapView.prototype, 'pointForCoordinate').mockResolvedValue({ x: 100, y: 200 });
+  });
 
   it('draws image markers on a Google map, and opens the Find behind one', async () => {
     await renderWithFinds('Map', [KEW_OAK, KEW_OAK, FORTINGALL_YEW]);
@@ -52,11 +61,22 @@ describe('with a Maps key', () => {
 
     await pressControl('Group of 3 finds');
     const [region] = animateToRegion.mock.lastCall;
-    fireEvent(map, 'regionChangeComplete', { nativeEvent: { region } });
+    await act(async () => fireEvent(map, 'regionChangeComplete', { nativeEvent: { region } }));
     expect(screen.getByLabelText(/^Pin:.*Neighbour/)).toBeOnTheScreen();
 
     await pressControl('Group of 2 finds');
     expect(await screen.findAllByTestId('find-row')).toHaveLength(2);
+  });
+
+  it('names the pins at street scale only', async () => {
+    await renderWithFinds('Map', [KEW_OAK, FORTINGALL_YEW]);
+    const map = await emitMapReady();
+    const queryName = () => screen.queryByText(/oak\s+Kew oak/i, { includeHiddenElements: true });
+
+    await act(async () => emitRegion(map, KEW_OAK, 0.005));
+    expect(queryName()).not.toBeNull();
+    await act(async () => emitRegion(map, KEW_OAK, 0.1));
+    expect(queryName()).toBeNull();
   });
 
   it('with location denied, starts the pin editor on the UK and saves a dragged pin', async () => {
@@ -73,26 +93,41 @@ describe('with a Maps key', () => {
     expect(screen.UNSAFE_getByType(MapView).props.initialRegion.latitude).toBeCloseTo(55.35);
 
     fireEvent(map, 'press', { nativeEvent: { coordinate: { latitude: 52, longitude: -1 } } });
+    expect(screen.getByText(/±\d+\skm/)).toBeOnTheScreen();
+    emitRegion(map, { lat: 52.1, lng: -1.1 }, 0.005);
     fireEvent(screen.getByTestId('active-pin'), 'dragEnd', {
       nativeEvent: { coordinate: { latitude: 52.1, longitude: -1.1 } },
     });
     await pressControl('Use this position');
     await pressControl('Save');
     await screen.findByText('Changes saved');
-    expect(readStoredFinds()).toMatchObject([{ lat: 52.1, lng: -1.1, positionSource: 'user' }]);
+    expect(readStoredFinds()).toMatchObject([{ lat: 52.1, lng: -1.1, accuracyM: 5, positionSource: 'user' }]);
   });
 });
 
-it('without a Maps key, draws the bundled outline with working clusters and pins', async () => {
+it('without a Maps key, runs the web map in a WebView, and bridges its pins, tiles and zoom', async () => {
   setHasMapsKey(false);
-  await renderWithFinds('Map', [KEW_OAK, { label: 'Neighbour', lat: 51.479, lng: -0.295 }, FORTINGALL_YEW]);
-  const map = await screen.findByTestId('outline-map');
-  await act(async () => fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } }));
+  const services = createFakeServices();
+  services.mapTiles.readTile.mockResolvedValue(Uint8Array.of(1, 2, 3));
+  await renderWithFinds('Map', [KEW_OAK, FORTINGALL_YEW], services);
+  await screen.findByTestId('web-view');
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
-  expect(screen.UNSAFE_getAllByProps({ content: 'London' })).not.toHaveLength(0);
+  const callAction = (actionId, ...args) =>
+    act(async () => postFromPage('$$native_action', { uid: '1', actionId, args }));
+  const expectScript = (text) => expect(injectJavaScript).toHaveBeenCalledWith(expect.stringContaining(text));
 
-  await pressControl('Group of 2 finds');
+  await callAction('readTileBase64', '14/8178/5450', 7);
+  expect(services.mapTiles.readTile).toHaveBeenCalledWith('14/8178/5450', 7);
+  expectScript('AQID');
+
+  await pressControl('Zoom in');
+  postFromPage('$$register_dom_imperative_handle_props', ['changeZoom']);
   await pressControl('Zoom out');
-  await pressControl(/^Pin:.*Neighbour/);
-  expect(await screen.findByLabelText('Open find')).toBeOnTheScreen();
+  expectScript('changeZoom(-1)');
+  await pressControl('Show all pins');
+  expectScript('"revision":1');
+
+  const { pins } = queryWebView().props.injectedJavaScriptObject.initialProps.props;
+  await callAction('onPinsPress', [pins.find(({ label }) => label === 'Fortingall').id]);
+  expect(await screen.findByText('Taxus baccata')).toBeOnTheScreen();
 });

@@ -1,11 +1,7 @@
-import {
-  compareNewestFirst,
-  filterFindsBySpecies,
-  hasPosition,
-  type LocatedFind,
-} from '@leafmark/domain/finds';
+import { compareNewestFirst, filterFindsBySpecies, type LocatedFind } from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
 import { areCoincident, getViewBounds } from '@leafmark/domain/map';
+import { listTreePins } from '@leafmark/domain/trees';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/base/IconButton';
@@ -27,7 +23,7 @@ export function MapScreen() {
   const { paddingTop, paddingBottom, paddingHorizontal } = useScreenLayout(sizes.contentWidth).contentPadding;
   const mapRef = useRef<FindMapHandle>(null);
   const allFinds = useFindsWhileFocused();
-  const locatedFinds = useMemo(() => allFinds.filter(hasPosition), [allFinds]);
+  const locatedFinds = useMemo(() => listTreePins(allFinds), [allFinds]);
   const [speciesId, setSpeciesId] = useState<string>();
   const finds = useMemo(() => filterFindsBySpecies(locatedFinds, speciesId), [locatedFinds, speciesId]);
   // The filter ends with the last pin of its species.

@@ -5,6 +5,7 @@ import { createId } from './createId';
 import { createFileTransfer } from './fileTransfer';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createLocks } from './locks';
+import { tileStorage } from './mapTiles/tileStorage';
 import { createPhotoStorage } from './photoStorage';
 import { createRecognizer } from './recognizer/createRecognizer';
 import { startRuntime } from './recognizer/runtime';
@@ -31,7 +32,11 @@ export function createStoreServices({ apiUrl }: { apiUrl: string }): StoreServic
     locks: createLocks(),
     clock,
     createId,
-    deleteAllTemporaryFiles,
+    async deleteAllTemporaryFiles() {
+      await deleteAllTemporaryFiles();
+      // Stored tiles show where the user's Finds were.
+      await tileStorage.clear();
+    },
     logError: (error) => console.error(error),
   };
 }

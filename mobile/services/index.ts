@@ -8,6 +8,9 @@ import { createEolClient } from './encyclopedia/eolClient';
 import type { Encyclopedia } from './encyclopedia/types';
 import { playAnswerHaptic } from './haptics';
 import { location, type LocationService } from './location';
+import { createMapTiles } from './mapTiles/createMapTiles';
+import { tileStorage } from './mapTiles/tileStorage';
+import type { MapTiles } from './mapTiles/types';
 import { createPermission, type Permission } from './permission';
 import { gallery, type Gallery } from './photos/gallery';
 import { preparePhoto } from './photos/preparePhoto';
@@ -22,6 +25,7 @@ export interface Services {
   gallery: Gallery;
   preparePhoto: typeof preparePhoto;
   location: LocationService;
+  mapTiles: MapTiles;
   encyclopedia: Encyclopedia;
   playAnswerHaptic: typeof playAnswerHaptic;
   openUrl: (url: string) => Promise<unknown>;
@@ -46,6 +50,7 @@ export function createServices({ apiUrl }: { apiUrl: string }): Services {
     gallery,
     preparePhoto,
     location,
+    mapTiles: createMapTiles(apiUrl, tileStorage),
     encyclopedia: addPhotoCache(createEolClient('https://eol.org')),
     playAnswerHaptic,
     openUrl: (url) => Linking.openURL(url),

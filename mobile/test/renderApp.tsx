@@ -24,6 +24,7 @@ export function createFakeServices() {
       getAccess: jest.fn().mockResolvedValue('precise'),
       getCurrentPosition: jest.fn().mockResolvedValue(undefined),
     },
+    mapTiles: { getTileset: jest.fn().mockResolvedValue(undefined), readTile: jest.fn() },
     encyclopedia: { getPhotos: jest.fn().mockResolvedValue([]) },
     playAnswerHaptic: jest.fn(),
     openUrl: jest.fn(),

@@ -16,6 +16,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('@expo/dom-webview', () => ({ WebView: require('./webView').WebView }));
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost:8081/' }),
+}));
 
 // Google markers render on iOS only if this view manager is registered.
 require('react-native').UIManager.hasViewManagerConfig.mockImplementation((name) => name === 'AIRGoogleMap');

@@ -22,7 +22,11 @@ export function createServer(dependencies: Dependencies): Express {
   app.use(createSecurityHeaders(config.publicUrl), disableCaching, abandonOversizeBody, compression());
 
   // These precede the request logger: probes are noise, and /identify and /tiles leave no record.
-  app.use(createHealthRouter(dependencies), createIdentifyRouter(dependencies), createTilesRouter(dependencies));
+  app.use(
+    createHealthRouter(dependencies),
+    createIdentifyRouter(dependencies),
+    createTilesRouter(dependencies),
+  );
 
   app.use(createRequestLogger(logger));
   app.use(createFindsRouter(dependencies), createAccountRouter(dependencies));

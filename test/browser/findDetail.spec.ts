@@ -78,7 +78,7 @@ test('the pin can be dragged, set to the current position and removed', async ({
   const dialog = page.getByRole('dialog');
   const { x, y } = (await dialog.locator('.map-active-pin').boundingBox())!;
   await dragFingers(page, { from: [x + 22, y + 22], to: [x + 22, y - 100] });
-  await expect(dialog.getByText(/^TQ 30\d\d 8\d{3}$/)).toBeVisible();
+  await expect(dialog.getByText(/^TQ 306\d 784\d$/)).toBeVisible();
 
   await pressButton(page, 'My location');
   await expect(dialog.getByText(/51\.47871, -0\.29563/)).toBeVisible();

@@ -11,6 +11,8 @@ interface Fixtures {
   fakeRecognizer: FakeRecognizer;
   /** What the server runs: the fake, unless a test file overrides it. */
   recognizer: Recognizer;
+  /** Overrides variables of the server's configuration. */
+  serverEnvironment: NodeJS.ProcessEnv;
   server: TestServer;
   /** By default the model's Worker does not load, so that only the server answers. */
   hasDeviceModel: boolean;
@@ -35,8 +37,13 @@ export const test = base.extend<Fixtures>({
   launchOptions: [({}, use) => use(getLaunchOptions(process.env.TEST_CAMERA_FILE!)), { scope: 'worker' }],
   fakeRecognizer: ({}, use) => use(createFakeRecognizer()),
   recognizer: ({ fakeRecognizer }, use) => use(fakeRecognizer),
-  server: async ({ recognizer }, use) => {
-    const server = await startTestServer({ recognizer, webDirectory: process.env.TEST_WEB_DIRECTORY });
+  serverEnvironment: [{}, { option: true }],
+  server: async ({ recognizer, serverEnvironment: environment }, use) => {
+    const server = await startTestServer({
+      recognizer,
+      environment,
+      webDirectory: process.env.TEST_WEB_DIRECTORY,
+    });
     await use(server);
     await server.close();
   },

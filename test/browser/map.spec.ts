@@ -78,3 +78,36 @@ test('"My location" moves the map to the user, also offline', async ({ page, con
   await pressButton(page, 'Show all pins');
   await expect(getPins(page)).toBeInViewport();
 });
+
+test('at street scale a pin shows its name, and a tree with two visits has one pin', async ({ page }) => {
+  const treeId = crypto.randomUUID();
+  await seedBrowserFinds(page, [
+    { ...KEW_OAK, treeId },
+    { ...KEW_OAK, treeId, lng: -0.29562 },
+    { ...FORTINGALL_YEW, label: '<b>Yew', lat: 51.479, lng: -0.295 },
+  ]);
+  await page.goto('/map');
+  await expect(getPins(page)).toHaveCount(2);
+  await expect(getPins(page).getByText('<b>Yew')).toBeInViewport();
+
+  await pressButton(page, /^Pin:.*Kew oak/);
+  await expect(page.getByRole('dialog')).toContainText('2 visits');
+});
+
+test('"Show all pins" shows pins across the world, also when pressed during a zoom', async ({ page }) => {
+  await seedBrowserFinds(page, [KEW_OAK, { lat: -41.3, lng: 174.8 }, { lat: 61.2, lng: -149.9 }]);
+  await page.goto('/map');
+  await expect(getPins(page)).toHaveCount(3);
+  await page.evaluate(async () => {
+    const clickButton = (label) => document.querySelector(`[aria-label="${label}"]`).click();
+    const waitForAnimation = async (isRunning) => {
+      while (Boolean(document.querySelector('.leaflet-zoom-anim')) !== isRunning)
+        await new Promise(requestAnimationFrame);
+    };
+    clickButton('Zoom in');
+    await waitForAnimation(true);
+    clickButton('Show all pins');
+    await waitForAnimation(false);
+  });
+  for (const index of [0, 1, 2]) await expect(getPins(page).nth(index)).toBeInViewport({ ratio: 1 });
+});

@@ -47,3 +47,7 @@ export function getViewBounds(points: readonly Coordinates[]): Bounds {
     east: east + margin,
   };
 }
+
+export function containsPoint({ south, west, north, east }: Bounds, { lat, lng }: Coordinates): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}

@@ -1,6 +1,6 @@
 import { parsePosition } from '@leafmark/domain/grid';
-import type { Position } from '@leafmark/domain/location';
-import { getStreetBounds, getViewBounds } from '@leafmark/domain/map';
+import { toReportedPosition, type Position, type SourcedPosition } from '@leafmark/domain/location';
+import { getStreetBounds, UK_BOUNDS } from '@leafmark/domain/map';
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useLocateUser } from '../../hooks/useLocateUser';
@@ -20,7 +20,7 @@ const NO_PIN_TEXT = { title: 'No pin yet', detail: 'Zoom in, then tap where the 
 const WARNING_VIEW_RADIUS_M = 60_000;
 
 interface PinEditorSheetProps {
-  initialPosition?: Position;
+  initialPosition?: SourcedPosition;
   /** Called only if the pin was moved. */
   onConfirm: (position: Position) => void;
   onClose: () => void;
@@ -28,8 +28,11 @@ interface PinEditorSheetProps {
 
 export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEditorSheetProps) {
   const mapRef = useRef<FindMapHandle>(null);
-  const [bounds, setBounds] = useState(() => getViewBounds(initialPosition ? [initialPosition] : []));
+  const [bounds, setBounds] = useState(() =>
+    initialPosition ? getStreetBounds(toReportedPosition(initialPosition)) : UK_BOUNDS,
+  );
   const [movedPosition, setMovedPosition] = useState<Position>();
+  const [positionBeforeTap, setPositionBeforeTap] = useState<Position>();
   const [entry, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
   const [alertText, setAlertText] = useState<string>();
   const position = movedPosition ?? initialPosition;
@@ -42,7 +45,7 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
 
   function movePinAndMap(nextPosition: Position): void {
     movePin(nextPosition);
-    setBounds(getViewBounds([nextPosition]));
+    setBounds(getStreetBounds(nextPosition));
   }
 
   const { isLocating, locateUser, cancelLocating } = useLocateUser(movePinAndMap, setAlertText);
@@ -76,10 +79,12 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
           ref={mapRef}
           bounds={bounds}
           activePin={position}
-          onActivePinMove={(coordinates) => {
+          onActivePinMove={(tappedPosition) => {
             cancelLocating();
-            movePin(coordinates);
+            setPositionBeforeTap(movedPosition);
+            movePin(tappedPosition);
           }}
+          onActivePinMoveCancel={() => setMovedPosition(positionBeforeTap)}
         />
         <MapButtons mapRef={mapRef} isLocating={isLocating} onLocate={locateUser} style={styles.mapButtons} />
       </View>

@@ -1,7 +1,9 @@
 import type { Find, FindEdit } from '@leafmark/domain/finds';
-import { getViewBounds } from '@leafmark/domain/map';
+import { toReportedPosition } from '@leafmark/domain/location';
+import { containsPoint, getStreetBounds, getViewBounds } from '@leafmark/domain/map';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTileset } from '../../hooks/useTileset';
 import { radii, surfaces } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
@@ -20,10 +22,17 @@ export const PinSection = memo(function PinSection({
   onEdit,
 }: PinSectionProps) {
   const [isEditorOpen, setIsEditorOpen] = useState(false);
+  const tileset = useTileset();
   const pin = useMemo(() => {
     if (lat === undefined || lng === undefined) return undefined;
-    return { position: { lat, lng, accuracyM, positionSource }, bounds: getViewBounds([{ lat, lng }]) };
-  }, [lat, lng, accuracyM, positionSource]);
+    const position = { lat, lng, accuracyM, positionSource };
+    // The outline alone shows nothing at street scale.
+    const hasStreets = tileset && containsPoint(tileset.bounds, position);
+    return {
+      position,
+      bounds: hasStreets ? getStreetBounds(toReportedPosition(position)) : getViewBounds([position]),
+    };
+  }, [lat, lng, accuracyM, positionSource, tileset]);
 
   return (
     <InfoSection title="Location" icon="map-outline">

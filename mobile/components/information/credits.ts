@@ -67,7 +67,12 @@ export const CREDIT_SECTIONS: ArticleSection[] = [
     entries: [
       { title: 'Coastline and borders', text: 'Natural Earth.', badge: 'Public domain' },
       { title: 'Towns', text: 'A selection from GeoNames.', badge: 'CC BY 4.0' },
-      { title: 'Street map on phones', text: 'Google Maps, under Google’s terms.' },
+      {
+        title: 'Streets, and the check that a find is on land',
+        text: '© OpenStreetMap contributors (ODbL), openstreetmap.org/copyright. Street layers © OpenMapTiles.',
+        badge: 'Open Database License',
+      },
+      { title: 'Google’s map on phones', text: 'Google Maps, under Google’s terms.' },
     ],
   },
   {

@@ -61,6 +61,10 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
           text: 'For second opinions, signing in and sharing, and to deliver the web app. It counts requests from your internet address to stop misuse, and doesn’t write that address in its logs.',
         },
         {
+          title: 'Streets on the map',
+          text: 'If Leafmark’s server has a street map, the app asks it for the area on screen, which is often where your finds are. These requests don’t carry your account, and the server keeps no record of them. Areas you’ve viewed are kept on this device for use offline, and “Delete all my data” erases them.',
+        },
+        {
           title: 'Encyclopedia of Life',
           badge: 'eol.org and content.eol.org',
           text: 'For photographs, when you open a tree in the guide. It sees your internet address and which tree you opened.',

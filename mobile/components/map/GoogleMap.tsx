@@ -1,18 +1,21 @@
 import type { LocatedFind } from '@leafmark/domain/finds';
 import type { Coordinates } from '@leafmark/domain/location';
-import type { Bounds } from '@leafmark/domain/map';
+import { computeZoom, STREET_ZOOM, toTappedPosition, type Bounds } from '@leafmark/domain/map';
 import { createContext, use, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+import { Marker, PROVIDER_GOOGLE, type LatLng, type Point, type Region } from 'react-native-maps';
 import { PIN_IMAGES } from '../../assets/map/markerImages';
 import { getMarkerImage } from './getMarkerImage';
 import { getMarkerLabel } from './getMarkerLabel';
+import { PinNames } from './PinNames';
+import { toMapPin } from './toMapPin';
 import type { FindMapProps } from './types';
 
 const REGION_MARGIN_SCALE = 1.3;
 const CLUSTER_RADIUS = 32;
+const NO_POINTS = new Map<string, Point>();
 
 /** Markers are images, because Android's New Architecture clips those drawn from views. */
 function getMarkerProps(image: number) {
@@ -34,10 +37,10 @@ function toRegion({ south, west, north, east }: Bounds): Region {
 }
 
 /** New children rebuild the cluster index, so the active pin is a constant child that reads this context. */
-const ActivePinContext = createContext<Pick<FindMapProps, 'activePin' | 'onActivePinMove'>>({});
+const ActivePinContext = createContext<{ activePin?: Coordinates; movePin?: (latLng: LatLng) => void }>({});
 
 function ActiveMarker() {
-  const { activePin, onActivePinMove } = use(ActivePinContext);
+  const { activePin, movePin } = use(ActivePinContext);
   if (!activePin) return null;
   return (
     <Marker
@@ -45,8 +48,8 @@ function ActiveMarker() {
       testID="active-pin"
       coordinate={toLatLng(activePin)}
       zIndex={1}
-      draggable={onActivePinMove !== undefined}
-      onDragEnd={({ nativeEvent }) => onActivePinMove?.(toCoordinates(nativeEvent.coordinate))}
+      draggable={movePin !== undefined}
+      onDragEnd={({ nativeEvent }) => movePin?.(nativeEvent.coordinate)}
     />
   );
 }
@@ -62,7 +65,7 @@ function FindMarker({ find, coordinate, onPress }: FindMarkerProps) {
   return (
     <Marker
       {...getMarkerProps(PIN_IMAGES.pin)}
-      accessibilityLabel={getMarkerLabel(find)}
+      accessibilityLabel={getMarkerLabel(toMapPin(find))}
       coordinate={coordinate}
       onPress={() => onPress?.([find])}
     />
@@ -103,6 +106,41 @@ export function GoogleMap({
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(bounds));
   const [isReady, setIsReady] = useState(false);
+  const [width, setWidth] = useState(Dimensions.get('window').width);
+  const [lngSpan, setLngSpan] = useState(initialRegion.longitudeDelta);
+  const [namePoints, setNamePoints] = useState(NO_POINTS);
+  const moveCount = useRef(0);
+
+  const movePin =
+    onActivePinMove &&
+    ((latLng: LatLng) =>
+      onActivePinMove(toTappedPosition(toCoordinates(latLng), computeZoom(lngSpan, width))));
+
+  function hideNames(): void {
+    moveCount.current += 1;
+    setNamePoints(NO_POINTS);
+  }
+
+  /** `features` are the clusters and pins in view. */
+  async function showNames(
+    map: MapView,
+    features: { properties: Partial<FindMarkerProps> }[],
+  ): Promise<void> {
+    const startMoveCount = moveCount.current;
+    const entries = await Promise.all(
+      features
+        .flatMap(({ properties }) => properties.find ?? [])
+        .map(async (find) => [find.id, await map.pointForCoordinate(toLatLng(find))] as const),
+    );
+    if (moveCount.current === startMoveCount) setNamePoints(new Map(entries));
+  }
+
+  function handleRegionChange({ longitudeDelta }: Region, _details?: unknown, features: unknown = []): void {
+    setLngSpan(longitudeDelta);
+    hideNames();
+    if (mapRef.current && computeZoom(longitudeDelta, width) >= STREET_ZOOM)
+      showNames(mapRef.current, features as Parameters<typeof showNames>[1]).catch(console.error);
+  }
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(toRegion(bounds));
@@ -129,7 +167,7 @@ export function GoogleMap({
   );
 
   return (
-    <ActivePinContext value={{ activePin, onActivePinMove }}>
+    <ActivePinContext value={{ activePin, movePin }}>
       <ClusteredMapView
         testID="google-map"
         provider={PROVIDER_GOOGLE}
@@ -144,11 +182,14 @@ export function GoogleMap({
         // Android throws if padding is set before the map exists.
         mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
         onMapReady={() => setIsReady(true)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onRegionChangeStart={hideNames}
+        onRegionChangeComplete={handleRegionChange}
         onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press') onActivePinMove?.(toCoordinates(nativeEvent.coordinate));
+          if (nativeEvent.action !== 'marker-press') movePin?.(nativeEvent.coordinate);
         }}
         // A tap on a label, such as a park's name, does not reach `onPress`.
-        onPoiClick={({ nativeEvent }) => onActivePinMove?.(toCoordinates(nativeEvent.coordinate))}
+        onPoiClick={({ nativeEvent }) => movePin?.(nativeEvent.coordinate)}
         radius={CLUSTER_RADIUS}
         renderCluster={renderCluster}
         preserveClusterPressBehavior
@@ -166,6 +207,7 @@ export function GoogleMap({
       >
         {markers}
       </ClusteredMapView>
+      {finds && namePoints.size > 0 && <PinNames finds={finds} points={namePoints} />}
     </ActivePinContext>
   );
 }

@@ -18,10 +18,17 @@ export function MapButtons({ mapRef, isLocating, onLocate, style, children }: Ma
   return (
     <View style={[styles.column, style]}>
       {children}
-      <IconButton icon="plus" label="Zoom in" variant="glass" onPress={() => mapRef.current?.changeZoom(1)} />
+      <IconButton
+        icon="plus"
+        label="Zoom in"
+        isRepeatable
+        variant="glass"
+        onPress={() => mapRef.current?.changeZoom(1)}
+      />
       <IconButton
         icon="minus"
         label="Zoom out"
+        isRepeatable
         variant="glass"
         onPress={() => mapRef.current?.changeZoom(-1)}
       />

@@ -1,9 +1,10 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
 import type { Find } from '@leafmark/domain/finds';
+import { getTreeId, listVisits } from '@leafmark/domain/trees';
 import { StyleSheet, View } from 'react-native';
 import { useOpenFind } from '../../hooks/useOpenFind';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsReadyToReview } from '../../store';
+import { selectFinds, selectIsReadyToReview } from '../../store';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Sheet } from '../base/Sheet';
@@ -19,6 +20,9 @@ export function PinSheet({ finds, onClose }: { finds: readonly Find[]; onClose: 
   const openFind = useOpenFind();
   const [find] = finds;
   const isReadyToReview = useAppSelector((state) => find && selectIsReadyToReview(state, find.id));
+  const visitCount = useAppSelector((state) =>
+    find ? listVisits(selectFinds(state), getTreeId(find)).length : 0,
+  );
   if (!find) return null;
   if (finds.length > 1)
     return <FindListSheet title={`${formatFindCount(finds.length)} here`} finds={finds} onClose={onClose} />;
@@ -32,6 +36,7 @@ export function PinSheet({ finds, onClose }: { finds: readonly Find[]; onClose: 
           {find.speciesId !== undefined && (
             <Text variant="scientific">{getSpecies(find.speciesId).scientificName}</Text>
           )}
+          {visitCount > 1 && <Text variant="label">{visitCount} visits</Text>}
           <View style={styles.summary}>
             <ShareChip find={find} />
           </View>

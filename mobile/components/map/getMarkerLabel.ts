@@ -1,8 +1,7 @@
-import type { Find } from '@leafmark/domain/finds';
-import { getFindTitle } from '../find/labels';
+import type { MapPin } from './types';
 
-/** `find` is undefined for a cluster. */
-export function getMarkerLabel(find: Find | undefined, findCount = 1): string {
-  if (!find) return `Group of ${findCount} finds`;
-  return `Pin: ${[getFindTitle(find), find.label].filter(Boolean).join(', ')}`;
+/** `pin` is undefined for a cluster. */
+export function getMarkerLabel(pin: MapPin | undefined, pinCount = 1): string {
+  if (!pin) return `Group of ${pinCount} finds`;
+  return `Pin: ${[pin.title, pin.label].filter(Boolean).join(', ')}`;
 }

@@ -1,25 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { RuntimeView, startRuntime } from './runtime';
-
-const mockInjectJavaScript = jest.fn();
-
-jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
-  default: () => ({ url: 'http://localhost:8081/' }),
-}));
-// Expo's own bridge runs over this stand-in for the native view.
-jest.mock('@expo/dom-webview', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  return {
-    WebView: function WebView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ injectJavaScript: mockInjectJavaScript }));
-      return createElement('WebView', { ...props, testID: 'web-view' });
-    },
-  };
-});
-
-const queryWebView = () => screen.queryByTestId('web-view', { includeHiddenElements: true });
-const postFromPage = (type, data) =>
-  queryWebView().props.onMessage({ nativeEvent: { data: JSON.stringify({ type, data }) } });
+import { injectJavaScript, postFromPage, queryWebView } from '../../test/webView';
 
 function startPage(onMessage) {
   let runtime;
@@ -38,9 +19,7 @@ it('passes messages and photos over the bridge, also after a restart', async () 
     expect(onMessage.mock.calls).toEqual([[{ type: 'ready' }]]);
 
     await act(async () => runtime.sendPhoto({ base64: async () => base64 }));
-    expect(mockInjectJavaScript).toHaveBeenLastCalledWith(
-      expect.stringContaining(`identifyPhoto("${base64}")`),
-    );
+    expect(injectJavaScript).toHaveBeenLastCalledWith(expect.stringContaining(`identifyPhoto("${base64}")`));
     act(runtime.stop);
   }
 });

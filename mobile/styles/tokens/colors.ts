@@ -72,6 +72,16 @@ export const mapColors = {
   grid: '#BBD3D2',
   gridText: '#3B626B',
   userPosition: '#1A66D1',
+  builtUpArea: '#EFF0E5',
+  grass: '#DFEDCB',
+  woodland: '#C5E0B6',
+  stream: '#A9CFD8',
+  building: '#DDDCCD',
+  casing: '#C6CBB8',
+  road: '#FFFFFF',
+  majorRoad: '#FBF0C9',
+  path: '#8F7A52',
+  railway: '#9AA39A',
 } as const;
 
 /** The tree key's diagrams. */

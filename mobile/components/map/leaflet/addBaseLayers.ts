@@ -1,7 +1,6 @@
 import type { getGridSquares as GetGridSquares } from '@leafmark/domain/grid';
 import type { Coordinates } from '@leafmark/domain/location';
 import {
-  Control,
   divIcon,
   DomUtil,
   GeoJSON,
@@ -14,15 +13,18 @@ import {
 import { mapColors } from '../../../styles/tokens';
 import { getVisibleGrid } from '../outline/grid';
 import { OUTLINE_LAYERS } from '../outline/layers';
-import { describeVicinity, getVisibleTowns } from '../outline/towns';
+import { getVisibleTowns, MIN_VICINITY_ZOOM } from '../outline/towns';
 import { createMarkerLayer } from './markerLayer';
 import { getVisibleBounds } from './visibleBounds';
 
-const MIN_VICINITY_ZOOM = 11;
+/** Street tiles cover these two panes. */
+const LAND_PANE = 'land';
+const GRID_LABEL_PANE = 'grid';
 
 interface Label extends Coordinates {
   text: string;
   className: string;
+  pane?: string;
 }
 
 const SEA_LABELS = [
@@ -36,6 +38,7 @@ const SEA_LABELS = [
 const landLayers = OUTLINE_LAYERS.map(({ lines, fill, stroke, strokeWidth, strokeDasharray }) => ({
   latLngs: GeoJSON.coordsToLatLngs(lines, 1) as LatLng[][],
   options: {
+    pane: LAND_PANE,
     interactive: false,
     fillColor: fill,
     fillOpacity: 1,
@@ -45,21 +48,23 @@ const landLayers = OUTLINE_LAYERS.map(({ lines, fill, stroke, strokeWidth, strok
   },
 }));
 
-function createLabelMarker({ lat, lng, text, className }: Label) {
+function createLabelMarker({ lat, lng, text, className, pane = 'shadowPane' }: Label) {
   const html = DomUtil.create('span');
   html.textContent = text;
   html.ariaHidden = 'true';
   const icon = divIcon({ html, className: `map-label ${className}`, iconSize: [0, 0] });
-  return marker([lat, lng], { icon, pane: 'shadowPane', interactive: false, keyboard: false });
+  return marker([lat, lng], { icon, pane, interactive: false, keyboard: false });
 }
 
-/** Draws the land, the towns and, at close zoom, the national grid and the distance to the nearest town. */
+/** Draws the land, the towns and, at close zoom, the national grid. */
 export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSquares): void {
+  map.createPane(LAND_PANE);
+  map.createPane(GRID_LABEL_PANE);
   for (const { latLngs, options } of landLayers) {
     map.addLayer(options.fillColor ? polygon(latLngs, options) : polyline(latLngs, options));
   }
   const addGridLayer = (weight: number) =>
-    polyline([], { interactive: false, color: mapColors.grid, weight }).addTo(map);
+    polyline([], { interactive: false, color: mapColors.grid, weight, pane: LAND_PANE }).addTo(map);
   const minorGridLayer = addGridLayer(0.4);
   const majorGridLayer = addGridLayer(1.2);
   const showLabels = createMarkerLayer<Label>(
@@ -67,9 +72,6 @@ export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSqu
     ({ text, lat, className }) => `${text} ${lat} ${className}`,
     createLabelMarker,
   );
-  const vicinityElement = DomUtil.create('div', 'map-vicinity');
-  const VicinityControl = Control.extend({ onAdd: () => vicinityElement });
-  map.addControl(new VicinityControl({ position: 'bottomleft' }));
 
   function updateLayers(): void {
     const bounds = getVisibleBounds(map);
@@ -79,7 +81,7 @@ export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSqu
     majorGridLayer.setLatLngs(grid.majorLines);
     showLabels([
       ...SEA_LABELS.filter(({ minZoom }) => zoom >= minZoom && zoom < MIN_VICINITY_ZOOM),
-      ...grid.labels.map((label) => ({ ...label, className: 'map-grid-label' })),
+      ...grid.labels.map((label) => ({ ...label, className: 'map-grid-label', pane: GRID_LABEL_PANE })),
       ...getVisibleTowns(bounds, zoom).map(({ name, lat, lng, isMajor }) => ({
         lat,
         lng,
@@ -87,7 +89,6 @@ export function addBaseLayers(map: LeafletMap, getGridSquares: typeof GetGridSqu
         className: isMajor ? 'map-town map-town-major' : 'map-town',
       })),
     ]);
-    vicinityElement.textContent = zoom >= MIN_VICINITY_ZOOM ? (describeVicinity(map.getCenter()) ?? '') : '';
   }
 
   updateLayers();

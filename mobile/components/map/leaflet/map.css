@@ -10,7 +10,14 @@
     sans-serif;
 }
 
+/* Below Leaflet's tile pane. */
+.find-map .leaflet-land-pane,
+.find-map .leaflet-grid-pane {
+  z-index: 100;
+}
+
 .find-map .leaflet-bottom {
+  right: 68px;
   bottom: max(4px, var(--map-bottom-inset) - 8px);
 }
 
@@ -85,6 +92,35 @@
   font:
     12px/15px var(--map-font-strong),
     sans-serif;
+}
+
+.map-pin-name {
+  position: absolute;
+  top: 36px;
+  left: 50%;
+  width: 74px;
+  transform: translateX(-50%);
+  color: var(--map-heading);
+  line-height: 13px;
+  text-align: center;
+  -webkit-text-stroke: 3px var(--map-surface);
+  paint-order: stroke;
+  pointer-events: none;
+}
+
+.map-pin-title {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+  font-family: var(--map-font-strong), sans-serif;
+  overflow-wrap: break-word;
+}
+
+.map-pin-label {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .map-cluster {

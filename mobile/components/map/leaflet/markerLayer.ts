@@ -1,4 +1,15 @@
-import type { Map as LeafletMap, Marker } from 'leaflet';
+import type { Coordinates } from '@leafmark/domain/location';
+import { divIcon, type Map as LeafletMap, type Marker } from 'leaflet';
+import { sizes } from '../../../styles/tokens';
+
+export function createMarkerIcon(html: string, className: string) {
+  return divIcon({ html, className, iconSize: [sizes.touchTarget, sizes.touchTarget] });
+}
+
+export function positionMarker(map: LeafletMap, marker: Marker, coordinates: Coordinates | undefined): void {
+  if (coordinates) marker.setLatLng([coordinates.lat, coordinates.lng]).addTo(map);
+  else marker.remove();
+}
 
 /** Returns a function that shows `items`, keeping the marker of each key that is already on `map`. */
 export function createMarkerLayer<Item>(

@@ -1,5 +1,5 @@
 import type { Bounds } from '@leafmark/domain/map';
-import type { Map as LeafletMap } from 'leaflet';
+import { latLngBounds, type Map as LeafletMap } from 'leaflet';
 
 /** The fraction of the view that is also drawn beyond each edge, ready for panning. */
 const OVERSCAN_RATIO = 0.15;
@@ -12,4 +12,8 @@ export function getVisibleBounds(map: LeafletMap): Bounds {
     north: bounds.getNorth(),
     east: bounds.getEast(),
   };
+}
+
+export function toLatLngBounds({ south, west, north, east }: Bounds) {
+  return latLngBounds([south, west], [north, east]);
 }

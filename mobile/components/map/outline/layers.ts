@@ -1,8 +1,6 @@
 import coast from '../../../assets/map/coast.json' with { type: 'json' };
 import { mapColors } from '../../../styles/tokens';
 
-export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 19;
 export const ATTRIBUTION = 'Natural Earth · GeoNames';
 
 interface OutlineLayer {

@@ -4,6 +4,8 @@ import townData from '../../../assets/map/towns.json' with { type: 'json' };
 
 type TownRow = [name: string, lat: number, lng: number, minZoom: number];
 
+export const MIN_VICINITY_ZOOM = 11;
+
 const TOWNS = townData as TownRow[];
 const KM_PER_DEGREE = 111.2;
 const MAX_NEARBY_DISTANCE_KM = 30;
