@@ -1,6 +1,6 @@
 import type { Position } from '../location/index.ts';
 import { coordinatesSchema } from '../observation/index.ts';
-import { classifyPosition } from '../quality/classifyPosition.ts';
+import type { classifyPosition as ClassifyPosition } from '../quality/index.ts';
 import { getSquareCenter, listAllFigureReadings } from './gridReference.ts';
 import { findGrid } from './grids.ts';
 import { parseCoordinates } from './parseCoordinates.ts';
@@ -61,7 +61,10 @@ function parseGridReference([, letters = '', first = '', second, suffix]: RegExp
 }
 
 /** Prefers a reading on land, and the National Grid's if there are two. */
-function parseAllFigures([, easting = '', northing = '']: RegExpExecArray): ParsedPosition | undefined {
+function parseAllFigures(
+  [, easting = '', northing = '']: RegExpExecArray,
+  classifyPosition: typeof ClassifyPosition,
+): ParsedPosition | undefined {
   const readings = listAllFigureReadings(Number(easting), Number(northing));
   const landReadings = readings.filter(({ position }) => classifyPosition(position) === 'onLand');
   // Two groups of five digits are more often a 1 m reference that has lost its letters.
@@ -80,12 +83,12 @@ function parseAllFigures([, easting = '', northing = '']: RegExpExecArray): Pars
   };
 }
 
-function parseNormalizedText(text: string): ParsedPosition {
+function parseNormalizedText(text: string, classifyPosition: typeof ClassifyPosition): ParsedPosition {
   const gridReference = GRID_REFERENCE.exec(text);
   if (gridReference) return parseGridReference(gridReference);
   const ungroupedText = text.replace(/(\d),(?=\d{3}\b)/g, '$1');
   const figures = ALL_FIGURE_PATTERNS.map((pattern) => pattern.exec(ungroupedText)).find(Boolean);
-  const parsedFigures = figures && parseAllFigures(figures);
+  const parsedFigures = figures && parseAllFigures(figures, classifyPosition);
   if (parsedFigures) return parsedFigures;
   if (/^(\d\d \d\d|\d{3,7}[ ,]*\d{3,7})$/.test(text)) {
     return { error: 'Start the grid reference with its letters, like TQ 306 783.' };
@@ -102,11 +105,17 @@ function parseNormalizedText(text: string): ParsedPosition {
   return { position: { lat, lng } };
 }
 
-/** Parses a typed or pasted grid reference, easting and northing, latitude and longitude, or map link. */
-export function parsePosition(input: string): ParsedPosition {
+/**
+ * Parses a typed or pasted grid reference, easting and northing, latitude and longitude, or map link.
+ * `classifyPosition` is a parameter because its land mask is a separate download on web.
+ */
+export function parsePosition(
+  input: string,
+  classifyPosition: typeof ClassifyPosition = () => 'onLand',
+): ParsedPosition {
   const text = normalizeText(input);
   if (text.length > MAX_TEXT_LENGTH) return { error: FORMAT_ERROR };
-  const parsed = parseNormalizedText(text);
+  const parsed = parseNormalizedText(text, classifyPosition);
   const { position } = parsed;
   if (POSTCODE.test(text.replaceAll(' ', '')))
     return position ? { position, warning: POSTCODE_WARNING } : { error: POSTCODE_ERROR };

@@ -2,7 +2,7 @@ import type { Coordinates, Position } from '../location/index.ts';
 import type { Bounds } from './bounds.ts';
 
 /** Zoom levels count 256 px Web Mercator tiles. From this one, pins show their names. */
-export const STREET_ZOOM = 16;
+const STREET_ZOOM = 16;
 
 const METERS_PER_DEGREE = 111_320;
 const TILE_SIZE_PX = 256;
@@ -11,6 +11,10 @@ const TAP_ERROR_PX = 10;
 const STREET_RADIUS_M = 50;
 
 const getLngScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
+
+export function isStreetScale(zoom: number): boolean {
+  return zoom >= STREET_ZOOM;
+}
 
 /** Returns the zoom level at which `lngSpan` degrees fill `widthPx`. */
 export function computeZoom(lngSpan: number, widthPx: number): number {

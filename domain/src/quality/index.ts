@@ -3,7 +3,7 @@ import type { Position } from '../location/index.ts';
 import type { Doubt } from '../observation/index.ts';
 import { classifyPosition } from './classifyPosition.ts';
 
-export type { Doubt };
+export { classifyPosition, type Doubt };
 
 interface Observation extends Partial<Position> {
   /** The model's score for the chosen species: 0 if it was no candidate, absent without recognition. */

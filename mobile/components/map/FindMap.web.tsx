@@ -1,6 +1,6 @@
-import { getGridSquares } from '@leafmark/domain/grid';
 import { useEffect, useState } from 'react';
 import { MapFrame } from './MapFrame';
+import { SHARED_HELPERS } from './sharedHelpers';
 import type { FindMapProps } from './types';
 import { useLeafletProps } from './useLeafletProps';
 
@@ -32,7 +32,7 @@ export function FindMap(props: FindMapProps) {
       errorText={hasLoadFailed ? 'The map hasn’t downloaded yet' : undefined}
       onRetry={props.isStatic ? undefined : () => setHasLoadFailed(false)}
     >
-      {chunk && <chunk.LeafletView {...leafletProps} getGridSquares={getGridSquares} />}
+      {chunk && <chunk.LeafletView {...leafletProps} helpers={SHARED_HELPERS} />}
     </MapFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { LocatedFind } from '@leafmark/domain/finds';
 import type { Coordinates } from '@leafmark/domain/location';
-import { computeZoom, STREET_ZOOM, toTappedPosition, type Bounds } from '@leafmark/domain/map';
+import { computeZoom, isStreetScale, toTappedPosition, type Bounds } from '@leafmark/domain/map';
 import { createContext, use, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
@@ -138,7 +138,7 @@ export function GoogleMap({
   function handleRegionChange({ longitudeDelta }: Region, _details?: unknown, features: unknown = []): void {
     setLngSpan(longitudeDelta);
     hideNames();
-    if (mapRef.current && computeZoom(longitudeDelta, width) >= STREET_ZOOM)
+    if (mapRef.current && isStreetScale(computeZoom(longitudeDelta, width)))
       showNames(mapRef.current, features as Parameters<typeof showNames>[1]).catch(console.error);
   }
 

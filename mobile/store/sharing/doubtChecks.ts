@@ -7,7 +7,7 @@ import { getRecord, listFindIds } from '../finds/findsSlice';
 import type { FindsContext, FindsState, FindsThunk } from '../finds/types';
 import { changeRecords } from '../finds/updateRecords';
 
-// The app's only import of the land mask: a static one would put it in the first screen's bundle.
+// A static import would put the land mask in the first screen's bundle.
 const loadDoubtRules = () => import('@leafmark/domain/quality');
 
 const selectUncheckedIds = createSelector([(state: FindsState) => state.finds], (finds) =>

@@ -1,12 +1,12 @@
 'use dom';
 
-import { getGridSquares } from '@leafmark/domain/grid';
 import type { Bounds } from '@leafmark/domain/map';
 import { toByteArray } from 'base64-js';
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useFonts } from 'expo-font';
 import { useMemo, useRef, type RefObject } from 'react';
 import { FONT_ASSETS } from '../../../styles/fontAssets';
+import { SHARED_HELPERS } from '../sharedHelpers';
 import type { FindMapHandle, LeafletProps } from '../types';
 import { LeafletView } from './LeafletView';
 
@@ -48,7 +48,7 @@ export default function LeafletPage({ view, pins, tileset, readTileBase64, ref, 
       ref={mapRef}
       bounds={bounds}
       readTile={(path, tilesetVersion) => readTileBase64(path, tilesetVersion).then(toByteArray)}
-      getGridSquares={getGridSquares}
+      helpers={SHARED_HELPERS}
     />
   );
 }

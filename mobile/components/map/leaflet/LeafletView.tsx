@@ -1,11 +1,10 @@
-// On web, the entry of a lazy chunk. Metro loads a module that two lazy chunks share before the first screen,
-// so `getGridSquares`, with its projection library, arrives as a prop.
-import type { getGridSquares } from '@leafmark/domain/grid';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import type { SharedHelpers } from '../sharedHelpers';
 import type { LeafletProps } from '../types';
 import { createLeafletMap, type LeafletMapController } from './createLeafletMap';
 
-export function LeafletView({ ref, ...props }: LeafletProps & { getGridSquares: typeof getGridSquares }) {
+/** On web, the entry of a lazy chunk. */
+export function LeafletView({ ref, ...props }: LeafletProps & { helpers: SharedHelpers }) {
   const { bounds, pins, tileset, activePin, userPosition, isStatic } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const controllerRef = useRef<LeafletMapController>(null);
@@ -21,7 +20,7 @@ export function LeafletView({ ref, ...props }: LeafletProps & { getGridSquares: 
     const controller = createLeafletMap(element, {
       isStatic: getProps().isStatic ?? false,
       isEditable: getProps().onActivePinMove !== undefined,
-      getGridSquares: getProps().getGridSquares,
+      helpers: getProps().helpers,
       readTile: (path, tilesetVersion) => getProps().readTile(path, tilesetVersion),
       onPinsPress: (ids) => getProps().onPinsPress(ids),
       onActivePinMove: (position) => getProps().onActivePinMove?.(position),

@@ -1,14 +1,15 @@
 import type { Coordinates, Position } from '@leafmark/domain/location';
-import { toTappedPosition } from '@leafmark/domain/map';
 import { Control, DomUtil, marker, type LatLng, type Map as LeafletMap, type Marker } from 'leaflet';
 import markerSvgs from '../../../assets/map/markerSvgs.json' with { type: 'json' };
 import { describeVicinity, MIN_VICINITY_ZOOM } from '../outline/towns';
+import type { SharedHelpers } from '../sharedHelpers';
 import { createMarkerIcon, positionMarker } from './markerLayer';
 
 /** Leaflet makes a double-click of two taps this close together, where the browser does not count them. */
 const DOUBLE_TAP_INTERVAL_MS = 200;
 
 export interface ActivePinOptions {
+  helpers: SharedHelpers;
   isEditable: boolean;
   onActivePinMove: (position: Position) => void;
   onActivePinMoveCancel: () => void;
@@ -16,7 +17,8 @@ export interface ActivePinOptions {
 
 /** A click moves the pin at once, and is cancelled if it proves to be the start of a double-click. */
 function enableEditing(map: LeafletMap, activeMarker: Marker, options: ActivePinOptions): void {
-  const movePin = (latLng: LatLng) => options.onActivePinMove(toTappedPosition(latLng.wrap(), map.getZoom()));
+  const movePin = (latLng: LatLng) =>
+    options.onActivePinMove(options.helpers.toTappedPosition(latLng.wrap(), map.getZoom()));
   let clickTimeMs: number | undefined;
   activeMarker.on('dragend', () => {
     clickTimeMs = undefined;

@@ -1,7 +1,6 @@
-import { STREET_ZOOM } from '@leafmark/domain/map';
 import { DomUtil, marker, type Map as LeafletMap, type Marker } from 'leaflet';
 import markerSvgs from '../../../assets/map/markerSvgs.json' with { type: 'json' };
-import { getMarkerLabel } from '../getMarkerLabel';
+import type { SharedHelpers } from '../sharedHelpers';
 import type { LeafletProps, MapPin } from '../types';
 import { createClusterQuery, type PinCluster } from './clusters';
 import { createMarkerIcon, createMarkerLayer } from './markerLayer';
@@ -16,8 +15,12 @@ function createNameElement({ title, label }: MapPin): HTMLElement {
 }
 
 /** Returns a function that replaces the pins. They cluster, and show their names at street scale. */
-export function addPinLayer(map: LeafletMap, onPinsPress: LeafletProps['onPinsPress']) {
-  const isStreetScale = () => map.getZoom() >= STREET_ZOOM;
+export function addPinLayer(
+  map: LeafletMap,
+  onPinsPress: LeafletProps['onPinsPress'],
+  { getMarkerLabel, isStreetScale }: SharedHelpers,
+) {
+  const hasNames = () => isStreetScale(map.getZoom());
 
   function createMarker({ lat, lng, pin, pinCount }: PinCluster, getCluster: () => PinCluster): Marker {
     const icon = pin
@@ -28,7 +31,7 @@ export function addPinLayer(map: LeafletMap, onPinsPress: LeafletProps['onPinsPr
       .on('add', () => {
         const element = clusterMarker.getElement();
         element?.setAttribute('aria-label', getMarkerLabel(pin, pinCount));
-        if (pin && isStreetScale()) element?.append(createNameElement(pin));
+        if (pin && hasNames()) element?.append(createNameElement(pin));
       })
       .on('click', selectPins)
       .on('keyup', ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && selectPins());
@@ -38,10 +41,10 @@ export function addPinLayer(map: LeafletMap, onPinsPress: LeafletProps['onPinsPr
   let queryClusters = createClusterQuery([]);
   const showClusters = createMarkerLayer<PinCluster>(
     map,
-    ({ lat, lng, pin, pinCount }) => `${lat} ${lng} ${isStreetScale()} ${getMarkerLabel(pin, pinCount)}`,
+    ({ lat, lng, pin, pinCount }) => `${lat} ${lng} ${hasNames()} ${getMarkerLabel(pin, pinCount)}`,
     createMarker,
   );
-  const updateClusters = () => showClusters(queryClusters(getVisibleBounds(map), map.getZoom()));
+  const updateClusters = () => showClusters(queryClusters(getVisibleBounds(map), map.getZoom(), hasNames()));
   map.on('moveend', updateClusters);
 
   return (pins: readonly MapPin[]): void => {

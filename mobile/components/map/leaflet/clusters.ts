@@ -1,5 +1,5 @@
 import type { Coordinates } from '@leafmark/domain/location';
-import { STREET_ZOOM, type Bounds } from '@leafmark/domain/map';
+import type { Bounds } from '@leafmark/domain/map';
 import Supercluster from 'supercluster';
 import type { MapPin } from '../types';
 
@@ -15,7 +15,9 @@ export interface PinCluster extends Coordinates {
 }
 
 /** Indexes a zoom level when it is first shown: indexing all of them at once would delay opening the map. */
-export function createClusterQuery(pins: readonly MapPin[]): (bounds: Bounds, zoom: number) => PinCluster[] {
+export function createClusterQuery(
+  pins: readonly MapPin[],
+): (bounds: Bounds, zoom: number, hasNames: boolean) => PinCluster[] {
   const points = pins.map((pin) => ({
     type: 'Feature' as const,
     properties: pin,
@@ -23,10 +25,10 @@ export function createClusterQuery(pins: readonly MapPin[]): (bounds: Bounds, zo
   }));
   const indexes = new Map<string, Supercluster<MapPin>>();
 
-  return ({ west, south, east, north }, zoom) => {
+  return ({ west, south, east, north }, zoom, hasNames) => {
     const level = Math.round(zoom);
     // Names would overlap if a fractional zoom shared the index of the nearest whole level.
-    const radius = zoom >= STREET_ZOOM ? STREET_RADIUS_PX * 2 ** (level - zoom) : RADIUS_PX;
+    const radius = hasNames ? STREET_RADIUS_PX * 2 ** (level - zoom) : RADIUS_PX;
     const key = `${level} ${radius}`;
     const index =
       indexes.get(key) ??

@@ -1,7 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 import type { Tileset } from '@leafmark/domain/api';
-import type { getGridSquares } from '@leafmark/domain/grid';
 import type { Coordinates } from '@leafmark/domain/location';
 import { control, divIcon, map as createMap, marker, type Layer } from 'leaflet';
 import { colors, fonts, mapColors } from '../../../styles/tokens';
@@ -36,7 +35,6 @@ const CSS_VARIABLES = {
 
 interface LeafletMapOptions extends ActivePinOptions, Pick<LeafletProps, 'onPinsPress' | 'readTile'> {
   isStatic: boolean;
-  getGridSquares: typeof getGridSquares;
 }
 
 export type LeafletMapController = ReturnType<typeof createLeafletMap>;
@@ -72,14 +70,14 @@ export function createLeafletMap(container: HTMLElement, options: LeafletMapOpti
   let baseLayerFrame = 0;
   map.whenReady(() => {
     baseLayerFrame = requestAnimationFrame(() => {
-      baseLayerFrame = requestAnimationFrame(() => addBaseLayers(map, options.getGridSquares));
+      baseLayerFrame = requestAnimationFrame(() => addBaseLayers(map, options.helpers.getGridSquares));
     });
   });
 
   return {
     showBounds: camera.showBounds,
     changeZoom: camera.changeZoom,
-    setPins: addPinLayer(map, options.onPinsPress),
+    setPins: addPinLayer(map, options.onPinsPress, options.helpers),
     setActivePin: addActivePin(map, options),
     setUserPosition: (coordinates: Coordinates | undefined) => positionMarker(map, userMarker, coordinates),
     setTileset(tileset: Tileset | undefined) {

@@ -38,7 +38,9 @@ export function createStreetLayer(
     attribution: STREET_ATTRIBUTION,
     paintRules: PAINT_RULES,
     labelRules: LABEL_RULES,
-    tasks: LABEL_FONTS.map((font) => document.fonts.load(font)) as unknown as LeafletLayerOptions['tasks'],
+    tasks: LABEL_FONTS.map((font) =>
+      document.fonts.load(font).catch(console.warn),
+    ) as unknown as LeafletLayerOptions['tasks'],
   });
 
   function retryMissingTiles(): void {
