@@ -93,7 +93,7 @@ export const CREDIT_SECTIONS: ArticleSection[] = [
     entries: [
       {
         title: 'Open-source libraries',
-        text: 'Among many others: React Native, Expo, React Navigation, Redux Toolkit, ONNX Runtime, Proj4js and Workbox (MIT), jSquash (Apache 2.0), Leaflet (BSD 2-Clause), zip.js (BSD 3-Clause), Supercluster (ISC) and ExifReader (MPL 2.0).',
+        text: 'Among many others: React Native, Expo, React Navigation, Redux Toolkit, ONNX Runtime, Proj4js and Workbox (MIT), jSquash (Apache 2.0), Protomaps (BSD 3-Clause), Leaflet (BSD 2-Clause), zip.js (BSD 3-Clause), Supercluster (ISC) and ExifReader (MPL 2.0).',
       },
       {
         title: 'libheif and libde265',
