@@ -9,7 +9,7 @@ beforeEach(() => {
   mockCamera.isBusy = false;
   mockCamera.takePictureAsync.mockResolvedValue({ uri: 'file:///cache/leaf.jpg' });
 });
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 jest.mock('expo-camera', () => {
   const { createElement, useEffect, useImperativeHandle } = require('react');
@@ -89,9 +89,8 @@ it('releases the shutter when the camera never returns a photo', async () => {
   mockCamera.takePictureAsync.mockReturnValue(new Promise(() => {}));
   await renderApp();
   const shutter = await screen.findByLabelText('Take photo');
-  jest.useFakeTimers();
   fireEvent.press(shutter);
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await act(async () => jest.advanceTimersByTime(10_000));
   expect(screen.getByText('The camera didn’t take the photo')).toBeOnTheScreen();
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
@@ -103,9 +102,8 @@ it('offers the gallery and a retry when the camera never becomes ready', async (
   await renderApp(services);
   const continueButton = await screen.findByLabelText('Continue');
   services.cameraPermission.state = 'granted';
-  jest.useFakeTimers();
   await act(async () => fireEvent.press(continueButton));
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await act(async () => jest.advanceTimersByTime(15_000));
   expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   expect(screen.getByLabelText('Try the camera again')).toBeOnTheScreen();
 });
