@@ -100,4 +100,17 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   importRules,
+  {
+    files: ['mobile/**/*.tsx'],
+    ignores: ['mobile/components/base/Pressable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='react-native'] > [imported.name='Pressable']",
+          message: 'Use components/base/Pressable, which ignores the second tap of a double tap.',
+        },
+      ],
+    },
+  },
 );

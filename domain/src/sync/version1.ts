@@ -41,7 +41,7 @@ function listPossibleEdits(
 export function migrateVersion1Find(value: unknown, hasQueuedDeletion = false) {
   const find = inferHistory(findSchema.parse(value));
   const { candidates, recognitionRetryCount: retryCount, ...sharing } = version1FieldsSchema.parse(value);
-  const { shared, syncState, ownerId, photoRemoteKey, remotePrecision } = sharing;
+  const { shared, ownerId, photoRemoteKey, remotePrecision } = sharing;
 
   // A withdrawn Find became `local` at once, with its unsent edits.
   const editedFields = listPossibleEdits(find, hasQueuedDeletion ? { syncState: 'queued' } : sharing);

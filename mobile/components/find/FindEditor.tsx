@@ -1,7 +1,7 @@
 import { getSavedTextLength, type Find, type FindEditErrors } from '@leafmark/domain/finds';
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '@leafmark/domain/limits';
 import type { Doubt } from '@leafmark/domain/observation';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { showToast } from '../../hooks/showToast';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
@@ -44,9 +44,9 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   const { runAction } = useExclusiveAction();
   const [isRefused, setIsRefused] = useState(false);
   const [addedDoubts, setAddedDoubts] = useState<Doubt[]>([]);
-  const inputsByField = useRef<Record<string, TextInput | null>>({});
+  const [inputsByField] = useState(() => new Map<string, TextInput | null>());
   const getInputRef = (field: keyof FindEditErrors) => (input: TextInput | null) => {
-    inputsByField.current[field] = input;
+    inputsByField.set(field, input);
   };
   const [invalidField] = Object.keys(errors);
   if (isRefused && invalidField === undefined) setIsRefused(false);
@@ -54,7 +54,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   /** `shared` is the answer to `addedDoubts`. */
   async function saveEdits(shared?: boolean): Promise<void> {
     setIsRefused(invalidField !== undefined);
-    if (invalidField !== undefined) inputsByField.current[invalidField]?.focus();
+    if (invalidField !== undefined) inputsByField.get(invalidField)?.focus();
     const needsCheck = shared === undefined && invalidField === undefined && preview !== find;
     const doubts = needsCheck ? await dispatch(listAddedDoubts(preview)) : [];
     setAddedDoubts(doubts);

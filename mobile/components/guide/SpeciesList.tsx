@@ -1,4 +1,4 @@
-import type { Species, SpeciesPart } from '@leafmark/domain/catalogue';
+import type { SpeciesPart } from '@leafmark/domain/catalogue';
 import { indexFeatureBatch } from '@leafmark/domain/search';
 import type { ComponentProps } from 'react';
 import { useBackgroundBatches } from '../../hooks/useBackgroundBatches';

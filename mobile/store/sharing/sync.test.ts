@@ -19,7 +19,6 @@ import {
   selectAccount,
   selectExpiredEmail,
   selectExposure,
-  selectShareStatus,
   selectSyncCounts,
   signOut,
   undoDeletion,
