@@ -36,12 +36,17 @@ export const CREDIT_SECTIONS: ArticleSection[] = [
     ],
   },
   {
-    title: 'Leaf recognition',
+    title: 'Recognition',
     icon: 'image-search-outline',
     entries: [
       {
         title: 'DINOv2',
         text: 'The vision model that recognition is built on, by Meta AI.',
+        badge: 'Apache 2.0',
+      },
+      {
+        title: 'SigLIP 2',
+        text: 'The model that matches photos to the names of trees, by Google.',
         badge: 'Apache 2.0',
       },
       {
@@ -51,7 +56,7 @@ export const CREDIT_SECTIONS: ArticleSection[] = [
       },
       {
         title: 'Other research photo sets',
-        text: 'Swedish Leaf (Söderkvist 2001, Linköping University). Flavia (Wu et al. 2007). UCI Leaf (Silva, Marçal and Almeida da Silva 2013). Kew leaf outlines (Cope, Beghin, Remagnino and Barman; Mallah, Cope and Orwell). ImageCLEF 2013 (Pl@ntNet contributors). ImageNet samples.',
+        text: 'Swedish Leaf (Söderkvist 2001, Linköping University). Flavia (Wu et al. 2007). UCI Leaf (Silva, Marçal and Almeida da Silva 2013). Kew leaf outlines (Cope, Beghin, Remagnino and Barman; Mallah, Cope and Orwell). ImageCLEF 2011 and 2013 (Pl@ntNet contributors). Bark-101 (Ratajczak et al. 2019). ImageNet samples.',
         badge: 'No licence stated in the copies used',
       },
       {
