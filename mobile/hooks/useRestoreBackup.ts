@@ -1,3 +1,4 @@
+import { formatCount } from '@leafmark/domain/text';
 import { useState } from 'react';
 import { describeError, restoreBackup, type RestoreSummary } from '../store';
 import { showToast } from './showToast';
@@ -14,7 +15,7 @@ function describeRestored({ addedCount, updatedCount, unchangedCount }: RestoreS
 function describeLosses({ unreadableCount, missingPhotoCount }: RestoreSummary): string | undefined {
   const phrases = Object.entries({ find: unreadableCount, photo: missingPhotoCount })
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${count} ${noun}${count === 1 ? '' : 's'}`);
+    .map(([noun, count]) => formatCount(count, noun));
   if (phrases.length === 0) return undefined;
   return `${phrases.join(' and ')} ${unreadableCount + missingPhotoCount === 1 ? 'was' : 'were'} missing or damaged.`;
 }

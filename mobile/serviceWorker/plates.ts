@@ -24,7 +24,7 @@ async function listCachedPaths(cache: Cache): Promise<string[]> {
 async function downloadMissingPlates(paths: string[]): Promise<void> {
   const cache = await caches.open(SMALL_PLATE_CACHE);
   const cachedPaths = new Set(await listCachedPaths(cache));
-  // Lists, the leaf key and the games show foliage, so it is downloaded first.
+  // Lists, the tree key and the games show foliage, so it is downloaded first.
   const missingPaths = paths
     .filter((path) => !cachedPaths.has(path))
     .sort((first, second) => Number(isFoliagePlate(second)) - Number(isFoliagePlate(first)));

@@ -1,5 +1,5 @@
 // Connects the transfer feature to the others, which it may not import.
-import type { BestScores } from '@leafmark/domain/backup';
+import type { BestScores } from '@leafmark/domain/bestScores';
 import type { Thunk } from './core/thunk';
 import type { FindsContext } from './finds/types';
 import { gamesDocument } from './games/gameProgress';

@@ -1,11 +1,6 @@
-import * as z from 'zod/mini';
-
 export const BACKUP_FORMAT = 'leafmark-backup';
 /** The unit of a damaged manifest's loss, and of a restore's storage writes. */
 const RECORDS_PER_PART = 200;
-
-export const bestScoresSchema = z.record(z.string(), z.object({ best: z.int(), playedAt: z.string() }));
-export type BestScores = z.infer<typeof bestScoresSchema>;
 
 export interface PhotoBytes {
   full: Uint8Array<ArrayBuffer>;

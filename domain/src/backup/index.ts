@@ -1,5 +1,5 @@
 export { BackupError } from './backupError.ts';
 export type { ByteSource } from './bytes.ts';
-export type { BestScores, PhotoBytes } from './format.ts';
+export type { PhotoBytes } from './format.ts';
 export { openBackup, type Backup } from './openBackup.ts';
 export { writeBackup } from './writeBackup.ts';

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
+import { bestScoresSchema } from '../bestScores/index.ts';
 import { validateFindEdit } from '../finds/index.ts';
 import { backupRecordSchema, migrateVersion1Find, type BackupRecord } from '../sync/index.ts';
 import { BackupError } from './backupError.ts';
-import { BACKUP_FORMAT, bestScoresSchema } from './format.ts';
+import { BACKUP_FORMAT } from './format.ts';
 
 /** Records are converted one at a time, so that an invalid one costs only itself. Both functions may throw. */
 interface Migration {

@@ -1,14 +1,9 @@
+import type { BestScores } from '../bestScores/index.ts';
 import type { BackupRecord } from '../sync/index.ts';
 import { openArchive, type Archive } from './archive.ts';
 import { BackupError } from './backupError.ts';
 import type { ByteSource } from './bytes.ts';
-import {
-  getPhotoPath,
-  groupManifestPaths,
-  splitIntoParts,
-  type BestScores,
-  type PhotoBytes,
-} from './format.ts';
+import { getPhotoPath, groupManifestPaths, splitIntoParts, type PhotoBytes } from './format.ts';
 import { decodeManifestPart, decodeRecord, type ManifestPart } from './manifest.ts';
 import { scanArchive } from './scanArchive.ts';
 

@@ -1,6 +1,7 @@
+import type { BestScores } from '../bestScores/index.ts';
 import type { BackupRecord } from '../sync/index.ts';
 import { CHUNK_BYTES, createChunkBuffer } from './bytes.ts';
-import { getManifestPath, getPhotoPath, splitIntoParts, type BestScores, type PhotoBytes } from './format.ts';
+import { getManifestPath, getPhotoPath, splitIntoParts, type PhotoBytes } from './format.ts';
 import { encodeManifestPart } from './manifest.ts';
 import { Uint8ArrayReader, ZipWriter } from './zip.ts';
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getGenus, getSpecies, SPECIES } from '../catalogue/index.ts';
 import { isCommon } from '../guide/index.ts';
+import { getMean } from '../math/index.ts';
 import { getContrast, MIN_CONTRAST } from './contrast.ts';
 import {
   advanceRound,
@@ -23,7 +24,6 @@ const missCountsArbitrary = fc.dictionary(
   fc.integer({ min: 1, max: 50 }),
 );
 
-const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;
 const createSeededGame = (settings, seed = 1) =>
   createGame({ poolId: 'all', foundIds: [], missCounts: {}, ...settings }, Alea(seed));
 const createGames = (gameId, missCounts = {}) =>

@@ -1,6 +1,7 @@
 import { SPECIES, type Species } from '../catalogue/index.ts';
+import { getSum } from '../math/index.ts';
 import type { Candidate } from '../recognition/index.ts';
-import { getLikelihoods, getSum } from './likelihood.ts';
+import { getLikelihoods } from './likelihood.ts';
 import { getProbabilities } from './probabilities.ts';
 import { getAnswers, getQuestionIds, type KeyPart, type KeyResponse, type QuestionId } from './questions.ts';
 import { findDecidingQuestion, findMostInformative, getOpenQuestionIds } from './selectQuestion.ts';

@@ -98,7 +98,7 @@ it.each(KEY_PARTS)('"Not sure" throughout "%s" ends soon, with no matches', (par
   expect(state).toMatchObject({ shortlist: [], alternatives: [], remaining: { length: 156 } });
 });
 
-it('asks an easy question while one judgement call holds back a rival to a clear leader', () => {
+it('asks an easy question while one judgement call holds back a competitor of a clear leader', () => {
   const answers = {
     kind: 'lobed',
     lobePattern: 'pinnate',

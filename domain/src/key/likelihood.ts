@@ -1,4 +1,5 @@
 import { SPECIES } from '../catalogue/index.ts';
+import { getSum } from '../math/index.ts';
 import { getSpeciesTraits } from '../traits/index.ts';
 import { NOT_APPLICABLE, type Question } from './question.ts';
 import { getAnswerIds, getForms, QUESTIONS, type QuestionId } from './questions.ts';
@@ -16,8 +17,6 @@ const ERROR_MODELS = {
 const TYPICAL_FORM_WEIGHT = 2;
 /** The fraction of users who choose an answer although "None of these" is true. */
 const FORCED_CHOICE_RATE = 0.2;
-
-export const getSum = (values: readonly number[]) => values.reduce((sum, value) => sum + value, 0);
 
 export function normalizeWeights(weights: readonly number[]): number[] {
   const total = getSum(weights);

@@ -1,6 +1,7 @@
 import { SPECIES } from '../catalogue/index.ts';
+import { getSum } from '../math/index.ts';
 import type { Candidate } from '../recognition/index.ts';
-import { getLikelihoods, getSum, normalizeWeights } from './likelihood.ts';
+import { getLikelihoods, normalizeWeights } from './likelihood.ts';
 import { getAnswers, type KeyResponse } from './questions.ts';
 
 /** Each such count of hectads adds the prior weight of the rarest species. */

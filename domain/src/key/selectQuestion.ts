@@ -1,5 +1,6 @@
 import { SPECIES } from '../catalogue/index.ts';
-import { getInformationGain, getLikelihoods, getSum } from './likelihood.ts';
+import { getSum } from '../math/index.ts';
+import { getInformationGain, getLikelihoods } from './likelihood.ts';
 import { NOT_APPLICABLE } from './question.ts';
 import {
   getAnswers,
@@ -13,9 +14,9 @@ import {
 
 /** A question must apply to at least this much of the probability. */
 const MIN_APPLICABILITY = 0.5;
-/** A rival has at least this fraction of the leader's probability, once one judgement is set aside. */
-const MIN_RIVAL_RATIO = 0.1;
-const MAX_RIVAL_COUNT = 4;
+/** A competitor has at least this fraction of the leader's probability, once one judgement is set aside. */
+const MIN_COMPETITOR_RATIO = 0.1;
+const MAX_COMPETITOR_COUNT = 4;
 /** Of the 1 bit that would decide between two species. */
 const MIN_DECIDING_GAIN_BITS = 0.2;
 
@@ -60,7 +61,7 @@ export function findDecidingQuestion(
   const judgementColumns = getAnswers(responses)
     .filter(({ questionId }) => !isObvious(questionId) || QUESTIONS[questionId].neighbors)
     .map(({ questionId, answerId }) => getLikelihoods(questionId).get(answerId)!);
-  const rivals = probabilities
+  const competitors = probabilities
     .map((probability, index) => {
       const maxPenalty = Math.max(
         1,
@@ -68,13 +69,13 @@ export function findDecidingQuestion(
       );
       return { index, ratio: (probability * maxPenalty) / probabilities[leaderIndex]! };
     })
-    .filter(({ index, ratio }) => index !== leaderIndex && ratio >= MIN_RIVAL_RATIO)
+    .filter(({ index, ratio }) => index !== leaderIndex && ratio >= MIN_COMPETITOR_RATIO)
     .sort((first, second) => second.ratio - first.ratio)
-    .slice(0, MAX_RIVAL_COUNT);
+    .slice(0, MAX_COMPETITOR_COUNT);
 
-  for (const rival of rivals) {
+  for (const competitor of competitors) {
     const pairProbabilities = probabilities.map((_, index) =>
-      index === leaderIndex || index === rival.index ? 0.5 : 0,
+      index === leaderIndex || index === competitor.index ? 0.5 : 0,
     );
     const questionId = findMostInformative(
       questionIds.filter(isObvious),

@@ -50,11 +50,11 @@ export function suggestPart(
   month: number,
 ): KeyPart {
   const leaders = candidates.slice(0, LEADER_COUNT);
-  const [first, ...rivals] = leaders;
+  const [first, ...competitors] = leaders;
   if (!first) return LEAFY_MONTHS.includes(month) ? 'leaf' : 'twig';
 
   const photographedParts = subjects.map((subject) => getPhotographedPart(subject));
-  const comparisons = rivals.flatMap(({ speciesId, score }) =>
+  const comparisons = competitors.flatMap(({ speciesId, score }) =>
     compareSpecies([first.speciesId, speciesId]).map((comparison) => ({ ...comparison, score })),
   );
   const rankedParts = PARTS.map(({ part, speciesParts, weight }) => {

@@ -8,11 +8,13 @@ export interface Candidate {
 export const MAX_CANDIDATES = 5;
 const LOW_CONFIDENCE_THRESHOLD = 0.3;
 
+export const clampScore = (score: number) => Math.min(1, Math.max(0, score));
+
 /** Drops unknown and repeated ids, clamps scores to [0, 1] and keeps the best five in descending order. */
 export function normalizeCandidates(candidates: readonly Candidate[]): Candidate[] {
   return candidates
     .filter(({ speciesId, score }) => isSpeciesId(speciesId) && !Number.isNaN(score))
-    .map(({ speciesId, score }) => ({ speciesId, score: Math.min(1, Math.max(0, score)) }))
+    .map(({ speciesId, score }) => ({ speciesId, score: clampScore(score) }))
     .sort((first, second) => second.score - first.score)
     .filter(
       ({ speciesId }, index, sorted) => sorted.findIndex((other) => other.speciesId === speciesId) === index,

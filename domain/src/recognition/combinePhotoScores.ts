@@ -1,6 +1,7 @@
 import type { IdentifyReply, PhotoSubject } from '../api/identify.ts';
 import { isSpeciesId, SPECIES } from '../catalogue/index.ts';
-import { normalizeCandidates, type Candidate } from './candidates.ts';
+import { getMean, getSum } from '../math/index.ts';
+import { clampScore, normalizeCandidates, type Candidate } from './candidates.ts';
 
 /** What is kept of one photo's reply, so that it can be combined with later photos. */
 export interface PhotoScores {
@@ -22,9 +23,7 @@ const MIN_SCORE = 1e-6;
 /** Photos of one tree are not independent, so the sum of n log scores is divided by n to this power. */
 const CORRELATION_EXPONENT = 0.35;
 
-const sumValues = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
-const getMean = (values: readonly number[]) => sumValues(values) / values.length;
-const roundScore = (score: number) => Number(Math.min(1, Math.max(0, score)).toPrecision(4));
+const roundScore = (score: number) => Number(clampScore(score).toPrecision(4));
 
 export function toPhotoScores({ candidates, scores, outsideScore, subject }: IdentifyReply): PhotoScores {
   const candidateScores = normalizeCandidates(candidates).map(
@@ -38,8 +37,8 @@ export function toPhotoScores({ candidates, scores, outsideScore, subject }: Ide
   const rankedScores = ranking.map(([, score]) => score);
   // A reply with only candidates leaves the remaining probability to the other species.
   const otherTotal = scores
-    ? sumValues(rankedScores.slice(kept.length))
-    : 1 - sumValues(rankedScores) - (outsideScore ?? 0);
+    ? getSum(rankedScores.slice(kept.length))
+    : 1 - getSum(rankedScores) - (outsideScore ?? 0);
   return {
     scores: Object.fromEntries(kept),
     otherScore: roundScore(Math.min(otherTotal / (SPECIES.length - kept.length), kept.at(-1)?.[1] ?? 0)),
@@ -58,10 +57,10 @@ function combineSpeciesScores(photos: readonly PhotoScores[], exponent: number):
   if (rows.length <= 1) return rows[0] ?? [];
   const weights = SPECIES.map((_species, index) =>
     Math.exp(
-      sumValues(rows.map((row) => Math.log(Math.max(row[index] ?? 0, MIN_SCORE)))) / rows.length ** exponent,
+      getSum(rows.map((row) => Math.log(Math.max(row[index] ?? 0, MIN_SCORE)))) / rows.length ** exponent,
     ),
   );
-  const scale = getMean(rows.map(sumValues)) / sumValues(weights);
+  const scale = getMean(rows.map(getSum)) / getSum(weights);
   return weights.map((weight) => weight * scale);
 }
 

@@ -1,5 +1,6 @@
 import { getGenus, getSpecies } from '../catalogue/index.ts';
-import { MAX_CANDIDATES, type Candidate } from './candidates.ts';
+import { getSum } from '../math/index.ts';
+import { clampScore, MAX_CANDIDATES, type Candidate } from './candidates.ts';
 
 /** The English name, with its article, of each genus that has several species in the catalogue. */
 const GENUS_NAMES: Readonly<Record<string, string>> = {
@@ -56,10 +57,7 @@ export function findProbableGenus(ranking: readonly Candidate[]): ProbableGenus 
 
   const genus = getGenus(getSpecies(first.speciesId));
   const members = ranking.filter(({ speciesId }) => getGenus(getSpecies(speciesId)) === genus);
-  const score = Math.min(
-    1,
-    members.reduce((total, member) => total + member.score, 0),
-  );
+  const score = clampScore(getSum(members.map((member) => member.score)));
   const isSure = score >= SURE_SCORE;
   const isProbable = score >= Math.max(MIN_GENUS_SCORE, first.score + MIN_RELATIVES_SCORE);
   const name = GENUS_NAMES[genus];

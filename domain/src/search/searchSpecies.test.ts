@@ -70,7 +70,7 @@ it('finds exactly the conifers, and exactly the species marked as poisonous', ()
   expect(new Set(searchSpecies('poisonous'))).toEqual(new Set(SPECIES.filter(isPoisonous)));
 });
 
-describe('field case 31', () => {
+describe('botanical, plural and misspelt names', () => {
   it.each([
     ['Betula pendula Roth', 'Silver birch'],
     ['Betula pendla Roth', 'Silver birch'],
@@ -103,10 +103,10 @@ describe('field case 31', () => {
   });
 
   it('finds every common name in the plural', () => {
-    const pluralize = (name) => name.replace(/(?<![aeiou])y$/, 'ie').replace(/(s|x|ch|sh)$/, '$1e') + 's';
-    expect(SPECIES.filter((species) => searchSpecies(pluralize(species.commonName))[0] !== species)).toEqual(
-      [],
-    );
+    const pluralizeName = (name) => name.replace(/(?<![aeiou])y$/, 'ie').replace(/(s|x|ch|sh)$/, '$1e') + 's';
+    expect(
+      SPECIES.filter((species) => searchSpecies(pluralizeName(species.commonName))[0] !== species),
+    ).toEqual([]);
   });
 
   it('finds every common name with two letters swapped', () => {

@@ -7,3 +7,7 @@ export function splitSearchWords(text: string): string[] {
     .split(/[\s×.,;:!?/&#()[\]"“”‐-―-]+/)
     .filter((word) => word !== '' && word !== 'x');
 }
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,3 +1,4 @@
+import { formatCount } from '@leafmark/domain/text';
 import { useState } from 'react';
 import { showSaveError } from '../../hooks/showToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -35,7 +36,7 @@ export function SaveBackupRow({ onSaved, onError = showSaveError }: SaveBackupRo
       {missingPhotoCount > 0 && (
         <Notice
           tone="warning"
-          title={`${missingPhotoCount} ${missingPhotoCount === 1 ? 'photo' : 'photos'} couldn’t be read`}
+          title={`${formatCount(missingPhotoCount, 'photo')} couldn’t be read`}
           message="The backup has everything else. Keep any earlier backup too."
         />
       )}

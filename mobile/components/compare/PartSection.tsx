@@ -1,6 +1,7 @@
 import { getSpecies } from '@leafmark/domain/catalogue';
 import type { Pair, PartComparison } from '@leafmark/domain/compare';
 import { getGuideEntry } from '@leafmark/domain/guide';
+import { formatCount } from '@leafmark/domain/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, surfaces } from '../../styles/tokens';
@@ -32,10 +33,7 @@ export function PartSection({ speciesIds, comparison: { parts, differences } }: 
           {parts[0] === parts[1] ? PART_LABELS[parts[0]] : `${PART_LABELS[parts[0]]} and ${parts[1]}`}
         </Text>
         {differences.length > 0 && (
-          <StatusChip
-            tone="warning"
-            label={differences.length === 1 ? '1 difference' : `${differences.length} differences`}
-          />
+          <StatusChip tone="warning" label={formatCount(differences.length, 'difference')} />
         )}
       </Row>
       <Columns

@@ -2,6 +2,7 @@ import { getSpecies } from '@leafmark/domain/catalogue';
 import type { Find } from '@leafmark/domain/finds';
 import { toGridReference } from '@leafmark/domain/grid';
 import { KM1_DECIMAL_COUNT, toReportedPosition, type SourcedPosition } from '@leafmark/domain/location';
+import { formatCount } from '@leafmark/domain/text';
 
 export const UNKNOWN_DATE_LABEL = 'Date unknown';
 
@@ -16,7 +17,7 @@ export function getFindName(find: Find): string {
 }
 
 export function formatFindCount(count: number): string {
-  return count === 1 ? '1 find' : `${count} finds`;
+  return formatCount(count, 'find');
 }
 
 function formatAccuracy(accuracyM: number): string {

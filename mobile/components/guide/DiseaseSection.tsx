@@ -1,14 +1,12 @@
 import type { Species } from '@leafmark/domain/catalogue';
 import { getDiseases, REPORTING_URLS } from '@leafmark/domain/guide';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
 import { spacing, tones } from '../../styles/tokens';
-import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
 import { Text } from '../base/Text';
+import { LinkButton } from './LinkButton';
 
 export function DiseaseSection({ species }: { species: Species }) {
-  const { openUrl } = useServices();
   const diseases = getDiseases(species);
   if (diseases.length === 0) return null;
 
@@ -32,20 +30,8 @@ export function DiseaseSection({ species }: { species: Species }) {
         TreeAlert in England, Scotland and Wales, or to DAERA in Northern Ireland. Saving a find doesn’t
         report it.
       </Text>
-      <Button
-        label="Report to TreeAlert"
-        icon="open-in-new"
-        variant="secondary"
-        compact
-        onPress={() => void openUrl(REPORTING_URLS.greatBritain)}
-      />
-      <Button
-        label="Northern Ireland: DAERA"
-        icon="open-in-new"
-        variant="secondary"
-        compact
-        onPress={() => void openUrl(REPORTING_URLS.northernIreland)}
-      />
+      <LinkButton label="Report to TreeAlert" url={REPORTING_URLS.greatBritain} />
+      <LinkButton label="Northern Ireland: DAERA" url={REPORTING_URLS.northernIreland} />
     </InfoSection>
   );
 }

@@ -5,18 +5,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { SpeciesPhoto } from '../../services/encyclopedia/types';
 import { colors, radii, spacing } from '../../styles/tokens';
-import { Button } from '../base/Button';
 import { ImageViewer } from '../base/ImageViewer';
 import { InfoSection } from '../base/InfoSection';
 import { Row } from '../base/Row';
 import { SpringPressable } from '../base/SpringPressable';
 import { Text } from '../base/Text';
+import { LinkButton } from './LinkButton';
 
 const formatCredit = ({ credit, license }: SpeciesPhoto) => `${credit} · ${license}`;
 
 /** The photographs are an extra, so the section is simply absent while loading and after a failure. */
 export function SpeciesPhotos({ species }: { species: Species }) {
-  const { encyclopedia, openUrl } = useServices();
+  const { encyclopedia } = useServices();
   const [photos, setPhotos] = useState<SpeciesPhoto[]>([]);
   const [openPhoto, setOpenPhoto] = useState<SpeciesPhoto>();
 
@@ -66,20 +66,8 @@ export function SpeciesPhotos({ species }: { species: Species }) {
         >
           <Text variant="caption">{formatCredit(openPhoto)}</Text>
           <Row>
-            <Button
-              label="Licence"
-              icon="open-in-new"
-              variant="secondary"
-              compact
-              onPress={() => void openUrl(openPhoto.licenseUrl)}
-            />
-            <Button
-              label="Source"
-              icon="open-in-new"
-              variant="secondary"
-              compact
-              onPress={() => void openUrl(openPhoto.pageUrl)}
-            />
+            <LinkButton label="Licence" url={openPhoto.licenseUrl} />
+            <LinkButton label="Source" url={openPhoto.pageUrl} />
           </Row>
         </ImageViewer>
       )}

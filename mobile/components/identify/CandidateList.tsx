@@ -1,6 +1,7 @@
 import { selectQuestionForScores } from '@leafmark/domain/key';
 import { getPhotographedPart } from '@leafmark/domain/nextPhoto';
 import { assessScores, isLowConfidence } from '@leafmark/domain/recognition';
+import { formatCount } from '@leafmark/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { DisplayedResult } from '../../hooks/useDisplayedResult';
@@ -64,8 +65,7 @@ export function CandidateList({
   });
   const credibleCards = cards.slice(0, credibleCount);
   const foldedCards = cards.slice(credibleCount);
-  const foldedLabel =
-    foldedCards.length === 1 ? '1 unlikely match' : `${foldedCards.length} unlikely matches`;
+  const foldedLabel = formatCount(foldedCards.length, 'unlikely match', 'unlikely matches');
 
   return (
     <>

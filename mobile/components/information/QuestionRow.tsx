@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, surfaces } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
+import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
 
 export function QuestionRow({ question, answer }: { question: string; answer: string }) {
@@ -10,6 +11,7 @@ export function QuestionRow({ question, answer }: { question: string; answer: st
     <View style={styles.row}>
       <Pressable
         role="button"
+        isRepeatable
         aria-label={question}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

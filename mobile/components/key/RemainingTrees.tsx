@@ -1,8 +1,10 @@
 import type { KeyState } from '@leafmark/domain/key';
+import { formatCount } from '@leafmark/domain/text';
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { breakpoints, colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
+import { Pressable } from '../base/Pressable';
 import { Sheet } from '../base/Sheet';
 import { Text } from '../base/Text';
 import { SpeciesImage } from '../guide/SpeciesImage';
@@ -17,7 +19,7 @@ export function RemainingTrees({ state: { remaining, isExact }, onOpenSpecies }:
   const [isListOpen, setIsListOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const thumbnailCount = width / fontScale < breakpoints.regular ? 3 : 4;
-  const title = `${remaining.length} ${remaining.length === 1 ? 'tree' : 'trees'} ${isExact ? 'left' : 'close'}`;
+  const title = `${formatCount(remaining.length, 'tree')} ${isExact ? 'left' : 'close'}`;
 
   function openSpecies(speciesId: string): void {
     setIsListOpen(false);

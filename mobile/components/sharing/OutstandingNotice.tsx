@@ -1,3 +1,4 @@
+import { formatCount } from '@leafmark/domain/text';
 import { showSaveError } from '../../hooks/showToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
@@ -48,8 +49,7 @@ export function OutstandingNotice() {
 
   const items = [
     withdrawalCount > 0 && formatFindCount(withdrawalCount),
-    outdatedPositionCount > 0 &&
-      `${outdatedPositionCount} old ${outdatedPositionCount === 1 ? 'position' : 'positions'}`,
+    outdatedPositionCount > 0 && formatCount(outdatedPositionCount, 'old position'),
   ].filter(Boolean);
   return (
     items.length > 0 && (

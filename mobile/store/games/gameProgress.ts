@@ -1,9 +1,9 @@
+import { bestScoresSchema } from '@leafmark/domain/bestScores';
 import * as z from 'zod/mini';
 import { defineDocument } from '../storage/document';
 
 const gameProgressSchema = z.object({
-  /** By the result of `getScoreKey`. */
-  bestScores: z.record(z.string(), z.object({ best: z.int(), playedAt: z.string() })),
+  bestScores: bestScoresSchema,
   /** By speciesId: wrong answers that right ones have not yet cancelled. */
   missCounts: z.record(z.string(), z.int()),
 });

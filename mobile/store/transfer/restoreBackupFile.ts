@@ -1,4 +1,5 @@
-import type { Backup, BestScores, ByteSource } from '@leafmark/domain/backup';
+import type { Backup, ByteSource } from '@leafmark/domain/backup';
+import type { BestScores } from '@leafmark/domain/bestScores';
 import { syncRequested } from '../account/profileUpdates';
 import { StoreError } from '../core/errors';
 import { restoreBatch, type RecordOutcome } from './restoreBatch';

@@ -1,4 +1,4 @@
-import type { BestScores } from '@leafmark/domain/backup';
+import type { BestScores } from '@leafmark/domain/bestScores';
 import { toBackupRecord } from '@leafmark/domain/sync';
 import { getRecord } from '../finds/findsSlice';
 import { saveFile } from './saveFile';

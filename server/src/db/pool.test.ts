@@ -13,7 +13,7 @@ async function startFailoverProxy(databaseUrl, triggerText) {
   const sockets = [];
   let silentSockets;
 
-  function relay(source, destination) {
+  function forwardData(source, destination) {
     sockets.push(source);
     source.on('error', () => undefined);
     source.on('close', () => silentSockets?.has(source) || destination.destroy());
@@ -25,8 +25,8 @@ async function startFailoverProxy(databaseUrl, triggerText) {
 
   const proxy = createServer((socket) => {
     const upstream = connect(target);
-    relay(socket, upstream);
-    relay(upstream, socket);
+    forwardData(socket, upstream);
+    forwardData(upstream, socket);
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
   const credentials = [user, password ?? ''].map(encodeURIComponent).join(':');

@@ -13,13 +13,14 @@ export function limitBody(
   errorCode: 'request_too_large' | 'photo_too_large',
 ): RequestHandler {
   return (request, response, next) => {
-    let isSettled = false;
-    function settle(error?: unknown): void {
-      if (isSettled) return;
-      isSettled = true;
+    let isFinished = false;
+    function finishParsing(error?: unknown): void {
+      if (isFinished) return;
+      isFinished = true;
       next(error);
     }
-    const refuseBody = () => settle(new ApiError(errorCode, `body exceeds the limit of ${maxBytes} bytes`));
+    const refuseBody = () =>
+      finishParsing(new ApiError(errorCode, `body exceeds the limit of ${maxBytes} bytes`));
 
     if (Number(request.headers['content-length']) > maxBytes) return refuseBody();
     let byteCount = 0;
@@ -27,7 +28,7 @@ export function limitBody(
       byteCount += chunk.length;
       if (byteCount > maxBytes) refuseBody();
     });
-    return parseBody(request, response, settle);
+    return parseBody(request, response, finishParsing);
   };
 }
 

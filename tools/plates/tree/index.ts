@@ -59,8 +59,8 @@ function addGround({ form, season, strokes }: TreeView, hasFigure: boolean, rand
   const { background, foreground } = createGroundStrokes(radiusM, sizeM, season, random);
   if (!hasFigure) return background.concat(strokes, foreground);
   // The figure stands under a high crown, and beside a low one.
-  const hasHeadroom = form.crown.startsAt * form.heightM - form.twigs.lengthM > (sizeM > 15 ? 1 : 1.8);
-  const figureX = hasHeadroom ? form.spreadM * 0.36 : form.spreadM * 0.48 + 0.7;
+  const hasCrownClearance = form.crown.startsAt * form.heightM - form.twigs.lengthM > (sizeM > 15 ? 1 : 1.8);
+  const figureX = hasCrownClearance ? form.spreadM * 0.36 : form.spreadM * 0.48 + 0.7;
   const figureGround = createGroundStrokes(0.7 + sizeM * 0.06, sizeM * 0.6, season, random).background.slice(
     -160,
   );

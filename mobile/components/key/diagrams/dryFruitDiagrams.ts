@@ -218,14 +218,16 @@ function drawShieldCone(): Shape[] {
 }
 
 function drawHingedCone(): Shape[] {
-  const scale = (fill: 'tan' | 'rust') => [drawArea('M0 0C-16 -16 -12 -46 0 -60C12 -46 16 -16 0 0', fill)];
+  const drawConeScale = (fill: 'tan' | 'rust') => [
+    drawArea('M0 0C-16 -16 -12 -46 0 -60C12 -46 16 -16 0 0', fill),
+  ];
   return moveShapes(
     [
       drawLine('M0 0V14', 'stalk', 5),
-      ...scale('rust'),
+      ...drawConeScale('rust'),
       ...addReflection([
-        ...moveShapes(scale('tan'), [0, 0], 24),
-        ...moveShapes(scale('tan'), [0, 0], 52, 0.6),
+        ...moveShapes(drawConeScale('tan'), [0, 0], 24),
+        ...moveShapes(drawConeScale('tan'), [0, 0], 52, 0.6),
       ]),
     ],
     [50, 80],
