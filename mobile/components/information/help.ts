@@ -96,6 +96,11 @@ export const QUESTIONS = [
       'In Settings, choose “Save a backup” and send the file to the new phone. Then choose “Restore a backup” there. Signing in brings back only the finds you’ve shared, at the precision you shared them.',
   },
   {
+    question: 'Why did some finds vanish when I signed in?',
+    answer:
+      'They belong to another account that used this device, and are only hidden. Sign in with that account to see them, or move them to yours in Settings.',
+  },
+  {
     question: 'Could I lose my finds?',
     answer:
       'Yes, if you uninstall Leafmark or clear your browser’s data. Some browsers also clear sites you haven’t visited for a while, so add Leafmark to your home screen before you start collecting, and save a backup now and then.',

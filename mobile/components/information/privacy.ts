@@ -35,7 +35,11 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         },
         {
           title: 'When you share a find',
-          text: 'Its species, match score, photo, date and time, position, tree details, site, label and notes are kept in your account. The position is rounded to about 1 km before it leaves this device, unless you choose exact positions in Settings.',
+          text: 'Its species, match score, photo, date and time, position, tree details, site, label and notes are kept in your account. The position is rounded to about 1 km before it leaves this device, unless you choose exact positions in Settings. Choosing 1 km again rounds everything you’ve shared, from any device.',
+        },
+        {
+          title: 'Your other devices',
+          text: 'Each device that you sign in on gets your shared finds, at the precision you shared them, and your changes to them. Finds you haven’t shared stay on the device that made them.',
         },
         {
           title: 'What researchers get',
@@ -72,7 +76,7 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         {
           title: 'Google Maps',
           badge: 'iPhone and Android apps only',
-          text: 'For the map behind your pins. Google sees your internet address, details of your device and the area on screen, under its own privacy policy. The web app has a built-in map and doesn’t contact Google.',
+          text: 'For the map behind your pins, if it shows Google’s logo. Google sees your internet address, details of your device and the area on screen, under its own privacy policy. The web app has a built-in map and doesn’t contact Google.',
         },
       ],
     },
@@ -86,7 +90,11 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         },
         {
           title: 'Stop sharing',
-          text: 'Turn sharing off for a find, or delete it, and its record and photo are removed from the server. Copies that others have already downloaded can’t be recalled.',
+          text: 'Turn sharing off for a find, or delete it, and its record and photo are removed from the server once you’re online and signed in. Your other devices then make it private, or delete it too. To tell them, the server keeps the find’s random ID, and which of the two you did, until your account is deleted. Copies that others have already downloaded can’t be recalled.',
+        },
+        {
+          title: 'Signing out',
+          text: 'You choose whether your finds stay on this device. If they stay, anyone using it can see them. They’re hidden when another account signs in, but that account can move them to itself in Settings. Shared finds stay shared.',
         },
         {
           title: 'Take a copy',
@@ -94,7 +102,7 @@ export function getPrivacySections(serverUrl: string | undefined): ArticleSectio
         },
         {
           title: 'Delete everything',
-          text: '“Delete all my data” in Settings clears this device and, if you’re signed in, deletes your account and all you’ve shared. Backups of the server can hold a copy until they expire.',
+          text: 'If you’re signed in, “Delete all my data” in Settings removes your finds, scores and settings from this device, and deletes your account and all you’ve shared. Your other devices keep their copies, as private finds, and backups of the server can hold a copy until they expire.\n\nIf you’re signed out, it clears this device of every account’s finds. Your account and what you’ve shared stay on the server, so sign in first to delete them.',
         },
       ],
     },
