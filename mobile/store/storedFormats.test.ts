@@ -11,6 +11,7 @@ import {
   selectAccount,
   selectAccountDeletionStatus,
   selectExposure,
+  selectHiddenFindCount,
   selectSettings,
 } from '.';
 import { createProcessLocks } from '../services/processLocks';
@@ -167,4 +168,44 @@ it('restores version 1 of the backup file', async () => {
   expect(app.getFinds()).toMatchObject(EXPECTED_FINDS);
   expect(app.device.photoStorage.photos.size).toBe(3);
   expect(selectBestScore(app.getState(), 'nameLeaf')).toBe(7);
+});
+
+const EXPECTED_VERSION_2_FINDS = [
+  { status: 'pending', isDateUnknown: true },
+  {
+    ...EXPECTED_FINDS[3],
+    site: 'Mill Lane',
+    girthCm: 240,
+    heightM: 18,
+    condition: 'healthy',
+    stage: 'fruit',
+    origin: 'planted',
+    certainty: 'likely',
+  },
+];
+
+it('opens version 2 of device storage', async () => {
+  const device = createOfflineDevice();
+  device.keyValueStorage.values = new Map(
+    Object.entries(JSON.parse(readFixture('device-storage-v2.json').toString())),
+  );
+  const app = await launchApp(device);
+
+  expect(app.getFinds()).toMatchObject(EXPECTED_VERSION_2_FINDS);
+  expect(app.getFinds().map(({ id }) => app.getStatus(id))).toEqual(['private', 'queued']);
+  const state = app.getState();
+  expect([selectAccount(state)?.displayLabel, selectSettings(state).recorderName]).toEqual([
+    EMAIL,
+    'Recorder',
+  ]);
+  expect([selectExposure(state).withdrawalCount, selectHiddenFindCount(state)]).toEqual([1, 1]);
+});
+
+it('restores version 2 of the backup file', async () => {
+  const app = await launchApp(createOfflineDevice());
+  app.device.fileTransfer.pickedBytes = readFixture('backup-v2.zip');
+  await app.dispatch(restoreBackup());
+
+  expect(app.getFinds()).toMatchObject(EXPECTED_VERSION_2_FINDS);
+  expect([app.device.photoStorage.photos.size, selectBestScore(app.getState(), 'nameLeaf')]).toEqual([2, 7]);
 });

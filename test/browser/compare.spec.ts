@@ -50,10 +50,10 @@ test('from Results, the photo stays in view and either species can be confirmed'
   fakeRecognizer,
 }) => {
   fakeRecognizer.setResponse({
-      candidates: [
-        { speciesId: 'fagus-sylvatica', score: 0.5 },
-        { speciesId: 'carpinus-betulus', score: 0.4 },
-      ],
+    candidates: [
+      { speciesId: 'fagus-sylvatica', score: 0.5 },
+      { speciesId: 'carpinus-betulus', score: 0.4 },
+    ],
   });
   await page.goto('/');
   await takePhoto(page);
