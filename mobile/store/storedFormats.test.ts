@@ -186,6 +186,7 @@ const EXPECTED_VERSION_2_FINDS = [
 
 it('opens version 2 of device storage', async () => {
   const device = createOfflineDevice();
+  await device.sessionStorage.write({ userId: 'user-4', token: 'token' });
   device.keyValueStorage.values = new Map(
     Object.entries(JSON.parse(readFixture('device-storage-v2.json').toString())),
   );
