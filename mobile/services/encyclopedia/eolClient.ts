@@ -7,8 +7,7 @@ import type { Encyclopedia, SpeciesPhoto } from './types';
 const REQUEST_TIMEOUT_MS = 15_000;
 /** A browser hides `Retry-After` from other origins. */
 const DEFAULT_RETRY_AFTER_MS = 5000;
-/** Single pages fail with status 500 while the rest of the API works. */
-const ABSENT_PAGE_STATUSES = [404, 500];
+const OUTAGE_STATUSES = [429, 502, 503, 504];
 const MAX_PHOTO_COUNT = 6;
 const MAX_SEARCH_PAGE_COUNT = 3;
 // The `licenses` parameter is broken on the server, so spare images are requested and filtered here.
@@ -16,6 +15,14 @@ const PAGE_QUERY = `details=true&taxonomy=false&images_per_page=${MAX_PHOTO_COUN
 
 /** A static import would put the table of HTML entities in the first screen's bundle. */
 const loadReplyParsers = () => import('./eolReplies');
+
+class OutageError extends Error {}
+
+/** Single pages fail while the rest of the API works, or offline while the rest is cached. */
+function ignorePageFailure(error: unknown): SpeciesPhoto[] {
+  if (error instanceof OutageError) throw error;
+  return [];
+}
 
 function isNameOf(species: Species, nameWords: string[]): boolean {
   // One word is a genus, even where it is also an English name of the species.
@@ -31,21 +38,21 @@ function isNameOf(species: Species, nameWords: string[]): boolean {
 export function createEolClient(baseUrl: string): Encyclopedia {
   let retryTimeMs = 0;
 
-  /** Gives `undefined` for a status in `absentStatuses`. Sends nothing until the last `Retry-After` has passed. */
-  function fetchJson(path: string, absentStatuses: readonly number[] = []): Promise<unknown> {
+  /** Sends nothing until the last `Retry-After` has passed. */
+  function fetchJson(path: string): Promise<unknown> {
     return runWithTimeout<unknown>(REQUEST_TIMEOUT_MS, async (signal) => {
-      if (Date.now() < retryTimeMs) throw new Error(`GET ${path} was not sent before Retry-After`);
+      if (Date.now() < retryTimeMs) throw new OutageError(`GET ${path} was not sent before Retry-After`);
       const response = await fetch(baseUrl + path, { signal });
       if (response.ok) return response.json();
-      if (absentStatuses.includes(response.status)) return undefined;
+      const message = `GET ${path} returned status ${response.status}`;
+      if (!OUTAGE_STATUSES.includes(response.status)) throw new Error(message);
       retryTimeMs = Date.now() + (getRetryAfterMs(response) ?? DEFAULT_RETRY_AFTER_MS);
-      throw new Error(`GET ${path} returned status ${response.status}`);
+      throw new OutageError(message);
     });
   }
 
   async function fetchPagePhotos(species: Species, pageId: number): Promise<SpeciesPhoto[]> {
-    const reply = await fetchJson(`/api/pages/1.0/${pageId}.json?${PAGE_QUERY}`, ABSENT_PAGE_STATUSES);
-    if (reply === undefined) return [];
+    const reply = await fetchJson(`/api/pages/1.0/${pageId}.json?${PAGE_QUERY}`);
     const { pageReplySchema, parsePhoto } = await loadReplyParsers();
     const { taxonConcept } = pageReplySchema.parse(reply);
     // Page ids get reassigned. The words after the binomial are its author.
@@ -57,7 +64,7 @@ export function createEolClient(baseUrl: string): Encyclopedia {
 
   async function fetchFirstPhotos(species: Species, pageIds: number[]): Promise<SpeciesPhoto[]> {
     for (const pageId of pageIds) {
-      const photos = await fetchPagePhotos(species, pageId);
+      const photos = await fetchPagePhotos(species, pageId).catch(ignorePageFailure);
       if (photos.length > 0) return photos;
     }
     return [];
