@@ -173,7 +173,7 @@ test('switching from exact to 1 km rounds the server’s copy, and says while th
   context,
   server,
 }) => {
-  const [{ lat, lng }] = await seedBrowserFinds(page, [{ sync: { shared: true } }]);
+  const [{ lat, lng }] = await seedBrowserFinds(page, [{ sync: { shared: true, chosenPrecision: 'exact' } }]);
   await page.goto('/settings');
   await page.getByRole('radio', { name: 'Exact position' }).click();
   await signIn(page, server);
