@@ -96,12 +96,13 @@ def fit_calibration(
 def add_scores(
     graph: GraphBuilder, calibration: Calibration, evidence: str, subject_scores: str, context: str | None
 ) -> tuple[str, str, str]:
-    """Returns the species' logits, their probabilities and the probability of another plant."""
+    """Returns the species' logits without the prior, their probabilities, and that of another plant."""
     add_node = graph.add_node
     part_scores = add_part_scores(graph, subject_scores)
     weights = add_node("Unsqueeze", add_node("MatMul", part_scores, calibration.feature_weights), [1])
     logits = add_node("MatMul", weights, add_node("Reshape", evidence, [0, -1, SPECIES_COUNT]))
-    logits = add_node("Add", add_node("Flatten", logits), LOG_PRIOR)
+    log_likelihoods = add_node("Flatten", logits)
+    logits = add_node("Add", log_likelihoods, LOG_PRIOR)
 
     columns = [add_node(operator, logits, [1]) for operator in ("ReduceLogSumExp", "ReduceMax")]
     columns += [add_node("MatMul", part_scores, SUBJECT_GROUPS), *([context] if context else [])]
@@ -111,4 +112,4 @@ def add_scores(
         "Mul", plant_score, add_node("Sigmoid", add_node("Add", inside_logit, calibration.inside_bias))
     )
     scores = add_node("Mul", add_node("Softmax", logits), inside_score)
-    return logits, scores, add_node("Sub", plant_score, inside_score)
+    return log_likelihoods, scores, add_node("Sub", plant_score, inside_score)

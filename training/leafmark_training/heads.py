@@ -8,18 +8,21 @@ import onnxruntime
 
 from .arrays import Array, normalize_rows
 from .calibration import Calibration, add_scores, fit_calibration
+from .dataset import Subject
 from .evidence_graph import add_coverage_evidence, add_part_scores, add_prototype_evidence
 from .gate import Gate
 from .graph_builder import GraphBuilder
 from .prompts import TEMPLATE_WEIGHTS
 from .prototypes import fit_prototypes
-from .samples import Samples
+from .samples import SUBJECTS, Samples
 from .splits import get_fold
 from .view_plan import is_in_warm_start
 from .warm_start import WarmStart
 
 # Turns SigLIP's cosines into logits.
 TEXT_SCALE = 100
+# Captions say little about a lone leaf or needle, which the prototypes know best.
+LEAF_TEXT_WEIGHT = 0.5
 
 # Tensors by name, with one row for each photo.
 Tensors = Mapping[str, Array]
@@ -93,11 +96,16 @@ def build_large_evidence(species_texts: Array, outside_texts: Array) -> Evidence
         graph, "imageTextEmbedding", "subjectScores", "mediumLogits"
     )
     texts = normalize_rows(np.average(species_texts, 0, TEMPLATE_WEIGHTS)).T.astype(np.float32)
+    subject_weights = np.where(np.array(SUBJECTS) == Subject.LEAF, LEAF_TEXT_WEIGHT, 1).astype(np.float32)
+    text_weight = add_node("MatMul", subject_scores, subject_weights[:, None])
+    similarities = add_node(
+        "Mul", add_node("MatMul", embedding, texts - texts.mean(axis=1, keepdims=True)), text_weight
+    )
     inside, outside = (
         add_node("ReduceLogSumExp", add_node("MatMul", embedding, rows.T * TEXT_SCALE), [1])
         for rows in (species_texts[0], outside_texts)
     )
-    evidence = add_node("Concat", medium, add_node("MatMul", embedding, texts), axis=1)
+    evidence = add_node("Concat", medium, similarities, axis=1)
     return EvidenceGraph(
         graph, evidence, subject_scores, add_node("Softplus", add_node("Sub", outside, inside))
     )
