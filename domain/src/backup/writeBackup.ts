@@ -1,4 +1,5 @@
 import type { BestScores } from '../bestScores/index.ts';
+import { forEachWithReadAhead } from '../concurrency/index.ts';
 import type { BackupRecord } from '../sync/index.ts';
 import { CHUNK_BYTES, createChunkBuffer } from './bytes.ts';
 import { getManifestPath, getPhotoPath, splitIntoParts, type PhotoBytes } from './format.ts';
@@ -26,7 +27,7 @@ function createBufferedStream(write: BackupOptions['write']): WritableStream<Uin
   });
 }
 
-/** Streams a zip to `write`, holding one photo in memory at a time. */
+/** Streams a zip to `write`, holding two photos in memory at a time. */
 export async function writeBackup({
   records,
   bestScores,
@@ -48,20 +49,20 @@ export async function writeBackup({
       await zip.add(getManifestPath(index, isCopy), new Uint8ArrayReader(bytes));
     }
   };
-  const addPhoto = async (name: string) => {
-    const [full, thumbnail] = await Promise.all([readPhoto(name, 'full'), readPhoto(name, 'thumbnail')]);
-    if (!full) return false;
-    await zip.add(getPhotoPath(name, 'full'), new Uint8ArrayReader(full));
-    if (thumbnail) await zip.add(getPhotoPath(name, 'thumbnail'), new Uint8ArrayReader(thumbnail));
-    return true;
-  };
+  const readImages = ({ find: { photoLocalUri: name } }: BackupRecord) =>
+    Promise.all(name === undefined ? [] : [readPhoto(name, 'full'), readPhoto(name, 'thumbnail')]);
 
   let missingPhotoCount = 0;
   await addManifest(false);
-  for (const [index, { find }] of records.entries()) {
-    if (find.photoLocalUri !== undefined && !(await addPhoto(find.photoLocalUri))) missingPhotoCount += 1;
+  await forEachWithReadAhead(records, readImages, async ([full, thumbnail], { find }, index) => {
+    const name = find.photoLocalUri;
+    if (name !== undefined && !full) missingPhotoCount += 1;
+    if (name !== undefined && full) {
+      await zip.add(getPhotoPath(name, 'full'), new Uint8ArrayReader(full));
+      if (thumbnail) await zip.add(getPhotoPath(name, 'thumbnail'), new Uint8ArrayReader(thumbnail));
+    }
     onProgress?.((index + 1) / records.length);
-  }
+  });
   await addManifest(true);
   await zip.close();
   return { missingPhotoCount };

@@ -1,4 +1,5 @@
-import type { Backup } from '@leafmark/domain/backup';
+import type { Backup, PhotoBytes } from '@leafmark/domain/backup';
+import { forEachWithReadAhead } from '@leafmark/domain/concurrency';
 import { mergeBackupRecord, type BackupRecord } from '@leafmark/domain/sync';
 import type { PhotoStorage } from '../../services/storeServices';
 import { runWithPhotoLocks } from '../finds/photos';
@@ -6,15 +7,14 @@ import type { FindsThunk } from '../finds/types';
 import { updateRecords } from '../finds/updateRecords';
 import type { TransferControl } from './transferSlice';
 
-type PhotoOutcome = 'present' | 'written' | 'missing';
+type PhotoOutcome = 'written' | 'missing';
 
 export interface RecordOutcome {
   change: 'added' | 'updated' | 'unchanged';
   isPhotoMissing: boolean;
 }
 
-async function restorePhoto(backup: Backup, name: string, photoStorage: PhotoStorage): Promise<PhotoOutcome> {
-  const bytes = await backup.readPhoto(name);
+async function restorePhoto(name: string, bytes: PhotoBytes | undefined, photoStorage: PhotoStorage): Promise<PhotoOutcome> {
   if (!bytes) return 'missing';
   try {
     await photoStorage.write(name, bytes);
@@ -53,11 +53,12 @@ export function restoreBatch(
     async function restorePhotos(): Promise<Map<string, PhotoOutcome>> {
       const isPresent = await Promise.all(Array.from(photoNames.values(), (name) => photoStorage.has(name)));
       const outcomes = new Map<string, PhotoOutcome>();
-      for (const [index, [findId, name]] of [...photoNames].entries()) {
+      const absentPhotos = [...photoNames].filter((_entry, index) => !isPresent[index]);
+      await forEachWithReadAhead(absentPhotos, ([, name]) => backup.readPhoto(name), async (bytes, [findId, name], index) => {
         throwIfStopped();
-        outcomes.set(findId, isPresent[index] ? 'present' : await restorePhoto(backup, name, photoStorage));
-        reportProgress(index / photoNames.size);
-      }
+        outcomes.set(findId, await restorePhoto(name, bytes, photoStorage));
+        reportProgress(index / absentPhotos.length);
+      });
       return outcomes;
     }
 
