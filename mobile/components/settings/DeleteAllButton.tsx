@@ -18,7 +18,7 @@ function describeDeletion(email: string | undefined, hiddenFindCount: number, re
   const hiddenFinds = `${formatFindCount(hiddenFindCount)} of another account`;
   if (email === undefined) {
     return [
-      `On this device: every find, photo, score and setting is deleted${hiddenFindCount > 0 ? `, including ${hiddenFinds}` : ''}. It can’t be undone.`,
+      `On this device: every find, photo, score and sharing setting is deleted${hiddenFindCount > 0 ? `, including ${hiddenFinds}` : ''}. It can’t be undone.`,
       'On the server: nothing is deleted, because you’re signed out. If you have an account, sign in first to delete it and what you’ve shared.',
       removalCount > 0 &&
         `You took back ${formatFindCount(removalCount)}, or changed the pin, and the server hasn’t heard. That sharing ends when you next sign in.`,
@@ -27,7 +27,7 @@ function describeDeletion(email: string | undefined, hiddenFindCount: number, re
       .join('\n\n');
   }
   return [
-    `On this device: your finds, photos, scores and settings are deleted, and you’re signed out.${hiddenFindCount > 0 ? ` That leaves ${hiddenFinds}.` : ''}`,
+    `On this device: your finds, photos, scores and sharing settings are deleted, and you’re signed out.${hiddenFindCount > 0 ? ` That leaves ${hiddenFinds}.` : ''}`,
     `On the server: your account (${email}) is deleted with everything you’ve shared, as soon as there’s a connection. Your other devices keep their own copies.`,
     'It can’t be undone.',
   ].join('\n\n');
