@@ -10,6 +10,7 @@ const config = getDefaultConfig(__dirname);
 
 // These variables are inlined into cached transforms, so a changed value must invalidate the cache.
 const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-config.cacheVersion = JSON.stringify(publicVariables.sort());
+// So is a DOM component's absolute path, and all checkouts on a machine share the cache.
+config.cacheVersion = JSON.stringify([__dirname, publicVariables.sort()]);
 
 module.exports = config;
