@@ -12,7 +12,7 @@ export function deleteTemporaryFile(uri: string): void {
 }
 
 /** Deletes the last export, and any photo that an interrupted capture or restore left in the cache. */
-export function deleteAllTemporaryFiles(): void {
+export function deleteAllTemporaryFiles(): Promise<void> | void {
   for (const name of DIRECTORY_NAMES) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();

@@ -1,5 +1,5 @@
 // Where tools/workers writes its output, relative to the site's root or the WebView's page.
-export const WEB_WORKER_DIRECTORY = 'workers';
+const WEB_WORKER_DIRECTORY = 'workers';
 export const RECOGNIZER_WORKER_PATH = `${WEB_WORKER_DIRECTORY}/recognizer.js`;
 export const HEIC_WORKER_PATH = `${WEB_WORKER_DIRECTORY}/heic-decoder.js`;
 export const WEB_MODEL_DIRECTORY = `${WEB_WORKER_DIRECTORY}/model`;

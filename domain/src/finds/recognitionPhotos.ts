@@ -12,7 +12,7 @@ import {
   type RecognitionSource,
 } from './recognitionState.ts';
 
-export const MAX_RECOGNITION_PHOTOS = 3;
+const MAX_RECOGNITION_PHOTOS = 3;
 
 export type PhotoId = RecognitionPhoto['photoId'];
 

@@ -44,8 +44,11 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
     runAction(async () => {
       // The sheet would cover the toast that reports a failure.
       await dispatch(signOut({ keepFinds })).finally(onClose);
-      const exception = outdatedPositionCount > 0 ? ', except hidden ones with a pin change still to send' : '';
-      const outcome = keepFinds ? 'Your finds are still on this device.' : `Your finds are off this device${exception}.`;
+      const exception =
+        outdatedPositionCount > 0 ? ', except hidden ones with a pin change still to send' : '';
+      const outcome = keepFinds
+        ? 'Your finds are still on this device.'
+        : `Your finds are off this device${exception}.`;
       showToast('success', 'Signed out', hasFinds ? outcome : undefined);
     });
   }

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { RuntimeView, startRuntime } from './runtime';
 import { injectJavaScript, postFromPage, queryWebView } from '../../test/webView';
 

@@ -14,7 +14,11 @@ export interface RecordOutcome {
   isPhotoMissing: boolean;
 }
 
-async function restorePhoto(name: string, bytes: PhotoBytes | undefined, photoStorage: PhotoStorage): Promise<PhotoOutcome> {
+async function restorePhoto(
+  name: string,
+  bytes: PhotoBytes | undefined,
+  photoStorage: PhotoStorage,
+): Promise<PhotoOutcome> {
   if (!bytes) return 'missing';
   try {
     await photoStorage.write(name, bytes);
@@ -54,11 +58,15 @@ export function restoreBatch(
       const isPresent = await Promise.all(Array.from(photoNames.values(), (name) => photoStorage.has(name)));
       const outcomes = new Map<string, PhotoOutcome>();
       const absentPhotos = [...photoNames].filter((_entry, index) => !isPresent[index]);
-      await forEachWithReadAhead(absentPhotos, ([, name]) => backup.readPhoto(name), async (bytes, [findId, name], index) => {
-        throwIfStopped();
-        outcomes.set(findId, await restorePhoto(name, bytes, photoStorage));
-        reportProgress(index / absentPhotos.length);
-      });
+      await forEachWithReadAhead(
+        absentPhotos,
+        ([, name]) => backup.readPhoto(name),
+        async (bytes, [findId, name], index) => {
+          throwIfStopped();
+          outcomes.set(findId, await restorePhoto(name, bytes, photoStorage));
+          reportProgress(index / absentPhotos.length);
+        },
+      );
       return outcomes;
     }
 
