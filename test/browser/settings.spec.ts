@@ -40,6 +40,7 @@ test('"Delete all my data" asks first, then clears the Finds and settings for go
   await pressButton(page, 'Settings');
   await pressButton(page, 'Delete all my data');
   await pressButton(page, 'Delete everything');
+  await expect(page.getByText('Deleted from this device')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('radio', { name: 'Rounded to 1 km' })).toBeChecked();
   await page.goto('/collection');
