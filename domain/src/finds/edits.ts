@@ -9,7 +9,7 @@ import {
 } from '../limits/index.ts';
 import type { Position } from '../location/index.ts';
 import { coordinatesSchema, treeDetailsSchema, type TreeDetails } from '../observation/index.ts';
-import { extendHistory } from './fields.ts';
+import { extendHistory, hasNewValues } from './fields.ts';
 import { getPhotoName, getPositionFields, toTimestamp, type Find } from './find.ts';
 import type { Recognition } from './recognitionState.ts';
 
@@ -108,7 +108,7 @@ function describeIdentification(edit: FindEdit, recognition: Recognition | undef
 
 /** Returns `find` itself if `changes` holds no new value. */
 function reviseFind(find: Find, changes: Partial<Find>, nowMs: number): Find {
-  if ((Object.keys(changes) as (keyof Find)[]).every((key) => changes[key] === find[key])) return find;
+  if (!hasNewValues(find, changes)) return find;
   const next = { ...find, ...changes };
   const updatedAt = toTimestamp(Math.max(nowMs, Date.parse(find.updatedAt) + 1));
   return { ...next, updatedAt, history: extendHistory(find.history, find, next) };

@@ -27,6 +27,10 @@ export const FIELDS = Object.keys(FIELD_KEYS) as Field[];
 export const UNKNOWN_CHECKSUM = 0;
 const MAX_HISTORY_LENGTH = 32;
 
+export function hasNewValues(find: Find, changes: Partial<Find>): boolean {
+  return (Object.keys(changes) as (keyof Find)[]).some((key) => changes[key] !== find[key]);
+}
+
 export function pickField(find: Find, field: Field): Partial<Find> {
   return Object.fromEntries(FIELD_KEYS[field].map((key) => [key, find[key]]));
 }

@@ -4,6 +4,7 @@ import {
   findSchema,
   getFieldChecksum,
   getPhotoName,
+  hasNewValues,
   isSameField,
   omitRecognitionPhotos,
   recognitionSchema,
@@ -73,10 +74,7 @@ function mergeDeviceFields(find: Find, backup: Find): Find {
     displacedNotes: joinTexts(find.displacedNotes, backup.displacedNotes),
     history: uniteHistories(find.history, backup.history),
   };
-  const isUnchanged = (Object.keys(changes) as (keyof typeof changes)[]).every(
-    (key) => changes[key] === find[key],
-  );
-  return isUnchanged ? find : { ...find, ...changes };
+  return hasNewValues(find, changes) ? { ...find, ...changes } : find;
 }
 
 /** Only the server can say whether a Find that this device has never synced is shared now. */

@@ -1,6 +1,7 @@
 import {
   extendHistory,
   FIELDS,
+  hasNewValues,
   hasPosition,
   isSameField,
   pickField,
@@ -41,7 +42,7 @@ export function mergeFinds(ours: Find, theirs: Find, getChangedSide: (field: Fie
     if (side === 'theirs' || isMorePrecise) Object.assign(changes, pickField(theirs, field));
     if (side === 'both') Object.assign(changes, resolveConflict(ours, theirs, field));
   }
-  if ((Object.keys(changes) as (keyof Find)[]).every((key) => changes[key] === ours[key])) return ours;
+  if (!hasNewValues(ours, changes)) return ours;
   const merged = { ...ours, ...changes };
   const updatedAt = theirs.updatedAt > ours.updatedAt ? theirs.updatedAt : ours.updatedAt;
   return { ...merged, updatedAt, history: extendHistory(ours.history, ours, merged) };
