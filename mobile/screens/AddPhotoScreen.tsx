@@ -14,5 +14,7 @@ export function AddPhotoScreen({ route }: StackScreenProps<'AddPhoto'>) {
   const { frameHint } = Object.hasOwn(PART_LABELS, part) ? PART_LABELS[part] : PART_LABELS.leaf;
 
   if (!hasFind) return <MissingFindScreen />;
-  return <CaptureView title="Add another photo" frameHint={frameHint} controls={controls} findId={findId} />;
+  return (
+    <CaptureView title="Add another photo" frameHint={frameHint} controls={controls} purpose="addToFind" />
+  );
 }

@@ -111,7 +111,7 @@ export function CollectionScreen() {
         title="No finds yet"
         message="Photograph a leaf, flower or fruit to start your collection. It’s saved even without a signal."
         action={{
-          label: 'Identify a leaf',
+          label: 'Identify a tree',
           icon: 'camera-outline',
           onPress: () => navigation.navigate('Tabs', { screen: 'Identify' }),
         }}

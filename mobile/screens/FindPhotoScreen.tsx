@@ -17,7 +17,7 @@ export function FindPhotoScreen({ route }: StackScreenProps<'FindPhoto'>) {
       title="Photo of your find"
       frameHint="The whole tree, or any part"
       controls={controls}
-      findId={findId}
+      purpose="addToFind"
     />
   );
 }

@@ -5,7 +5,7 @@ import { expect, test } from './fixtures.ts';
 /** Ends on Collection, still offline. */
 async function captureOffline(page: Page) {
   await page.goto('/collection');
-  await pressButton(page, 'Identify a leaf');
+  await pressButton(page, 'Identify a tree');
   await page.context().setOffline(true);
   await takePhoto(page);
   await expect(page.getByText('Saved as pending')).toBeVisible();

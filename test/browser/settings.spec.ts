@@ -44,7 +44,7 @@ test('"Delete all my data" asks first, then clears the Finds and settings for go
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('radio', { name: 'Rounded to 1 km' })).toBeChecked();
   await page.goto('/collection');
-  await expect(page.getByRole('button', { name: 'Identify a leaf' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Identify a tree' })).toBeVisible();
 });
 
 test('Settings links to sign-in and each information page', async ({ page, server }) => {

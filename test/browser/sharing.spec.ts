@@ -215,5 +215,5 @@ test('"Delete all my data" while offline is outstanding until the server has del
   await expect(page.getByText('Your account isn’t deleted yet')).toBeHidden();
   expect(await listRows()).toEqual([]);
   await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: 'Identify a leaf' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Identify a tree' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -16,8 +16,10 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>) {
+  // Seven touch targets fit on a 320-point screen only without the padding.
+  const isDense = useWindowDimensions().width < (options.length + 1) * sizes.touchTarget;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isDense && styles.denseTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,6 +30,7 @@ export function SegmentedTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isDense && styles.denseSegment,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -58,6 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
+  denseTrack: { marginHorizontal: -2, padding: 0, borderRadius: radii.control },
+  denseSegment: { paddingHorizontal: 0 },
   pressed: { backgroundColor: colors.border },
   selected: { backgroundColor: colors.trackActive },
 });

@@ -28,7 +28,7 @@ export function AlphabetButton({ initial, onChange }: AlphabetButtonProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title="Go to a letter" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title="Show trees by letter" onClose={() => setIsSheetOpen(false)}>
           <Row style={styles.letters}>
             {INITIALS.map((letter) => (
               <Button

@@ -6,40 +6,63 @@ import { Button } from '../base/Button';
 import { GlassCard } from '../base/GlassCard';
 import { IconBadge } from '../base/IconBadge';
 import { Text } from '../base/Text';
+import { PlateFan } from './PlateFan';
 
 const EXPLANATIONS = {
-  undetermined: {
-    title: 'Name a tree from a photo',
-    message:
-      'Photograph a leaf, flower, fruit, twig or bark, and Leafmark suggests which tree it is. It asks for the camera, then for your location to pin each find on your own map.',
+  identify: {
+    undetermined: {
+      title: 'Name a tree from a photo',
+      message:
+        'A leaf, flower, fruit, twig or bark will do. Leafmark asks for the camera, then for your location to pin each find on your own map.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message:
+        'Leafmark needs the camera to photograph a tree. You can still identify a photo that you already have.',
+    },
+    unavailable: {
+      title: 'The camera didn’t start',
+      message: 'Another app may be using it. You can still identify a photo that you already have.',
+    },
   },
-  denied: {
-    title: 'Camera access is off',
-    message:
-      'Leafmark needs the camera to photograph a tree. You can still identify a photo that you already have.',
-  },
-  unavailable: {
-    title: 'The camera didn’t start',
-    message: 'Another app may be using it. You can still identify a photo that you already have.',
+  addToFind: {
+    undetermined: {
+      title: 'Photograph this tree',
+      message: 'Leafmark asks for the camera first. Or add a photo that you already have.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: 'You can still add a photo of this tree that you already have.',
+    },
+    unavailable: {
+      title: 'The camera didn’t start',
+      message: 'Another app may be using it. You can still add a photo that you already have.',
+    },
   },
 };
 
+export type CapturePurpose = keyof typeof EXPLANATIONS;
+
 interface CameraAccessCardProps {
-  reason: keyof typeof EXPLANATIONS;
+  purpose: CapturePurpose;
+  reason: keyof (typeof EXPLANATIONS)[CapturePurpose];
   controls: CaptureControls;
-  findId: string | undefined;
   onStartCamera: () => void;
 }
 
-export function CameraAccessCard({ reason, controls, findId, onStartCamera }: CameraAccessCardProps) {
+export function CameraAccessCard({ purpose, reason, controls, onStartCamera }: CameraAccessCardProps) {
   const { openSystemSettings } = useServices();
   const navigation = useNavigation();
-  const { title, message } = EXPLANATIONS[reason];
+  const { title, message } = EXPLANATIONS[purpose][reason];
   const isFirstUse = reason === 'undetermined';
 
   return (
     <GlassCard>
-      <IconBadge name={isFirstUse ? 'camera-outline' : 'camera-off-outline'} />
+      {isFirstUse && purpose === 'identify' ? (
+        <PlateFan />
+      ) : (
+        <IconBadge name={isFirstUse ? 'camera-outline' : 'camera-off-outline'} />
+      )}
       <Text role="heading" aria-level={2} variant="panelTitle" centered>
         {title}
       </Text>
@@ -67,12 +90,14 @@ export function CameraAccessCard({ reason, controls, findId, onStartCamera }: Ca
         loading={controls.isBusy}
         onPress={controls.importFromGallery}
       />
-      <Button
-        label="No photo? Use the tree key"
-        variant="plain"
-        compact
-        onPress={() => navigation.navigate('TreeKey', findId === undefined ? undefined : { findId })}
-      />
+      {purpose === 'identify' && (
+        <Button
+          label="No photo? Use the tree key"
+          variant="plain"
+          compact
+          onPress={() => navigation.navigate('TreeKey')}
+        />
+      )}
     </GlassCard>
   );
 }

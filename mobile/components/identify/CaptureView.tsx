@@ -6,15 +6,14 @@ import { useServices } from '../../hooks/useServices';
 import { sizes } from '../../styles/tokens';
 import { Screen } from '../base/Screen';
 import { ScrollScreen } from '../base/ScrollScreen';
-import { CameraAccessCard } from './CameraAccessCard';
+import { CameraAccessCard, type CapturePurpose } from './CameraAccessCard';
 import { LeafCamera } from './LeafCamera';
 
 interface CaptureViewProps {
   title: string;
   frameHint: string;
   controls: CaptureControls;
-  /** The Find that the photo is for, if it exists already. */
-  findId?: string;
+  purpose?: CapturePurpose;
   headerActions?: ReactNode;
   onCameraGranted?: () => void;
 }
@@ -24,7 +23,7 @@ export function CaptureView({
   title,
   frameHint,
   controls,
-  findId,
+  purpose = 'identify',
   headerActions,
   onCameraGranted,
 }: CaptureViewProps) {
@@ -45,7 +44,7 @@ export function CaptureView({
         <CameraAccessCard
           reason={cameraState}
           controls={controls}
-          findId={findId}
+          purpose={purpose}
           onStartCamera={() => void startCamera()}
         />
       </ScrollScreen>

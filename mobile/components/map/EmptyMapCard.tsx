@@ -19,7 +19,7 @@ export function EmptyMapCard({ hasFinds }: { hasFinds: boolean }) {
         </Text>
       )}
       <Button
-        label={hasFinds ? 'Open your collection' : 'Identify a leaf'}
+        label={hasFinds ? 'Open your collection' : 'Identify a tree'}
         compact
         onPress={() => navigation.navigate('Tabs', { screen: hasFinds ? 'Collection' : 'Identify' })}
       />

@@ -37,7 +37,7 @@ export function ExportRows({ finds, onSettled }: ExportRowsProps) {
     setActiveFormat(format);
     if (transferKind) showToast('error', `A ${transferKind} is running`, 'Export when it has finished.');
     else if (hasFinds) await dispatch(exportFinds(format, finds));
-    else showToast('error', 'Nothing to export yet', 'Identify a leaf to start your collection.');
+    else showToast('error', 'Nothing to export yet', 'Identify a tree to start your collection.');
   }
 
   return EXPORT_ROWS.map(({ format, ...row }) => (
