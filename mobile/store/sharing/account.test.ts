@@ -6,10 +6,12 @@ import {
   HOUR_MS,
   launchApp,
   launchSignedInApp,
+  OTHER_EMAIL,
   restartApp,
   type TestApp,
 } from '../../../test/support/storeHarness';
 import {
+  addManualFind,
   deleteAllData,
   deleteFind,
   describeError,
@@ -20,6 +22,7 @@ import {
   selectBestScore,
   selectAccountDeletionStatus,
   selectExposure,
+  selectHiddenFindCount,
   selectSyncCounts,
   signOut,
   undoDeletion,
@@ -192,6 +195,34 @@ describe('"Delete all my data"', () => {
     await app.advance(HOUR_MS);
     expect([app.getFinds(), app.server.getFinds(EMAIL)]).toMatchObject([[{ id: keptId }], [{ id: keptId }]]);
   });
+
+  it.each([1, 2, 3])(
+    'while signed out, never looks finished if it is killed at write %i',
+    async (writeNumber) => {
+      const app = await launchSignedInApp();
+      await app.capture();
+      await app.signIn(OTHER_EMAIL);
+      for (let count = 0; count < 200; count++)
+        await app.dispatch(addManualFind({ speciesId: 'quercus-robur' }));
+      await app.dispatch(signOut({ keepFinds: true }));
+      const { keyValueStorage } = app.device;
+      // The hidden Find comes last in key order.
+      const [hiddenKey, hiddenText] = [...keyValueStorage.values].find(([key]) => key.startsWith('find:'))!;
+      keyValueStorage.values.delete(hiddenKey);
+      keyValueStorage.values.set(hiddenKey, hiddenText);
+
+      const { write } = keyValueStorage;
+      let writeCount = 0;
+      keyValueStorage.write = (entries) => {
+        if (entries.size > 0 && ++writeCount === writeNumber) app.kill();
+        return write(entries);
+      };
+      void app.dispatch(deleteAllData());
+      await app.advance(0);
+      const restarted = await restartApp(app);
+      expect(restarted.getFinds().length > 0 || selectHiddenFindCount(restarted.getState()) === 0).toBe(true);
+    },
+  );
 
   it('finishes before the next sign-in, so that it cannot delete newer Finds', async () => {
     const app = await launchSignedInApp();

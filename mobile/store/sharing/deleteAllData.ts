@@ -5,6 +5,7 @@ import { eraseFromProfile, reloadProfile } from '../account/profileUpdates';
 import { throwStorageError } from '../core/errors';
 import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
+import { selectFindById } from '../finds/selectors';
 import { decodeRecords, parseFindKey, type StoredRecords } from '../finds/storedRecords';
 import { updateStoredRecords } from '../finds/updateRecords';
 import { DEVICE_KEY_PREFIX } from '../storage/document';
@@ -57,6 +58,16 @@ function removeOtherValues(): SharingThunk<string[]> {
     );
 }
 
+function eraseValues(userId: string | undefined): SharingThunk {
+  return async (dispatch, getState) => {
+    const findIds = await dispatch(removeOtherValues()).catch(throwStorageError);
+    const isDisplayed = (findId: string) => Number(selectFindById(getState(), findId) !== undefined);
+    // The Finds on display go last, so that an interrupted deletion does not look finished.
+    findIds.sort((first, second) => isDisplayed(first) - isDisplayed(second));
+    await dispatch(updateStoredRecords(findIds, (records) => eraseRecords(records, userId)));
+  };
+}
+
 /**
  * Signed in, erases that account from the device, signs out and queues its deletion; other accounts' Finds stay.
  * Signed out, erases the whole device and asks the server for nothing. Resolves once the device's part is done.
@@ -66,9 +77,13 @@ export function deleteAllData(): SharingThunk {
     const userId = getActiveSession(getState().profile)?.userId;
     await dispatch(closeUndoWindows());
     await locks.runExclusive(SESSION_LOCK, async () => {
-      await dispatch(eraseFromProfile((profile) => eraseProfile(profile, userId)));
-      const findIds = await dispatch(removeOtherValues()).catch(throwStorageError);
-      await dispatch(updateStoredRecords(findIds, (records) => eraseRecords(records, userId)));
+      const steps: SharingThunk<unknown>[] = [
+        eraseFromProfile((profile) => eraseProfile(profile, userId)),
+        eraseValues(userId),
+      ];
+      // Signed in, the profile's pending deletion resumes after a kill. Signed out nothing does, and erasing the
+      // profile first would only hide the remaining Finds.
+      for (const step of userId === undefined ? steps.reverse() : steps) await dispatch(step);
     });
     await dispatch(removeOrphanPhotos()).catch(throwStorageError);
     await deleteAllTemporaryFiles();
