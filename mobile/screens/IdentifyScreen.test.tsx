@@ -1,6 +1,9 @@
+import { DEFAULT_SETTINGS } from '@leafmark/domain/sync';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { profileDocument } from '../store/account/profile';
 import { decodeRecords, parseFindKey } from '../store/finds/storedRecords';
+import { encodeValue } from '../store/storage/encoding';
 import { createFakeServices, pressControl, renderApp } from '../test/renderApp';
 
 const mockCamera = { isBusy: false, takePictureAsync: jest.fn() };
@@ -74,6 +77,32 @@ it('offers a pin when the fix fails after the Find was named', async () => {
   await screen.findByText('Couldn’t find your position');
   fireEvent.press(screen.getAllByLabelText('Add a pin').at(-1));
   expect(await screen.findByText('Place the pin')).toBeOnTheScreen();
+});
+
+it('asks before a pin from that offer makes a shared Find doubtful', async () => {
+  const services = createFakeServices();
+  const guestSettings = { ...DEFAULT_SETTINGS, defaultShare: true, hasAcceptedSharingNotice: true };
+  const profileText = encodeValue({ guestSettings, accounts: [] }, profileDocument);
+  services.store.keyValueStorage.values.set(profileDocument.key, profileText);
+  let sendFix = (_position: object) => {};
+  services.location.getCurrentPosition.mockReturnValue(new Promise((resolve) => (sendFix = resolve)));
+  await renderApp(services);
+  await pressControl('Take photo');
+  await pressControl('This is it: English oak');
+  await screen.findByText('Saved to your collection');
+  await act(async () => sendFix({ lat: 52, lng: -1, accuracyM: 900 }));
+  await screen.findByText('Your position is approximate');
+  fireEvent.press(screen.getAllByLabelText('Add a pin').at(-1));
+
+  const field = await screen.findByLabelText('Grid reference or coordinates');
+  fireEvent.changeText(field, '55, 1');
+  fireEvent(field, 'submitEditing');
+  await pressControl('Use this position');
+  await screen.findByText('Its pin is in the sea.');
+  expect(await readStoredFinds(services)).toMatchObject([{ lat: 52 }]);
+  await pressControl('Keep private');
+  await screen.findByText('This find isn’t shared with anyone.');
+  expect(await readStoredFinds(services)).toMatchObject([{ lat: 55 }]);
 });
 
 it('says that the permission is approximate without waiting for a fix', async () => {

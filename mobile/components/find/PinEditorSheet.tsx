@@ -21,7 +21,7 @@ const WARNING_VIEW_RADIUS_M = 60_000;
 
 interface PinEditorSheetProps {
   initialPosition?: SourcedPosition;
-  /** Called only if the pin was moved. */
+  /** Called in place of `onClose` if the pin was moved. */
   onConfirm: (position: Position) => void;
   onClose: () => void;
 }
@@ -79,7 +79,7 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
     const hasTypedText = entry.text.trim() !== '';
     const confirmed = hasTypedText ? applyTypedPosition() : movedPosition;
     if (confirmed) onConfirm(confirmed);
-    if (confirmed || !hasTypedText) onClose();
+    else if (!hasTypedText) onClose();
   }
 
   return (

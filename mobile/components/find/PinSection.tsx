@@ -64,7 +64,10 @@ export const PinSection = memo(function PinSection({
       {isEditorOpen && (
         <PinEditorSheet
           initialPosition={pin?.position}
-          onConfirm={(position) => onEdit({ position })}
+          onConfirm={(position) => {
+            onEdit({ position });
+            setIsEditorOpen(false);
+          }}
           onClose={() => setIsEditorOpen(false)}
         />
       )}
