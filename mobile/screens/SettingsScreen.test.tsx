@@ -1,5 +1,8 @@
+import { DEFAULT_SETTINGS } from '@leafmark/domain/sync';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_SIGN_IN_CODE } from '../../test/fakes/sharingServer';
+import { profileDocument } from '../store/account/profile';
+import { encodeValue } from '../store/storage/encoding';
 import { createFakeServices, pressControl } from '../test/renderApp';
 import { renderWithFinds } from '../test/renderWithFinds';
 
@@ -84,6 +87,18 @@ it('confirms an account’s deletion only once the server has', async () => {
   resume();
   await runQueues(services);
   expect(await screen.findByText('Your account and data are deleted')).toBeOnTheScreen();
+});
+
+it('says that "Share new finds" is paused until the current notice is accepted', async () => {
+  const services = createFakeServices();
+  const profile = { guestSettings: { ...DEFAULT_SETTINGS, defaultShare: true }, accounts: [] };
+  services.store.keyValueStorage.values.set(profileDocument.key, encodeValue(profile, profileDocument));
+  await renderWithFinds('Settings', [], services);
+  await screen.findByText('Sharing new finds is paused');
+  await pressControl('See what’s shared');
+  await pressControl('Agree and share');
+  await runQueues(services);
+  expect(screen.queryByText('Sharing new finds is paused')).toBeNull();
 });
 
 it('reports a setting or a deletion that could not be saved', async () => {

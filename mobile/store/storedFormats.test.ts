@@ -13,6 +13,7 @@ import {
   selectExposure,
   selectHiddenFindCount,
   selectSettings,
+  updateSettings,
 } from '.';
 import { createProcessLocks } from '../services/processLocks';
 
@@ -135,6 +136,16 @@ it("gives version 1's settings to the last account, not to the next", async () =
   expect(selectSettings(app.getState())).toMatchObject({ defaultShare: false, locationPrecision: 'km1' });
   await app.signIn();
   expect(selectSettings(app.getState())).toMatchObject({ defaultShare: true, locationPrecision: 'exact' });
+});
+
+it('pauses version 1\'s "Share new finds" until the current notice is accepted', async () => {
+  const { device, replaceText } = await createVersion1Device();
+  replaceText('profile', '"defaultShare":false', '"defaultShare":true');
+  const app = await launchOnline(device);
+  const privateId = await app.capture();
+  await app.dispatch(updateSettings({ hasAcceptedSharingNotice: true }));
+  const findIds = [privateId, await app.capture()];
+  expect(findIds.map(app.getStatus)).toEqual(['private', 'needsSpecies']);
 });
 
 it.each([0, 100, 250])('loses nothing if the migration is killed after %i values', async (valueCount) => {

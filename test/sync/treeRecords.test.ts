@@ -120,7 +120,7 @@ it('shares a visit by default only if the earlier one is shared', async () => {
     addManualFind({ speciesId: 'taxus-baccata', position: EXACT_POSITION }),
   );
   const sharedId = await app.shareFind();
-  await app.dispatch(updateSettings({ defaultShare: true }));
+  await app.dispatch(updateSettings({ defaultShare: true, hasAcceptedSharingNotice: true }));
   const visitIds = [await app.dispatch(addVisit(privateId)), await app.dispatch(addVisit(sharedId))];
   await runDoubtChecks(app);
   expect(visitIds.map(app.getStatus)).toEqual(['private', 'synced']);
@@ -156,7 +156,7 @@ describe('a doubtful Find', () => {
     ['quercus-robur', { lat: 48.86, lng: 2.35 }, ['outsideRegion']],
   ])('is not shared by default as %s at %j until the user confirms', async (speciesId, position, doubts) => {
     const first = await launchSignedInApp();
-    await first.dispatch(updateSettings({ defaultShare: true }));
+    await first.dispatch(updateSettings({ defaultShare: true, hasAcceptedSharingNotice: true }));
     const findId = await first.capture(position);
     await first.advance(0);
     await first.dispatch(confirmSpecies(findId, speciesId));
@@ -172,7 +172,7 @@ describe('a doubtful Find', () => {
 
   it('is shared without a question once its fix arrives', async () => {
     const app = await launchSignedInApp();
-    await app.dispatch(updateSettings({ defaultShare: true }));
+    await app.dispatch(updateSettings({ defaultShare: true, hasAcceptedSharingNotice: true }));
     const findId = await app.dispatch(addManualFind({ speciesId: 'fagus-sylvatica' }));
     await runDoubtChecks(app);
     expect(app.server.getFinds(EMAIL)).toEqual([]);

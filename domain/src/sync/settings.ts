@@ -24,6 +24,11 @@ export const DEFAULT_SETTINGS: Settings = {
   precisionRevision: 0,
 };
 
+/** `defaultShare` can date from 1.0.0, whose notice covered fewer fields and uses. */
+export function sharesNewFinds({ defaultShare, hasAcceptedSharingNotice }: Settings): boolean {
+  return defaultShare && hasAcceptedSharingNotice;
+}
+
 function getSharedName({ recorderName, isRecorderNameShared }: Settings): string | null {
   return (isRecorderNameShared && recorderName) || null;
 }

@@ -73,6 +73,20 @@ export function SharingSettings() {
         value={defaultShare}
         onChange={setDefaultShare}
       />
+      {defaultShare && !hasAcceptedSharingNotice && (
+        <Notice
+          tone="warning"
+          title="Sharing new finds is paused"
+          message="What’s shared, and how it’s used, has changed since you turned this on. New finds stay private until you agree."
+        >
+          <Button
+            label="See what’s shared"
+            variant="secondary"
+            compact
+            onPress={() => setIsNoticeOpen(true)}
+          />
+        </Notice>
+      )}
       <View style={styles.precision}>
         <Text variant="bodyStrong">Location precision</Text>
         <View style={styles.outline}>

@@ -1,6 +1,6 @@
 import { createManualFind, type Find, type Recognition } from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
-import { applyLocalChange, isShareable } from '@leafmark/domain/sync';
+import { applyLocalChange, isShareable, sharesNewFinds } from '@leafmark/domain/sync';
 import { getVisitFields } from '@leafmark/domain/trees';
 import { getSettings } from '../account/profile';
 import { StoreError } from '../core/errors';
@@ -14,7 +14,7 @@ export function addFind(find: Find, recognition?: Recognition, isPrivate = false
     applyLocalChange(
       { ...record, recognition },
       find,
-      !isPrivate && getSettings(profile).defaultShare && 'unlessDoubtful',
+      !isPrivate && sharesNewFinds(getSettings(profile)) && 'unlessDoubtful',
     ),
   );
 }

@@ -75,7 +75,7 @@ describe('saving', () => {
     expect(await app.dispatch(recordGameScore('nameLeaf', 4))).toBe(false);
     for (const isCorrect of [true, false, false, true])
       await app.dispatch(recordGameAnswer('quercus-robur', isCorrect));
-    await app.dispatch(updateSettings({ defaultShare: true }));
+    await app.dispatch(updateSettings({ defaultShare: true, hasAcceptedSharingNotice: true }));
 
     const restarted = await restartApp(app);
     expect(selectBestScore(restarted.getState(), 'nameLeaf')).toBe(7);
