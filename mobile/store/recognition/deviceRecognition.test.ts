@@ -1,6 +1,7 @@
 import type { IdentifyReply } from '@leafmark/domain/api';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { HOUR_MS, launchApp, restartApp, type TestApp } from '../../../test/support/storeHarness';
+import { RecognizerError } from '../../services/recognizer/types';
 import {
   confirmSpecies,
   deleteAllData,
@@ -91,6 +92,41 @@ it("keeps the device's answer if the server refuses the photo", async () => {
   expect(getResult(app, findId)).toMatchObject(DEVICE_REPLY);
   expect(app.server.countRequests('identify')).toBe(1);
 });
+
+it("waits for the device's answer if the server refuses the photo first", async () => {
+  const app = await launchApp();
+  let sendReply = (_reply: IdentifyReply) => {};
+  app.device.recognizer.setReply(new Promise((resolve) => (sendReply = resolve)));
+  app.server.failNext('identify', 'photo_corrupt');
+  const findId = await app.capture();
+  await app.advance(0);
+  expect(selectRecognitionStatus(app.getState(), findId)).toBe('recognizing');
+  sendReply(DEVICE_REPLY);
+  await app.advance(HOUR_MS);
+  expect(getResult(app, findId)).toMatchObject(DEVICE_REPLY);
+  expect([app.server.countRequests('identify'), app.device.recognizer.photos.length]).toEqual([1, 1]);
+});
+
+it.each(['missing', 'undecodable'])(
+  'gives no match for a photo that is %s, and stops reading it',
+  async (fault) => {
+    const app = await launchApp();
+    const { photoStorage, recognizer } = app.device;
+    await app.dispatch(setDeviceOnlyRecognition(true));
+    const findId = await app.capture();
+    await app.advance(0);
+    if (fault === 'missing') photoStorage.photos.clear();
+    else vi.spyOn(recognizer, 'identify').mockRejectedValue(new RecognizerError('Photo is unreadable'));
+    const readPhoto = vi.spyOn(photoStorage, 'read');
+    recognizer.setReply(DEVICE_REPLY);
+    await app.advance(HOUR_MS);
+    expect(readPhoto).toHaveBeenCalledOnce();
+    expect([selectRecognitionStatus(app.getState(), findId), getResult(app, findId)?.candidates]).toEqual([
+      'ready',
+      [],
+    ]);
+  },
+);
 
 it('sends nothing while recognition is device-only, even if the runtime is dead, and resumes when it recovers', async () => {
   let app = await launchApp();

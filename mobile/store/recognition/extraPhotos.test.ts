@@ -111,11 +111,8 @@ it("starts again when a pending Find's photo is replaced", async () => {
 
 it('recognizes the replacement of a photo that used up its retries', async () => {
   const app = await launchApp();
-  app.device.setOnline(false);
+  app.server.failNext('identify', 'server_busy', 4);
   const findId = await app.capture();
-  await app.advance(0);
-  await app.device.photoStorage.remove(getPhotoName(findId));
-  app.device.setOnline(true);
   await app.advance(HOUR_MS);
   expect(selectRecognitionStatus(app.getState(), findId)).toBe('failed');
 

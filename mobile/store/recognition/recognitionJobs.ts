@@ -1,3 +1,4 @@
+import type { IdentifyReply } from '@leafmark/domain/api';
 import {
   applyRecognitionReply,
   canRetryAutomatically,
@@ -9,6 +10,7 @@ import {
 } from '@leafmark/domain/finds';
 import type { FindRecord } from '@leafmark/domain/sync';
 import { ApiError, isRefusal, isServerReply } from '../../services/apiError';
+import type { RecognizerStatus } from '../../services/recognizer/types';
 import { runJob, type Job } from '../core/jobQueue';
 import { getRecord } from '../finds/findsSlice';
 import type { FindsContext } from '../finds/types';
@@ -27,6 +29,11 @@ type RecognitionJob = Job<RecognitionState, FindsContext>;
 
 /** A network can start to carry data without the radio reporting a change. */
 const MAX_SERVER_DELAY_MS = 30_000;
+const NO_MATCH: IdentifyReply = { candidates: [] };
+
+function isRecognizerReady(status: RecognizerStatus): boolean {
+  return status === 'ready' || status === 'readyOffline';
+}
 
 function getJobKey(findId: string, source: RecognitionSource): string {
   return `recognition:${source}:${findId}`;
@@ -39,15 +46,32 @@ function* listPendingFindIds({ finds }: RecognitionState, isIncluded: (record: F
   }
 }
 
-function scorePhoto(findId: string, photoId: PhotoId, source: RecognitionSource): RecognitionThunk {
-  return async (dispatch, _getState, { api, photoStorage, recognizer }) => {
-    const name = getPhotoName(findId, photoId);
-    const photo = await photoStorage.read(name, 'full');
-    if (!photo) throw new Error(`Photo ${name} is missing`);
-    const reply = await (source === 'device' ? recognizer : api).identify(photo).catch((error: unknown) => {
-      if (isRefusal(error)) return { candidates: [] };
-      throw error;
+function identifyOnDevice(photo: Blob): RecognitionThunk<IdentifyReply> {
+  return (_dispatch, _getState, { logError, recognizer }) =>
+    recognizer.identify(photo).catch((error: unknown) => {
+      // A runtime that is still ready has rejected the photo itself, and would do so again.
+      if (!isRecognizerReady(recognizer.getStatus())) throw error;
+      logError(error);
+      return NO_MATCH;
     });
+}
+
+function identifyOnServer(findId: string, photo: Blob): RecognitionThunk<IdentifyReply> {
+  return (dispatch, _getState, { api }) =>
+    api.identify(photo).catch(async (error: unknown) => {
+      if (!isRefusal(error)) throw error;
+      // Storing the server's reply ends recognition, so the device answers first.
+      await dispatch(recognizeNow(findId, 'device'));
+      return NO_MATCH;
+    });
+}
+
+function scorePhoto(findId: string, photoId: PhotoId, source: RecognitionSource): RecognitionThunk {
+  return async (dispatch, _getState, { photoStorage }) => {
+    const photo = await photoStorage.read(getPhotoName(findId, photoId), 'full');
+    const reply = photo
+      ? await dispatch(source === 'device' ? identifyOnDevice(photo) : identifyOnServer(findId, photo))
+      : NO_MATCH;
     await dispatch(
       updateRecords([findId], (record) => applyRecognitionReply(record, photoId, reply, source)),
     );
@@ -140,8 +164,7 @@ export function* listServerRecognitionJobs(state: RecognitionState): Generator<R
 
 /** Takes the photos that have no answer yet, after a restart or once the runtime has recovered. */
 export function* listDeviceRecognitionJobs(state: RecognitionState): Generator<RecognitionJob> {
-  const { deviceStatus } = state.recognition;
-  if (deviceStatus === 'loading' || deviceStatus === 'unavailable') return;
+  if (!isRecognizerReady(state.recognition.deviceStatus)) return;
   for (const findId of listPendingFindIds(state, (record) => findUnscoredPhoto(record, 'device'))) {
     if (!isRecognizing(state, findId, 'device')) yield createJob(findId, 'device', true);
   }
