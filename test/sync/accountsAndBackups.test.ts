@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  addManualFind,
   deleteAllData,
   deleteFind,
   editFind,
@@ -95,6 +96,36 @@ describe('two accounts on one device', () => {
     app.device.setOnline(true);
     await app.signIn();
     expect(app.server.getFinds(EMAIL).map(({ lat }) => lat)).toEqual([undefined]);
+  });
+
+  it.each(['captured', 'added by hand'])(
+    'still sends the removal of a pin after the first upload of a Find %s lost its reply',
+    async (origin) => {
+      const app = await launchSignedInApp();
+      app.server.failNext('putFind', 'lostReply');
+      app.server.beforeRequest = async () => app.device.setOnline(app.server.getFinds(EMAIL).length === 0);
+      const findId = await (origin === 'captured'
+        ? app.shareFind()
+        : app.dispatch(addManualFind({ speciesId: 'quercus-robur', position: EXACT_POSITION })));
+      await app.runAndSync(editFind(findId, { shared: true }));
+      await app.runAndSync(editFind(findId, { position: null }));
+      await app.runAndSync(signOut({ keepFinds: false }));
+      expect([app.getFinds(), app.server.getFinds(EMAIL)]).toMatchObject([[], [{ lat: 51.49 }]]);
+      app.server.beforeRequest = undefined;
+      app.device.setOnline(true);
+      await app.signIn();
+      expect(app.server.getFinds(EMAIL).map(({ lat }) => lat)).toEqual([undefined]);
+    },
+  );
+
+  it('removes a Find whose pin changed after the server refused its first upload', async () => {
+    const app = await launchSignedInApp();
+    app.server.failNext('putFind', 'quota_exceeded');
+    const findId = await app.shareFind();
+    app.device.setOnline(false);
+    await app.runAndSync(editFind(findId, { position: null }));
+    await app.runAndSync(signOut({ keepFinds: false }));
+    expect([...app.device.keyValueStorage.values.keys()]).toEqual(['profile']);
   });
 
   it('withdraws a Find whose pin removal was unsent when the device was erased signed out', async () => {

@@ -1,7 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { editFind } from '../../mobile/store/index.ts';
+import {
+  deleteFind,
+  editFind,
+  refreshFinds,
+  replacePhoto,
+  UNDO_WINDOW_MS,
+  undoDeletion,
+} from '../../mobile/store/index.ts';
 import { createFakeStoreServices } from '../fakes/storeServices.ts';
-import { EMAIL, HOUR_MS, launchSignedInApp } from '../support/storeHarness.ts';
+import { createBackup, restoreBytes } from '../support/storeBackups.ts';
+import {
+  EMAIL,
+  HOUR_MS,
+  launchApp,
+  launchSignedInApp,
+  launchTwoDevices,
+  type TestApp,
+} from '../support/storeHarness.ts';
 
 describe('a photo that a new device has not downloaded', () => {
   it.each([
@@ -17,6 +32,30 @@ describe('a photo that a new device has not downloaded', () => {
     expect([server.getFinds(EMAIL), phone.device.photoStorage.photos.size]).toEqual([[], photoCount]);
   });
 
+  async function deleteBeforeDownload() {
+    const { server, shareFind } = await launchSignedInApp();
+    const findId = await shareFind();
+    server.failNext('downloadPhoto', 'timeout');
+    const phone = await launchSignedInApp(createFakeStoreServices(server));
+    await phone.runAndSync(deleteFind(findId));
+    return { server, phone, findId };
+  }
+
+  it.each([0, 2])('survives a deletion that is undone, and %i failed downloads', async (failureCount) => {
+    const { server, phone, findId } = await deleteBeforeDownload();
+    server.failNext('downloadPhoto', 'timeout', failureCount);
+    await phone.dispatch(undoDeletion(findId));
+    await phone.advance(HOUR_MS);
+    expect(phone.device.photoStorage.photos.size).toBe(1);
+    expect(server.getFinds(EMAIL)).toMatchObject([{ photoRemoteKey: expect.any(String) }]);
+  });
+
+  it('is deleted from the server once the undo window has closed', async () => {
+    const { server, phone } = await deleteBeforeDownload();
+    await phone.advance(2 * UNDO_WINDOW_MS);
+    expect([server.getFinds(EMAIL), phone.device.photoStorage.photos.size]).toEqual([[], 0]);
+  });
+
   it('shares one backoff with the other photos while storage is full', async () => {
     const { server, shareFind } = await launchSignedInApp();
     for (let count = 0; count < 5; count++) await shareFind();
@@ -28,5 +67,54 @@ describe('a photo that a new device has not downloaded', () => {
     device.photoStorage.isWriteFailing = false;
     await phone.advance(HOUR_MS);
     expect(device.photoStorage.photos.size).toBe(5);
+  });
+});
+
+describe('a replaced photo', () => {
+  const PHOTO = { uri: 'bark', thumbnailUri: 'bark' };
+
+  function expectNoScore(app: TestApp, findId: string, speciesId = 'quercus-robur') {
+    const { find, recognition } = app.getRecord(findId)!;
+    expect([find.speciesId, find.confidence, recognition]).toEqual([speciesId, undefined, undefined]);
+  }
+
+  it.each(['first', 'second'])('on the %s device loses its score and candidates on both', async (name) => {
+    const devices = await launchTwoDevices();
+    const { first, second, server, findId } = devices;
+    await devices[name].runAndSync(replacePhoto(findId, PHOTO));
+    for (const app of [first, second]) {
+      await app.runAndSync(refreshFinds());
+      expectNoScore(app, findId);
+    }
+    expect(server.getFinds(EMAIL)[0].confidence).toBeUndefined();
+  });
+
+  it.each(['first', 'second'])(
+    "keeps another device's change of species if the %s syncs first",
+    async (name) => {
+      const devices = await launchTwoDevices();
+      const { first, second, findId } = devices;
+      const changes = [
+        () => first.runAndSync(editFind(findId, { speciesId: 'quercus-petraea' })),
+        () => second.runAndSync(replacePhoto(findId, PHOTO)),
+      ];
+      for (const change of name === 'first' ? changes : changes.reverse()) await change();
+      for (const app of [first, second]) {
+        await app.runAndSync(refreshFinds());
+        expectNoScore(app, findId, 'quercus-petraea');
+      }
+    },
+  );
+
+  it('does not regain them from backups, in either order', async () => {
+    const app = await launchApp();
+    const findId = await app.shareFind();
+    const older = await createBackup(app);
+    await app.runAndSync(replacePhoto(findId, PHOTO));
+    const newer = await createBackup(app);
+    await restoreBytes(app, older);
+    const phone = await launchApp();
+    for (const bytes of [older, newer]) await restoreBytes(phone, bytes);
+    for (const restored of [app, phone]) expectNoScore(restored, findId);
   });
 });

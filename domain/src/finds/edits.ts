@@ -144,6 +144,9 @@ export function applyPositionFix(find: Find, position: Position, nowMs: number):
   return reviseFind(find, getPositionFields(position), nowMs);
 }
 
+/** A score describes one photo, so these fields are cleared with it. */
+export const NO_SCORE: Partial<Find> = { confidence: undefined, modelVersion: undefined };
+
 export function applyNewPhoto(find: Find, photoId: string | undefined, nowMs: number): Find {
-  return reviseFind(find, { photoId, photoLocalUri: getPhotoName(find.id, photoId) }, nowMs);
+  return reviseFind(find, { ...NO_SCORE, photoId, photoLocalUri: getPhotoName(find.id, photoId) }, nowMs);
 }

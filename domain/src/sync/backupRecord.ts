@@ -77,6 +77,13 @@ function mergeDeviceFields(find: Find, backup: Find): Find {
   return hasNewValues(find, changes) ? { ...find, ...changes } : find;
 }
 
+/** Candidates describe one photo, so they come from a copy that has the photo of `merged`. */
+function chooseRecognition({ find, recognition }: FindRecord, backup: BackupRecord, merged: Find) {
+  if (backup.find.photoId !== merged.photoId) return recognition;
+  const hasNewCandidates = !recognition?.candidates.length && backup.recognition?.candidates.length;
+  return hasNewCandidates || find?.photoId !== merged.photoId ? backup.recognition : recognition;
+}
+
 /** Only the server can say whether a Find that this device has never synced is shared now. */
 function markUnverified(sync: Sync, { sharing }: BackupRecord): Sync {
   if (sync.revision !== undefined || sync.withdrawal) return sync;
@@ -112,8 +119,7 @@ export function mergeBackupRecord(record: FindRecord, backup: BackupRecord): Fin
     ...backup.find,
     history: merged === ours ? undefined : backup.find.history,
   });
-  const hasNewCandidates = !record.recognition?.candidates.length && backup.recognition?.candidates.length;
-  const recognition = hasNewCandidates ? backup.recognition : record.recognition;
+  const recognition = chooseRecognition(record, backup, find);
   const hasNewSharing = backup.sharing && !sync.confirmed && !sync.withdrawal && sync.revision === undefined;
   if (find === ours && recognition === record.recognition && !hasNewSharing) return record;
   if (isPublished) return applyLocalChange({ ...record, recognition }, find);

@@ -1,4 +1,12 @@
-import { extendHistory, isSameField, type Find, type ShareChoice } from '../finds/index.ts';
+import {
+  applyNewPhoto,
+  extendHistory,
+  INITIAL_RECOGNITION,
+  isSameField,
+  NO_SCORE,
+  type Find,
+  type ShareChoice,
+} from '../finds/index.ts';
 import type { LocationPrecision } from '../location/index.ts';
 import type { Doubt } from '../observation/index.ts';
 import { createEmptyRecord, getSyncState, isShareable, type FindRecord, type SyncRefusal } from './record.ts';
@@ -28,6 +36,19 @@ export function applyLocalChange(record: FindRecord, find: Find, choice?: ShareC
   const next = { ...record, find, sync: { ...sync, shared, heldDoubts, edits, refusal: undefined } };
   if (mayBePublished(record) && !isShareable(next)) next.sync.withdrawal ??= 'unshared';
   return next;
+}
+
+/** Drops the old photo's score and candidates. A pending Find is recognized again. */
+export function applyPhotoReplacement(record: FindRecord, photoId: string, nowMs: number): FindRecord {
+  const { find, sync } = record;
+  if (!find) return record;
+  const base = {
+    // Dropping the score is not an edit of the species, which would outrank another device's.
+    find: { ...find, ...NO_SCORE },
+    recognition: find.status === 'pending' ? INITIAL_RECOGNITION : undefined,
+    sync: { ...sync, heldDoubts: sync.heldDoubts && [] },
+  };
+  return applyLocalChange(base, applyNewPhoto(find, photoId, nowMs));
 }
 
 export function needsDoubtCheck({ find, sync }: FindRecord): boolean {
@@ -75,5 +96,6 @@ export function setChosenPrecision(record: FindRecord, chosenPrecision: Location
 
 /** An undefined `refusal` queues the upload again. */
 export function setRefusal(record: FindRecord, refusal: SyncRefusal | undefined): FindRecord {
-  return record.sync.refusal === refusal ? record : { ...record, sync: { ...record.sync, refusal } };
+  if (record.sync.refusal === refusal) return record;
+  return { ...record, sync: { ...record.sync, refusal, sentUpdatedAt: undefined } };
 }

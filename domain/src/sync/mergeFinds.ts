@@ -4,6 +4,7 @@ import {
   hasNewValues,
   hasPosition,
   isSameField,
+  NO_SCORE,
   pickField,
   type Field,
   type Find,
@@ -32,7 +33,7 @@ function resolveConflict(ours: Find, theirs: Find, field: Field): Partial<Find> 
 
 /**
  * Merges field by field, and returns `ours` itself if `theirs` adds nothing. In a conflict both notes survive,
- * a removed pin stays removed, and otherwise `ours` wins.
+ * a removed pin stays removed, and otherwise `ours` wins. A score is not combined with the other side's photo.
  */
 export function mergeFinds(ours: Find, theirs: Find, getChangedSide: (field: Field) => ChangedSide): Find {
   const changes: Partial<Find> = {};
@@ -42,6 +43,10 @@ export function mergeFinds(ours: Find, theirs: Find, getChangedSide: (field: Fie
     if (side === 'theirs' || isMorePrecise) Object.assign(changes, pickField(theirs, field));
     if (side === 'both') Object.assign(changes, resolveConflict(ours, theirs, field));
   }
+  const identifiedFind = 'speciesId' in changes ? theirs : ours;
+  const { photoId } = 'photoId' in changes ? theirs : ours;
+  if (identifiedFind.photoId !== photoId && !isSameField(ours, theirs, 'identification'))
+    Object.assign(changes, NO_SCORE);
   if (!hasNewValues(ours, changes)) return ours;
   const merged = { ...ours, ...changes };
   const updatedAt = theirs.updatedAt > ours.updatedAt ? theirs.updatedAt : ours.updatedAt;

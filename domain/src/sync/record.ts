@@ -92,11 +92,19 @@ export function getSyncState(record: FindRecord): SyncState {
   return refusal ? 'failed' : 'queued';
 }
 
+/** A withdrawal is sent before the upload that shares a Find again. */
+export function needsUpload(record: FindRecord): boolean {
+  return getSyncState(record) === 'queued' && !record.sync.withdrawal;
+}
+
 /** The user has moved or removed the pin, and the server may still publish the old one. */
 export function hasOutdatedPosition(record: FindRecord): boolean {
   const { find, sync } = record;
-  if (!find || !sync.edits?.position || !sync.confirmed || !isShareable(record)) return false;
-  return sync.confirmed.locationPrecision !== undefined || !hasPosition(find);
+  const { confirmed, edits, sentUpdatedAt } = sync;
+  if (!find || !edits?.position || !isShareable(record)) return false;
+  if (confirmed && (confirmed.locationPrecision !== undefined || !hasPosition(find))) return true;
+  // An upload that had no reply may have published an earlier pin.
+  return find.positionSource === 'user' && sentUpdatedAt !== undefined && sentUpdatedAt !== find.updatedAt;
 }
 
 /** The server has everything that the user wrote, though perhaps not the exact position. */

@@ -14,7 +14,14 @@ import {
   type Find,
 } from '../finds/index.ts';
 import { mergeFinds, type ChangedSide } from './mergeFinds.ts';
-import { createEmptyRecord, hasServerCopy, isShareable, type FindRecord, type Sync } from './record.ts';
+import {
+  createEmptyRecord,
+  hasServerCopy,
+  isShareable,
+  needsRecordUpload,
+  type FindRecord,
+  type Sync,
+} from './record.ts';
 import { fromRemoteFind } from './remoteFind.ts';
 
 /** Repeating these replaces nobody's edit: notes are joined, and removing a pin is more private. */
@@ -95,8 +102,8 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
     return isRolledBack ? 'ours' : compareField(sync, find, theirs, field);
   });
   const next = {
-    ...record,
     find: merged,
+    recognition: merged.photoId === find.photoId ? record.recognition : undefined,
     sync: { ...nextSync, edits: extendHistory(undefined, theirs, merged) },
   };
   if (!isShareable(next)) next.sync.withdrawal ??= 'unshared';
@@ -127,15 +134,13 @@ export function applyAbsence(record: FindRecord): FindRecord {
 /** Records the values that are about to be uploaded, in case the reply is lost. */
 export function markSent(record: FindRecord): FindRecord {
   const { find, sync } = record;
-  if (!find || !sync.edits) return record;
-  const edits = Object.entries(sync.edits).map(([field, checksums]) => {
+  if (!find || !needsRecordUpload(record)) return record;
+  const entries = Object.entries(sync.edits ?? {}).map(([field, checksums]) => {
     const checksum = getFieldChecksum(find, field as Field);
     return [field, checksums.at(-1) === checksum ? checksums : checksums.concat(checksum)] as const;
   });
-  return {
-    ...record,
-    sync: { ...sync, edits: Object.fromEntries<number[]>(edits), sentUpdatedAt: find.updatedAt },
-  };
+  const edits = sync.edits && Object.fromEntries<number[]>(entries);
+  return { ...record, sync: { ...sync, edits, sentUpdatedAt: find.updatedAt } };
 }
 
 /** `remote` is the reply to the upload of `sent`. What the user has changed since then stays unsent. */
@@ -156,7 +161,7 @@ export function confirmPhoto(record: FindRecord, { photoRemoteKey, revision }: P
 
 /** `shared` is kept: the user may have shared the Find again, and this device has now seen the tombstone. */
 export function confirmWithdrawal(record: FindRecord, { revision, reason }: Tombstone): FindRecord {
-  const { confirmed, unverified, withdrawal, ...sync } = record.sync;
+  const { confirmed, sentUpdatedAt, unverified, withdrawal, ...sync } = record.sync;
   const isDeletedSince = withdrawal === 'deleted' && reason !== 'deleted';
   return { ...record, sync: { ...sync, revision, withdrawal: isDeletedSince ? withdrawal : undefined } };
 }

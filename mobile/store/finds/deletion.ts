@@ -41,6 +41,7 @@ export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
         };
         dispatch(runWithRetainedPhotos(findIds, removeAndWait)).catch(reject);
       }),
+      closed,
       restartTimer() {
         cancelTimer?.();
         cancelTimer = clock.setTimer(() => undoWindow.close(), UNDO_WINDOW_MS + UNDO_GRACE_PERIOD_MS);

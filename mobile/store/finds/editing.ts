@@ -1,15 +1,13 @@
 import {
   applyFindEdit,
-  applyNewPhoto,
   applyPositionFix,
   getPhotoName,
-  INITIAL_RECOGNITION,
   type Find,
   type FindEdit,
   type Recognition,
 } from '@leafmark/domain/finds';
 import type { Position } from '@leafmark/domain/location';
-import { applyLocalChange, type FindRecord } from '@leafmark/domain/sync';
+import { applyLocalChange, applyPhotoReplacement, type FindRecord } from '@leafmark/domain/sync';
 import type { TemporaryPhoto } from '../../services/storeServices';
 import { StoreError, throwStorageError } from '../core/errors';
 import { runWithPhotoLock } from './photos';
@@ -81,7 +79,7 @@ export function attachPosition(findId: string, position: Position): FindsThunk<u
   return reviseFind(findId, (find, nowMs) => applyPositionFix(find, position, nowMs));
 }
 
-/** Gives a Find a photo, in place of any that it has. A pending Find is recognized again. */
+/** Gives a Find a photo, in place of any that it has. */
 export function replacePhoto(findId: string, photo: TemporaryPhoto): FindsThunk {
   return (dispatch, _getState, { clock, createId, photoStorage }) => {
     const photoId = createId();
@@ -90,13 +88,8 @@ export function replacePhoto(findId: string, photo: TemporaryPhoto): FindsThunk 
       await photoStorage.move(name, photo).catch(throwStorageError);
       await dispatch(
         changeRecords([findId], (record) => {
-          const { find } = record;
-          if (!find) throw new StoreError('findMissing');
-          const recognition = find.status === 'pending' ? INITIAL_RECOGNITION : record.recognition;
-          return applyLocalChange(
-            { ...record, recognition },
-            applyNewPhoto(find, photoId, clock.getTimeMs()),
-          );
+          if (!record.find) throw new StoreError('findMissing');
+          return applyPhotoReplacement(record, photoId, clock.getTimeMs());
         }),
       );
     };

@@ -7,16 +7,19 @@ import {
   confirmUpload,
   confirmWithdrawal,
   createUpload,
-  getSyncState,
+  isShareable,
   markSent,
+  needsPhotoDownload,
   needsRecordUpload,
+  needsUpload,
   setRefusal,
   type FindRecord,
   type Sync,
 } from '@leafmark/domain/sync';
-import { ConflictError, hasErrorCode, isRefusal, isUnauthorized } from '../../services/apiError';
+import { ApiError, ConflictError, hasErrorCode, isRefusal, isUnauthorized } from '../../services/apiError';
 import { getSettings, setSettings, type Profile } from '../account/profile';
 import { syncRequested } from '../account/profileUpdates';
+import { selectRecord } from '../finds/selectors';
 import { downloadPhoto } from './pull';
 import type { SharingThunk } from './sharingSlice';
 import {
@@ -62,12 +65,25 @@ function sendPhoto(
   };
 }
 
+/** Gives the record to upload, or `undefined` if it is no longer queued for the session's account. */
+function markUploadSent(session: SyncSession, findId: string): SharingThunk<FindRecord | undefined> {
+  return async (dispatch) => {
+    let marked: FindRecord | undefined;
+    await dispatch(
+      updateSessionRecords(session, [findId], (record) => {
+        if (record.sync.ownerId === session.userId && needsUpload(record)) marked = markSent(record);
+        return marked ?? record;
+      }),
+    );
+    return marked;
+  };
+}
+
 /** Sends the record, or its photo if the server has the record. */
 export function uploadFind(session: SyncSession, findId: string): SharingThunk {
   return async (dispatch) => {
-    await dispatch(updateSessionRecords(session, [findId], markSent));
-    const stored = await dispatch(readSessionRecord(session, findId));
-    if (!stored?.find || stored.sync.withdrawal || getSyncState(stored) !== 'queued') return;
+    const stored = await dispatch(markUploadSent(session, findId));
+    if (!stored?.find) return;
     const { find, sync } = stored;
     const send = needsRecordUpload(stored) ? sendRecord : sendPhoto;
     const outcome = await dispatch(send(session, find, sync)).catch((error: unknown): Outcome => {
@@ -81,10 +97,25 @@ export function uploadFind(session: SyncSession, findId: string): SharingThunk {
   };
 }
 
+/** A withdrawal deletes the server's photo, which may be the only copy. */
+function preserveRemotePhoto(session: SyncSession, findId: string): SharingThunk {
+  return async (dispatch, getState, { undoWindows }) => {
+    const undoWindow = undoWindows.get(findId);
+    const deleted = (await undoWindow?.deletion)?.get(findId);
+    if (deleted && needsPhotoDownload(deleted)) await undoWindow?.closed;
+    try {
+      await dispatch(downloadPhoto(session, findId));
+    } catch (error) {
+      // A failure may delay the withdrawal only if the Find is about to be shared again.
+      const record = selectRecord(getState(), findId);
+      if (record && isShareable(record) && error instanceof ApiError && !isRefusal(error)) throw error;
+    }
+  };
+}
+
 export function withdrawFind(session: SyncSession, findId: string): SharingThunk {
   return async (dispatch, _getState, { api }) => {
-    // The server may have the only copy of the photo. A failure must not block the withdrawal.
-    await dispatch(downloadPhoto(session, findId)).catch(() => {});
+    await dispatch(preserveRemotePhoto(session, findId));
     const sync = (await dispatch(readSessionRecord(session, findId)))?.sync;
     if (!sync?.withdrawal) return;
     const outcome = await api.withdrawFind(session.token, findId, sync.withdrawal, sync.revision ?? 0).then(
