@@ -37,7 +37,10 @@ describe('with a Maps key', () => {
   it('draws image markers on a Google map, and opens the Find behind one', async () => {
     await renderWithFinds('Map', [KEW_OAK, KEW_OAK, FORTINGALL_YEW]);
     await emitMapReady();
-    expect(screen.UNSAFE_getByType(MapView).props.provider).toBe('google');
+    expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
+      provider: 'google',
+      userInterfaceStyle: 'light',
+    });
     const markers = screen.UNSAFE_getAllByType(Marker);
     expect(markers.map(({ props }) => [Boolean(props.icon ?? props.image), props.children])).toEqual([
       [true, undefined],
@@ -66,6 +69,22 @@ describe('with a Maps key', () => {
 
     await pressControl('Group of 2 finds');
     expect(await screen.findAllByTestId('find-row')).toHaveLength(2);
+  });
+
+  it('appends new markers and never reorders the others, as react-native-maps requires', async () => {
+    const finds = [0, 1, 2].map((index) => ({ label: `Tree ${index}`, lat: 51 + index, lng: -1 }));
+    await renderWithFinds('Map', finds);
+    const map = await emitMapReady();
+    const listLatitudes = () =>
+      screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.coordinate.latitude);
+
+    for (const find of finds) {
+      await act(async () => emitRegion(map, find, 0.1));
+      expect(listLatitudes()).toEqual([find.lat]);
+      await act(async () => emitRegion(map, finds[1], 3));
+      expect(listLatitudes()).toHaveLength(3);
+      expect(listLatitudes()[0]).toBe(find.lat);
+    }
   });
 
   it('names the pins at street scale only', async () => {

@@ -5,10 +5,11 @@ import { createContext, use, useEffect, useImperativeHandle, useMemo, useRef, us
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import { Marker, PROVIDER_GOOGLE, type LatLng, type Point, type Region } from 'react-native-maps';
+import { PROVIDER_GOOGLE, type LatLng, type Point, type Region } from 'react-native-maps';
 import { PIN_IMAGES } from '../../assets/map/markerImages';
 import { getMarkerImage } from './getMarkerImage';
 import { getMarkerLabel } from './getMarkerLabel';
+import { OrderedMarker, OrderedMarkerList, OrderedMarkersProvider } from './OrderedMarkers';
 import { PinNames } from './PinNames';
 import { toMapPin } from './toMapPin';
 import type { FindMapProps } from './types';
@@ -43,7 +44,7 @@ function ActiveMarker() {
   const { activePin, movePin } = use(ActivePinContext);
   if (!activePin) return null;
   return (
-    <Marker
+    <OrderedMarker
       {...getMarkerProps(PIN_IMAGES.activePin)}
       testID="active-pin"
       coordinate={toLatLng(activePin)}
@@ -63,7 +64,7 @@ interface FindMarkerProps {
 
 function FindMarker({ find, coordinate, onPress }: FindMarkerProps) {
   return (
-    <Marker
+    <OrderedMarker
       {...getMarkerProps(PIN_IMAGES.pin)}
       accessibilityLabel={getMarkerLabel(toMapPin(find))}
       coordinate={coordinate}
@@ -82,7 +83,7 @@ interface Cluster {
 function renderCluster({ id, geometry, properties: { point_count: findCount }, onPress }: Cluster) {
   const [longitude, latitude] = geometry.coordinates;
   return (
-    <Marker
+    <OrderedMarker
       key={id}
       {...getMarkerProps(getMarkerImage(findCount))}
       accessibilityLabel={getMarkerLabel(undefined, findCount)}
@@ -158,55 +159,63 @@ export function GoogleMap({
 
   const markers = useMemo(
     () => [
+      // First, because the library renders new children once at the indexes of the previous pins.
+      <OrderedMarkerList key="list" />,
+      <ActiveMarker key="active" />,
       ...(finds ?? []).map((find) => (
         <FindMarker key={find.id} find={find} coordinate={toLatLng(find)} onPress={onFindsPress} />
       )),
-      <ActiveMarker key="active" />,
     ],
     [finds, onFindsPress],
   );
 
   return (
     <ActivePinContext value={{ activePin, movePin }}>
-      <ClusteredMapView
-        testID="google-map"
-        provider={PROVIDER_GOOGLE}
-        // The library's types misdescribe both callbacks: they receive the map itself, and GeoJSON features.
-        mapRef={(map) => void (mapRef.current = map as unknown as MapView)}
-        onClusterPress={(_cluster, leaves) =>
-          onFindsPress?.(
-            (leaves as unknown as { properties: FindMarkerProps }[]).map(({ properties }) => properties.find),
-          )
-        }
-        initialRegion={initialRegion}
-        // Android throws if padding is set before the map exists.
-        mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
-        onMapReady={() => setIsReady(true)}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onRegionChangeStart={hideNames}
-        onRegionChangeComplete={handleRegionChange}
-        onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press') movePin?.(nativeEvent.coordinate);
-        }}
-        // A tap on a label, such as a park's name, does not reach `onPress`.
-        onPoiClick={({ nativeEvent }) => movePin?.(nativeEvent.coordinate)}
-        radius={CLUSTER_RADIUS}
-        renderCluster={renderCluster}
-        preserveClusterPressBehavior
-        spiralEnabled={false}
-        animationEnabled={false}
-        showsUserLocation={userPosition !== undefined}
-        showsMyLocationButton={false}
-        toolbarEnabled={false}
-        moveOnMarkerPress={false}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        scrollEnabled={!isStatic}
-        zoomEnabled={!isStatic}
-        style={StyleSheet.absoluteFill}
-      >
-        {markers}
-      </ClusteredMapView>
+      <OrderedMarkersProvider>
+        <ClusteredMapView
+          testID="google-map"
+          provider={PROVIDER_GOOGLE}
+          // The library's types misdescribe both callbacks: they receive the map itself, and GeoJSON features.
+          mapRef={(map) => void (mapRef.current = map as unknown as MapView)}
+          onClusterPress={(_cluster, leaves) =>
+            onFindsPress?.(
+              (leaves as unknown as { properties: FindMarkerProps }[]).map(
+                ({ properties }) => properties.find,
+              ),
+            )
+          }
+          initialRegion={initialRegion}
+          // Android throws if padding is set before the map exists.
+          mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
+          onMapReady={() => setIsReady(true)}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onRegionChangeStart={hideNames}
+          onRegionChangeComplete={handleRegionChange}
+          onPress={({ nativeEvent }) => {
+            if (nativeEvent.action !== 'marker-press') movePin?.(nativeEvent.coordinate);
+          }}
+          // A tap on a label, such as a park's name, does not reach `onPress`.
+          onPoiClick={({ nativeEvent }) => movePin?.(nativeEvent.coordinate)}
+          radius={CLUSTER_RADIUS}
+          renderCluster={renderCluster}
+          preserveClusterPressBehavior
+          spiralEnabled={false}
+          animationEnabled={false}
+          // The default follows the system's dark mode, which the app does not.
+          userInterfaceStyle="light"
+          showsUserLocation={userPosition !== undefined}
+          showsMyLocationButton={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          scrollEnabled={!isStatic}
+          zoomEnabled={!isStatic}
+          style={StyleSheet.absoluteFill}
+        >
+          {markers}
+        </ClusteredMapView>
+      </OrderedMarkersProvider>
       {finds && namePoints.size > 0 && <PinNames finds={finds} points={namePoints} />}
     </ActivePinContext>
   );

@@ -28,7 +28,15 @@ function useStableValue<Value extends object>(value: Value): Value {
   return useMemo(() => JSON.parse(json) as Value, [json]);
 }
 
-export default function LeafletPage({ view, pins, tileset, readTileBase64, ref, ...props }: Props) {
+export default function LeafletPage({
+  view,
+  pins,
+  activePin,
+  tileset,
+  readTileBase64,
+  ref,
+  ...props
+}: Props) {
   useFonts(FONT_ASSETS);
   const mapRef = useRef<FindMapHandle>(null);
   useDOMImperativeHandle(
@@ -38,12 +46,14 @@ export default function LeafletPage({ view, pins, tileset, readTileBase64, ref, 
   );
   const { bounds } = useStableValue(view);
   const pinProps = useStableValue({ pins });
+  const activePinProps = useStableValue({ activePin });
   const tilesetProps = useStableValue({ tileset });
 
   return (
     <LeafletView
       {...props}
       {...pinProps}
+      {...activePinProps}
       {...tilesetProps}
       ref={mapRef}
       bounds={bounds}
