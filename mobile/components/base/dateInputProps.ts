@@ -1,7 +1,7 @@
 /** Days are YYYY-MM-DD. */
 export interface DateInputProps {
   label: string;
-  /** Empty until a day is chosen. */
+  /** Empty until a day is chosen. The iOS calendar has no empty state, and selects `maxDay` instead. */
   day: string;
   minDay: string;
   maxDay: string;

@@ -9,6 +9,7 @@ import {
 } from '@leafmark/domain/finds';
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '../base/Button';
 import { DateInput } from '../base/DateInput';
 import { Sheet } from '../base/Sheet';
@@ -25,7 +26,8 @@ interface DateEditorSheetProps {
 export function DateEditorSheet({ find, message, onConfirm, onClose }: DateEditorSheetProps) {
   const savedDay = formatFindDate(find, DAY_TEMPLATE);
   const [today] = useState(() => dayjs().format(DAY_TEMPLATE));
-  const [day, setDay] = useState(savedDay ?? '');
+  // The iOS calendar opens with today selected, and reports no tap on a selected day.
+  const [day, setDay] = useState(savedDay ?? (Platform.OS === 'ios' ? today : ''));
   const [error, setError] = useState<string>();
 
   function confirmDay(chosenDay: string): void {
