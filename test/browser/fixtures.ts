@@ -32,6 +32,14 @@ function blockDeviceModel(context: BrowserContext) {
   }, RECOGNIZER_WORKER_PATH);
 }
 
+/** Appends uncaught errors and requests to other hosts to `faults`. */
+export function recordFaults(context: BrowserContext, faults: string[]): void {
+  context.on('weberror', (webError) => faults.push(String(webError.error().stack)));
+  context.on('request', (request) => {
+    if (!PERMITTED_HOST.test(new URL(request.url()).hostname)) faults.push(`request to ${request.url()}`);
+  });
+}
+
 /** Each test gets the production web build on a real server with its own database and mail inbox. */
 export const test = base.extend<Fixtures>({
   launchOptions: [({}, use) => use(getLaunchOptions(process.env.TEST_CAMERA_FILE!)), { scope: 'worker' }],
@@ -59,10 +67,7 @@ export const test = base.extend<Fixtures>({
   context: async ({ context, hasDeviceModel }, use) => {
     if (!hasDeviceModel) await blockDeviceModel(context);
     const faults: string[] = [];
-    context.on('weberror', (webError) => faults.push(String(webError.error().stack)));
-    context.on('request', (request) => {
-      if (!PERMITTED_HOST.test(new URL(request.url()).hostname)) faults.push(`request to ${request.url()}`);
-    });
+    recordFaults(context, faults);
     await use(context);
     expect(faults).toEqual([]);
   },
