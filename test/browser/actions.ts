@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
@@ -6,6 +6,17 @@ export async function openTab(page: Page, name: string) {
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function openSettingsFromCollection(page: Page) {
+  await page.goto('/collection');
+  await pressButton(page, 'Settings');
+}
+
+/** Starts and ends on a Find's detail. */
+export async function saveEdits(page: Page) {
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
 }
 
 export async function waitForCameraPreview(page: Page) {

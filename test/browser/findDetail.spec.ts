@@ -1,7 +1,7 @@
 import type { Find } from '@leafmark/domain/finds';
 import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { dragFingers, pressButton } from './actions.ts';
+import { dragFingers, pressButton, saveEdits } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name });
@@ -11,11 +11,6 @@ async function openFind(page: Page, overrides: Partial<Find> = {}) {
   await page.goto('/collection');
   await page.getByTestId('find-row').click();
   await page.waitForURL(/\/find\//);
-}
-
-async function saveEdits(page: Page) {
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
 }
 
 test('acceptance 7: a label of 61 characters is refused and one of 60 is saved', async ({ page }) => {

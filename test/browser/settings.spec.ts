@@ -1,12 +1,6 @@
-import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { confirmFirstCandidate, pressButton, takePhoto } from './actions.ts';
+import { confirmFirstCandidate, openSettingsFromCollection, pressButton, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
-
-async function openSettingsFromCollection(page: Page) {
-  await page.goto('/collection');
-  await pressButton(page, 'Settings');
-}
 
 test('sharing is off and rounded by default, needs consent, and then applies to new Finds', async ({
   page,

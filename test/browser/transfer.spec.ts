@@ -1,27 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { confirmFirstCandidate, pressButton, takePhoto } from './actions.ts';
+import { confirmFirstCandidate, openSettingsFromCollection, pressButton, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 import { expectImageLoaded } from './images.ts';
-
-async function openSettingsFromCollection(page: Page) {
-  await page.goto('/collection');
-  await pressButton(page, 'Settings');
-}
-
-async function downloadFile(page: Page, buttonName: RegExp) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
-}
-
-async function restoreFile(page: Page, file: { name: string; buffer: Buffer }) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, /^Restore a backup/),
-  ]);
-  await fileChooser.setFiles({ ...file, mimeType: 'application/zip' });
-}
+import { downloadFile, restoreBackup, saveBackup } from './transferActions.ts';
 
 function listExportFiles(page: Page) {
   return page.evaluate(async () => {
@@ -62,13 +45,13 @@ test('a backup restores with its photo on another device, and a second restore a
   await takePhoto(page);
   await confirmFirstCandidate(page);
   await page.goto('/settings');
-  const backup = await downloadFile(page, /^Save a backup/);
+  const backup = await saveBackup(page);
   await page.close();
 
   await openSettingsFromCollection(otherDevice);
-  await restoreFile(otherDevice, backup);
+  await restoreBackup(otherDevice, backup);
   await expect(otherDevice.getByRole('alert')).toContainText('Finds: 1 added.');
-  await restoreFile(otherDevice, backup);
+  await restoreBackup(otherDevice, backup);
   await expect(otherDevice.getByRole('alert')).toContainText('Finds: 1 already here.');
 
   await pressButton(otherDevice, 'Back');
@@ -80,9 +63,9 @@ test('a backup restores with its photo on another device, and a second restore a
 test('a file with nothing readable gets a message and changes nothing', async ({ page }) => {
   await seedBrowserFinds(page, [{ label: 'Gate' }]);
   await openSettingsFromCollection(page);
-  await restoreFile(page, { name: 'notes.zip', buffer: Buffer.from('Not an archive') });
+  await restoreBackup(page, { name: 'notes.zip', buffer: Buffer.from('Not an archive') });
   await expect(page.getByRole('alert')).toContainText('not a Leafmark backup');
-  await restoreFile(page, { name: 'backup.zip', buffer: (await readFixture()).subarray(0, 1000) });
+  await restoreBackup(page, { name: 'backup.zip', buffer: (await readFixture()).subarray(0, 1000) });
   await expect(page.getByRole('alert')).toContainText('damaged or incomplete');
 
   await pressButton(page, 'Back');
@@ -97,7 +80,7 @@ test('a damaged photo is counted, and a damaged thumbnail is created again', asy
   ])
     buffer[buffer.indexOf(path) + 200] ^= 1;
   await openSettingsFromCollection(page);
-  await restoreFile(page, { name: 'backup.zip', buffer });
+  await restoreBackup(page, { name: 'backup.zip', buffer });
   await expect(page.getByRole('alert')).toContainText('Finds: 4 added.');
   await expect(page.getByTestId('restore-losses')).toContainText('1 photo was missing or damaged.');
 
@@ -119,7 +102,7 @@ test('a running restore shows its progress, also after leaving Settings, and can
       () => new Promise((resolve) => addEventListener('release', resolve)),
     );
   });
-  await restoreFile(page, { name: 'backup.zip', buffer: await readFixture() });
+  await restoreBackup(page, { name: 'backup.zip', buffer: await readFixture() });
   await expect(page.getByText('0% done')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');
@@ -135,14 +118,14 @@ test('no temporary export outlives "Delete all my data", or the next launch once
 }) => {
   await seedBrowserFinds(page, [{}]);
   await page.goto('/settings');
-  await downloadFile(page, /^Save a backup/);
+  await saveBackup(page);
   expect(await listExportFiles(page)).toHaveLength(1);
   await pressButton(page, 'Delete all my data');
   await pressButton(page, 'Delete everything');
   await expect(page.getByRole('alert')).toContainText('Deleted');
   expect(await listExportFiles(page)).toEqual([]);
 
-  await downloadFile(page, /^Save a backup/);
+  await saveBackup(page);
   await page.clock.setSystemTime(Date.now() + 3_600_000);
   await page.reload();
   await expect.poll(() => listExportFiles(page)).toEqual([]);
@@ -157,7 +140,7 @@ for (const [condition, script] of Object.entries({
     await seedBrowserFinds(page, [{}]);
     await page.addInitScript(script);
     await page.goto('/settings');
-    await restoreFile(page, await downloadFile(page, /^Save a backup/));
+    await restoreBackup(page, await saveBackup(page));
     await expect(page.getByRole('alert')).toContainText('Finds: 1 already here.');
     expect(await listExportFiles(page)).toEqual([]);
   });
@@ -178,7 +161,7 @@ test.describe('storage that the browser may evict', () => {
     await pressButton(page, /^Install Leafmark/);
     await expect(page.locator('body')).toHaveAttribute('data-prompted', 'true');
 
-    await downloadFile(page, /^Save a backup/);
+    await saveBackup(page);
     await expect(page.getByRole('dialog')).toContainText('Backup downloaded');
     await pressButton(page, 'Close');
     await expect(page.getByText(REMINDER_TITLE)).toBeHidden();

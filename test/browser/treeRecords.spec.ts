@@ -6,7 +6,7 @@ import { loadLeafPlate } from '../support/leafPhotos.ts';
 import { readBrowserFinds } from '../support/readBrowserFinds.ts';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { expectShareStatus, getShareSwitch, signIn } from './accountActions.ts';
-import { confirmFirstCandidate, importPhoto, openTab, pressButton, takePhoto } from './actions.ts';
+import { confirmFirstCandidate, importPhoto, openTab, pressButton, saveEdits, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 const NO_POSITION = { lat: undefined, lng: undefined, accuracyM: undefined };
@@ -19,11 +19,6 @@ const pressInDialog = (page: Page, name: string) =>
 
 /** An emulated fix keeps the time at which it was set, and the app ignores a stale one. */
 const refreshFix = (page: Page) => page.context().setGeolocation(PHONE_CONTEXT_OPTIONS.geolocation);
-
-async function saveEdits(page: Page) {
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
-}
 
 test('a tree is measured, visited again with a photo, and followed by another in two taps', async ({
   page,

@@ -4,6 +4,7 @@ import type { TestServer } from '../support/startTestServer.ts';
 import { EMAIL, expectShareStatus, getShareSwitch, signIn } from './accountActions.ts';
 import { pressButton } from './actions.ts';
 import { expect, test } from './fixtures.ts';
+import { restoreBackup, saveBackup } from './transferActions.ts';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const pollRecords = (server: TestServer, columns: string) =>
@@ -38,23 +39,12 @@ async function openOnBothDevices(page: Page, otherDevice: Page, server: TestServ
   return paths;
 }
 
-async function saveBackup(page: Page) {
-  await page.goto('/settings');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, /^Save a backup\./),
-  ]);
-  return download.path();
-}
-
-async function restoreBackup(page: Page, path: string) {
-  await page.goto('/settings');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, /^Restore a backup/),
-  ]);
-  await fileChooser.setFiles(path);
-  await expect(page.getByText('Backup restored')).toBeVisible();
+async function copyByBackup(source: Page, target: Page) {
+  await source.goto('/settings');
+  const backup = await saveBackup(source);
+  await target.goto('/settings');
+  await restoreBackup(target, backup);
+  await expect(target.getByText('Backup restored')).toBeVisible();
 }
 
 test('a Find unshared on one device stays withdrawn when the other edits it', async ({
@@ -91,7 +81,7 @@ test('a moved pin outlasts an older backup that is restored before sign-in', asy
   server,
 }) => {
   const [path] = await shareFromFirstDevice(page, server);
-  await restoreBackup(otherDevice, await saveBackup(page));
+  await copyByBackup(page, otherDevice);
   await page.goto(path);
   await pressButton(page, 'Move pin');
   await page.getByRole('dialog').getByRole('textbox').fill('55.9533, -3.1883');
@@ -152,7 +142,7 @@ test('a shared Find restored while signed out says so, and its deletion is carri
   server,
 }) => {
   const [path] = await shareFromFirstDevice(page, server);
-  await restoreBackup(otherDevice, await saveBackup(page));
+  await copyByBackup(page, otherDevice);
   await otherDevice.goto(path);
   await expectShareStatus(otherDevice, 'Shared');
   await pressButton(otherDevice, 'Delete find');
@@ -170,7 +160,7 @@ test('a restore after sign-in keeps the notes written here, and adds the candida
   await getShareSwitch(page).click();
   await expectShareStatus(page, 'Private');
   await saveText(otherDevice, 'Notes', 'Hollow');
-  await restoreBackup(otherDevice, await saveBackup(page));
+  await copyByBackup(page, otherDevice);
   await otherDevice.goto(path);
   await expect(getField(otherDevice, 'Notes')).toHaveValue('Hollow');
   await pressButton(otherDevice, 'Change species');
