@@ -1,145 +1,137 @@
-import { compareNewestFirst, toDisplayedFind, type Find } from '@leafmark/domain/finds';
+import { toDisplayedFind, type Find } from '@leafmark/domain/finds';
 import { getVisibleRecord, type FindRecord } from '@leafmark/domain/sync';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { getVisibleOwnerId, profileDocument } from '../account/profile';
 import { valuesLoaded } from '../storage/hydration';
-import { decodeRecords, needsMigration, parseFindKey, type StoredRecords } from './storedRecords';
+import { getElement, joinPages, setElements, type PagedArray } from './pagedArray';
+import { updateSortedFinds, type FindReplacement } from './sortedFinds';
+import { decodeRecords, parseFindKey, type StoredRecords } from './storedRecords';
 
-interface FindIndex {
-  /** The Finds on display, newest first. */
-  items: readonly Find[];
-  indexById: Readonly<Record<string, number>>;
+/** What is stored under one Find id. */
+export interface StoredFind {
+  findId: string;
+  /** Shows whether a reload has changed anything. */
+  text: string | null | undefined;
+  /** The records of every account, or `undefined` if `text` cannot be decoded. */
+  records: StoredRecords | undefined;
 }
 
-export interface FindsSlice extends FindIndex {
+export interface FindEntry extends StoredFind {
+  visibleRecord: FindRecord | undefined;
+  displayedFind: Find | undefined;
+}
+
+export interface FindsSlice {
   /** The account whose records are on display. */
   ownerId: string | undefined;
-  /** The records of every account, by Find id. */
-  storedRecords: ReadonlyMap<string, StoredRecords>;
-  /** Their stored values are left as they are. */
-  unreadableIds: readonly string[];
-  /** Migrated on reading, and not yet written in the current version. */
-  outdatedIds: readonly string[];
+  /** An entry keeps its index, even once its Find is deleted. */
+  entryPages: PagedArray<FindEntry>;
+  entryIndexById: ReadonlyMap<string, number>;
+  /** The Finds on display, newest first. */
+  items: readonly Find[];
 }
 
-const initialState: FindsSlice = {
-  items: [],
-  indexById: {},
-  ownerId: undefined,
-  storedRecords: new Map(),
-  unreadableIds: [],
-  outdatedIds: [],
-};
+const initialState: FindsSlice = { ownerId: undefined, entryPages: [], entryIndexById: new Map(), items: [] };
 
-export const recordsChanged = createAction<ReadonlyMap<string, StoredRecords>>('finds/recordsChanged');
+export const recordsLoaded = createAction<readonly StoredFind[]>('finds/recordsLoaded');
 
-export function getFind({ items, indexById }: FindIndex, findId: string): Find | undefined {
-  return items[indexById[findId] ?? -1];
+export function getEntry({ entryPages, entryIndexById }: FindsSlice, findId: string): FindEntry | undefined {
+  const index = entryIndexById.get(findId);
+  return index === undefined ? undefined : getElement(entryPages, index);
 }
 
-function isEqualFind(first: Find | undefined, second: Find | undefined): boolean {
-  if (!first || !second) return first === second;
+export function getFind(state: FindsSlice, findId: string): Find | undefined {
+  return getEntry(state, findId)?.displayedFind;
+}
+
+export function getRecord(state: FindsSlice, findId: string): FindRecord | undefined {
+  return getEntry(state, findId)?.visibleRecord;
+}
+
+export function listEntries({ entryPages }: FindsSlice): FindEntry[] {
+  return joinPages(entryPages);
+}
+
+export function filterFindIds(
+  entries: readonly FindEntry[],
+  isIncluded: (record: FindRecord) => unknown,
+): string[] {
+  return entries
+    .filter(({ visibleRecord }) => visibleRecord && isIncluded(visibleRecord))
+    .map(({ findId }) => findId);
+}
+
+/** Returns the ids of the visible records that `isIncluded` accepts, deleted Finds among them. */
+export function listFindIds(state: FindsSlice, isIncluded: (record: FindRecord) => unknown): string[] {
+  return filterFindIds(listEntries(state), isIncluded);
+}
+
+function isEqualFind(first: Find, second: Find): boolean {
+  if (first.updatedAt !== second.updatedAt) return false;
   const keys = Object.keys({ ...first, ...second }) as (keyof Find)[];
   return keys.every(
     (key) => first[key] === second[key] || JSON.stringify(first[key]) === JSON.stringify(second[key]),
   );
 }
 
-function updateIndex(state: FindsSlice, records: ReadonlyMap<string, StoredRecords>): FindIndex {
-  const changes = Array.from(records, ([findId, stored]) => {
-    const find = getVisibleRecord(stored, state.ownerId)?.find;
-    return { findId, find: find && toDisplayedFind(find) };
-    // An unchanged Find keeps its identity, so that reloading it renders nothing.
-  }).filter(({ findId, find }) => !isEqualFind(getFind(state, findId), find));
-  if (changes.length === 0) return state;
-
-  const isOrderKept = changes.every(
-    ({ findId, find }) => find?.createdAt === getFind(state, findId)?.createdAt,
-  );
-  if (isOrderKept) {
-    const items = state.items.slice();
-    for (const { findId, find } of changes) {
-      const index = state.indexById[findId];
-      if (find && index !== undefined) items[index] = find;
-    }
-    return { items, indexById: state.indexById };
-  }
-
-  const changedIds = new Set(changes.map(({ findId }) => findId));
-  const items = changes
-    .flatMap(({ find }) => find ?? [])
-    .concat(state.items.filter(({ id }) => !changedIds.has(id)))
-    .sort(compareNewestFirst);
-  const indexById: Record<string, number> = {};
-  items.forEach(({ id }, index) => (indexById[id] = index));
-  return { items, indexById };
+function createEntry(
+  { findId, text, records }: StoredFind,
+  ownerId: string | undefined,
+  previousFind: Find | undefined,
+): FindEntry {
+  const visibleRecord = records && getVisibleRecord(records, ownerId);
+  const find = visibleRecord?.find && toDisplayedFind(visibleRecord.find);
+  // An unchanged Find keeps its identity, so that a change to the rest of its record renders nothing.
+  const displayedFind = find && previousFind && isEqualFind(previousFind, find) ? previousFind : find;
+  return { findId, text, records, visibleRecord, displayedFind };
 }
 
-function applyRecords(
-  state: FindsSlice,
-  records: ReadonlyMap<string, StoredRecords>,
-  ownerId: string | undefined,
-): FindsSlice {
-  if (records.size === 0 && ownerId === state.ownerId) return state;
-  const storedRecords = new Map(state.storedRecords);
-  records.forEach((stored, findId) => storedRecords.set(findId, stored));
-  const { items, indexById } = updateIndex(
-    { ...state, ownerId },
-    ownerId === state.ownerId ? records : storedRecords,
-  );
+/** The ids in `storedFinds` must be unique. */
+function setEntries(state: FindsSlice, storedFinds: readonly StoredFind[]): FindsSlice {
+  if (storedFinds.length === 0) return state;
+  const entriesByIndex = new Map<number, FindEntry>();
+  let extendedIndexById: Map<string, number> | undefined;
+  const replacements: FindReplacement[] = [];
+  for (const stored of storedFinds) {
+    let index = state.entryIndexById.get(stored.findId);
+    if (index === undefined) {
+      extendedIndexById ??= new Map(state.entryIndexById);
+      index = extendedIndexById.size;
+      extendedIndexById.set(stored.findId, index);
+    }
+    const previous = getElement(state.entryPages, index)?.displayedFind;
+    const entry = createEntry(stored, state.ownerId, previous);
+    entriesByIndex.set(index, entry);
+    if (entry.displayedFind !== previous) replacements.push({ previous, next: entry.displayedFind });
+  }
   return {
-    items,
-    indexById,
-    ownerId,
-    storedRecords,
-    unreadableIds: state.unreadableIds.filter((findId) => !records.has(findId)),
-    outdatedIds: state.outdatedIds.filter((findId) => !records.has(findId)),
+    ownerId: state.ownerId,
+    entryPages: setElements(state.entryPages, entriesByIndex),
+    entryIndexById: extendedIndexById ?? state.entryIndexById,
+    items: updateSortedFinds(state.items, replacements),
   };
 }
 
 function loadValues(state: FindsSlice, values: ReturnType<typeof valuesLoaded>['payload']): FindsSlice {
-  const records = new Map<string, StoredRecords>();
-  const unreadableIds: string[] = [];
-  const outdatedIds: string[] = [];
-  for (const [key, text] of values) {
-    const findId = parseFindKey(key);
-    if (findId === undefined) continue;
-    const stored = decodeRecords(findId, text);
-    records.set(findId, stored ?? []);
-    if (!stored) unreadableIds.push(findId);
-    else if (needsMigration(text)) outdatedIds.push(findId);
-  }
   const ownerId = values.has(profileDocument.key)
     ? getVisibleOwnerId(profileDocument.decodeText(values.get(profileDocument.key)))
     : state.ownerId;
-  const next = applyRecords(state, records, ownerId);
-  if (next === state) return state;
-  return {
-    ...next,
-    unreadableIds: next.unreadableIds.concat(unreadableIds),
-    outdatedIds: next.outdatedIds.concat(outdatedIds),
-  };
+  const changed: StoredFind[] = [];
+  values.forEach((text, key) => {
+    const findId = parseFindKey(key);
+    if (findId !== undefined && text !== getEntry(state, findId)?.text)
+      changed.push({ findId, text, records: decodeRecords(findId, text) });
+  });
+  return setEntries(
+    ownerId === state.ownerId ? state : setEntries({ ...state, ownerId }, listEntries(state)),
+    changed,
+  );
 }
 
 /** Written without Immer or an entity adapter, which would draft and re-sort the collection on every edit. */
 export function findsReducer(state = initialState, action: UnknownAction): FindsSlice {
-  if (recordsChanged.match(action)) return applyRecords(state, action.payload, state.ownerId);
-  return valuesLoaded.match(action) ? loadValues(state, action.payload) : state;
-}
-
-export function getRecord({ storedRecords, ownerId }: FindsSlice, findId: string): FindRecord | undefined {
-  return getVisibleRecord(storedRecords.get(findId) ?? [], ownerId);
-}
-
-/** Returns the ids of the visible records that `isIncluded` accepts, deleted Finds among them. */
-export function listFindIds(
-  { storedRecords, ownerId }: FindsSlice,
-  isIncluded: (record: FindRecord) => unknown,
-): string[] {
-  const findIds: string[] = [];
-  storedRecords.forEach((stored, findId) => {
-    const record = getVisibleRecord(stored, ownerId);
-    if (record && isIncluded(record)) findIds.push(findId);
-  });
-  return findIds;
+  if (valuesLoaded.match(action)) return loadValues(state, action.payload);
+  if (!recordsLoaded.match(action)) return state;
+  const changed = action.payload.filter(({ findId, text }) => text !== getEntry(state, findId)?.text);
+  return setEntries(state, changed);
 }

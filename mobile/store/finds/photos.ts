@@ -1,6 +1,7 @@
 import { listRecordPhotoNames, parsePhotoName } from '@leafmark/domain/finds';
 import type { PhotoHandle, PhotoSize } from '../../services/storeServices';
 import { flushUnsavedValues } from '../storage/storageLock';
+import { getEntry, listEntries } from './findsSlice';
 import { decodeRecords, getFindKey, type StoredRecords } from './storedRecords';
 import type { FindsThunk } from './types';
 
@@ -39,7 +40,7 @@ export function runWithPhotoLocks<T>(
     // Sorted, so that two callers cannot deadlock.
     const findIds = [...addedNames.keys()].sort();
     const listNames = (findId: string) =>
-      listPhotoNames(getState().finds.storedRecords.get(findId)).concat(addedNames.get(findId) ?? []);
+      listPhotoNames(getEntry(getState().finds, findId)?.records).concat(addedNames.get(findId) ?? []);
     const acquireLocks = (index: number): Promise<T> => {
       if (index < findIds.length)
         return locks.runExclusive(`photo:${findIds[index]}`, () => acquireLocks(index + 1));
@@ -61,12 +62,11 @@ export function runWithPhotoLock<T>(
 
 export function removeOrphanPhotos(): FindsThunk {
   return async (dispatch, getState, { locks, photoStorage }) => {
-    const names = await photoStorage.listNames();
-    const usedNames = new Set(
-      [...getState().finds.storedRecords.values()].flatMap((records) => listPhotoNames(records)),
-    );
-    for (const name of names) {
-      const findId = usedNames.has(name) ? undefined : parsePhotoName(name);
+    const unusedNames = new Set(await photoStorage.listNames());
+    for (const { records } of listEntries(getState().finds))
+      records?.forEach((record) => listRecordPhotoNames(record).forEach((name) => unusedNames.delete(name)));
+    for (const name of unusedNames) {
+      const findId = parsePhotoName(name);
       if (findId === undefined) continue;
       await locks.runExclusive(ORPHAN_REMOVAL_LOCK, () =>
         dispatch(runWithPhotoLock(findId, () => Promise.resolve(), name)),

@@ -12,7 +12,7 @@ import { syncRequested } from '../account/profileUpdates';
 import { throwStorageError } from '../core/errors';
 import { getCorruptCopyKey } from '../storage/encoding';
 import { runWithStorage } from '../storage/storageLock';
-import { getRecord, recordsChanged } from './findsSlice';
+import { getRecord, listEntries, recordsLoaded, type StoredFind } from './findsSlice';
 import {
   decodeRecords,
   encodeRecords,
@@ -36,23 +36,27 @@ function updateBatch(findIds: readonly string[], update: Update<StoredRecords>):
         const profile = profileDocument.decodeText(profileText);
 
         const entries = new Map<string, string | undefined>();
-        const records = new Map<string, StoredRecords>();
+        const storedFinds: StoredFind[] = [];
         let isErasure = true;
         for (const [index, findId] of findIds.entries()) {
-          const stored = decodeRecords(findId, texts[index]);
+          const storedText = texts[index];
+          const stored = decodeRecords(findId, storedText);
           const current = stored ?? [];
           const claimed = profile.session ? claimUnownedRecord(current, profile.session.userId) : current;
           const next = update(claimed, profile, findId);
-          if (!stored && next === current) continue;
-          records.set(findId, next);
-          if (next === current && !needsMigration(texts[index])) continue;
-          if (!stored) entries.set(getCorruptCopyKey(getFindKey(findId)), texts[index]);
-          entries.set(getFindKey(findId), encodeRecords(next));
+          if (next === current && !(stored && needsMigration(storedText))) {
+            storedFinds.push({ findId, text: storedText, records: stored });
+            continue;
+          }
+          const text = encodeRecords(next);
+          storedFinds.push({ findId, text, records: next });
+          if (!stored) entries.set(getCorruptCopyKey(getFindKey(findId)), storedText);
+          entries.set(getFindKey(findId), text);
           if (!stored || next.some(({ find }) => find)) isErasure = false;
         }
         if (entries.size > 0)
           await storage[isErasure ? 'writeErasure' : 'write'](entries).catch(throwStorageError);
-        dispatch(recordsChanged(records));
+        dispatch(recordsLoaded(storedFinds));
       }),
     );
 }
@@ -60,9 +64,23 @@ function updateBatch(findIds: readonly string[], update: Update<StoredRecords>):
 /** Applies `update` to all accounts' records of each id, and changes the state only after the write has succeeded. */
 export function updateStoredRecords(findIds: readonly string[], update: Update<StoredRecords>): FindsThunk {
   return async (dispatch) => {
-    for (let start = 0; start < findIds.length; start += UPDATE_BATCH_SIZE) {
-      await dispatch(updateBatch(findIds.slice(start, start + UPDATE_BATCH_SIZE), update));
+    const uniqueIds = [...new Set(findIds)];
+    for (let start = 0; start < uniqueIds.length; start += UPDATE_BATCH_SIZE) {
+      await dispatch(updateBatch(uniqueIds.slice(start, start + UPDATE_BATCH_SIZE), update));
     }
+  };
+}
+
+/** `updateStoredRecords` for every readable id, or for those whose entry `isIncluded` accepts. */
+export function updateAllStoredRecords(
+  update: Update<StoredRecords>,
+  isIncluded: (stored: StoredFind) => unknown = ({ records }) => records,
+): FindsThunk {
+  return (dispatch, getState) => {
+    const findIds = listEntries(getState().finds)
+      .filter(isIncluded)
+      .map(({ findId }) => findId);
+    return dispatch(updateStoredRecords(findIds, update));
   };
 }
 
@@ -102,11 +120,10 @@ export function reloadRecord(findId: string): FindsThunk<FindRecord> {
 /** Writes migrated records back, and gives the signed-in account the Finds that were made while signed out. */
 export function settleRecords(): FindsThunk {
   return (dispatch, getState) => {
-    const { finds, profile } = getState();
-    const findIds = new Set(finds.outdatedIds);
-    finds.storedRecords.forEach((records, findId) => {
-      if (profile.session && records.some(({ sync }) => sync.ownerId === undefined)) findIds.add(findId);
-    });
-    return dispatch(updateStoredRecords([...findIds], (records) => records));
+    const { session } = getState().profile;
+    const isClaimable = ({ sync }: FindRecord) => session && sync.ownerId === undefined;
+    const isUnsettled = ({ text, records }: StoredFind) =>
+      records && (needsMigration(text) || records.some(isClaimable));
+    return dispatch(updateAllStoredRecords((records) => records, isUnsettled));
   };
 }

@@ -11,12 +11,14 @@ import { applyLocalChange, type FindRecord } from '@leafmark/domain/sync';
 import type { TemporaryPhoto } from '../../services/storeServices';
 import { StoreError, throwStorageError } from '../core/errors';
 import type { Job } from '../core/jobQueue';
-import { listFindIds } from '../finds/findsSlice';
 import { runWithPhotoLock } from '../finds/photos';
+import { createFindIdsSelector } from '../finds/selectors';
 import type { FindsContext } from '../finds/types';
 import { changeRecords, updateRecords } from '../finds/updateRecords';
 import { recognizeNow, runAsRecognition } from './recognitionJobs';
 import type { RecognitionState, RecognitionThunk } from './recognitionSlice';
+
+const selectCleanupIds = createFindIdsSelector(hasObsoletePhotos);
 
 function changePhotos(
   findId: string,
@@ -61,8 +63,8 @@ export function removeRecognitionPhoto(findId: string, photoId: PhotoId): Recogn
 }
 
 /** A job, so that it follows every way of naming a Find and survives a kill. */
-export function listPhotoCleanupJobs({ finds }: RecognitionState): Job<RecognitionState, FindsContext>[] {
-  return listFindIds(finds, hasObsoletePhotos).map((findId) => ({
+export function listPhotoCleanupJobs(state: RecognitionState): Job<RecognitionState, FindsContext>[] {
+  return selectCleanupIds(state).map((findId) => ({
     key: `recognition:cleanup:${findId}`,
     task: (dispatch) =>
       dispatch(runWithPhotoLock(findId, () => dispatch(updateRecords([findId], dropObsoletePhotos)))),

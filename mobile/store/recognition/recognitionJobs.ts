@@ -2,6 +2,7 @@ import type { IdentifyReply } from '@leafmark/domain/api';
 import {
   applyRecognitionReply,
   canRetryAutomatically,
+  compareNewestFirst,
   countFailedRetry,
   findUnscoredPhoto,
   getPhotoName,
@@ -12,7 +13,8 @@ import type { FindRecord } from '@leafmark/domain/sync';
 import { ApiError, isRefusal, isServerReply } from '../../services/apiError';
 import type { RecognizerStatus } from '../../services/recognizer/types';
 import { runJob, type Job } from '../core/jobQueue';
-import { getRecord } from '../finds/findsSlice';
+import { getFind } from '../finds/findsSlice';
+import { createFindIdsSelector } from '../finds/selectors';
 import type { FindsContext } from '../finds/types';
 import { reloadRecord, updateRecords } from '../finds/updateRecords';
 import { reloadKeys } from '../storage/hydration';
@@ -31,6 +33,11 @@ type RecognitionJob = Job<RecognitionState, FindsContext>;
 const MAX_SERVER_DELAY_MS = 30_000;
 const NO_MATCH: IdentifyReply = { candidates: [] };
 
+const UNSCORED_IDS_SELECTORS = {
+  device: createFindIdsSelector((record) => findUnscoredPhoto(record, 'device')),
+  server: createFindIdsSelector(canRetryAutomatically),
+};
+
 function isRecognizerReady(status: RecognizerStatus): boolean {
   return status === 'ready' || status === 'readyOffline';
 }
@@ -39,11 +46,10 @@ function getJobKey(findId: string, source: RecognitionSource): string {
   return `recognition:${source}:${findId}`;
 }
 
-function* listPendingFindIds({ finds }: RecognitionState, isIncluded: (record: FindRecord) => unknown) {
-  for (const { id, status } of finds.items) {
-    const record = status === 'pending' && getRecord(finds, id);
-    if (record && isIncluded(record)) yield id;
-  }
+/** Returns the ids of the Finds that `source` may score automatically, newest first. */
+function listUnscoredIds(state: RecognitionState, source: RecognitionSource): string[] {
+  const finds = UNSCORED_IDS_SELECTORS[source](state).map((findId) => getFind(state.finds, findId)!);
+  return finds.sort(compareNewestFirst).map(({ id }) => id);
 }
 
 function identifyOnDevice(photo: Blob): RecognitionThunk<IdentifyReply> {
@@ -83,7 +89,7 @@ function recordServerFailure(findId: string, error: unknown, isAutomatic: boolea
   return async (dispatch, getState, { backoff }) => {
     if (error instanceof ApiError && !isServerReply(error)) {
       // The other uploads would fail too. Their shorter delay makes one of them the next attempt.
-      for (const otherId of listPendingFindIds(getState(), canRetryAutomatically)) {
+      for (const otherId of listUnscoredIds(getState(), 'server')) {
         if (otherId !== findId)
           backoff.recordFailure(getJobKey(otherId, 'server'), error, MAX_SERVER_DELAY_MS / 2);
       }
@@ -157,7 +163,7 @@ export function retryRecognition(findId: string): RecognitionThunk {
 
 export function* listServerRecognitionJobs(state: RecognitionState): Generator<RecognitionJob> {
   if (state.recognitionSettings.isDeviceOnly) return;
-  for (const findId of listPendingFindIds(state, canRetryAutomatically)) {
+  for (const findId of listUnscoredIds(state, 'server')) {
     if (!isRecognizing(state, findId, 'server')) yield createJob(findId, 'server', true);
   }
 }
@@ -165,7 +171,7 @@ export function* listServerRecognitionJobs(state: RecognitionState): Generator<R
 /** Takes the photos that have no answer yet, after a restart or once the runtime has recovered. */
 export function* listDeviceRecognitionJobs(state: RecognitionState): Generator<RecognitionJob> {
   if (!isRecognizerReady(state.recognition.deviceStatus)) return;
-  for (const findId of listPendingFindIds(state, (record) => findUnscoredPhoto(record, 'device'))) {
+  for (const findId of listUnscoredIds(state, 'device')) {
     if (!isRecognizing(state, findId, 'device')) yield createJob(findId, 'device', true);
   }
 }

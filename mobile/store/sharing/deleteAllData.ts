@@ -7,7 +7,7 @@ import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
 import { selectFindById } from '../finds/selectors';
 import { decodeRecords, parseFindKey, type StoredRecords } from '../finds/storedRecords';
-import { updateStoredRecords } from '../finds/updateRecords';
+import { updateAllStoredRecords, updateStoredRecords } from '../finds/updateRecords';
 import { DEVICE_KEY_PREFIX } from '../storage/document';
 import { valuesLoaded } from '../storage/hydration';
 import { flushUnsavedValues, runWithStorage } from '../storage/storageLock';
@@ -93,13 +93,11 @@ export function deleteAllData(): SharingThunk {
 
 /** Removes the records that a kill during `deleteAllData` left behind. */
 function removeLeftoverRecords(userId: string): SharingThunk {
-  return (dispatch, getState) => {
-    const isOwned = ({ sync }: StoredRecords[number]) => sync.ownerId === userId;
-    const findIds = [...getState().finds.storedRecords]
-      .filter(([, records]) => records.some(isOwned))
-      .map(([id]) => id);
-    return dispatch(updateStoredRecords(findIds, (records) => records.filter((record) => !isOwned(record))));
-  };
+  const isOwned = ({ sync }: StoredRecords[number]) => sync.ownerId === userId;
+  return updateAllStoredRecords(
+    (records) => records.filter((record) => !isOwned(record)),
+    ({ records }) => records?.some(isOwned),
+  );
 }
 
 /** Sends a pending account deletion. Only the server's own success counts as one. */

@@ -8,7 +8,8 @@ import {
 } from '@leafmark/domain/sync';
 import { createSelector } from '@reduxjs/toolkit';
 import { getAccount, getActiveSession, getSettings, getVisibleOwnerId } from '../account/profile';
-import { getRecord, listFindIds } from '../finds/findsSlice';
+import { getRecord, listEntries, listFindIds } from '../finds/findsSlice';
+import { createFindIdsSelector } from '../finds/selectors';
 import { getUploadJobKey, PULL_JOB_KEY, type SharingState } from './sharingSlice';
 
 export type ShareStatus =
@@ -57,11 +58,18 @@ export const selectSyncCounts = createSelector(
 );
 
 /** What the server still publishes although the user has withdrawn it, and its exact positions. */
-export const selectExposure = createSelector([selectFindsSlice], (finds) => ({
-  withdrawalCount: listFindIds(finds, isWithdrawing).length,
-  outdatedPositionCount: listFindIds(finds, hasOutdatedPosition).length,
-  exactPositionCount: listFindIds(finds, ({ sync }) => sync.confirmed?.locationPrecision === 'exact').length,
-}));
+export const selectExposure = createSelector(
+  [
+    createFindIdsSelector(isWithdrawing),
+    createFindIdsSelector(hasOutdatedPosition),
+    createFindIdsSelector(({ sync }) => sync.confirmed?.locationPrecision === 'exact'),
+  ],
+  (withdrawalIds, outdatedPositionIds, exactPositionIds) => ({
+    withdrawalCount: withdrawalIds.length,
+    outdatedPositionCount: outdatedPositionIds.length,
+    exactPositionCount: exactPositionIds.length,
+  }),
+);
 
 export function selectIsRoundingUnsent({ profile }: SharingState): boolean {
   const settings = [getSettings(profile), getAccount(profile, getVisibleOwnerId(profile))?.settings];
@@ -85,8 +93,7 @@ export const selectOnlyCopies = createSelector([selectFindsSlice], (finds) => {
 /** Counts the Finds that other accounts have kept on this device. */
 export const selectHiddenFindCount = createSelector(
   [selectFindsSlice],
-  ({ storedRecords, ownerId }) =>
-    [...storedRecords.values()].filter((records) => getHiddenRecord(records, ownerId)).length,
+  (finds) => listEntries(finds).filter(({ records = [] }) => getHiddenRecord(records, finds.ownerId)).length,
 );
 
 export function selectAccountDeletionStatus({ profile, sharing }: SharingState) {

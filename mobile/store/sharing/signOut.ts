@@ -2,7 +2,7 @@ import { hasOutdatedPosition, removeLocalCopy, setRecord } from '@leafmark/domai
 import { eraseFromProfile } from '../account/profileUpdates';
 import { closeUndoWindows } from '../finds/deletion';
 import { removeOrphanPhotos } from '../finds/photos';
-import { settleRecords, updateStoredRecords } from '../finds/updateRecords';
+import { settleRecords, updateAllStoredRecords } from '../finds/updateRecords';
 import type { SharingThunk } from './sharingSlice';
 import { SESSION_LOCK } from './syncSession';
 
@@ -29,7 +29,7 @@ export function signOut({ keepFinds }: { keepFinds: boolean }): SharingThunk {
     if (keepFinds) return;
 
     await dispatch(
-      updateStoredRecords([...getState().finds.storedRecords.keys()], (records) => {
+      updateAllStoredRecords((records) => {
         const owned = records.find(({ sync }) => sync.ownerId === userId);
         // A changed pin can only be sent with its Find, which stays hidden until then.
         return owned && !hasOutdatedPosition(owned) ? setRecord(records, removeLocalCopy(owned)) : records;

@@ -1,9 +1,9 @@
-import { getSyncState, hasOutdatedPosition, needsPhotoDownload } from '@leafmark/domain/sync';
-import { createSelector } from '@reduxjs/toolkit';
+import { hasOutdatedPosition, needsPhotoDownload, needsUpload } from '@leafmark/domain/sync';
 import { getActiveSession, getSettings } from '../account/profile';
 import { syncRequested } from '../account/profileUpdates';
 import type { Job } from '../core/jobQueue';
-import { getRecord, listFindIds } from '../finds/findsSlice';
+import { getRecord } from '../finds/findsSlice';
+import { createFindIdsSelector } from '../finds/selectors';
 import type { FindsContext } from '../finds/types';
 import { finishAccountDeletion } from './deleteAllData';
 import { downloadPhoto, pullChanges } from './pull';
@@ -28,11 +28,9 @@ const PULL_DELAY_MS = 30_000;
 /** Downloads share one backoff. Otherwise a full device would request every photo again every few minutes. */
 const DOWNLOAD_JOB_KEY = 'download';
 
-const selectQueuedIds = createSelector([(state: SharingState) => state.finds], (finds) => ({
-  withdrawalIds: listFindIds(finds, ({ sync }) => sync.withdrawal),
-  uploadIds: listFindIds(finds, (record) => getSyncState(record) === 'queued' && !record.sync.withdrawal),
-  downloadIds: listFindIds(finds, needsPhotoDownload),
-}));
+const selectWithdrawalIds = createFindIdsSelector(({ sync }) => sync.withdrawal);
+const selectUploadIds = createFindIdsSelector(needsUpload);
+const selectDownloadIds = createFindIdsSelector(needsPhotoDownload);
 
 function createSyncJob(
   key: string,
@@ -75,7 +73,8 @@ export function* listSyncJobs(state: SharingState): Generator<SyncJob> {
     yield { key: 'deleteAccount', task: finishAccountDeletion(), maxDelayMs: WITHDRAWAL_DELAY_MS };
   if (!getActiveSession(profile)) return;
 
-  const { withdrawalIds, uploadIds, downloadIds } = selectQueuedIds(state);
+  const withdrawalIds = selectWithdrawalIds(state);
+  const uploadIds = selectUploadIds(state);
   const isUrgent = (findId: string) => hasOutdatedPosition(getRecord(finds, findId)!);
   if (getSettings(profile).unsent) yield createSyncJob('settings', sendSettings, WITHDRAWAL_DELAY_MS);
   for (const findId of isPullDue(state) ? withdrawalIds.slice(0, 1) : withdrawalIds)
@@ -96,6 +95,7 @@ export function* listSyncJobs(state: SharingState): Generator<SyncJob> {
     const maxDelayMs = isUrgent(findId) ? WITHDRAWAL_DELAY_MS : undefined;
     yield createSyncJob(getUploadJobKey(findId), (session) => uploadAfterPull(session, findId), maxDelayMs);
   }
+  const downloadIds = selectDownloadIds(state);
   if (downloadIds.length > 0)
     yield createSyncJob(DOWNLOAD_JOB_KEY, (session) => downloadNextPhoto(session, downloadIds));
 }
