@@ -5,15 +5,9 @@ import {
   type RemoteFind,
   type Tombstone,
 } from '../api/index.ts';
-import {
-  extendHistory,
-  getFieldChecksum,
-  hasPosition,
-  UNKNOWN_CHECKSUM,
-  type Field,
-  type Find,
-} from '../finds/index.ts';
-import { mergeFinds, type ChangedSide } from './mergeFinds.ts';
+import { extendHistory, getFieldChecksum, hasPosition, type Field, type Find } from '../finds/index.ts';
+import { compareWithEdits, compareWithHistory } from './changedSide.ts';
+import { mergeFinds } from './mergeFinds.ts';
 import {
   createEmptyRecord,
   hasServerCopy,
@@ -24,45 +18,11 @@ import {
 } from './record.ts';
 import { fromRemoteFind } from './remoteFind.ts';
 
-/** Repeating these replaces nobody's edit: notes are joined, and removing a pin is more private. */
-function isSafeToRepeat(ours: Find, field: Field): boolean {
-  return field === 'notes' || (field === 'position' && !hasPosition(ours));
-}
-
-/** A label that the later record lacks, and the removal of the species, are taken to be the queued edit. */
-function isVersion1EditOutranked(ours: Find, theirs: Find, field: Field): boolean {
-  return field === 'label' ? theirs.label !== undefined : ours.status === 'identified';
-}
-
-function compareWithBase(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
-  const edits = sync.edits?.[field];
-  const backupEdits = sync.unverified?.edits?.[field];
-  if (!edits && !backupEdits) return 'theirs';
-  // Any replaced value counts, not only the confirmed one: its upload may have lost its reply.
-  const checksum = getFieldChecksum(theirs, field);
-  if (edits?.includes(checksum) || backupEdits?.includes(checksum)) return 'ours';
-  // Storage version 1 kept no base, so its queued uploads keep the order that it gave them.
-  if (edits?.includes(UNKNOWN_CHECKSUM) && theirs.updatedAt <= ours.updatedAt) return 'ours';
-  // Our value may have reached the server, from here or from the backup's device, and been replaced there.
-  const mayHaveBeenSent = !edits || edits.at(-1) === getFieldChecksum(ours, field);
-  const isOutranked = edits?.at(-1) === UNKNOWN_CHECKSUM && isVersion1EditOutranked(ours, theirs, field);
-  return (mayHaveBeenSent || isOutranked) && !isSafeToRepeat(ours, field) ? 'theirs' : 'both';
-}
-
 /** A device that had missed this copy's last revisions has shared the Find again from an older copy. */
 function isSkipped({ lineage }: Sync, { skippedRevisions = [] }: RemoteFind): boolean {
   return skippedRevisions.some(
     ([start, end]) => lineage && start < lineage.revision && lineage.revision < end,
   );
-}
-
-/** With no common base, any value that this copy has ever replaced is taken to be older. */
-function compareWithHistory(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {
-  const history = ours.history?.[field]?.filter((checksum) => checksum !== UNKNOWN_CHECKSUM) ?? [];
-  if (history.includes(getFieldChecksum(theirs, field))) return 'ours';
-  return history.length > 0 && isSafeToRepeat(ours, field)
-    ? 'both'
-    : compareWithBase(sync, ours, theirs, field);
 }
 
 /** The server's database has lost a revision or a tombstone that this device saw. */
@@ -96,7 +56,7 @@ function applyRemoteFind(record: FindRecord, remote: RemoteFind): FindRecord {
 
   const isOwnUpload = remote.updatedAt === sync.sentUpdatedAt;
   const isPinRemoved = !hasPosition(remote) && pinRemovalRevision > knownRevision && !isOwnUpload;
-  const compareField = isSkipped(sync, remote) ? compareWithHistory : compareWithBase;
+  const compareField = isSkipped(sync, remote) ? compareWithHistory : compareWithEdits;
   const merged = mergeFinds(find, theirs, (field) => {
     if (field === 'position' && isPinRemoved) return 'theirs';
     return isRolledBack ? 'ours' : compareField(sync, find, theirs, field);
