@@ -20,14 +20,14 @@ import { TreeKeyButton } from '../components/identify/TreeKeyButton';
 import { useFoundSpeciesIds } from '../hooks/useFoundSpeciesIds';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useStagedMatches } from '../hooks/useStagedMatches';
-import { spacing } from '../styles/tokens';
+import { sizes, spacing } from '../styles/tokens';
 
 const headerActions = <TreeKeyButton />;
 const PART_OPTIONS = BROADLEAF_PARTS.map((value) => ({ value, label: PART_LABELS[value] }));
 
 export function GuideScreen() {
   const navigation = useNavigation();
-  const { contentPadding, contentWidth } = useScreenLayout();
+  const { contentPadding, contentWidth } = useScreenLayout(sizes.galleryWidth);
   const foundIds = useFoundSpeciesIds();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SpeciesFilter>({});

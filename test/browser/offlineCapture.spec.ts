@@ -31,7 +31,7 @@ test('acceptance 6: an offline capture is pending, and gains candidates on recon
   await expect(row).toContainText(/Pending.*Ready to review/);
   await row.click();
   await confirmFirstCandidate(page);
-  await expect(page.getByText('Your first! 1 of 156 found')).toBeVisible();
+  await expect(page.getByText('New to you! 1 of 156')).toBeVisible();
   await pressButton(page, 'Done');
   await expect(row).toContainText('English oak');
 });

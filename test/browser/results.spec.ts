@@ -191,7 +191,7 @@ test('a photo with no date has none until the user adds one, and a future date i
 }) => {
   await page.goto('/');
   await importPhoto(page, await loadLeafPlate('quercus-robur').jpeg().toBuffer());
-  await expect(page.getByText('No location for this photo')).toBeVisible();
+  await expect(page.getByText('No location', { exact: true })).toBeVisible();
   await confirmFirstCandidate(page);
   await expect(page.getByText('Date unknown')).toBeVisible();
 

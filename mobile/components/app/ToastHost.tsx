@@ -2,10 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ActionToastContent, StackedToast } from '../../hooks/showToast';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { sizes, spacing, type Tone } from '../../styles/tokens';
+import { radii, sizes, spacing, surfaces, type Tone } from '../../styles/tokens';
 import { Notice } from '../base/Notice';
 import { ActionToast } from './ActionToast';
 import { UndoToast } from './UndoToast';
+
+function MessageToast(props: { tone: Tone; title: string; message?: string }) {
+  return (
+    <View style={styles.message}>
+      <Notice {...props} />
+    </View>
+  );
+}
 
 function createMessageRenderer(tone: Tone): ToastConfig[string] {
   return function renderMessage({ isVisible, text1 = '', text2 }) {
@@ -13,7 +21,7 @@ function createMessageRenderer(tone: Tone): ToastConfig[string] {
     return (
       isVisible && (
         <View role="alert" style={styles.toast}>
-          <Notice tone={tone} title={text1} message={text2} />
+          <MessageToast tone={tone} title={text1} message={text2} />
         </View>
       )
     );
@@ -33,7 +41,7 @@ function renderAction({ isVisible, props }: ToastConfigParams<ActionToastContent
 function renderStackedContent({ key: _key, ...toast }: StackedToast) {
   if (toast.type === 'undo') return <UndoToast {...toast} />;
   if (toast.type === 'action') return <ActionToast {...toast} />;
-  return <Notice tone={toast.type} title={toast.title} message={toast.message} />;
+  return <MessageToast tone={toast.type} title={toast.title} message={toast.message} />;
 }
 
 function renderStack({ isVisible, props }: ToastConfigParams<{ toasts: StackedToast[] }>) {
@@ -66,6 +74,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  message: { ...surfaces.raised, borderRadius: radii.control },
   stacked: { marginBottom: spacing.sm },
   toast: { width: '100%', maxWidth: sizes.sheetWidth, paddingHorizontal: spacing.md },
 });

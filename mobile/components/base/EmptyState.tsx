@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { radii, spacing, surfaces } from '../../styles/tokens';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
@@ -13,8 +14,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const isShort = useIsShortWindow();
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isShort && styles.shortPanel]}>
       <IconBadge name={icon} />
       <Text role="heading" aria-level={2} variant="subtitle" centered>
         {title}
@@ -22,7 +24,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <Text color="textMuted" centered>
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && <Button compact={isShort} {...action} />}
     </View>
   );
 }
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.panel,
   },
+  shortPanel: { gap: spacing.sm, padding: spacing.md },
 });

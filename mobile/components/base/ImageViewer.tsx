@@ -11,6 +11,8 @@ import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 const MAX_SCALE = 4;
+/** Keeps the caption off the foot of the image, where a plate has its scale bar. */
+const CAPTION_HEIGHT = 124;
 
 interface ImageViewerProps {
   source: ImageProps['source'];
@@ -24,6 +26,7 @@ interface ImageViewerProps {
 export function ImageViewer({ source, title, onClose, children }: ImageViewerProps) {
   const { width, height } = useWindowDimensions();
   const { headerTop, tabBarBottom, contentWidth } = useScreenLayout(sizes.sheetWidth);
+  const paddingBottom = children ? tabBarBottom + CAPTION_HEIGHT : 0;
 
   return (
     <Modal
@@ -33,7 +36,7 @@ export function ImageViewer({ source, title, onClose, children }: ImageViewerPro
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView style={[styles.viewer, { paddingBottom }]}>
         <ResumableZoom maxScale={MAX_SCALE}>
           <Image
             testID="zoomed-image"
@@ -43,7 +46,7 @@ export function ImageViewer({ source, title, onClose, children }: ImageViewerPro
             contentFit="contain"
             allowDownscaling={false}
             draggable={false}
-            style={{ width, height }}
+            style={{ width, height: height - paddingBottom }}
           />
         </ResumableZoom>
         <IconButton

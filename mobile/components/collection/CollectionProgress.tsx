@@ -25,10 +25,12 @@ export function CollectionProgress({ speciesCount, findCount }: { speciesCount: 
             {formatFindCount(findCount)}
           </Text>
         </Row>
-        <ProgressBar fraction={speciesCount / SPECIES.length} />
         <View style={styles.link}>
+          <View style={styles.bar}>
+            <ProgressBar fraction={speciesCount / SPECIES.length} />
+          </View>
           <Text variant="chip" color="primaryDark">
-            Open your album
+            Your album
           </Text>
           <Icon name="chevron-right" size={16} />
         </View>
@@ -48,11 +50,12 @@ export function CollectionProgress({ speciesCount, findCount }: { speciesCount: 
 const styles = StyleSheet.create({
   card: {
     ...surfaces.tinted,
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: spacing.md,
     paddingVertical: spacing.ms,
     borderRadius: radii.card,
   },
   link: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flex: 1, marginRight: spacing.ms },
   totals: { alignItems: 'baseline', justifyContent: 'space-between' },
 });

@@ -15,6 +15,6 @@ export function Columns({ renderColumn }: { renderColumn: (index: ColumnIndex) =
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.ms },
   column: { flex: 1, gap: spacing.sm },
 });

@@ -70,7 +70,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
   ) : (
     <Row>
       {(find.speciesId ?? find.otherName) !== undefined && <SimilarTreeButton find={find} />}
-      <Button label="Done" variant="secondary" compact onPress={goBack} style={styles.doneButton} />
+      <Button label="Done" compact onPress={goBack} style={styles.doneButton} />
     </Row>
   );
 

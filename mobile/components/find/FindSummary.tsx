@@ -30,7 +30,7 @@ function FirstFindChip({ findId, speciesId }: { findId: string; speciesId: strin
     return isFirst ? counts.size : undefined;
   });
   if (speciesCount === undefined) return null;
-  return <StatusChip label={`Your first! ${speciesCount} of ${SPECIES.length} found`} tone="warning" />;
+  return <StatusChip label={`New to you! ${speciesCount} of ${SPECIES.length}`} tone="warning" />;
 }
 
 interface FindSummaryProps {
@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   chips: { gap: spacing.xs, marginTop: spacing.sm },
   plate: { width: 64, height: 64 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

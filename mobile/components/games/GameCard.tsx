@@ -37,13 +37,13 @@ export function GameCard({ gameId, poolId, disabled }: GameCardProps) {
   const { title, summary } = GAME_LABELS[gameId];
 
   return (
-    <GlassCard testID={`game-${gameId}`}>
+    <GlassCard testID={`game-${gameId}`} style={styles.card}>
       <View style={styles.cover}>
         {COVER_PICTURES[gameId].map(([speciesId, subject]) => (
           <SubjectImage key={speciesId} speciesId={speciesId} subject={subject} style={styles.picture} />
         ))}
       </View>
-      <View>
+      <View style={styles.description}>
         <Text role="heading" aria-level={2} variant="subtitle">
           {title}
         </Text>
@@ -68,6 +68,9 @@ export function GameCard({ gameId, poolId, disabled }: GameCardProps) {
 }
 
 const styles = StyleSheet.create({
+  // Two cards share a row in a wide window.
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  description: { flexGrow: 1 },
   cover: { flexDirection: 'row', gap: spacing.sm },
   picture: { flex: 1, aspectRatio: 1.5 },
   playButton: { flexGrow: 2 },

@@ -77,10 +77,8 @@ const styles = StyleSheet.create({
   pictureOption: { padding: 0, backgroundColor: colors.paper },
   picture: { flexGrow: 1 },
   caption: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    padding: spacing.xs,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.xs,
     borderBottomLeftRadius: radii.button,
     borderBottomRightRadius: radii.button,
     backgroundColor: colors.track,

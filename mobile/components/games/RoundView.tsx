@@ -2,6 +2,7 @@ import { describePicture, getScore, ROUND_COUNT, type Game, type Round } from '@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Row } from '../base/Row';
@@ -29,6 +30,7 @@ interface RoundViewProps {
 export function RoundView({ title, game, round, onChoose, onContinue }: RoundViewProps) {
   const { speciesId, subject, optionIds } = round;
   const { fontScale, height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const hasPictureOptions = subject !== 'foliage';
   const maxSubjectHeight = height * MAX_HEIGHT_RATIOS[hasPictureOptions ? 'partSubject' : 'foliageSubject'];
   const optionRows =
@@ -57,7 +59,11 @@ export function RoundView({ title, game, round, onChoose, onContinue }: RoundVie
       title={title}
       maxWidth={sizes.sheetWidth}
       scrollRef={scrollRef}
-      footer={isAnswered && <Button label={nextRound ? 'Next' : 'See your score'} onPress={onContinue} />}
+      footer={
+        isAnswered && (
+          <Button label={nextRound ? 'Next' : 'See your score'} compact={isShort} onPress={onContinue} />
+        )
+      }
     >
       <View style={styles.status}>
         <Row style={styles.counters}>

@@ -2,7 +2,7 @@ import { getSpecies } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles/tokens';
+import { colors, spacing } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { InfoSection } from '../base/InfoSection';
 import { Text } from '../base/Text';
@@ -16,10 +16,10 @@ export function LookAlikes({ speciesId, findId }: { speciesId: string; findId?: 
 
   return (
     <InfoSection title="Look-alikes" icon="compare-horizontal">
-      {getGuideEntry(speciesId).lookAlikes.map((lookAlike) => {
+      {getGuideEntry(speciesId).lookAlikes.map((lookAlike, index) => {
         const other = getSpecies(lookAlike.speciesId);
         return (
-          <View key={other.id} style={styles.lookAlike}>
+          <View key={other.id} style={[styles.lookAlike, index > 0 && styles.divided]}>
             <SpeciesRow species={other} onSelect={openSpecies} />
             <Text variant="note">{lookAlike.difference}</Text>
             <Button
@@ -42,4 +42,7 @@ export function LookAlikes({ speciesId, findId }: { speciesId: string; findId?: 
   );
 }
 
-const styles = StyleSheet.create({ lookAlike: { gap: spacing.sm, marginBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  lookAlike: { gap: spacing.sm, marginBottom: spacing.xs },
+  divided: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.borderStrong },
+});

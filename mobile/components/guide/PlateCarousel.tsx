@@ -1,7 +1,7 @@
 import { getSpeciesParts, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
@@ -16,6 +16,9 @@ import { getPlateSource, SpeciesImage } from './SpeciesImage';
 
 const PLATE_CREDIT = 'Computer-drawn illustration by Leafmark';
 const SWIPE_THRESHOLD = 10;
+/** The header, names, part tabs and footer, which share the first screenful with the plate. */
+const RESERVED_HEIGHT = 308;
+const MIN_PLATE_HEIGHT = 220;
 
 /** Leaves vertical drags to the page. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -28,7 +31,8 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
   const [part, setPart] = useState(initialPart);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
-  const slideSize = { width, height: Math.min(width, sizes.sheetWidth) };
+  const freeHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_PLATE_HEIGHT);
+  const slideSize = { width, height: Math.min(width, freeHeight, sizes.sheetWidth) };
   const note = getGuideEntry(species.id).partNotes[part];
 
   const openViewer = () => setIsViewerOpen(true);

@@ -30,7 +30,7 @@ export function SpeciesTile({ species, badge, onSelect, children }: SpeciesTileP
         {species.commonName}
       </Text>
       <View style={styles.mark}>
-        <PoisonMark speciesId={species.id} />
+        <PoisonMark speciesId={species.id} compact />
       </View>
       {badge !== undefined && (
         <View style={styles.badge}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { CaptureControls } from '../../hooks/captureControls';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../base/Button';
 import { GlassCard } from '../base/GlassCard';
@@ -13,7 +14,7 @@ const EXPLANATIONS = {
     undetermined: {
       title: 'Name a tree from a photo',
       message:
-        'A leaf, flower, fruit, twig or bark will do. Leafmark asks for the camera, then for your location to pin each find on your own map.',
+        'A leaf, flower, fruit, twig or bark will do. Leafmark asks for the camera, then for your location to pin finds on your map.',
     },
     denied: {
       title: 'Camera access is off',
@@ -54,6 +55,7 @@ export function CameraAccessCard({ purpose, reason, controls, onStartCamera }: C
   const { openSystemSettings } = useServices();
   const navigation = useNavigation();
   const { title, message } = EXPLANATIONS[purpose][reason];
+  const isShort = useIsShortWindow();
   const isFirstUse = reason === 'undetermined';
 
   return (
@@ -63,23 +65,31 @@ export function CameraAccessCard({ purpose, reason, controls, onStartCamera }: C
       ) : (
         <IconBadge name={isFirstUse ? 'camera-outline' : 'camera-off-outline'} />
       )}
-      <Text role="heading" aria-level={2} variant="panelTitle" centered>
+      <Text role="heading" aria-level={2} variant={isShort ? 'subtitle' : 'panelTitle'} centered>
         {title}
       </Text>
-      <Text centered>{message}</Text>
+      <Text variant={isShort ? 'note' : 'body'} centered>
+        {message}
+      </Text>
       {reason === 'denied' && !openSystemSettings && (
         <Text variant="caption" centered>
           To turn it on, allow the camera in your browser’s settings for this site.
         </Text>
       )}
       {reason === 'denied' && openSystemSettings && (
-        <Button label="Open settings" icon="cog-outline" onPress={() => void openSystemSettings()} />
+        <Button
+          label="Open settings"
+          icon="cog-outline"
+          compact={isShort}
+          onPress={() => void openSystemSettings()}
+        />
       )}
       {/* Android reports an expired "Only this time" grant as denied, and can prompt again. */}
       {(reason !== 'denied' || Platform.OS !== 'ios') && (
         <Button
           label={isFirstUse ? 'Continue' : 'Try the camera again'}
           icon={isFirstUse ? undefined : 'camera-outline'}
+          compact={isShort}
           onPress={onStartCamera}
         />
       )}
@@ -87,6 +97,7 @@ export function CameraAccessCard({ purpose, reason, controls, onStartCamera }: C
         label={controls.progressLabel ?? 'Choose a photo'}
         icon="image-multiple-outline"
         variant="secondary"
+        compact={isShort}
         loading={controls.isBusy}
         onPress={controls.importFromGallery}
       />

@@ -78,10 +78,12 @@ export function CandidateList({
           hasQuestion={questionId !== undefined}
         />
       )}
+      {/* The question follows the leader, so that "This is it" stays on a small screen. */}
+      {credibleCards[0]}
       {questionId && (
         <OneQuestion questionId={questionId} answerId={keyResponse?.answerId} onRespond={onRespond} />
       )}
-      {credibleCards.slice(0, LEADING_CARD_COUNT)}
+      {credibleCards.slice(1, LEADING_CARD_COUNT)}
       <BelowFold>
         {!hasNoPlant && <NextSteps findId={findId} candidates={candidates} keyResponse={keyResponse} />}
         {credibleCount > LEADING_CARD_COUNT && (

@@ -11,15 +11,17 @@ import { SpringPressable } from '../base/SpringPressable';
 import { PlacementFrame } from './PlacementFrame';
 
 const SHUTTER_SIZE = 76;
+/** Two lines of the hint, and the gap below it. */
+const HINT_HEIGHT = 72;
 const MIN_FRAME_EDGE = 120;
 const MAX_FRAME_ASPECT = 4 / 3;
 /** While another app holds the camera, Android reports neither readiness nor an error. */
 const START_TIMEOUT_MS = 15_000;
 const IS_WEB = Platform.OS === 'web';
 
-/** The largest centred frame that clears `controlsHeight` at the bottom of the preview. */
-function getFrameSize(preview: Size, controlsHeight: number): Size {
-  const availableHeight = Math.max(MIN_FRAME_EDGE, preview.height - 2 * controlsHeight);
+/** The largest centred frame that leaves `margin` free above and below it. */
+function getFrameSize(preview: Size, margin: number): Size {
+  const availableHeight = Math.max(MIN_FRAME_EDGE, preview.height - 2 * margin);
   const width = Math.min(preview.width - 2 * spacing.lg, availableHeight);
   return { width, height: Math.min(availableHeight, Math.round(width * MAX_FRAME_ASPECT)) };
 }
@@ -36,8 +38,10 @@ export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProp
   const [preview, setPreview] = useState<Size>(windowSize);
   const [isReady, setIsReady] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
-  const { paddingBottom } = useScreenLayout().contentPadding;
-  const frame = getFrameSize(preview, paddingBottom + SHUTTER_SIZE + spacing.md);
+  const { paddingTop, paddingBottom } = useScreenLayout().contentPadding;
+  const hintHeight = paddingTop - spacing.sm + HINT_HEIGHT;
+  const controlsHeight = paddingBottom + SHUTTER_SIZE + spacing.md;
+  const frame = getFrameSize(preview, Math.max(hintHeight, controlsHeight));
 
   useEffect(() => {
     if (isReady) return undefined;

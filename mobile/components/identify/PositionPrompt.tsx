@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPositionRequestStatus, type PositionRequestStatus } from '../../store';
-import { radii, spacing, tones } from '../../styles/tokens';
+import { radii, spacing, surfaces, tones } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -15,7 +15,7 @@ function describeProblem(find: Find, status: PositionRequestStatus | undefined):
   if (find.positionSource || status === 'locating') return undefined;
   if (status === 'approximate' || isApproximateFix(find)) return 'Your position is approximate';
   if (hasPosition(find)) return undefined;
-  if (status === undefined) return 'No location for this photo';
+  if (status === undefined) return 'No location';
   return status === 'denied' ? 'Location is off' : 'Couldn’t find your position';
 }
 
@@ -48,16 +48,22 @@ export function PositionPrompt({ find }: { find: Find }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: spacing.ms, right: spacing.ms, bottom: -spacing.sm },
+  anchor: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: -spacing.sm,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   bar: {
+    ...surfaces.outlined,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.ms,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: tones.warning.border,
-    backgroundColor: tones.warning.fill,
+    borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

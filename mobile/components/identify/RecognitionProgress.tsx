@@ -58,13 +58,8 @@ export function RecognitionProgress({ findId, status }: RecognitionProgressProps
   }
   return (
     <Notice tone="warning" {...(serverStatus === 'disabled' ? DEVICE_ONLY_NOTICE : NOTICES[status])}>
-      <Row>
-        <Button
-          label="Retry"
-          icon="refresh"
-          compact
-          onPress={() => void dispatch(retryRecognition(findId))}
-        />
+      <Row style={styles.actions}>
+        <Button label="Retry" compact onPress={() => void dispatch(retryRecognition(findId))} />
         <UseTreeKeyButton findId={findId} />
       </Row>
     </Notice>
@@ -72,5 +67,6 @@ export function RecognitionProgress({ findId, status }: RecognitionProgressProps
 }
 
 const styles = StyleSheet.create({
+  actions: { marginTop: spacing.xs },
   progress: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
 });

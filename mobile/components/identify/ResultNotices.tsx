@@ -48,7 +48,7 @@ export function NoPlantNotice({ onRetake }: { onRetake: (() => void) | undefined
         Fill the frame with one leaf, flower, fruit or twig. Use even light, and wait for the camera to focus.
       </Text>
       <Row>
-        {onRetake && <Button label="Retake photo" icon="camera-retake-outline" compact onPress={onRetake} />}
+        {onRetake && <Button label="Retake photo" compact onPress={onRetake} />}
         <Button label="Photo tips" variant="secondary" compact onPress={() => navigation.navigate('Help')} />
       </Row>
     </Notice>

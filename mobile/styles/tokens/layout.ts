@@ -19,7 +19,9 @@ export const sizes = {
   tabBar: 64,
   sheetWidth: 440,
   readingWidth: 680,
+  galleryWidth: 800,
   contentWidth: 1160,
 } as const;
 
-export const breakpoints = { regular: 380, medium: 680, wide: 900 } as const;
+/** Window widths, except `tall`, which is a height. */
+export const breakpoints = { regular: 380, medium: 680, wide: 900, tall: 640 } as const;

@@ -22,6 +22,7 @@ export const surfaces = {
     backgroundColor: colors.glassDark,
     ...createShadow(8, 18, 0.22),
   },
+  raised: createShadow(8, 18, 0.22),
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tinted: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tint },
 } satisfies Record<string, ViewStyle>;
