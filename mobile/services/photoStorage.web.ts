@@ -1,3 +1,4 @@
+import { requestPersistentStorage } from './browserPersistence';
 import { createThumbnail } from './photos/preparePhoto';
 import { createDatabaseGetter } from './indexedDatabase';
 import type { PhotoSize, PhotoStorage } from './storeServices';
@@ -45,8 +46,7 @@ export function createPhotoStorage(): PhotoStorage {
         transaction.objectStore('thumbnail').put(thumbnail, name),
         transaction.done,
       ]);
-      // Without this the browser may evict the collection when the disk is low. It needs a secure context.
-      if (globalThis.isSecureContext) persistenceRequest ??= navigator.storage.persist().catch(() => false);
+      persistenceRequest ??= requestPersistentStorage();
     },
     readBytes: async (name, size) => (await getDatabase()).get(size, name),
     has: async (name) => (await (await getDatabase()).getKey('full', name)) !== undefined,

@@ -167,6 +167,19 @@ test.describe('storage that the browser may evict', () => {
     await expect(page.getByText(REMINDER_TITLE)).toBeHidden();
   });
 
+  test('a photo is saved and a backup offered without navigator.storage, as in WebKitGTK', async ({
+    page,
+  }) => {
+    await page.addInitScript('delete Navigator.prototype.storage');
+    await page.goto('/');
+    await takePhoto(page);
+    await confirmFirstCandidate(page);
+    await page.goto('/collection');
+    await pressButton(page, 'Keep them safe');
+    await saveBackup(page);
+    await expect(page.getByRole('dialog')).toContainText('Backup downloaded');
+  });
+
   test('"Not now" lasts, and Settings still gives Safari’s steps', async ({ page }) => {
     await seedBrowserFinds(page, [{}]);
     await page.addInitScript('navigator.standalone = false');

@@ -1,3 +1,4 @@
+import { isStoragePersistent, requestPersistentStorage } from '../browserPersistence';
 import type { EvictionRisk, StorageMonitor } from './types';
 
 interface InstallPromptEvent extends Event {
@@ -19,9 +20,7 @@ export function createStorageMonitor(): StorageMonitor {
 
   async function refreshRisk(): Promise<void> {
     // Browsers grant an installed app's request without a dialog.
-    const isPersistent =
-      isSecureContext &&
-      (await (isInstalled ? navigator.storage.persist() : navigator.storage.persisted()).catch(() => false));
+    const isPersistent = await (isInstalled ? requestPersistentStorage() : isStoragePersistent());
     risk = isPersistent ? undefined : { installMethod: installPrompt ? 'prompt' : getSafariInstallMethod() };
     listeners.forEach((listener) => listener());
   }
