@@ -24,14 +24,15 @@ export function createCanvasContext(width: number, height: number): OffscreenCan
 }
 
 /** The Worker is discarded afterwards, because a WebAssembly heap never shrinks. */
-function decodeHeic(file: Blob): Promise<ImageBitmap> {
+async function decodeHeic(file: Blob): Promise<ImageBitmap> {
   const worker = new Worker(`/${HEIC_WORKER_PATH}`);
-  return new Promise<ImageBitmap>((resolve, reject) => {
-    worker.onmessage = ({ data }: MessageEvent<ImageBitmap | string>) =>
+  const pixels = await new Promise<ImageData>((resolve, reject) => {
+    worker.onmessage = ({ data }: MessageEvent<ImageData | string>) =>
       typeof data === 'string' ? reject(new Error(data)) : resolve(data);
     worker.onerror = ({ message }) => reject(new Error(message || `${HEIC_WORKER_PATH} did not load`));
     worker.postMessage(file);
   }).finally(() => worker.terminate());
+  return createImageBitmap(pixels);
 }
 
 /** Clears the EXIF flag first, so that a browser that reads the orientation does not apply it too. */
