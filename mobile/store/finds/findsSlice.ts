@@ -16,7 +16,7 @@ export interface StoredFind {
   records: StoredRecords | undefined;
 }
 
-export interface FindEntry extends StoredFind {
+interface FindEntry extends StoredFind {
   visibleRecord: FindRecord | undefined;
   displayedFind: Find | undefined;
 }
@@ -52,18 +52,28 @@ export function listEntries({ entryPages }: FindsSlice): FindEntry[] {
   return joinPages(entryPages);
 }
 
-export function filterFindIds(
-  entries: readonly FindEntry[],
-  isIncluded: (record: FindRecord) => unknown,
-): string[] {
-  return entries
-    .filter(({ visibleRecord }) => visibleRecord && isIncluded(visibleRecord))
-    .map(({ findId }) => findId);
-}
+export type RecordPredicate = (record: FindRecord) => unknown;
 
-/** Returns the ids of the visible records that `isIncluded` accepts, deleted Finds among them. */
-export function listFindIds(state: FindsSlice, isIncluded: (record: FindRecord) => unknown): string[] {
-  return filterFindIds(listEntries(state), isIncluded);
+const pageIdCaches = new WeakMap<RecordPredicate, WeakMap<readonly FindEntry[], string[]>>();
+
+/**
+ * Returns the ids of the visible records that `isIncluded` accepts, deleted Finds among them. `isIncluded` must be
+ * pure: a later call with the same function rescans only the pages that have changed.
+ */
+export function listFindIds({ entryPages }: FindsSlice, isIncluded: RecordPredicate): string[] {
+  const idsByPage = pageIdCaches.get(isIncluded) ?? new WeakMap<readonly FindEntry[], string[]>();
+  pageIdCaches.set(isIncluded, idsByPage);
+  const idPages = entryPages.map((page) => {
+    let findIds = idsByPage.get(page);
+    if (!findIds) {
+      findIds = page
+        .filter(({ visibleRecord }) => visibleRecord && isIncluded(visibleRecord))
+        .map(({ findId }) => findId);
+      idsByPage.set(page, findIds);
+    }
+    return findIds;
+  });
+  return joinPages(idPages);
 }
 
 function isEqualFind(first: Find, second: Find): boolean {

@@ -1,9 +1,14 @@
 import { filterFinds, type FindFilter } from '@leafmark/domain/collection';
 import { countFindsBySpecies } from '@leafmark/domain/finds';
-import type { FindRecord } from '@leafmark/domain/sync';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { filterFindIds, getFind, getRecord, listEntries, type FindEntry } from './findsSlice';
-import { joinPages, type PagedArray } from './pagedArray';
+import {
+  getFind,
+  getRecord,
+  listEntries,
+  listFindIds,
+  type FindsSlice,
+  type RecordPredicate,
+} from './findsSlice';
 import type { FindsState } from './types';
 
 /** Newest first. */
@@ -20,14 +25,8 @@ export const selectUnreadableFindCount = createSelector(
   (finds) => listEntries(finds).filter(({ records }) => !records).length,
 );
 
-/** Returns a `listFindIds` for use after every action: it rescans only the pages that have changed. */
-export function createFindIdsSelector(isIncluded: (record: FindRecord) => unknown) {
-  const idsByPage = new WeakMap<readonly FindEntry[], string[]>();
-  function listPageIds(page: readonly FindEntry[]): string[] {
-    let findIds = idsByPage.get(page);
-    if (!findIds) idsByPage.set(page, (findIds = filterFindIds(page, isIncluded)));
-    return findIds;
-  }
-  const listIds = lruMemoize((pages: PagedArray<FindEntry>) => joinPages(pages.map(listPageIds)));
-  return (state: FindsState): readonly string[] => listIds(state.finds.entryPages);
+/** Returns a `listFindIds` that is cheap enough to call after every action. */
+export function createFindIdsSelector(isIncluded: RecordPredicate) {
+  const listIds = lruMemoize((finds: FindsSlice) => listFindIds(finds, isIncluded));
+  return (state: FindsState): readonly string[] => listIds(state.finds);
 }
