@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_BACKGROUND,
     },
   },
+  experiments: { reactCompiler: true },
   web: {
     output: 'single',
     lang: 'en-GB',

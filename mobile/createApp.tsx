@@ -1,26 +1,27 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { RecognizerHost } from './components/app/RecognizerHost';
 import { StartupGate } from './components/app/StartupGate';
 import { ToastHost } from './components/app/ToastHost';
 import { SecondTapBlocker } from './components/base/SecondTapBlocker';
-import { ServicesContext } from './hooks/useServices';
+import type { Core } from './core/createCore';
+import { createCoreLoader } from './core/createCoreLoader';
+import { CoreLoaderContext } from './hooks/useCore';
+import { CaptureServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
-import type { Services } from './services';
-import { createStore, startApp } from './store';
+import type { CaptureServices } from './services/captureServices';
 
-export function createApp(services: Services): ComponentType {
+/** The camera starts with `captureServices` alone. `loadCore` is called once it is on display. */
+export function createApp(captureServices: CaptureServices, loadCore: () => Promise<Core>): ComponentType {
   void preventAutoHideAsync();
-  const store = createStore(services.store);
-  void store.dispatch(startApp());
+  const coreLoader = createCoreLoader(loadCore);
 
   return function App() {
     return (
-      <ServicesContext value={services}>
-        <Provider store={store}>
+      <CaptureServicesContext value={captureServices}>
+        <CoreLoaderContext value={coreLoader}>
           <SafeAreaProvider>
             <StartupGate>
               <ErrorBoundary>
@@ -31,8 +32,8 @@ export function createApp(services: Services): ComponentType {
             </StartupGate>
             <SecondTapBlocker />
           </SafeAreaProvider>
-        </Provider>
-      </ServicesContext>
+        </CoreLoaderContext>
+      </CaptureServicesContext>
     );
   };
 }

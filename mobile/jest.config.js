@@ -16,11 +16,21 @@ const ES_MODULE_PACKAGES = [
   'stemmer',
 ];
 
+/** Adds the React Compiler, which the presets leave out, so that tests run the components that ship. */
+function getTransform(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [pattern, [transformer, options]] = Object.entries(transform).find(([, value]) => value[1]?.caller);
+  return {
+    [pattern]: [transformer, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }],
+  };
+}
+
 module.exports = {
   // The first test of a file also pays for transforming React Native on a cold cache.
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
+    transform: getTransform(platform),
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
     setupFilesAfterEnv: ['./test/setupAfterEnv.js'],
     // The store has no React Native imports and runs under Vitest.

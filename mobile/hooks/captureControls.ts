@@ -2,7 +2,7 @@ import type { Viewfinder } from '@leafmark/domain/photo';
 import { GalleryError } from '../services/photos/gallery';
 import { UnreadableImageError } from '../services/photos/preparePhoto';
 import { runWithTimeout } from '../services/runWithTimeout';
-import { describeError } from '../store';
+import { describeError } from '../store/core/errors';
 import { showToast } from './showToast';
 
 /** Android's camera never answers while another app holds it. */

@@ -1,6 +1,7 @@
+import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { describeError, UNDO_WINDOW_MS } from '../store';
+import { describeError } from '../store/core/errors';
 
 const VISIBILITY_MS = { success: 3000, error: 6000, action: 6000, undo: UNDO_WINDOW_MS };
 

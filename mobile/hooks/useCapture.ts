@@ -2,7 +2,7 @@ import { getCaptureTime } from '@leafmark/domain/photo';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import type { GalleryPhoto } from '../services/photos/gallery';
-import { captureFind } from '../store';
+import type { captureFind } from '../store';
 import {
   describeCaptureError,
   showCaptureError,
@@ -10,25 +10,33 @@ import {
   type CaptureControls,
 } from './captureControls';
 import { showToast } from './showToast';
+import { useCoreLoader } from './useCore';
 import { useExclusiveAction } from './useExclusiveAction';
-import { useServices } from './useServices';
+import { useCaptureServices } from './useServices';
 import { useShutterPosition } from './useShutterPosition';
-import { useAppDispatch } from './useStore';
 
 /** Turns each camera or gallery photo into a pending Find. One opens its Results, and several the collection. */
 export function useCapture(): CaptureControls {
-  const { gallery, preparePhoto } = useServices();
-  const dispatch = useAppDispatch();
+  const { gallery, preparePhoto } = useCaptureServices();
+  const { waitForCore } = useCoreLoader();
   const navigation = useNavigation();
   const requestPosition = useShutterPosition();
   const { runAction, isRunning } = useExclusiveAction(showCaptureError);
   const [progressLabel, setProgressLabel] = useState<string>();
 
+  const saveFind = useCallback(
+    async (capturedPhoto: Parameters<typeof captureFind>[0]) => {
+      const { store, capture } = await waitForCore();
+      return store.dispatch(capture.captureFind(capturedPhoto));
+    },
+    [waitForCore],
+  );
+
   const importPhotos = useCallback(
     async (photos: GalleryPhoto[]) => {
       const isInBatch = photos.length > 1;
       const importPhoto = async ({ uri, captureTime, position }: GalleryPhoto) =>
-        dispatch(captureFind({ ...captureTime, photo: await preparePhoto(uri), position, isInBatch }));
+        saveFind({ ...captureTime, photo: await preparePhoto(uri), position, isInBatch });
       if (!photos[0]) return;
       if (!isInBatch)
         return navigation.navigate('Results', { findId: await importPhoto(photos[0]), isNewCapture: true });
@@ -52,7 +60,7 @@ export function useCapture(): CaptureControls {
       const [cause, advice] = describeCaptureError(errors[0]);
       showToast('error', `${importedCount} of ${photos.length} photos imported`, `${cause}. ${advice}`);
     },
-    [dispatch, navigation, preparePhoto],
+    [navigation, preparePhoto, saveFind],
   );
 
   useEffect(() => {
@@ -65,7 +73,7 @@ export function useCapture(): CaptureControls {
         const time = getCaptureTime(new Date());
         const attachPositionTo = requestPosition();
         const photo = await preparePhoto(await takePictureWithTimeout(takePicture), viewfinder);
-        const findId = await dispatch(captureFind({ ...time, photo }));
+        const findId = await saveFind({ ...time, photo });
         attachPositionTo(findId);
         navigation.navigate('Results', { findId, isNewCapture: true });
       }),

@@ -1,6 +1,6 @@
 import { sortFinds, type FindFilter, type SortOrder } from '@leafmark/domain/collection';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { selectFilteredFinds, selectFindById, selectFinds, type RootState } from '../store';
 import { useFindSearch } from './useFindSearch';
@@ -13,7 +13,9 @@ export function useCollectionView(onNewFind: () => void) {
   const [filter, setFilter] = useState<FindFilter>({});
   const [order, setOrder] = useState<SortOrder>('newest');
   const unsortedMatches = useFindSearch(useFindsWhileFocused(filter), query);
-  const matches = useMemo(() => sortFinds(unsortedMatches, order), [unsortedMatches, order]);
+  // The list is behind the sheet in which the order is chosen.
+  const listOrder = useDeferredValue(order);
+  const matches = useMemo(() => sortFinds(unsortedMatches, listOrder), [unsortedMatches, listOrder]);
 
   // Neither the query nor the filter may hide a Find that was added while another screen was open.
   const stateAtBlur = useRef<RootState>(undefined);

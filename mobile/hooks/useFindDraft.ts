@@ -1,6 +1,6 @@
+import { FindEditError } from '@leafmark/domain/errors';
 import {
   applyFindEdit,
-  FindEditError,
   validateFindEdit,
   type Find,
   type FindEdit,

@@ -6,7 +6,8 @@ import { useServices } from './useServices';
 
 /**
  * Frames `finds` at first, and again when one is added or `speciesId` changes. With location denied, the
- * unfiltered map shows the UK. `bounds` is undefined until the permission is known.
+ * unfiltered map shows the UK. `bounds` is undefined until the screen has been focused and has read the
+ * permission, so a preloaded Map requests no streets.
  */
 export function useMapBounds(finds: readonly LocatedFind[], speciesId: string | undefined) {
   const permission = usePermission(useServices().location.permission);

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from '../styles/tokens';
-import { deferScreen, useScreenPreload } from './deferScreen';
+import { deferScreen } from './deferScreen';
 import { linking } from './linking';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -35,7 +35,6 @@ const otherScreens = (
 ).map((name) => <Stack.Screen key={name} name={name} component={deferScreen(`${name}Screen`)} />);
 
 export function RootNavigator() {
-  useScreenPreload();
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -6,6 +6,7 @@ import { Text } from '../components/base/Text';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { colors, radii, sizes, surfaces } from '../styles/tokens';
 import type { TabParamList } from './routes';
+import { useBackgroundPreload } from './useBackgroundPreload';
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
   Identify: { active: 'camera', inactive: 'camera-outline' },
@@ -16,6 +17,7 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 };
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  useBackgroundPreload(navigation);
   const { gutter, tabBarBottom } = useScreenLayout();
   return (
     <View role="navigation" style={[styles.anchor, { bottom: tabBarBottom, left: gutter, right: gutter }]}>

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { IdentifyScreen } from '../screens/IdentifyScreen';
 import { deferScreen } from './deferScreen';
-import type { TabParamList } from './routes';
+import { DEFERRED_TABS, type TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const deferredTabs = (['Guide', 'Collection', 'Map', 'Games'] as const).map((name) => (
+const deferredTabs = DEFERRED_TABS.map((name) => (
   <Tab.Screen key={name} name={name} component={deferScreen(`${name}Screen`)} />
 ));
 

@@ -10,6 +10,8 @@ export type TabParamList = {
   Games: undefined;
 };
 
+export const DEFERRED_TABS = ['Guide', 'Collection', 'Map', 'Games'] as const;
+
 /** An optional `findId` names the Find that the user is identifying on that screen. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

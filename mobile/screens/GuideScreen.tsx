@@ -34,7 +34,8 @@ export function GuideScreen() {
   const [isGrid, setIsGrid] = useState(false);
   const [part, setPart] = useState<SpeciesPart>('leaf');
   const matches = useMemo(() => searchSpecies(query, filter), [query, filter]);
-  const stagedMatches = useStagedMatches(matches, matches);
+  const columnCount = isGrid ? getTileColumnCount(contentWidth) : 1;
+  const stagedMatches = useStagedMatches(matches, matches, columnCount);
   const shownPart = isGrid ? part : findQueryPart(query);
   const openSpecies = useCallback(
     (speciesId: string) =>
@@ -66,7 +67,7 @@ export function GuideScreen() {
       <SpeciesList
         ref={listRef}
         species={stagedMatches}
-        columnCount={isGrid ? getTileColumnCount(contentWidth) : 1}
+        columnCount={columnCount}
         part={shownPart}
         getBadge={(speciesId) => (foundIds.has(speciesId) ? 'Found' : undefined)}
         onSelect={openSpecies}

@@ -5,11 +5,11 @@ import { TreeKeyButton } from '../components/identify/TreeKeyButton';
 import { showToast } from '../hooks/showToast';
 import { useCapture } from '../hooks/useCapture';
 import { usePermission } from '../hooks/usePermission';
-import { useServices } from '../hooks/useServices';
+import { useCaptureServices } from '../hooks/useServices';
 
 export function IdentifyScreen() {
   const controls = useCapture();
-  const location = usePermission(useServices().location.permission);
+  const location = usePermission(useCaptureServices().location.permission);
 
   async function enableLocation(): Promise<void> {
     if ((await location.request()) === 'granted') return;

@@ -1,3 +1,4 @@
+import { BelowFold } from '../components/base/BelowFold';
 import { ScrollScreen } from '../components/base/ScrollScreen';
 import { AccountSection } from '../components/settings/AccountSection';
 import { DeleteAllButton } from '../components/settings/DeleteAllButton';
@@ -18,17 +19,19 @@ export function SettingsScreen() {
       <AccountSection />
       <SharingSettings />
       <RecognitionSettings />
-      <TransferSettings />
-      <SettingsGroup title="About and support">
-        <PageRow page="Help" />
-        <SupportRow />
-        <PageRow page="Privacy" />
-        <PageRow page="About" />
-        <PageRow page="Credits" />
-      </SettingsGroup>
-      <SettingsGroup title="Start again">
-        <DeleteAllButton />
-      </SettingsGroup>
+      <BelowFold>
+        <TransferSettings />
+        <SettingsGroup title="About and support">
+          <PageRow page="Help" />
+          <SupportRow />
+          <PageRow page="Privacy" />
+          <PageRow page="About" />
+          <PageRow page="Credits" />
+        </SettingsGroup>
+        <SettingsGroup title="Start again">
+          <DeleteAllButton />
+        </SettingsGroup>
+      </BelowFold>
     </ScrollScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { CACHE_PLATES_MESSAGE } from '../serviceWorker/protocol';
 
-/** Lets the first screen and the deferred chunk use the network first. */
+/** Lets the first screen and the core use the network first. */
 const REGISTRATION_DELAY_MS = 1500;
 
 /** Both steps are idempotent, so a repeated call resumes an interrupted install. */

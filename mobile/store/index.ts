@@ -5,7 +5,7 @@ export { deleteAllData, exportBackup, restoreBackup } from './backups';
 export { describeError, StoreError } from './core/errors';
 export { createStore, type AppDispatch } from './createStore';
 export { addManualFind, addSimilarTree, addVisit } from './finds/creation';
-export { deleteFind, deleteFinds, discardCapture, UNDO_WINDOW_MS, undoDeletion } from './finds/deletion';
+export { deleteFind, deleteFinds, discardCapture, undoDeletion } from './finds/deletion';
 export {
   attachPosition,
   editFind,
@@ -41,5 +41,6 @@ export { signOut } from './sharing/signOut';
 export { startApp } from './startApp';
 export { selectHydrationStatus } from './storage/hydration';
 export { dismissBackupReminder, selectIsBackupDue } from './transfer/backupReminder';
+export { exportFinds } from './transfer/exportFinds';
 export type { RestoreSummary } from './transfer/restoreBackupFile';
 export { cancelTransfer, selectTransfer, type Transfer } from './transfer/transferSlice';

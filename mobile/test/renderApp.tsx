@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createFakeStoreServices } from '../../test/fakes/storeServices';
+import { createCore } from '../core/createCore';
 import { createApp } from '../createApp';
 import type { PermissionState } from '../services/permission';
 
@@ -34,7 +35,7 @@ export function createFakeServices() {
 
 /** Renders the whole app on in-memory services. */
 export async function renderApp(services = createFakeServices()) {
-  const App = createApp(services);
+  const App = createApp(services, async () => createCore(services));
   render(<App />);
   await screen.findByLabelText('Identify', { includeHiddenElements: true });
   return services;

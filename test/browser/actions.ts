@@ -4,6 +4,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Games is the last tab to mount. */
+export async function waitForPreloadedTabs(page: Page) {
+  await expect(page.locator('[aria-label="Play Name that leaf"]')).toBeAttached();
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }

@@ -10,7 +10,7 @@ import { createOnnxRecognizer } from '../../server/src/recognition/index.ts';
 import { PHONE_CONTEXT_OPTIONS } from '../support/browser.ts';
 import { CAMERA_SPECIES, loadLeafPlate } from '../support/leafPhotos.ts';
 import { confirmFirstCandidate, importPhoto, openTab, pressButton, takePhoto } from './actions.ts';
-import { test as base, expect, recordFaults } from './fixtures.ts';
+import { test as base, expect, ignoreHiddenElements, recordFaults } from './fixtures.ts';
 import { expectImageLoaded } from './images.ts';
 import { DOWNLOAD_TIMEOUT_MS, waitForSmallPlates } from './plateCache.ts';
 
@@ -25,6 +25,7 @@ const test = base.extend<{ restartBrowser: () => Promise<Page> }>({
     await use(async () => {
       await context?.close();
       context = await playwright.chromium.launchPersistentContext(profileDirectory, launchOptions);
+      ignoreHiddenElements(context);
       recordFaults(context, faults);
       const page = await context.newPage();
       await (await context.newCDPSession(page)).send('Network.clearBrowserCache');

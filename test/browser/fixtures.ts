@@ -32,6 +32,16 @@ function blockDeviceModel(context: BrowserContext) {
   }, RECOGNIZER_WORKER_PATH);
 }
 
+/** Tabs are mounted in the background, so these queries would match what no user sees. `getByRole` already skips it. */
+export function ignoreHiddenElements(context: BrowserContext): void {
+  context.on('page', (page) => {
+    for (const method of ['getByText', 'getByTestId', 'getByLabel'] as const) {
+      const query = page[method].bind(page);
+      page[method] = (...parameters) => query(...parameters).filter({ visible: true });
+    }
+  });
+}
+
 /** Appends uncaught errors and requests to other hosts to `faults`. */
 export function recordFaults(context: BrowserContext, faults: string[]): void {
   context.on('weberror', (webError) => faults.push(String(webError.error().stack)));
@@ -60,12 +70,14 @@ export const test = base.extend<Fixtures>({
   otherDevice: async ({ browser }, use) => {
     const context = await browser.newContext();
     await blockDeviceModel(context);
+    ignoreHiddenElements(context);
     await use(await context.newPage());
     await context.close();
   },
   // Every test also proves that nothing throws and that no other host is contacted.
   context: async ({ context, hasDeviceModel }, use) => {
     if (!hasDeviceModel) await blockDeviceModel(context);
+    ignoreHiddenElements(context);
     const faults: string[] = [];
     recordFaults(context, faults);
     await use(context);

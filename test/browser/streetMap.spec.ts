@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { writeTileArchive } from '../support/writeTileArchive.ts';
-import { pressButton } from './actions.ts';
+import { openTab, pressButton, waitForPreloadedTabs } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 const KEW_OAK = { label: 'Kew oak', lat: 51.4787, lng: -0.2956 };
@@ -66,4 +66,16 @@ test('streets that could not be downloaded appear when the signal returns', asyn
 
   await page.unrouteAll();
   await expect.poll(() => countTilesWithStreets(page), { timeout: 60_000 }).toBeGreaterThan(3);
+});
+
+test('no streets are requested until the map is opened', async ({ page }) => {
+  await seedBrowserFinds(page, [KEW_OAK, NEIGHBOR]);
+  const tileUrls: string[] = [];
+  page.on('request', (request) => request.url().includes('/tiles') && tileUrls.push(request.url()));
+  await page.goto('/');
+  await waitForPreloadedTabs(page);
+  expect(tileUrls).toEqual([]);
+
+  await openTab(page, 'Map');
+  await expect.poll(() => countTilesWithStreets(page)).toBeGreaterThan(0);
 });

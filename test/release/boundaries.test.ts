@@ -11,6 +11,9 @@ const EXPORT_TIMEOUT_MS = 20 * 60_000;
 // The Hermes compiler has no Linux build for Arm.
 const BYTECODE_FLAGS = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
+const DEFERRED_SOURCE_PATTERN =
+  /\/(zod|@reduxjs|react-native-(reanimated|gesture-handler)|domain\/(data|src\/catalogue))\//;
+
 function findDevelopmentFiles(sources: string[]) {
   return sources.filter(
     (source) => !source.includes('node_modules') && /(^|\/)(dev|test|tools)\/|\.test\./.test(source),
@@ -38,7 +41,7 @@ it.each(['server/src/main.ts', 'server/src/recognition/inferenceWorker.ts', 'mob
 );
 
 it(
-  'the iOS, Android and web bundles hold nothing from dev/, test/ or tools/',
+  'the iOS, Android and web bundles hold nothing from dev/, test/ or tools/, and the first web download no store',
   async () => {
     const outputDirectory = await mkdtemp(path.join(os.tmpdir(), 'leafmark-bundles-'));
     onTestFinished(() => rm(outputDirectory, { recursive: true }));
@@ -61,6 +64,13 @@ it(
     const sources = sourceMaps.flatMap((text) => JSON.parse(text).sources);
     expect(sources.filter((source) => source.endsWith('/createApp.tsx'))).toHaveLength(3);
     expect(findDevelopmentFiles(sources)).toEqual([]);
+
+    const html = await readFile(path.join(outputDirectory, 'index.html'), 'utf8');
+    const firstSources = [...html.matchAll(/<script src="\/([^"]+)"/g)].flatMap(
+      ([, file]) => JSON.parse(sourceMaps[mapFiles.indexOf(`${file}.map`)]).sources,
+    );
+    expect(firstSources).toContainEqual(expect.stringMatching(/IdentifyScreen/));
+    expect(firstSources.filter((source) => DEFERRED_SOURCE_PATTERN.test(source))).toEqual([]);
   },
   EXPORT_TIMEOUT_MS,
 );

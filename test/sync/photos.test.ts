@@ -1,12 +1,6 @@
+import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { describe, expect, it } from 'vitest';
-import {
-  deleteFind,
-  editFind,
-  refreshFinds,
-  replacePhoto,
-  UNDO_WINDOW_MS,
-  undoDeletion,
-} from '../../mobile/store/index.ts';
+import { deleteFind, editFind, refreshFinds, replacePhoto, undoDeletion } from '../../mobile/store/index.ts';
 import { createFakeStoreServices } from '../fakes/storeServices.ts';
 import { createBackup, restoreBytes } from '../support/storeBackups.ts';
 import {

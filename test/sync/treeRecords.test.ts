@@ -10,11 +10,11 @@ import {
   deleteFinds,
   editFind,
   editFinds,
+  exportFinds,
   markUnidentified,
   undoDeletion,
   updateSettings,
 } from '../../mobile/store/index.ts';
-import { exportFinds } from '../../mobile/store/transfer/exportFinds.ts';
 import { createFakeStoreServices } from '../fakes/storeServices.ts';
 import { createBackup, restoreBytes } from '../support/storeBackups.ts';
 import {

@@ -1,4 +1,5 @@
 import { isSpeciesId } from '../catalogue/index.ts';
+import { FindEditError } from '../errors/index.ts';
 import {
   countCodePoints,
   MAX_GIRTH_CM,
@@ -39,16 +40,6 @@ export interface FindEdit extends TreeDetailsEdit {
 
 /** Messages for the user, by field. */
 export type FindEditErrors = Partial<Record<keyof FindEdit, string>>;
-
-export class FindEditError extends Error {
-  override readonly name = 'FindEditError';
-  readonly errors: FindEditErrors;
-
-  constructor(errors: FindEditErrors) {
-    super(`Invalid edit fields: ${Object.keys(errors).join(', ')}`);
-    this.errors = errors;
-  }
-}
 
 const TEXT_RULES = [
   { key: 'label', subject: 'The label is', maxLength: MAX_LABEL_LENGTH },

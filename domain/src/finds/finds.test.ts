@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { FindEditError } from '../errors/index.ts';
 import { createSampleFind, createSampleRecord } from '../../../test/support/sampleFinds.ts';
 import { sharedFindSchema } from '../api/index.ts';
 import { createUpload, DEFAULT_SETTINGS } from '../sync/index.ts';
 import {
   applyFindEdit,
-  FindEditError,
   findSchema,
   formatCaptureTime,
   getSavedTextLength,

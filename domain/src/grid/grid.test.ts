@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { classifyPosition } from '../quality/index.ts';
 import { parsePosition, toGridReference } from './index.ts';
 
 describe('toGridReference', () => {
@@ -91,7 +90,7 @@ describe('parsePosition', () => {
     'https://www.google.com/maps/place/Oak/@51.6,-0.2,15z/data=!3d51.51!4d-0.12',
     'https://www.google.com/maps/place/Oak/@51.6,-0.2,15z/data=!8m2!3d51.4!4d-0.3!3m4!8m2!3d51.51!4d-0.12',
   ])('reads %j', (text) => {
-    const { position } = parsePosition(text, classifyPosition);
+    const { position } = parsePosition(text);
     expect(position?.lat).toBeCloseTo(51.51, 8);
     expect(position?.lng).toBeCloseTo(-0.12, 8);
   });
@@ -109,7 +108,7 @@ describe('parsePosition', () => {
     ['WV 65 48', 'WV 65 48', 708],
     ['wa574074', 'WA 574 074', 71],
   ])('reads %j as the center of %s', (text, expectedText, accuracyM) => {
-    const { position } = parsePosition(text, classifyPosition);
+    const { position } = parsePosition(text);
     expect([toGridReference(position!)?.text, position?.accuracyM]).toEqual([expectedText, accuracyM]);
   });
 
@@ -137,7 +136,7 @@ describe('parsePosition', () => {
     ['243568, 416824', 'C 43568 16824'],
     ['565200, 5448600', 'WV 65200 48600'],
   ])('reads the easting and northing %j as %s', (text, expectedText) => {
-    const { position, warning } = parsePosition(text, classifyPosition);
+    const { position, warning } = parsePosition(text);
     expect([toGridReference(position!, 5)?.text, warning]).toEqual([expectedText, undefined]);
   });
 
@@ -147,7 +146,7 @@ describe('parsePosition', () => {
     ['TQ27/NW', 'TQ 22 77'],
     ['TQ 27 south-east', 'TQ 27 72'],
   ])('reads the 5 km quadrant %j, whose center is in %s', (text, expectedText) => {
-    const { position } = parsePosition(text, classifyPosition);
+    const { position } = parsePosition(text);
     expect([toGridReference(position!, 2)?.text, position?.accuracyM]).toEqual([expectedText, 3536]);
   });
 
@@ -161,7 +160,7 @@ describe('parsePosition', () => {
     ['SW 150 950', /at sea/],
     ['54.5, 1.5', /at sea/],
   ])('asks for a check of %j', (text, expectedWarning) => {
-    expect(parsePosition(text, classifyPosition)).toEqual({
+    expect(parsePosition(text)).toEqual({
       position: expect.anything(),
       warning: expect.stringMatching(expectedWarning),
     });
@@ -200,7 +199,7 @@ describe('parsePosition', () => {
     ['51.5, 181', /longitude must/],
     ['-0.12, 51.51', /wrong way round/],
   ])('explains why %j is refused', (text, expectedError) => {
-    expect(parsePosition(text, classifyPosition).error).toMatch(expectedError);
+    expect(parsePosition(text).error).toMatch(expectedError);
   });
 
   it('reads back every reference that it formats', () => {
@@ -208,7 +207,7 @@ describe('parsePosition', () => {
     fc.assert(
       fc.property(createRange(51, 60), createRange(-4.5, 0), (lat, lng) => {
         const { text } = toGridReference({ lat, lng })!;
-        expect(toGridReference(parsePosition(text, classifyPosition).position!)?.text).toBe(text);
+        expect(toGridReference(parsePosition(text).position!)?.text).toBe(text);
       }),
       { seed: 1 },
     );

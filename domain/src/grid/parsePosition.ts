@@ -1,6 +1,6 @@
 import type { Position } from '../location/index.ts';
 import { coordinatesSchema } from '../observation/index.ts';
-import type { classifyPosition as ClassifyPosition } from '../quality/index.ts';
+import { classifyPosition } from '../quality/index.ts';
 import { getSquareCenter, listAllFigureReadings } from './gridReference.ts';
 import { findGrid } from './grids.ts';
 import { parseCoordinates } from './parseCoordinates.ts';
@@ -61,10 +61,7 @@ function parseGridReference([, letters = '', first = '', second, suffix]: RegExp
 }
 
 /** Prefers a reading on land, and the National Grid's if there are two. */
-function parseAllFigures(
-  [, easting = '', northing = '']: RegExpExecArray,
-  classifyPosition: typeof ClassifyPosition,
-): ParsedPosition | undefined {
+function parseAllFigures([, easting = '', northing = '']: RegExpExecArray): ParsedPosition | undefined {
   const readings = listAllFigureReadings(Number(easting), Number(northing));
   const landReadings = readings.filter(({ position }) => classifyPosition(position) === 'onLand');
   // Two groups of five digits are more often a 1 m reference that has lost its letters.
@@ -83,12 +80,12 @@ function parseAllFigures(
   };
 }
 
-function parseNormalizedText(text: string, classifyPosition: typeof ClassifyPosition): ParsedPosition {
+function parseNormalizedText(text: string): ParsedPosition {
   const gridReference = GRID_REFERENCE.exec(text);
   if (gridReference) return parseGridReference(gridReference);
   const ungroupedText = text.replace(/(\d),(?=\d{3}\b)/g, '$1');
   const figures = ALL_FIGURE_PATTERNS.map((pattern) => pattern.exec(ungroupedText)).find(Boolean);
-  const parsedFigures = figures && parseAllFigures(figures, classifyPosition);
+  const parsedFigures = figures && parseAllFigures(figures);
   if (parsedFigures) return parsedFigures;
   if (/^(\d\d \d\d|\d{3,7}[ ,]*\d{3,7})$/.test(text)) {
     return { error: 'Start the grid reference with its letters, like TQ 306 783.' };
@@ -107,15 +104,11 @@ function parseNormalizedText(text: string, classifyPosition: typeof ClassifyPosi
 
 /**
  * Parses a typed or pasted grid reference, easting and northing, latitude and longitude, or map link.
- * `classifyPosition` is a parameter because its land mask is a separate download on web.
  */
-export function parsePosition(
-  input: string,
-  classifyPosition: typeof ClassifyPosition = () => 'onLand',
-): ParsedPosition {
+export function parsePosition(input: string): ParsedPosition {
   const text = normalizeText(input);
   if (text.length > MAX_TEXT_LENGTH) return { error: FORMAT_ERROR };
-  const parsed = parseNormalizedText(text, classifyPosition);
+  const parsed = parseNormalizedText(text);
   const { position } = parsed;
   if (POSTCODE.test(text.replaceAll(' ', '')))
     return position ? { position, warning: POSTCODE_WARNING } : { error: POSTCODE_ERROR };

@@ -7,6 +7,9 @@ export interface Position extends Coordinates {
   accuracyM?: number;
 }
 
+export const MAX_LATITUDE = 90;
+export const MAX_LONGITUDE = 180;
+
 export const LOCATION_PRECISIONS = ['exact', 'km1'] as const;
 export type LocationPrecision = (typeof LOCATION_PRECISIONS)[number];
 

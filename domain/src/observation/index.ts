@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { MAX_GIRTH_CM, MAX_HEIGHT_M } from '../limits/index.ts';
+import { MAX_LATITUDE, MAX_LONGITUDE } from '../location/index.ts';
 
 const CONDITIONS = ['healthy', 'declining', 'dead'] as const;
 const STAGES = ['bud', 'leaf', 'flower', 'fruit', 'autumnColor', 'bare'] as const;
@@ -14,8 +15,8 @@ export type Doubt = (typeof DOUBTS)[number];
 export const scoreSchema = z.number().check(z.gte(0), z.lte(1));
 
 export const coordinatesSchema = z.object({
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lng: z.number().check(z.gte(-180), z.lte(180)),
+  lat: z.number().check(z.gte(-MAX_LATITUDE), z.lte(MAX_LATITUDE)),
+  lng: z.number().check(z.gte(-MAX_LONGITUDE), z.lte(MAX_LONGITUDE)),
 });
 
 /** What the user may record about the tree, apart from text. */

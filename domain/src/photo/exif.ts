@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-import type { Position } from '../location/index.ts';
-import { coordinatesSchema } from '../observation/index.ts';
+import { MAX_LATITUDE, MAX_LONGITUDE, type Position } from '../location/index.ts';
 
 /** EXIF or XMP tags by name, with GPS coordinates in decimal degrees or as XMP's text. */
 export type ExifTags = Readonly<Record<string, unknown>>;
@@ -85,8 +84,9 @@ function parseDegrees(value: unknown, reference: unknown): number {
 export function parseExifPosition(tags: ExifTags): Position | undefined {
   const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef);
   const lng = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef);
+  const isInRange = Math.abs(lat) <= MAX_LATITUDE && Math.abs(lng) <= MAX_LONGITUDE;
   // (0, 0) is written by a camera with no fix, and by Android when it redacts the position.
-  if (!coordinatesSchema.safeParse({ lat, lng }).success || (lat === 0 && lng === 0)) return undefined;
+  if (!isInRange || (lat === 0 && lng === 0)) return undefined;
 
   const accuracyM = tags.GPSHPositioningError;
   return typeof accuracyM === 'number' && accuracyM > 0 && Number.isFinite(accuracyM)

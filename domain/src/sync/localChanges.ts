@@ -9,6 +9,7 @@ import {
 } from '../finds/index.ts';
 import type { LocationPrecision } from '../location/index.ts';
 import type { Doubt } from '../observation/index.ts';
+import { listDoubts } from '../quality/index.ts';
 import { createEmptyRecord, getSyncState, isShareable, type FindRecord, type SyncRefusal } from './record.ts';
 
 function mayBePublished(record: FindRecord): boolean {
@@ -55,8 +56,8 @@ export function needsDoubtCheck({ find, sync }: FindRecord): boolean {
   return sync.heldDoubts?.length === 0 && find?.status === 'identified';
 }
 
-/** Releases a held Find that has no doubts. `listDoubts` is a parameter so that callers can load it lazily. */
-export function applyDoubtCheck(record: FindRecord, listDoubts: (find: Find) => Doubt[]): FindRecord {
+/** Releases a held Find that has no doubts. */
+export function applyDoubtCheck(record: FindRecord): FindRecord {
   if (!record.find || !needsDoubtCheck(record)) return record;
   const doubts = listDoubts(record.find);
   return { ...record, sync: { ...record.sync, heldDoubts: doubts.length > 0 ? doubts : undefined } };

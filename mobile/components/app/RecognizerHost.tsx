@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useCore } from '../../hooks/useCore';
 import { RuntimeView } from '../../services/recognizer/runtime';
 
-/** Mounted with the first screen, so that the model loads after it. */
 export function RecognizerHost() {
-  const { startLoading } = useServices().store.recognizer;
-  useEffect(startLoading, [startLoading]);
+  const recognizer = useCore()?.recognizer;
+  useEffect(() => recognizer?.startLoading(), [recognizer]);
   return <RuntimeView />;
 }

@@ -1,32 +1,42 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectHydrationStatus, startApp } from '../../store';
-import { FONT_ASSETS } from '../../styles/fontAssets';
+import { StyleSheet, View } from 'react-native';
+import { useCoreLoader, useCoreState } from '../../hooks/useCore';
+import { useAreFontsReady } from '../../styles/useAreFontsReady';
 import { RecoveryScreen } from './RecoveryScreen';
 
-/** Holds the splash screen until the fonts and the stored Finds have loaded. */
+const FAILURE_TEXTS = {
+  downloadFailed: {
+    title: 'Leafmark hasn’t finished downloading',
+    message: 'Check your connection, then try again.',
+  },
+  hydrationFailed: {
+    title: 'Couldn’t open your collection',
+    message: 'Nothing has been changed or deleted. Check that this device has free space, then try again.',
+  },
+};
+
+/** Holds the splash screen until text can be drawn, then loads the core behind the first screen. */
 export function StartupGate({ children }: { children: ReactNode }) {
-  const dispatch = useAppDispatch();
-  const hydrationStatus = useAppSelector(selectHydrationStatus);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // A browser redraws text when its font arrives; a native view does not.
-  const canDrawText = areFontsLoaded || fontError !== null || Platform.OS === 'web';
-  const isReady = canDrawText && hydrationStatus !== 'loading';
+  const { load } = useCoreLoader();
+  const coreState = useCoreState();
+  const areFontsReady = useAreFontsReady();
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (!areFontsReady) return;
+    hideSplashScreen();
+    void load();
+  }, [areFontsReady, load]);
 
-  if (!isReady) return null;
-  if (hydrationStatus === 'ready') return children;
+  if (!areFontsReady) return null;
+  const hasFailed = coreState === 'downloadFailed' || coreState === 'hydrationFailed';
   return (
-    <RecoveryScreen
-      title="Couldn’t open your collection"
-      message="Nothing has been changed or deleted. Check that this device has free space, then try again."
-      onRetry={() => void dispatch(startApp())}
-    />
+    <>
+      {/* Stays mounted, so that a photo taken before the failure opens its Results after a retry. */}
+      <View style={hasFailed ? styles.hidden : styles.fill}>{children}</View>
+      {hasFailed && <RecoveryScreen {...FAILURE_TEXTS[coreState]} onRetry={() => void load()} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

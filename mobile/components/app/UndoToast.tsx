@@ -1,5 +1,5 @@
+import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { StyleSheet, View } from 'react-native';
-import { UNDO_WINDOW_MS } from '../../store';
 import { radii, spacing, surfaces, tones } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Text } from '../base/Text';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import woodland from '../../assets/brand/woodland.webp';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { colors, sizes } from '../../styles/tokens';
@@ -16,19 +16,16 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-function FocusedStatusBar({ style }: { style: 'light' | 'dark' }) {
-  return useIsFocused() ? <StatusBar style={style} /> : null;
-}
-
 /** Full-bleed content under the floating header. Pad scrolling content with `useScreenLayout`. */
 export function Screen({ title, headerActions, background = 'plain', children }: ScreenProps) {
   const isLight = background === 'plain' || background === 'map';
+  const isFocused = useIsFocused();
   const { headerTop } = useScreenLayout();
   const { height } = useWindowDimensions();
   const backgroundStyle = isLight ? styles.light : styles.dark;
   return (
-    <View role="main" style={[styles.fill, backgroundStyle]}>
-      <FocusedStatusBar style={isLight ? 'dark' : 'light'} />
+    <View role="main" style={[styles.fill, backgroundStyle, !isFocused && styles.hidden]}>
+      {isFocused && <StatusBar style={isLight ? 'dark' : 'light'} />}
       {background === 'woodland' && (
         <Image source={woodland} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
@@ -46,6 +43,8 @@ export function Screen({ title, headerActions, background = 'plain', children }:
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   statusBarCover: { position: 'absolute', zIndex: 1, width: '100%', overflow: 'hidden' },
+  // On web an inactive tab stays under the active one, where it would be restyled, painted and focusable.
+  hidden: Platform.OS === 'web' ? ({ contentVisibility: 'hidden' } as ViewStyle) : {},
   light: { backgroundColor: colors.background },
   dark: { backgroundColor: colors.backgroundDark },
 });

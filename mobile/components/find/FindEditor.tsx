@@ -56,7 +56,7 @@ export function FindEditor({ find, isDeleting, onDelete }: FindEditorProps) {
     setIsRefused(invalidField !== undefined);
     if (invalidField !== undefined) inputsByField.get(invalidField)?.focus();
     const needsCheck = shared === undefined && invalidField === undefined && preview !== find;
-    const doubts = needsCheck ? await dispatch(listAddedDoubts(preview)) : [];
+    const doubts = needsCheck ? dispatch(listAddedDoubts(preview)) : [];
     setAddedDoubts(doubts);
     if (doubts.length > 0) return;
     // Rejects an invalid draft, which also reports an error that the keyboard may be covering.

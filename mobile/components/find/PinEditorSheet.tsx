@@ -1,7 +1,7 @@
 import { parsePosition } from '@leafmark/domain/grid';
 import { toReportedPosition, type Position, type SourcedPosition } from '@leafmark/domain/location';
 import { getStreetBounds, UK_BOUNDS } from '@leafmark/domain/map';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { radii, spacing, surfaces } from '../../styles/tokens';
@@ -37,12 +37,6 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
   const [alertText, setAlertText] = useState<string>();
   const position = movedPosition ?? initialPosition;
 
-  // A static import would put the land mask in the first screen's bundle.
-  const qualityRef = useRef<typeof import('@leafmark/domain/quality')>(null);
-  useEffect(() => {
-    import('@leafmark/domain/quality').then((quality) => (qualityRef.current = quality), console.warn);
-  }, []);
-
   function movePin(nextPosition: Position): void {
     setMovedPosition(nextPosition);
     setEntry({ text: '' });
@@ -58,11 +52,7 @@ export function PinEditorSheet({ initialPosition, onConfirm, onClose }: PinEdito
 
   /** Returns the position if it can be used without the user checking it. */
   function applyTypedPosition(): Position | undefined {
-    const {
-      position: typedPosition,
-      warning,
-      error,
-    } = parsePosition(entry.text, qualityRef.current?.classifyPosition);
+    const { position: typedPosition, warning, error } = parsePosition(entry.text);
     if (!typedPosition) {
       setEntry({ ...entry, error });
       return undefined;

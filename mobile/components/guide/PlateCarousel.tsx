@@ -1,6 +1,6 @@
 import { getSpeciesParts, type Species, type SpeciesPart } from '@leafmark/domain/catalogue';
 import { getGuideEntry } from '@leafmark/domain/guide';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
@@ -30,6 +30,9 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
   const carouselRef = useRef<CarouselRef>(null);
   const [part, setPart] = useState(initialPart);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  // The carousel is slow to mount, so a still plate comes first and covers it until it shows the same.
+  const canMountCarousel = useDeferredValue(true, false);
+  const [hasSlideLoaded, setHasSlideLoaded] = useState(false);
   const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
   const freeHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_PLATE_HEIGHT);
   const slideSize = { width, height: Math.min(width, freeHeight, sizes.sheetWidth) };
@@ -50,26 +53,32 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
           touchAction="pan-y"
           gesture={Gesture.Tap().maxDistance(SWIPE_THRESHOLD).runOnJS(true).onStart(openViewer)}
         >
-          <View collapsable={false}>
-            <Carousel
-              ref={carouselRef}
-              testID="plate-carousel"
-              data={[...parts]}
-              defaultIndex={parts.indexOf(initialPart)}
-              loop={false}
-              style={slideSize}
-              onConfigurePanGesture={configurePanGesture}
-              onSnapToItem={(index) => setPart(parts[index] ?? part)}
-              renderItem={({ item }) => (
-                <SpeciesImage
-                  speciesId={species.id}
-                  part={item}
-                  size="full"
-                  label={describePlate(item)}
-                  style={slideSize}
-                />
-              )}
-            />
+          <View collapsable={false} style={slideSize}>
+            {canMountCarousel && (
+              <Carousel
+                ref={carouselRef}
+                testID="plate-carousel"
+                data={[...parts]}
+                defaultIndex={parts.indexOf(part)}
+                loop={false}
+                style={slideSize}
+                onConfigurePanGesture={configurePanGesture}
+                onSnapToItem={(index) => setPart(parts[index] ?? part)}
+                renderItem={({ item }) => (
+                  <SpeciesImage
+                    speciesId={species.id}
+                    part={item}
+                    size="full"
+                    label={describePlate(item)}
+                    style={slideSize}
+                    onLoadEnd={() => item === part && setHasSlideLoaded(true)}
+                  />
+                )}
+              />
+            )}
+            {!hasSlideLoaded && (
+              <SpeciesImage speciesId={species.id} part={part} size="full" style={styles.still} />
+            )}
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
@@ -112,6 +121,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
+  still: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   captionRow: { flexDirection: 'row', gap: spacing.sm },
   caption: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

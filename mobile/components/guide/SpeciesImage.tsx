@@ -10,17 +10,17 @@ export function getPlateSource(speciesId: string, part: SpeciesPart, size: Plate
   return SPECIES_ASSETS[speciesId]?.[part]?.[size];
 }
 
-interface PlateImageProps extends Pick<ImageProps, 'source' | 'placeholder'> {
+interface PlateImageProps extends Pick<ImageProps, 'source' | 'placeholder' | 'onLoadEnd'> {
   /** Omit it where adjacent text already names the picture. */
   label?: string;
   /** Must give the dimensions. Plates are square. */
   style: ImageProps['style'];
 }
 
-export function PlateImage({ label = '', style, ...sources }: PlateImageProps) {
+export function PlateImage({ label = '', style, ...imageProps }: PlateImageProps) {
   return (
     <Image
-      {...sources}
+      {...imageProps}
       placeholderContentFit="contain"
       contentFit="contain"
       accessible={label !== ''}
@@ -31,7 +31,7 @@ export function PlateImage({ label = '', style, ...sources }: PlateImageProps) {
   );
 }
 
-interface SpeciesImageProps extends Pick<PlateImageProps, 'label' | 'style'> {
+interface SpeciesImageProps extends Pick<PlateImageProps, 'label' | 'style' | 'onLoadEnd'> {
   speciesId: string;
   /** Defaults to the leaf or needle. */
   part?: SpeciesPart;

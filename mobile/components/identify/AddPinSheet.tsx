@@ -20,7 +20,7 @@ export function AddPinSheet({ find, onClose }: { find: Find; onClose: () => void
   }
 
   async function checkPin(position: Position): Promise<void> {
-    const doubts = await dispatch(listAddedDoubts(applyFindEdit(find, { position }, 0)));
+    const doubts = dispatch(listAddedDoubts(applyFindEdit(find, { position }, 0)));
     if (doubts.length > 0) setQuestion({ position, doubts });
     else await savePin(position);
   }

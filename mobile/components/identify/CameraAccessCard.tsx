@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { CaptureControls } from '../../hooks/captureControls';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useServices } from '../../hooks/useServices';
+import { useCaptureServices } from '../../hooks/useServices';
 import { Button } from '../base/Button';
 import { GlassCard } from '../base/GlassCard';
 import { IconBadge } from '../base/IconBadge';
@@ -52,7 +52,7 @@ interface CameraAccessCardProps {
 }
 
 export function CameraAccessCard({ purpose, reason, controls, onStartCamera }: CameraAccessCardProps) {
-  const { openSystemSettings } = useServices();
+  const { openSystemSettings } = useCaptureServices();
   const navigation = useNavigation();
   const { title, message } = EXPLANATIONS[purpose][reason];
   const isShort = useIsShortWindow();

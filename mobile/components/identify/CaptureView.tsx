@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import type { CaptureControls } from '../../hooks/captureControls';
 import { usePermission } from '../../hooks/usePermission';
-import { useServices } from '../../hooks/useServices';
+import { useCaptureServices } from '../../hooks/useServices';
 import { sizes } from '../../styles/tokens';
 import { Screen } from '../base/Screen';
 import { ScrollScreen } from '../base/ScrollScreen';
@@ -28,7 +28,7 @@ export function CaptureView({
   onCameraGranted,
 }: CaptureViewProps) {
   const isFocused = useIsFocused();
-  const camera = usePermission(useServices().cameraPermission);
+  const camera = usePermission(useCaptureServices().cameraPermission);
   const [hasMountError, setHasMountError] = useState(false);
   const handleMountError = useCallback(() => setHasMountError(true), []);
   const cameraState = hasMountError ? 'unavailable' : camera.state;

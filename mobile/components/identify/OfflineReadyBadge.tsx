@@ -1,13 +1,19 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectDeviceRecognizerStatus } from '../../store';
+import { useCore } from '../../hooks/useCore';
+import type { Recognizer } from '../../services/recognizer/types';
 import { colors, radii, spacing, surfaces } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
 /** Sits on the lower edge of the placement frame. */
 export function OfflineReadyBadge() {
-  if (useAppSelector(selectDeviceRecognizerStatus) !== 'readyOffline') return null;
+  const core = useCore();
+  return core && <RecognizerBadge recognizer={core.recognizer} />;
+}
+
+function RecognizerBadge({ recognizer: { subscribe, getStatus } }: { recognizer: Recognizer }) {
+  if (useSyncExternalStore(subscribe, getStatus) !== 'readyOffline') return null;
   return (
     <View style={styles.badge}>
       <Icon name="cellphone-check" size={14} color={colors.onDark} />

@@ -23,10 +23,10 @@ export function AnswerGrid<AnswerId extends string>({
   drawAnswer,
   onAnswer,
 }: AnswerGridProps<AnswerId>) {
+  const diagrams = answers.map(([answerId]) => drawAnswer(answerId));
   const screenLayout = useScreenLayout();
   // Inside a card the grid is narrower than the screen's content.
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const contentWidth = measuredWidth || screenLayout.contentWidth;
+  const [contentWidth, setContentWidth] = useState(screenLayout.contentWidth);
   const { fontScale } = useWindowDimensions();
   const fittingColumnCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale * 0.85)));
   const maxColumnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
@@ -38,8 +38,8 @@ export function AnswerGrid<AnswerId extends string>({
   const diagramSize = Math.min(MAX_DIAGRAM_SIZE, tileWidth - spacing.md);
 
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
-      {answers.map(([answerId, label]) => (
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setContentWidth(nativeEvent.layout.width)}>
+      {answers.map(([answerId, label], index) => (
         <SpringPressable
           key={answerId}
           testID="key-answer"
@@ -47,7 +47,7 @@ export function AnswerGrid<AnswerId extends string>({
           onPress={() => onAnswer(answerId)}
           style={[styles.tile, { width: tileWidth }]}
         >
-          <Diagram shapes={drawAnswer(answerId)} size={diagramSize} />
+          <Diagram shapes={diagrams[index]!} size={diagramSize} />
           <Text variant="label" centered>
             {label}
           </Text>

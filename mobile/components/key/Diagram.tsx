@@ -1,6 +1,6 @@
-import Svg, { Path } from 'react-native-svg';
 import { diagramColors } from '../../styles/tokens';
 import type { Shape } from './diagrams/shapes';
+import { Path, Svg } from './svgElements';
 
 export function Diagram({ shapes, size }: { shapes: Shape[]; size: number }) {
   return (

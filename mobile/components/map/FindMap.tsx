@@ -9,3 +9,6 @@ export function FindMap(props: FindMapProps) {
   const hasKey = Constants.expoConfig?.extra?.hasGoogleMapsKey as Record<string, boolean> | undefined;
   return hasKey?.[Platform.OS] ? <GoogleMap {...props} /> : <WebViewMap {...props} />;
 }
+
+/** A phone build already holds the map's code. */
+export function preloadMap(): void {}

@@ -11,8 +11,10 @@ async function loadChunk() {
   return (downloadedChunk ??= (await import('./leaflet/LeafletView').catch(console.error)) ?? undefined);
 }
 
-// Downloads the map while there is still a connection.
-setTimeout(() => void loadChunk());
+/** Downloads the map while there is still a connection. */
+export function preloadMap(): void {
+  void loadChunk();
+}
 
 export function FindMap(props: FindMapProps) {
   const leafletProps = useLeafletProps(props);

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { showToast } from '../../hooks/showToast';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectFinds, selectTransfer } from '../../store';
-import { exportFinds } from '../../store/transfer/exportFinds';
+import { exportFinds, selectFinds, selectTransfer } from '../../store';
 import { SettingsRow } from './SettingsRow';
 
 const EXPORT_ROWS = [

@@ -2,6 +2,7 @@ import type { Species } from '@leafmark/domain/catalogue';
 import { splitSearchWords } from '@leafmark/domain/text';
 import { getRetryAfterMs } from '../getRetryAfterMs';
 import { runWithTimeout } from '../runWithTimeout';
+import { pageReplySchema, parsePhoto, searchReplySchema } from './eolReplies';
 import type { Encyclopedia, SpeciesPhoto } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -12,9 +13,6 @@ const MAX_PHOTO_COUNT = 6;
 const MAX_SEARCH_PAGE_COUNT = 3;
 // The `licenses` parameter is broken on the server, so spare images are requested and filtered here.
 const PAGE_QUERY = `details=true&taxonomy=false&images_per_page=${MAX_PHOTO_COUNT * 2}`;
-
-/** A static import would put the table of HTML entities in the first screen's bundle. */
-const loadReplyParsers = () => import('./eolReplies');
 
 class OutageError extends Error {}
 
@@ -53,7 +51,6 @@ export function createEolClient(baseUrl: string): Encyclopedia {
 
   async function fetchPagePhotos(species: Species, pageId: number): Promise<SpeciesPhoto[]> {
     const reply = await fetchJson(`/api/pages/1.0/${pageId}.json?${PAGE_QUERY}`);
-    const { pageReplySchema, parsePhoto } = await loadReplyParsers();
     const { taxonConcept } = pageReplySchema.parse(reply);
     // Page ids get reassigned. The words after the binomial are its author.
     if (!isNameOf(species, splitSearchWords(taxonConcept.scientificName).slice(0, 2))) return [];
@@ -72,7 +69,6 @@ export function createEolClient(baseUrl: string): Encyclopedia {
 
   async function searchPageIds(species: Species): Promise<number[]> {
     const query = encodeURIComponent(species.scientificName.replace('× ', ''));
-    const { searchReplySchema } = await loadReplyParsers();
     const { results } = searchReplySchema.parse(await fetchJson(`/api/search/1.0.json?q=${query}&page=1`));
     return results
       .filter(({ id, title }) => id !== species.eolPageId && isNameOf(species, splitSearchWords(title ?? '')))

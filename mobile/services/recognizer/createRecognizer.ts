@@ -3,7 +3,7 @@ import type { StoreServices } from '../storeServices';
 import type { Runtime, RuntimeMessage, StartRuntime } from './protocol';
 import { RecognizerError, type Recognizer, type RecognizerStatus } from './types';
 
-/** Lets the first screen and the deferred chunk use the network and the CPU first. */
+/** Lets the screens that are preloaded first use the CPU. */
 const LOAD_DELAY_MS = 1000;
 /** A busy runtime that is silent for this long has stalled, or was killed without an event. */
 export const SILENCE_TIMEOUT_MS = 60_000;

@@ -13,7 +13,7 @@ export class RecognizerError extends Error {}
 
 /** Runs the built-in model on the device, off the interface's thread. */
 export interface Recognizer {
-  /** Loads the model in the background, and again after a failure. The app calls it after its first screen. */
+  /** Loads the model in the background, and again after a failure. The app calls it once its core has loaded. */
   startLoading: () => void;
   /**
    * Ranks a JPEG from `PhotoStorage.read`, as `POST /identify` does. Calls run in order and wait for the model,

@@ -1,4 +1,4 @@
-import { FindEditError } from '@leafmark/domain/finds';
+import { FindEditError } from '@leafmark/domain/errors';
 import { ApiError } from '../../services/apiError';
 
 const STORE_ERROR_MESSAGES = {

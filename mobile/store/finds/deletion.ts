@@ -1,3 +1,4 @@
+import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
 import { syncRequested } from '../account/profileUpdates';
 import { StoreError } from '../core/errors';
@@ -6,7 +7,6 @@ import { runWithPhotoLock, runWithRetainedPhotos } from './photos';
 import type { FindsThunk, UndoWindow } from './types';
 import { updateRecords } from './updateRecords';
 
-export const UNDO_WINDOW_MS = 5000;
 /** Accepts a tap on "Undo" while the toast, which appeared after the window opened, is still leaving. */
 const UNDO_GRACE_PERIOD_MS = 1000;
 

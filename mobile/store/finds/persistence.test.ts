@@ -1,3 +1,4 @@
+import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { describe, expect, it } from 'vitest';
 import { EXACT_POSITION, HOUR_MS, launchApp, restartApp } from '../../../test/support/storeHarness';
 import {
@@ -17,7 +18,6 @@ import {
   selectSettings,
   selectUnreadableFindCount,
   startApp,
-  UNDO_WINDOW_MS,
   undoDeletion,
   updateSettings,
 } from '..';

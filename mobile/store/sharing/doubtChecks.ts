@@ -1,14 +1,12 @@
 import type { Find } from '@leafmark/domain/finds';
 import type { Doubt } from '@leafmark/domain/observation';
+import { listDoubts } from '@leafmark/domain/quality';
 import { applyDoubtCheck, needsDoubtCheck } from '@leafmark/domain/sync';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Job } from '../core/jobQueue';
 import { getRecord, listFindIds } from '../finds/findsSlice';
 import type { FindsContext, FindsState, FindsThunk } from '../finds/types';
 import { changeRecords } from '../finds/updateRecords';
-
-// A static import would put the land mask in the first screen's bundle.
-const loadDoubtRules = () => import('@leafmark/domain/quality');
 
 const selectUncheckedIds = createSelector([(state: FindsState) => state.finds], (finds) =>
   listFindIds(finds, needsDoubtCheck),
@@ -17,28 +15,16 @@ const selectUncheckedIds = createSelector([(state: FindsState) => state.finds], 
 /** Releases the held Finds that have no doubts, and stores the doubts of the others. */
 export function checkHeldFinds(): FindsThunk {
   return async (dispatch, getState) => {
-    const { listDoubts } = await loadDoubtRules();
-    await dispatch(
-      changeRecords(selectUncheckedIds(getState()), (record) => applyDoubtCheck(record, listDoubts)),
-    );
+    await dispatch(changeRecords(selectUncheckedIds(getState()), applyDoubtCheck));
   };
 }
 
 /** The doubts that saving `edited` would add to a released Find. Removing a pin is for privacy, and adds none. */
-export function listAddedDoubts(edited: Find): FindsThunk<Doubt[]> {
-  return async (_dispatch, getState, { logError }) => {
+export function listAddedDoubts(edited: Find): ThunkAction<Doubt[], FindsState, FindsContext, UnknownAction> {
+  return (_dispatch, getState) => {
     const { find, sync } = getRecord(getState().finds, edited.id) ?? {};
     if (!find || !sync?.shared || sync.heldDoubts || edited.status !== 'identified') return [];
-    try {
-      const { listDoubts } = await loadDoubtRules();
-      return listDoubts(edited).filter(
-        (doubt) => doubt !== 'noPosition' && !listDoubts(find).includes(doubt),
-      );
-    } catch (error) {
-      // A failed download must not prevent the save.
-      logError(error);
-      return [];
-    }
+    return listDoubts(edited).filter((doubt) => doubt !== 'noPosition' && !listDoubts(find).includes(doubt));
   };
 }
 

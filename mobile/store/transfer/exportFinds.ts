@@ -1,4 +1,3 @@
-// Not exported from the store's index, which would put the grid projections in the first screen's bundle.
 import { formatCsv, formatGeoJson } from '@leafmark/domain/export';
 import type { Find } from '@leafmark/domain/finds';
 import { selectSettings } from '../account/selectors';

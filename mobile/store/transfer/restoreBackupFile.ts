@@ -1,4 +1,4 @@
-import type { Backup, ByteSource } from '@leafmark/domain/backup';
+import { BackupError, openBackup, type Backup, type ByteSource } from '@leafmark/domain/backup';
 import type { BestScores } from '@leafmark/domain/bestScores';
 import { syncRequested } from '../account/profileUpdates';
 import { StoreError } from '../core/errors';
@@ -22,7 +22,6 @@ type BestScoresWriter = (bestScores: BestScores) => Promise<unknown>;
 const PROBLEM_CODES = { foreign: 'backupForeign', damaged: 'backupDamaged', tooNew: 'backupTooNew' } as const;
 
 async function openSource(source: ByteSource, { throwIfStopped }: TransferControl): Promise<Backup> {
-  const { BackupError, openBackup } = await import('@leafmark/domain/backup');
   // Opening a truncated backup reads the whole file, which Cancel must interrupt.
   let isOpening = true;
   const read: ByteSource['read'] = async (offset, length) => {

@@ -1,3 +1,4 @@
+import { writeBackup } from '@leafmark/domain/backup';
 import type { BestScores } from '@leafmark/domain/bestScores';
 import { toBackupRecord } from '@leafmark/domain/sync';
 import { getRecord } from '../finds/findsSlice';
@@ -14,7 +15,6 @@ export function saveBackupFile(bestScores: BestScores): TransferThunk<BackupSumm
   return (dispatch, getState, { photoStorage, logError }) =>
     dispatch(
       runTransfer('backup', async ({ reportProgress, throwIfStopped }) => {
-        const { writeBackup } = await import('@leafmark/domain/backup');
         const { finds } = getState();
         const records = finds.items.flatMap(({ id }) => toBackupRecord(getRecord(finds, id)!) ?? []);
         let summary: BackupSummary | undefined;

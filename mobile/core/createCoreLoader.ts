@@ -1,0 +1,42 @@
+import type { Core } from './createCore';
+
+export type CoreState = Core | 'loading' | 'downloadFailed' | 'hydrationFailed';
+
+export interface CoreLoader {
+  /** Loads the core and then the stored data. Never rejects; call it again after a failure. */
+  load: () => Promise<void>;
+  /** Stays pending through failures, so that a photo taken meanwhile is saved after a retry. */
+  waitForCore: () => Promise<Core>;
+  getState: () => CoreState;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export function createCoreLoader(loadCore: () => Promise<Core>): CoreLoader {
+  const listeners = new Set<() => void>();
+  let state: CoreState = 'loading';
+  let core: Core | void;
+  let resolveCore: (core: Core) => void;
+  const pendingCore = new Promise<Core>((resolve) => (resolveCore = resolve));
+
+  function setState(nextState: CoreState): void {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    async load() {
+      setState('loading');
+      core ??= await loadCore().catch(console.error);
+      if (!core) return setState('downloadFailed');
+      if (!(await core.hydrateStore())) return setState('hydrationFailed');
+      setState(core);
+      resolveCore(core);
+    },
+    waitForCore: () => pendingCore,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

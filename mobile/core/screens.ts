@@ -1,0 +1,21 @@
+// In the order in which they are preloaded. Metro evaluates each when it is first read (metro.config.js).
+export { ResultsScreen } from '../screens/ResultsScreen';
+export { GuideScreen } from '../screens/GuideScreen';
+export { FindDetailScreen } from '../screens/FindDetailScreen';
+export { CollectionScreen } from '../screens/CollectionScreen';
+export { SpeciesDetailScreen } from '../screens/SpeciesDetailScreen';
+export { AddPhotoScreen } from '../screens/AddPhotoScreen';
+export { MapScreen } from '../screens/MapScreen';
+export { GamesScreen } from '../screens/GamesScreen';
+export { GameScreen } from '../screens/GameScreen';
+export { TreeKeyScreen } from '../screens/TreeKeyScreen';
+export { CompareScreen } from '../screens/CompareScreen';
+export { MonthlyTreesScreen } from '../screens/MonthlyTreesScreen';
+export { AlbumScreen } from '../screens/AlbumScreen';
+export { FindPhotoScreen } from '../screens/FindPhotoScreen';
+export { SettingsScreen } from '../screens/SettingsScreen';
+export { SignInScreen } from '../screens/SignInScreen';
+export { HelpScreen } from '../screens/HelpScreen';
+export { AboutScreen } from '../screens/AboutScreen';
+export { PrivacyScreen } from '../screens/PrivacyScreen';
+export { CreditsScreen } from '../screens/CreditsScreen';
