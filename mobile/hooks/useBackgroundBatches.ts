@@ -4,11 +4,20 @@ import { useEffect } from 'react';
 const START_DELAY_MS = 300;
 /** Leaves time between batches for frames and taps. */
 const BATCH_INTERVAL_MS = 20;
+/** Covers a tap and its transition, or identifying one photo on the device. */
+const PAUSE_DURATION_MS = 600;
+
+let resumeTimeMs = 0;
+
+export function pauseBackgroundBatches(): void {
+  resumeTimeMs = performance.now() + PAUSE_DURATION_MS;
+}
 
 /** Calls `runBatch` until it returns true, or until the returned function is called. */
 export function startBackgroundBatches(runBatch: () => boolean): () => void {
   function runNextBatch(): void {
-    if (!runBatch()) timer = setTimeout(runNextBatch, BATCH_INTERVAL_MS);
+    const isPaused = performance.now() < resumeTimeMs;
+    if (isPaused || !runBatch()) timer = setTimeout(runNextBatch, BATCH_INTERVAL_MS);
   }
   let timer = setTimeout(runNextBatch, START_DELAY_MS);
   return () => clearTimeout(timer);

@@ -10,6 +10,7 @@ import {
   type CaptureControls,
 } from './captureControls';
 import { showToast } from './showToast';
+import { pauseBackgroundBatches } from './useBackgroundBatches';
 import { useCoreLoader } from './useCore';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useCaptureServices } from './useServices';
@@ -27,6 +28,7 @@ export function useCapture(): CaptureControls {
   const saveFind = useCallback(
     async (capturedPhoto: Parameters<typeof captureFind>[0]) => {
       const { store, capture } = await waitForCore();
+      pauseBackgroundBatches();
       return store.dispatch(capture.captureFind(capturedPhoto));
     },
     [waitForCore],

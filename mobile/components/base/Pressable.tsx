@@ -1,4 +1,5 @@
 import { Pressable as NativePressable, type PressableProps as NativePressableProps } from 'react-native';
+import { pauseBackgroundBatches } from '../../hooks/useBackgroundBatches';
 import { blockSecondTap } from './SecondTapBlocker';
 
 export interface PressableProps extends NativePressableProps {
@@ -6,11 +7,15 @@ export interface PressableProps extends NativePressableProps {
   isRepeatable?: boolean;
 }
 
-/** Every control uses this, so that a double tap acts once. */
-export function Pressable({ isRepeatable, onPress, ...props }: PressableProps) {
+/** Every control uses this, so that a double tap acts once and background work gives way to it. */
+export function Pressable({ isRepeatable, onPress, onPressIn, ...props }: PressableProps) {
   return (
     <NativePressable
       {...props}
+      onPressIn={(event) => {
+        pauseBackgroundBatches();
+        onPressIn?.(event);
+      }}
       onPress={(event) => {
         if (!isRepeatable) blockSecondTap(event?.nativeEvent);
         onPress?.(event);

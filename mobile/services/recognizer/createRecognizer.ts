@@ -3,8 +3,6 @@ import type { StoreServices } from '../storeServices';
 import type { Runtime, RuntimeMessage, StartRuntime } from './protocol';
 import { RecognizerError, type Recognizer, type RecognizerStatus } from './types';
 
-/** Lets the screens that are preloaded first use the CPU. */
-const LOAD_DELAY_MS = 1000;
 /** A busy runtime that is silent for this long has stalled, or was killed without an event. */
 export const SILENCE_TIMEOUT_MS = 60_000;
 /** A device that cannot run the model would otherwise load it again for every photo. */
@@ -26,7 +24,7 @@ export function createRecognizer(
   let status: RecognizerStatus = 'loading';
   let runtime: Runtime | undefined;
   let failureCount = 0;
-  let isLoadScheduled = false;
+  let hasStartedLoading = false;
   let cancelTimeout: (() => void) | undefined;
 
   function setStatus(nextStatus: RecognizerStatus): void {
@@ -101,13 +99,11 @@ export function createRecognizer(
 
   return {
     startLoading() {
-      if (isLoadScheduled) return;
-      isLoadScheduled = true;
-      clock.setTimer(() => {
-        connectivity.onChange((isOnline) => isOnline && ensureRuntime());
-        connectivity.onForeground(ensureRuntime);
-        ensureRuntime();
-      }, LOAD_DELAY_MS);
+      if (hasStartedLoading) return;
+      hasStartedLoading = true;
+      connectivity.onChange((isOnline) => isOnline && ensureRuntime());
+      connectivity.onForeground(ensureRuntime);
+      ensureRuntime();
     },
     identify: (photo) =>
       new Promise((resolve, reject) => {
