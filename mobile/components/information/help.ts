@@ -108,6 +108,6 @@ export const QUESTIONS = [
   {
     question: 'Can I send my records to iRecord?',
     answer:
-      'Add your name under “Recorder’s name”, then choose “Export as CSV”, in Settings or from Collection. The file has the species, date, grid reference, site and recorder columns that iRecord’s import asks for. Remove any rows without a species or a position first.',
+      'Add your name under “Recorder’s name”, then choose “Export as CSV”, in Settings or from Collection. The file has the species, date, grid reference, site and recorder columns that iRecord’s import asks for. Remove any rows without a species, a date or a position first.',
   },
 ];
