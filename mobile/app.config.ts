@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   slug: 'leafmark',
   scheme: 'leafmark',
   description: DESCRIPTION,
-  version: '2.0.0',
+  version: '2.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/brand/icon.png',
