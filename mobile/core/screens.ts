@@ -1,4 +1,4 @@
-// In the order in which they are preloaded. Metro evaluates each when it is first read (metro.config.js).
+// In the order in which they are preloaded. Metro evaluates each when it is first read (createMetroConfig.js).
 export { ResultsScreen } from '../screens/ResultsScreen';
 export { GuideScreen } from '../screens/GuideScreen';
 export { FindDetailScreen } from '../screens/FindDetailScreen';
