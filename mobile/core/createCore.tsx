@@ -27,7 +27,7 @@ export function createCore(services: Services) {
     /** The first screen would load the whole store if it imported these. */
     capture: { attachPosition, captureFind, positionRequestChanged, selectFindById },
     /** Resolves to whether the stored data could be read, before any migration is written back. */
-    hydrateStore: () =>
+    startStore: () =>
       new Promise<boolean>((resolve) => {
         const unsubscribe = store.subscribe(() => isHydrated() && resolve(true));
         void store.dispatch(startApp()).then(() => {

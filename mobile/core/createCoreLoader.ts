@@ -4,7 +4,7 @@ export type CoreState = Core | 'loading' | 'downloadFailed' | 'hydrationFailed';
 
 export interface CoreLoader {
   /** Loads the core and then the stored data. Never rejects; call it again after a failure. */
-  load: () => Promise<void>;
+  startLoading: () => Promise<void>;
   /** Stays pending through failures, so that a photo taken meanwhile is saved after a retry. */
   waitForCore: () => Promise<Core>;
   getState: () => CoreState;
@@ -24,11 +24,11 @@ export function createCoreLoader(loadCore: () => Promise<Core>): CoreLoader {
   }
 
   return {
-    async load() {
+    async startLoading() {
       setState('loading');
       core ??= await loadCore().catch(console.error);
       if (!core) return setState('downloadFailed');
-      if (!(await core.hydrateStore())) return setState('hydrationFailed');
+      if (!(await core.startStore())) return setState('hydrationFailed');
       setState(core);
       resolveCore(core);
     },

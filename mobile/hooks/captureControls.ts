@@ -16,7 +16,7 @@ export interface CaptureControls {
   captureFromCamera: (takePicture: TakePicture, viewfinder: Viewfinder) => void;
   importFromGallery: () => void;
   isBusy: boolean;
-  /** Present while several photos are being imported. */
+  /** Present while several photos are being imported, or one waits for the core. */
   progressLabel?: string;
 }
 

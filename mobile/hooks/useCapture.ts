@@ -19,7 +19,7 @@ import { useShutterPosition } from './useShutterPosition';
 /** Turns each camera or gallery photo into a pending Find. One opens its Results, and several the collection. */
 export function useCapture(): CaptureControls {
   const { gallery, preparePhoto } = useCaptureServices();
-  const { waitForCore } = useCoreLoader();
+  const { getState, waitForCore } = useCoreLoader();
   const navigation = useNavigation();
   const requestPosition = useShutterPosition();
   const { runAction, isRunning } = useExclusiveAction(showCaptureError);
@@ -27,11 +27,14 @@ export function useCapture(): CaptureControls {
 
   const saveFind = useCallback(
     async (capturedPhoto: Parameters<typeof captureFind>[0]) => {
+      const isWaiting = typeof getState() === 'string';
+      if (isWaiting) setProgressLabel('Saving… keep Leafmark open');
       const { store, capture } = await waitForCore();
+      if (isWaiting) setProgressLabel(undefined);
       pauseBackgroundBatches();
       return store.dispatch(capture.captureFind(capturedPhoto));
     },
-    [waitForCore],
+    [getState, waitForCore],
   );
 
   const importPhotos = useCallback(

@@ -9,7 +9,7 @@ export function useCoreLoader(): CoreLoader {
   return useRequiredContext(CoreLoaderContext, 'CoreLoaderContext');
 }
 
-export function useCoreState(): CoreState {
+function useCoreState(): CoreState {
   const { subscribe, getState } = useCoreLoader();
   return useSyncExternalStore(subscribe, getState);
 }
@@ -18,4 +18,9 @@ export function useCoreState(): CoreState {
 export function useCore(): Core | undefined {
   const state = useCoreState();
   return typeof state === 'string' ? undefined : state;
+}
+
+export function useCoreFailure() {
+  const state = useCoreState();
+  return state === 'downloadFailed' || state === 'hydrationFailed' ? state : undefined;
 }

@@ -1,5 +1,6 @@
 import { createElement, useDeferredValue, type FunctionComponent } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import type { Core } from '../core/createCore';
 import { useCore } from '../hooks/useCore';
 import { colors } from '../styles/tokens';
@@ -24,6 +25,13 @@ export function deferScreen(name: keyof Core['screens']): FunctionComponent<Scre
         />
       );
     const screen = core.screens[name] as FunctionComponent<ScreenProps>;
-    return isMounted && <core.Provider>{createElement(screen, props)}</core.Provider>;
+    // A fault in a preloaded tab must not take down the screen on display.
+    return (
+      isMounted && (
+        <ErrorBoundary>
+          <core.Provider>{createElement(screen, props)}</core.Provider>
+        </ErrorBoundary>
+      )
+    );
   };
 }

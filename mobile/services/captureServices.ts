@@ -5,8 +5,10 @@ import { location, type LocationService } from './location';
 import { createPermission, type Permission } from './permission';
 import { gallery, type Gallery } from './photos/gallery';
 import { preparePhoto } from './photos/preparePhoto';
+import { createStorageMonitor } from './storageMonitor/createStorageMonitor';
+import type { StorageMonitor } from './storageMonitor/types';
 
-/** The services that the first screen uses before the core has loaded. */
+/** The services that must exist before the core has loaded. */
 export interface CaptureServices {
   cameraPermission: Permission;
   gallery: Gallery;
@@ -14,6 +16,8 @@ export interface CaptureServices {
   location: LocationService;
   /** Undefined on web, where a page cannot open the browser's settings. */
   openSystemSettings?: () => Promise<void>;
+  /** Undefined on phones, which never evict an app's data. */
+  storageMonitor?: StorageMonitor;
 }
 
 export const captureServices: CaptureServices = {
@@ -22,4 +26,5 @@ export const captureServices: CaptureServices = {
   preparePhoto,
   location,
   openSystemSettings: Platform.OS === 'web' ? undefined : openSettings,
+  storageMonitor: createStorageMonitor(),
 };

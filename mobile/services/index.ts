@@ -9,8 +9,6 @@ import { playAnswerHaptic } from './haptics';
 import { createMapTiles } from './mapTiles/createMapTiles';
 import { tileStorage } from './mapTiles/tileStorage';
 import type { MapTiles } from './mapTiles/types';
-import { createStorageMonitor } from './storageMonitor/createStorageMonitor';
-import type { StorageMonitor } from './storageMonitor/types';
 import type { StoreServices } from './storeServices';
 
 export interface Services extends CaptureServices {
@@ -20,8 +18,6 @@ export interface Services extends CaptureServices {
   encyclopedia: Encyclopedia;
   playAnswerHaptic: typeof playAnswerHaptic;
   openUrl: (url: string) => Promise<unknown>;
-  /** Undefined on phones, which never evict an app's data. */
-  storageMonitor?: StorageMonitor;
 }
 
 /** An empty `apiUrl` means the origin that served the web app. */
@@ -34,6 +30,5 @@ export function createServices({ apiUrl }: { apiUrl: string }): Services {
     encyclopedia: addPhotoCache(createEolClient('https://eol.org')),
     playAnswerHaptic,
     openUrl: (url) => Linking.openURL(url),
-    storageMonitor: createStorageMonitor(),
   };
 }

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { takePhoto } from './actions.ts';
+import { takePhoto, waitForCameraPreview } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 /** Taps twice, 250 ms apart by the page's clock however slow the machine is. Needs `page.clock.install()`. */
@@ -44,4 +44,12 @@ test('a double tap on Play answers no round', async ({ page }) => {
   await doubleTap(page.getByRole('button', { name: /^Play/ }).first());
   await expect(page.getByText(/Round 1\b/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Next/ })).toHaveCount(0);
+});
+
+test('a double click on the shutter selects no text on Results', async ({ page }) => {
+  await page.goto('/');
+  await waitForCameraPreview(page);
+  await page.getByRole('button', { name: 'Take photo' }).dblclick();
+  await expect(page.getByTestId('candidate').first()).toBeVisible();
+  expect(await page.evaluate(() => String(getSelection()))).toBe('');
 });

@@ -27,8 +27,8 @@ function compareVersion1Upload(sync: Sync, ours: Find, theirs: Find, field: Fiel
   if (theirs.updatedAt <= ours.updatedAt) return 'ours';
   if (edits.at(-1) !== UNKNOWN_CHECKSUM || isSafeToRepeat(ours, field)) return undefined;
   // A label that the later record lacks, and the removal of the species, are taken to be the queued edit.
-  const isOutranked = field === 'label' ? theirs.label !== undefined : ours.status === 'identified';
-  return isOutranked ? 'theirs' : undefined;
+  const isSuperseded = field === 'label' ? theirs.label !== undefined : ours.status === 'identified';
+  return isSuperseded ? 'theirs' : undefined;
 }
 
 export function compareWithEdits(sync: Sync, ours: Find, theirs: Find, field: Field): ChangedSide {

@@ -1,14 +1,15 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCoreLoader, useCoreState } from '../../hooks/useCore';
+import { useCoreFailure, useCoreLoader } from '../../hooks/useCore';
 import { useAreFontsReady } from '../../styles/useAreFontsReady';
 import { RecoveryScreen } from './RecoveryScreen';
 
 const FAILURE_TEXTS = {
   downloadFailed: {
     title: 'Leafmark hasn’t finished downloading',
-    message: 'Check your connection, then try again.',
+    message:
+      'Check your connection, then try again. If you’ve just taken a photo, keep Leafmark open to save it.',
   },
   hydrationFailed: {
     title: 'Couldn’t open your collection',
@@ -18,23 +19,22 @@ const FAILURE_TEXTS = {
 
 /** Holds the splash screen until text can be drawn, then loads the core behind the first screen. */
 export function StartupGate({ children }: { children: ReactNode }) {
-  const { load } = useCoreLoader();
-  const coreState = useCoreState();
+  const { startLoading } = useCoreLoader();
+  const failure = useCoreFailure();
   const areFontsReady = useAreFontsReady();
 
   useEffect(() => {
     if (!areFontsReady) return;
     hideSplashScreen();
-    void load();
-  }, [areFontsReady, load]);
+    void startLoading();
+  }, [areFontsReady, startLoading]);
 
   if (!areFontsReady) return null;
-  const hasFailed = coreState === 'downloadFailed' || coreState === 'hydrationFailed';
   return (
     <>
       {/* Stays mounted, so that a photo taken before the failure opens its Results after a retry. */}
-      <View style={hasFailed ? styles.hidden : styles.fill}>{children}</View>
-      {hasFailed && <RecoveryScreen {...FAILURE_TEXTS[coreState]} onRetry={() => void load()} />}
+      <View style={failure ? styles.hidden : styles.fill}>{children}</View>
+      {failure && <RecoveryScreen {...FAILURE_TEXTS[failure]} onRetry={() => void startLoading()} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 const MAX_SCALE = 4;
-/** Keeps the caption off the foot of the image, where a plate has its scale bar. */
+/** Keeps the caption off the bottom of the image, where a plate has its scale bar. */
 const CAPTION_HEIGHT = 124;
 
 interface ImageViewerProps {

@@ -7,7 +7,7 @@ export interface PressableProps extends NativePressableProps {
   isRepeatable?: boolean;
 }
 
-/** Every control uses this, so that a double tap acts once and background work gives way to it. */
+/** Every control uses this, so that a double tap acts once and background work pauses. */
 export function Pressable({ isRepeatable, onPress, onPressIn, ...props }: PressableProps) {
   return (
     <NativePressable

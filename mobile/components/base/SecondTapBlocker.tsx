@@ -44,5 +44,7 @@ const styles = StyleSheet.create({
     width: BLOCK_SIZE,
     height: BLOCK_SIZE,
     margin: -BLOCK_SIZE / 2,
+    // A double click would otherwise select the next screen's text.
+    userSelect: 'none',
   },
 });

@@ -16,7 +16,7 @@ import { getPlateSource, SpeciesImage } from './SpeciesImage';
 
 const PLATE_CREDIT = 'Computer-drawn illustration by Leafmark';
 const SWIPE_THRESHOLD = 10;
-/** The header, names, part tabs and footer, which share the first screenful with the plate. */
+/** The header, names, part tabs and footer, which share the viewport with the plate. */
 const RESERVED_HEIGHT = 308;
 const MIN_PLATE_HEIGHT = 220;
 
@@ -30,7 +30,7 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
   const carouselRef = useRef<CarouselRef>(null);
   const [part, setPart] = useState(initialPart);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  // The carousel is slow to mount, so a still plate comes first and covers it until it shows the same.
+  // The carousel is slow to mount, so a plain image comes first and covers it until it shows the same.
   const canMountCarousel = useDeferredValue(true, false);
   const [hasSlideLoaded, setHasSlideLoaded] = useState(false);
   const width = useScreenLayout().contentWidth - 2 * surfaces.outlined.borderWidth;
@@ -71,13 +71,13 @@ export function PlateCarousel({ species, initialPart }: { species: Species; init
                     size="full"
                     label={describePlate(item)}
                     style={slideSize}
-                    onLoadEnd={() => item === part && setHasSlideLoaded(true)}
+                    onLoadEnd={() => item === initialPart && setHasSlideLoaded(true)}
                   />
                 )}
               />
             )}
-            {!hasSlideLoaded && (
-              <SpeciesImage speciesId={species.id} part={part} size="full" style={styles.still} />
+            {(!canMountCarousel || (part === initialPart && !hasSlideLoaded)) && (
+              <SpeciesImage speciesId={species.id} part={part} size="full" style={styles.placeholder} />
             )}
           </View>
         </GestureDetector>
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
-  still: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  placeholder: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   captionRow: { flexDirection: 'row', gap: spacing.sm },
   caption: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import type { CaptureControls } from '../../hooks/captureControls';
+import { useCoreFailure } from '../../hooks/useCore';
 import { usePermission } from '../../hooks/usePermission';
 import { useCaptureServices } from '../../hooks/useServices';
 import { sizes } from '../../styles/tokens';
@@ -28,6 +29,7 @@ export function CaptureView({
   onCameraGranted,
 }: CaptureViewProps) {
   const isFocused = useIsFocused();
+  const coreFailure = useCoreFailure();
   const camera = usePermission(useCaptureServices().cameraPermission);
   const [hasMountError, setHasMountError] = useState(false);
   const handleMountError = useCallback(() => setHasMountError(true), []);
@@ -53,7 +55,7 @@ export function CaptureView({
   return (
     <Screen title={title} background="camera" headerActions={headerActions}>
       {/* A preview left mounted behind another screen comes back black. */}
-      {isFocused && cameraState === 'granted' && (
+      {isFocused && !coreFailure && cameraState === 'granted' && (
         <LeafCamera controls={controls} frameHint={frameHint} onMountError={handleMountError} />
       )}
     </Screen>

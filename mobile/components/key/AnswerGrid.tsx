@@ -25,7 +25,7 @@ export function AnswerGrid<AnswerId extends string>({
 }: AnswerGridProps<AnswerId>) {
   const diagrams = answers.map(([answerId]) => drawAnswer(answerId));
   const screenLayout = useScreenLayout();
-  // Inside a card the grid is narrower than the screen's content.
+  // Inside a card the grid is narrower than the screen's content. A covered screen measures 0.
   const [contentWidth, setContentWidth] = useState(screenLayout.contentWidth);
   const { fontScale } = useWindowDimensions();
   const fittingColumnCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale * 0.85)));
@@ -38,7 +38,10 @@ export function AnswerGrid<AnswerId extends string>({
   const diagramSize = Math.min(MAX_DIAGRAM_SIZE, tileWidth - spacing.md);
 
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setContentWidth(nativeEvent.layout.width)}>
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) => setContentWidth(nativeEvent.layout.width || contentWidth)}
+    >
       {answers.map(([answerId, label], index) => (
         <SpringPressable
           key={answerId}

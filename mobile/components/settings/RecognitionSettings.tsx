@@ -8,7 +8,7 @@ import { SwitchRow } from '../base/SwitchRow';
 const PREPARING_NOTICE = {
   tone: 'neutral',
   icon: 'timer-sand',
-  title: 'Not ready for offline yet',
+  title: 'Getting ready for offline',
   message: 'Keep Leafmark open a little longer.',
 } as const;
 

@@ -8,9 +8,11 @@ interface XmlParser {
   parseFromString(text: string, mimeType: string): unknown;
 }
 
+export const loadExifReader = () => import('exifreader');
+
 /** A file with no readable metadata gives no tags: it can still be a usable photo. */
 export async function readTags(readBytes: ReadBytes, domParser?: XmlParser): Promise<ExpandedTags> {
-  const { load } = await import('exifreader');
+  const { load } = await loadExifReader();
   try {
     // `async` adds the compressed metadata of a PNG.
     return await load(await readBytes(), {

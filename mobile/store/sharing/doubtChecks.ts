@@ -2,15 +2,14 @@ import type { Find } from '@leafmark/domain/finds';
 import type { Doubt } from '@leafmark/domain/observation';
 import { listDoubts } from '@leafmark/domain/quality';
 import { applyDoubtCheck, needsDoubtCheck } from '@leafmark/domain/sync';
-import { createSelector, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Job } from '../core/jobQueue';
-import { getRecord, listFindIds } from '../finds/findsSlice';
+import { getRecord } from '../finds/findsSlice';
+import { createFindIdsSelector } from '../finds/selectors';
 import type { FindsContext, FindsState, FindsThunk } from '../finds/types';
 import { changeRecords } from '../finds/updateRecords';
 
-const selectUncheckedIds = createSelector([(state: FindsState) => state.finds], (finds) =>
-  listFindIds(finds, needsDoubtCheck),
-);
+const selectUncheckedIds = createFindIdsSelector(needsDoubtCheck);
 
 /** Releases the held Finds that have no doubts, and stores the doubts of the others. */
 export function checkHeldFinds(): FindsThunk {
