@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 const START_DELAY_MS = 300;
 /** Leaves time between batches for frames and taps. */
 const BATCH_INTERVAL_MS = 20;
-/** Covers a tap and its transition, or identifying one photo on the device. */
-const PAUSE_DURATION_MS = 600;
+/** Covers a tap and its transition. */
+const TAP_PAUSE_MS = 600;
 
 let resumeTimeMs = 0;
 
-export function pauseBackgroundBatches(): void {
-  resumeTimeMs = performance.now() + PAUSE_DURATION_MS;
+export function pauseBackgroundBatches(durationMs = TAP_PAUSE_MS): void {
+  resumeTimeMs = Math.max(resumeTimeMs, performance.now() + durationMs);
 }
 
 /** Calls `runBatch` until it returns true, or until the returned function is called. */

@@ -16,6 +16,9 @@ import { useExclusiveAction } from './useExclusiveAction';
 import { useCaptureServices } from './useServices';
 import { useShutterPosition } from './useShutterPosition';
 
+/** Covers saving a photo, identifying it on the device and opening Results. */
+const RECOGNITION_PAUSE_MS = 1500;
+
 /** Turns each camera or gallery photo into a pending Find. One opens its Results, and several the collection. */
 export function useCapture(): CaptureControls {
   const { gallery, preparePhoto } = useCaptureServices();
@@ -31,7 +34,7 @@ export function useCapture(): CaptureControls {
       if (isWaiting) setProgressLabel('Saving… keep Leafmark open');
       const { store, capture } = await waitForCore();
       if (isWaiting) setProgressLabel(undefined);
-      pauseBackgroundBatches();
+      pauseBackgroundBatches(RECOGNITION_PAUSE_MS);
       return store.dispatch(capture.captureFind(capturedPhoto));
     },
     [getState, waitForCore],
