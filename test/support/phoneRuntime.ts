@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -10,6 +10,18 @@ import type { RuntimeMessage } from '../../mobile/services/recognizer/protocol.t
 import { MOBILE_DIRECTORY } from '../../tools/web/buildWebApp.ts';
 
 const PAGE_PROPS = { names: ['onMessage'], props: {} };
+
+/** The map is a DOM component too, and the pages' names are hashes of the checkout's path. */
+async function findRuntimePage(pageDirectory: string): Promise<string> {
+  for (const name of await readdir(pageDirectory)) {
+    if (!/^[0-9a-f]{32}\.html$/.test(name)) continue;
+    const pagePath = path.join(pageDirectory, name);
+    const [, scriptPath = ''] = /<script src="([^"]+)"/.exec(await readFile(pagePath, 'utf8')) ?? [];
+    const script = await readFile(path.join(pageDirectory, scriptPath), 'utf8');
+    if (script.includes('phoneRuntime.startModel')) return pagePath;
+  }
+  throw new Error(`${pageDirectory} holds no DOM component that starts the model`);
+}
 
 /** Bundles the app as Xcode's release build does, and returns the path of the WebView's page. */
 export async function exportRuntimePage(outputDirectory: string): Promise<string> {
@@ -28,10 +40,7 @@ export async function exportRuntimePage(outputDirectory: string): Promise<string
       maxBuffer: Infinity,
     },
   );
-  const pageDirectory = path.join(outputDirectory, 'www.bundle');
-  const pageName = (await readdir(pageDirectory)).find((name) => /^[0-9a-f]{32}\.html$/.test(name));
-  if (!pageName) throw new Error(`${pageDirectory} holds no DOM component`);
-  return path.join(pageDirectory, pageName);
+  return findRuntimePage(path.join(outputDirectory, 'www.bundle'));
 }
 
 /** Opens the page from `file://` behind a stand-in for the WebView's bridge, and waits for the model. */
