@@ -3,37 +3,32 @@ import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { dragFingers, openTab, pressButton } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
-/** Scrolls the virtualised list to its end and returns the text of every row. */
-async function readAllRows(page, expectedCount) {
-  const rows = page.getByTestId('species-row');
-  const rowTexts = new Set<string>();
-  await expect(async () => {
-    // One evaluation, because a row that unmounts between query and read loses its line breaks.
-    const texts = await page.evaluate(() =>
-      [...document.querySelectorAll<HTMLElement>('[data-testid=species-row]')].map((row) => row.innerText),
-    );
-    for (const text of texts) rowTexts.add(text);
-    await rows.last().scrollIntoViewIfNeeded({ timeout: 1000 });
-    expect(rowTexts.size).toBe(expectedCount);
-  }).toPass({ intervals: [60] });
-  return [...rowTexts];
-}
-
 test('acceptance 2: the guide lists 156 species, and the needle filter only needle species', async ({
   page,
 }) => {
+  // Mounts every row of the virtualised list. Reading rows while scrolling skips some.
+  await page.setViewportSize({ width: 390, height: 9000 });
   await page.goto('/');
   await openTab(page, 'Guide');
+  const rows = page.getByTestId('species-row');
   await expect(page.getByText('156 species')).toBeVisible();
-  const names = (await readAllRows(page, 156)).map((text) => text.split('\n')[0]);
-  expect([names[0], names.at(-1)]).toEqual(['Alder', 'Yew']);
+  await expect(rows).toHaveCount(156);
+  await expect(rows.first()).toContainText('Alnus glutinosa');
+  await expect(rows.last()).toContainText('Taxus baccata');
 
   await page.getByRole('checkbox', { name: 'Needle' }).click();
-  await expect(page.getByText('156 species')).toBeHidden();
-  const needleCount = parseInt(await page.getByText(/^\d+ species$/).innerText());
-  const needleRows = await readAllRows(page, needleCount);
-  expect(needleRows.filter((text) => !text.endsWith('Needle'))).toEqual([]);
-  expect(needleRows.join()).toContain('Scots pine');
+  await expect(page.getByText('27 species')).toBeVisible();
+  await expect(rows).toHaveText(Array(27).fill(/Needle$/));
+  await expect(rows.filter({ hasText: 'Scots pine' })).toHaveCount(1);
+});
+
+test('the guide scrolls to its last species', async ({ page }) => {
+  await page.goto('/guide');
+  const rows = page.getByTestId('species-row');
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded({ timeout: 1000 });
+    await expect(rows.filter({ hasText: 'Taxus baccata' })).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [60] });
 });
 
 test('acceptance 3: a conifer’s carousel has groups for needle, cone and bark', async ({ page }) => {
