@@ -44,6 +44,27 @@ describe('a photo that a new device has not downloaded', () => {
     expect(server.getFinds(EMAIL)).toMatchObject([{ photoRemoteKey: expect.any(String) }]);
   });
 
+  it('survives an undone deletion that another tab is ready to send', async () => {
+    const { server, shareFind } = await launchSignedInApp();
+    const findId = await shareFind();
+    const device = createFakeStoreServices(server);
+    device.photoStorage.isWriteFailing = true;
+    await launchSignedInApp(device);
+    const { locks } = device;
+    // Only the first tab ever gets to sync.
+    device.locks = {
+      runExclusive: (name, task) =>
+        name === 'sync' ? new Promise(() => {}) : locks.runExclusive(name, task),
+    };
+    const tab = await launchApp(device);
+    await tab.runAndSync(deleteFind(findId));
+    device.photoStorage.isWriteFailing = false;
+    await tab.dispatch(undoDeletion(findId));
+    await tab.advance(HOUR_MS);
+    expect(device.photoStorage.photos.size).toBe(1);
+    expect(server.getFinds(EMAIL)).toMatchObject([{ photoRemoteKey: expect.any(String) }]);
+  });
+
   it('is deleted from the server once the undo window has closed', async () => {
     const { server, phone } = await deleteBeforeDownload();
     await phone.advance(2 * UNDO_WINDOW_MS);

@@ -235,6 +235,28 @@ describe('faults', () => {
     expect((await restartApp(first)).getFinds()).toEqual([]);
   });
 
+  it.each([
+    ['stays full', true, 1],
+    ['has space again', false, 0],
+  ])(
+    'hides no published Find after an offline deletion and a kill, if storage %s',
+    async (_, isFull, count) => {
+      const app = await launchSignedInApp();
+      const findId = await app.shareFind();
+      app.device.setOnline(false);
+      app.device.keyValueStorage.isFull = true;
+      await app.runAndSync(deleteFind(findId));
+      expect(app.getFinds()).toEqual([]);
+      app.device.keyValueStorage.isFull = isFull;
+      await app.advance(10_000);
+
+      const restarted = await restartApp(app);
+      app.device.setOnline(true);
+      await restarted.advance(HOUR_MS);
+      expect([restarted.getFinds().length, app.server.getFinds(EMAIL).length]).toEqual([count, count]);
+    },
+  );
+
   it('repeats the edits, withdrawals and rounding that a restored database has lost', async () => {
     const { first, server, findId } = await launchTwoDevices('exact');
     const [unsharedId, deletedId] = [await first.shareFind(), await first.shareFind()];

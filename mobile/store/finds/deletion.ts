@@ -1,14 +1,16 @@
 import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
-import { applyDeletion, applyUndo, type FindRecord } from '@leafmark/domain/sync';
+import { applyDeletion, applyUndo, needsPhotoDownload, type FindRecord } from '@leafmark/domain/sync';
 import { syncRequested } from '../account/profileUpdates';
 import { StoreError } from '../core/errors';
-import { getFind } from './findsSlice';
+import { getFind, getRecord } from './findsSlice';
 import { runWithPhotoLock, runWithRetainedPhotos } from './photos';
 import type { FindsThunk, UndoWindow } from './types';
 import { updateRecords } from './updateRecords';
 
 /** Accepts a tap on "Undo" while the toast, which appeared after the window opened, is still leaving. */
 const UNDO_GRACE_PERIOD_MS = 1000;
+/** Held during the undo window of a Find whose only photo is the server's. */
+const REMOTE_PHOTO_LOCK = 'remotePhoto';
 
 function removeFinds(findIds: readonly string[]): FindsThunk<Map<string, FindRecord>> {
   return async (dispatch) => {
@@ -25,7 +27,7 @@ function removeFinds(findIds: readonly string[]): FindsThunk<Map<string, FindRec
 
 /** Resolves once the deletions are persisted. The photos are kept until their one undo window closes. */
 export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
-  return async (dispatch, _getState, { clock, undoWindows }) => {
+  return async (dispatch, getState, { clock, locks, logError, undoWindows }) => {
     const findIds = requestedIds.filter((findId) => !undoWindows.has(findId));
     if (findIds.length === 0)
       return void (await Promise.all(requestedIds.map((findId) => undoWindows.get(findId)!.deletion)));
@@ -33,6 +35,9 @@ export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
     let cancelTimer: (() => void) | undefined;
     let releasePhotos: () => void;
     const closed = new Promise<void>((resolve) => (releasePhotos = resolve));
+    const records = findIds.flatMap((findId) => getRecord(getState().finds, findId) ?? []);
+    // Not awaited: locks are granted in order, so a request made before the write precedes every withdrawal's.
+    if (records.some(needsPhotoDownload)) locks.runExclusive(REMOTE_PHOTO_LOCK, () => closed).catch(logError);
     const undoWindow: UndoWindow = {
       deletion: new Promise((resolve, reject) => {
         const removeAndWait = async () => {
@@ -41,7 +46,6 @@ export function deleteFinds(requestedIds: readonly string[]): FindsThunk {
         };
         dispatch(runWithRetainedPhotos(findIds, removeAndWait)).catch(reject);
       }),
-      closed,
       restartTimer() {
         cancelTimer?.();
         cancelTimer = clock.setTimer(() => undoWindow.close(), UNDO_WINDOW_MS + UNDO_GRACE_PERIOD_MS);
@@ -95,6 +99,11 @@ export function undoDeletion(findId: string): FindsThunk {
       throw error;
     }
   };
+}
+
+/** Resolves once no tab can undo the deletion of a Find whose photo has not been downloaded. */
+export function waitForRemotePhotoUndo(): FindsThunk {
+  return (_dispatch, _getState, { locks }) => locks.runExclusive(REMOTE_PHOTO_LOCK, () => Promise.resolve());
 }
 
 /** Deletes a Find and its photo, with no undo. */

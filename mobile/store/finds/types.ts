@@ -7,7 +7,6 @@ import type { FindsSlice } from './findsSlice';
 export interface UndoWindow {
   /** Resolves to the deleted records, by Find id, once the deletion is persisted. */
   deletion: Promise<ReadonlyMap<string, FindRecord>>;
-  closed: Promise<void>;
   restartTimer(): void;
   stopTimer(): void;
   close(): void;

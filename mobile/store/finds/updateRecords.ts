@@ -37,6 +37,7 @@ function updateBatch(findIds: readonly string[], update: Update<StoredRecords>):
 
         const entries = new Map<string, string | undefined>();
         const storedFinds: StoredFind[] = [];
+        const withdrawnKeys: string[] = [];
         let isErasure = true;
         for (const [index, findId] of findIds.entries()) {
           const storedText = texts[index];
@@ -53,9 +54,14 @@ function updateBatch(findIds: readonly string[], update: Update<StoredRecords>):
           if (!stored) entries.set(getCorruptCopyKey(getFindKey(findId)), storedText);
           entries.set(getFindKey(findId), text);
           if (!stored || next.some(({ find }) => find)) isErasure = false;
+          if (next.some(({ sync }) => sync.withdrawal && sync.ownerId === profile.session?.userId))
+            withdrawnKeys.push(getFindKey(findId));
         }
-        if (entries.size > 0)
-          await storage[isErasure ? 'writeErasure' : 'write'](entries).catch(throwStorageError);
+        if (entries.size > 0) {
+          // Removing the key of an unsent withdrawal would leave its Find published and out of sight after a kill.
+          const write = isErasure ? storage.writeErasure(entries, withdrawnKeys) : storage.write(entries);
+          await write.catch(throwStorageError);
+        }
         dispatch(recordsLoaded(storedFinds));
       }),
     );

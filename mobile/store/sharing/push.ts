@@ -9,7 +9,6 @@ import {
   createUpload,
   isShareable,
   markSent,
-  needsPhotoDownload,
   needsRecordUpload,
   needsUpload,
   setRefusal,
@@ -19,6 +18,7 @@ import {
 import { ApiError, ConflictError, hasErrorCode, isRefusal, isUnauthorized } from '../../services/apiError';
 import { getSettings, setSettings, type Profile } from '../account/profile';
 import { syncRequested } from '../account/profileUpdates';
+import { waitForRemotePhotoUndo } from '../finds/deletion';
 import { selectRecord } from '../finds/selectors';
 import { downloadPhoto } from './pull';
 import type { SharingThunk } from './sharingSlice';
@@ -99,10 +99,8 @@ export function uploadFind(session: SyncSession, findId: string): SharingThunk {
 
 /** A withdrawal deletes the server's photo, which may be the only copy. */
 function preserveRemotePhoto(session: SyncSession, findId: string): SharingThunk {
-  return async (dispatch, getState, { undoWindows }) => {
-    const undoWindow = undoWindows.get(findId);
-    const deleted = (await undoWindow?.deletion)?.get(findId);
-    if (deleted && needsPhotoDownload(deleted)) await undoWindow?.closed;
+  return async (dispatch, getState) => {
+    await dispatch(waitForRemotePhotoUndo());
     try {
       await dispatch(downloadPhoto(session, findId));
     } catch (error) {
