@@ -1,3 +1,4 @@
+import { createObservable } from '../services/createObservable';
 import type { Core } from './createCore';
 
 export type CoreState = Core | 'loading' | 'downloadFailed' | 'hydrationFailed';
@@ -12,16 +13,10 @@ export interface CoreLoader {
 }
 
 export function createCoreLoader(loadCore: () => Promise<Core>): CoreLoader {
-  const listeners = new Set<() => void>();
-  let state: CoreState = 'loading';
+  const { getValue: getState, setValue: setState, subscribe } = createObservable<CoreState>('loading');
   let core: Core | void;
   let resolveCore: (core: Core) => void;
   const pendingCore = new Promise<Core>((resolve) => (resolveCore = resolve));
-
-  function setState(nextState: CoreState): void {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
 
   return {
     async startLoading() {
@@ -33,10 +28,7 @@ export function createCoreLoader(loadCore: () => Promise<Core>): CoreLoader {
       resolveCore(core);
     },
     waitForCore: () => pendingCore,
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }

@@ -1,4 +1,5 @@
 import type { IdentifyReply } from '@leafmark/domain/api';
+import { createObservable } from '../createObservable';
 import type { StoreServices } from '../storeServices';
 import type { Runtime, RuntimeMessage, StartRuntime } from './protocol';
 import { RecognizerError, type Recognizer, type RecognizerStatus } from './types';
@@ -18,20 +19,17 @@ export function createRecognizer(
   startRuntime: StartRuntime,
   { clock, connectivity, logError }: Pick<StoreServices, 'clock' | 'connectivity' | 'logError'>,
 ): Recognizer {
-  const listeners = new Set<() => void>();
+  const {
+    getValue: getStatus,
+    setValue: setStatus,
+    subscribe,
+  } = createObservable<RecognizerStatus>('loading');
   /** Once the model has loaded, the first is in progress. */
   const requests: PendingRequest[] = [];
-  let status: RecognizerStatus = 'loading';
   let runtime: Runtime | undefined;
   let failureCount = 0;
   let hasStartedLoading = false;
   let cancelTimeout: (() => void) | undefined;
-
-  function setStatus(nextStatus: RecognizerStatus): void {
-    if (nextStatus === status) return;
-    status = nextStatus;
-    listeners.forEach((listener) => listener());
-  }
 
   function handleFailure(reason: string, isTransient = false): void {
     const error = new RecognizerError(`Recognition runtime failed: ${reason}`);
@@ -77,7 +75,7 @@ export function createRecognizer(
         return sendNextPhoto();
       case 'failure': {
         // Phones routinely reclaim the idle WebView of an app in the background.
-        const isIdle = status !== 'loading' && requests.length === 0;
+        const isIdle = getStatus() !== 'loading' && requests.length === 0;
         return handleFailure(message.reason, message.isTransient || isIdle);
       }
     }
@@ -110,12 +108,9 @@ export function createRecognizer(
         ensureRuntime();
         if (!runtime) return reject(new RecognizerError('Recognition runtime cannot start on this device'));
         requests.push({ photo, resolve, reject });
-        if (status !== 'loading' && requests.length === 1) sendNextPhoto();
+        if (getStatus() !== 'loading' && requests.length === 1) sendNextPhoto();
       }),
-    getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getStatus,
+    subscribe,
   };
 }

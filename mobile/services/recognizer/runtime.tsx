@@ -1,29 +1,19 @@
 import type { File } from 'expo-file-system';
 import { createRef, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createObservable } from '../createObservable';
 import type { StartRuntime } from './protocol';
 import RuntimePage, { type RuntimePageHandle } from './RuntimePage';
 
-let pageElement: ReactElement | undefined;
+const pageElement = createObservable<ReactElement | undefined>(undefined);
 let pageCount = 0;
-const listeners = new Set<() => void>();
-
-function setPageElement(element: ReactElement | undefined): void {
-  pageElement = element;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribeToPage(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
 
 /** Hermes has no WebAssembly, so the model runs in a WebView, which `RuntimeView` mounts. */
 export const startRuntime: StartRuntime = (onMessage) => {
   const pageRef = createRef<RuntimePageHandle>();
   // Replaces Expo's default of reloading: Android cannot reuse such a WebView, and a crash would repeat forever.
   const reportTermination = () => onMessage({ type: 'failure', reason: 'WebView process was terminated' });
-  setPageElement(
+  pageElement.setValue(
     <RuntimePage
       key={++pageCount}
       ref={pageRef}
@@ -38,14 +28,14 @@ export const startRuntime: StartRuntime = (onMessage) => {
         (error: unknown) => onMessage({ type: 'photoError', reason: String(error) }),
       );
     },
-    stop: () => setPageElement(undefined),
+    stop: () => pageElement.setValue(undefined),
   };
 };
 
 export function RuntimeView() {
   return (
     <View aria-hidden style={styles.invisible}>
-      {useSyncExternalStore(subscribeToPage, () => pageElement)}
+      {useSyncExternalStore(pageElement.subscribe, pageElement.getValue)}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { isStoragePersistent, requestPersistentStorage } from '../browserPersistence';
+import { createObservable } from '../createObservable';
 import type { EvictionRisk, StorageMonitor } from './types';
 
 interface InstallPromptEvent extends Event {
@@ -13,16 +14,15 @@ function getSafariInstallMethod(): EvictionRisk['installMethod'] {
 
 /** Call it at start-up: the browser fires `beforeinstallprompt` soon after the page loads. */
 export function createStorageMonitor(): StorageMonitor {
-  const listeners = new Set<() => void>();
+  const risk = createObservable<EvictionRisk | undefined>(undefined);
   let installPrompt: InstallPromptEvent | undefined;
   let isInstalled = matchMedia('(display-mode: standalone)').matches;
-  let risk: EvictionRisk | undefined;
 
   async function refreshRisk(): Promise<void> {
     // Browsers grant an installed app's request without a dialog.
     const isPersistent = await (isInstalled ? requestPersistentStorage() : isStoragePersistent());
-    risk = isPersistent ? undefined : { installMethod: installPrompt ? 'prompt' : getSafariInstallMethod() };
-    listeners.forEach((listener) => listener());
+    const installMethod = installPrompt ? 'prompt' : getSafariInstallMethod();
+    risk.setValue(isPersistent ? undefined : { installMethod });
   }
 
   addEventListener('beforeinstallprompt', (event) => {
@@ -38,12 +38,9 @@ export function createStorageMonitor(): StorageMonitor {
   });
 
   return {
-    getEvictionRisk: () => risk,
+    getEvictionRisk: risk.getValue,
     refreshRisk,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: risk.subscribe,
     async promptInstallation() {
       // An event can prompt only once.
       const event = installPrompt;

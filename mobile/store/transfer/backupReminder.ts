@@ -2,7 +2,7 @@ import { toTimestamp } from '@leafmark/domain/finds';
 import { hasServerCopy } from '@leafmark/domain/sync';
 import { createSelector } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
-import { listFindIds } from '../finds/findsSlice';
+import { listFindIds, type RecordPredicate } from '../finds/findsSlice';
 import type { FindsState } from '../finds/types';
 import { defineDocument, updateDocument } from '../storage/document';
 import type { StorageThunk } from '../storage/storageLock';
@@ -25,17 +25,21 @@ export function dismissBackupReminder(): StorageThunk<unknown> {
     dispatch(updateDocument(backupReminderDocument, () => ({ dismissedAt: toTimestamp(clock.getTimeMs()) })));
 }
 
+/** One predicate for each `dismissedAt`, so that `listFindIds` rescans only what a save has changed. */
+const selectBackupPredicate = createSelector(
+  [(state: { backupReminder: BackupReminder }) => state.backupReminder.dismissedAt ?? ''],
+  (dismissedAt): RecordPredicate =>
+    (record) =>
+      record.find && record.find.updatedAt > dismissedAt && !hasServerCopy(record),
+);
+
 /** Whether enough Finds exist only on this device to mention it. */
 export const selectIsBackupDue = createSelector(
   [
     (state: FindsState) => state.finds,
+    selectBackupPredicate,
     (state: { backupReminder: BackupReminder }) => state.backupReminder.dismissedAt,
   ],
-  (finds, dismissedAt = '') => {
-    const findIds = listFindIds(
-      finds,
-      (record) => record.find && record.find.updatedAt > dismissedAt && !hasServerCopy(record),
-    );
-    return findIds.length >= (dismissedAt ? REMINDER_FIND_COUNT : 1);
-  },
+  (finds, needsBackup, dismissedAt) =>
+    listFindIds(finds, needsBackup).length >= (dismissedAt ? REMINDER_FIND_COUNT : 1),
 );
