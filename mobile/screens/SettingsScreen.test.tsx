@@ -136,3 +136,10 @@ it('offers the build’s support address, and shows it if there is no mail app',
   expect(services.openUrl).toHaveBeenCalledWith('mailto:help@example.org?subject=Leafmark');
   expect(await screen.findByText('Write to help@example.org.')).toBeOnTheScreen();
 });
+
+it('says that a page on plain HTTP cannot reopen offline', async () => {
+  const services = createFakeServices();
+  services.appInfo.isInsecureContext = true;
+  await renderWithFinds('Settings', [], services);
+  expect(await screen.findByText('Won’t reopen without signal')).toBeOnTheScreen();
+});

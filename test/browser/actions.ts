@@ -25,14 +25,11 @@ export async function saveEdits(page: Page) {
 }
 
 export async function waitForCameraPreview(page: Page) {
-  await page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
+  await page.waitForFunction(() => document.querySelector('video')?.paused === false);
 }
 
 /** Starts on the Identify tab. */
 export async function takePhoto(page: Page) {
-  await waitForCameraPreview(page);
   await pressButton(page, 'Take photo');
 }
 

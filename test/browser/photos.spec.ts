@@ -163,6 +163,27 @@ for (const mimeType of ['text/plain', 'image/jpeg']) {
   });
 }
 
+test('a shutter press before the camera’s first frame waits for it, and takes no black photo', async ({
+  page,
+  fakeRecognizer,
+}) => {
+  await page.addInitScript(() => {
+    const { set } = Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, 'srcObject')!;
+    Object.defineProperty(HTMLMediaElement.prototype, 'srcObject', {
+      set(stream) {
+        addEventListener('startvideo', () => set!.call(this, stream));
+      },
+    });
+  });
+  await page.reload();
+  await takePhoto(page);
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  await page.evaluate(() => dispatchEvent(new Event('startvideo')));
+  await expect(page.getByTestId('candidate').first()).toBeVisible();
+  const { channels } = await sharp(fakeRecognizer.requests[0].photo).stats();
+  expect(channels[1].mean).toBeGreaterThan(100);
+});
+
 test('the preview is live again after another tab, and the photo is cropped to the frame', async ({
   page,
   fakeRecognizer,

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CaptureControls } from '../../hooks/captureControls';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { captureCameraImage } from '../../services/photos/captureCameraImage';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
@@ -34,6 +35,7 @@ interface LeafCameraProps {
 
 export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProps) {
   const cameraRef = useRef<CameraView>(null);
+  const containerRef = useRef<View>(null);
   const windowSize = useWindowDimensions();
   const [preview, setPreview] = useState<Size>(windowSize);
   const [isReady, setIsReady] = useState(false);
@@ -49,13 +51,13 @@ export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProp
     return () => clearTimeout(timer);
   }, [isReady, onMountError]);
 
-  async function takePicture(): Promise<string | undefined> {
-    const picture = await cameraRef.current?.takePictureAsync({ quality: 0.95, imageType: 'jpg' });
-    return picture?.uri;
+  function handleShutter(): void {
+    const viewfinder = { preview, frame, rotatesWithDevice: !IS_WEB };
+    controls.captureFromCamera(() => captureCameraImage(cameraRef.current, containerRef.current), viewfinder);
   }
 
   return (
-    <View style={styles.fill} onLayout={(event) => setPreview(event.nativeEvent.layout)}>
+    <View ref={containerRef} style={styles.fill} onLayout={(event) => setPreview(event.nativeEvent.layout)}>
       <CameraView
         ref={cameraRef}
         testID="camera-preview"
@@ -79,9 +81,7 @@ export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProp
         <SpringPressable
           aria-label="Take photo"
           disabled={!isReady || controls.isBusy}
-          onPress={() =>
-            controls.captureFromCamera(takePicture, { preview, frame, rotatesWithDevice: !IS_WEB })
-          }
+          onPress={handleShutter}
           style={styles.shutter}
         >
           <View style={styles.shutterFace}>

@@ -1,4 +1,5 @@
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectDeviceRecognizerStatus, selectIsDeviceOnly, setDeviceOnlyRecognition } from '../../store';
 import { InfoSection } from '../base/InfoSection';
@@ -30,10 +31,17 @@ const STATUS_NOTICES = {
   },
 } as const;
 
+const INSECURE_CONTEXT_NOTICE = {
+  ...STATUS_NOTICES.unavailable,
+  title: 'Won’t reopen without signal',
+  message: 'That needs a secure (https) address.',
+} as const;
+
 export function RecognitionSettings() {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectDeviceRecognizerStatus);
   const isDeviceOnly = useAppSelector(selectIsDeviceOnly);
+  const { isInsecureContext } = useServices().appInfo;
   const { runAction } = useExclusiveAction();
 
   return (
@@ -44,7 +52,7 @@ export function RecognitionSettings() {
         value={isDeviceOnly}
         onChange={(value) => runAction(() => dispatch(setDeviceOnlyRecognition(value)))}
       />
-      <Notice {...STATUS_NOTICES[status]} />
+      <Notice {...(isInsecureContext ? INSECURE_CONTEXT_NOTICE : STATUS_NOTICES[status])} />
     </InfoSection>
   );
 }
