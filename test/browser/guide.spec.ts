@@ -13,8 +13,8 @@ test('acceptance 2: the guide lists 156 species, and the needle filter only need
   const rows = page.getByTestId('species-row');
   await expect(page.getByText('156 species')).toBeVisible();
   await expect(rows).toHaveCount(156);
-  await expect(rows.first()).toContainText('Alnus glutinosa');
-  await expect(rows.last()).toContainText('Taxus baccata');
+  const names = (await rows.allInnerTexts()).map((text) => text.split('\n')[0]);
+  expect([new Set(names).size, names[0], names.at(-1)]).toEqual([156, 'Alder', 'Yew']);
 
   await page.getByRole('checkbox', { name: 'Needle' }).click();
   await expect(page.getByText('27 species')).toBeVisible();

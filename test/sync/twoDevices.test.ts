@@ -240,7 +240,7 @@ describe('faults', () => {
     ['has space again', false, 0],
   ])(
     'hides no published Find after an offline deletion and a kill, if storage %s',
-    async (_, isFull, count) => {
+    async (_, isFull, expectedCount) => {
       const app = await launchSignedInApp();
       const findId = await app.shareFind();
       app.device.setOnline(false);
@@ -253,7 +253,10 @@ describe('faults', () => {
       const restarted = await restartApp(app);
       app.device.setOnline(true);
       await restarted.advance(HOUR_MS);
-      expect([restarted.getFinds().length, app.server.getFinds(EMAIL).length]).toEqual([count, count]);
+      expect([restarted.getFinds().length, app.server.getFinds(EMAIL).length]).toEqual([
+        expectedCount,
+        expectedCount,
+      ]);
     },
   );
 

@@ -25,9 +25,12 @@ export function dismissBackupReminder(): StorageThunk<unknown> {
     dispatch(updateDocument(backupReminderDocument, () => ({ dismissedAt: toTimestamp(clock.getTimeMs()) })));
 }
 
+const selectDismissedAt = (state: { backupReminder: BackupReminder }) =>
+  state.backupReminder.dismissedAt ?? '';
+
 /** One predicate for each `dismissedAt`, so that `listFindIds` rescans only what a save has changed. */
 const selectBackupPredicate = createSelector(
-  [(state: { backupReminder: BackupReminder }) => state.backupReminder.dismissedAt ?? ''],
+  [selectDismissedAt],
   (dismissedAt): RecordPredicate =>
     (record) =>
       record.find && record.find.updatedAt > dismissedAt && !hasServerCopy(record),
@@ -35,11 +38,7 @@ const selectBackupPredicate = createSelector(
 
 /** Whether enough Finds exist only on this device to mention it. */
 export const selectIsBackupDue = createSelector(
-  [
-    (state: FindsState) => state.finds,
-    selectBackupPredicate,
-    (state: { backupReminder: BackupReminder }) => state.backupReminder.dismissedAt,
-  ],
+  [(state: FindsState) => state.finds, selectBackupPredicate, selectDismissedAt],
   (finds, needsBackup, dismissedAt) =>
     listFindIds(finds, needsBackup).length >= (dismissedAt ? REMINDER_FIND_COUNT : 1),
 );
