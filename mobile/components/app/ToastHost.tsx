@@ -62,11 +62,15 @@ const config: ToastConfig = {
   error: createMessageRenderer('error'),
 };
 
+/** The default slide crosses the footer, tab bar or header, and takes any press that is made there meanwhile. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   const { contentPadding, tabBarBottom } = useScreenLayout();
   return (
     <Toast
       config={config}
+      animationConfig={NO_ANIMATION}
       topOffset={contentPadding.paddingTop - spacing.sm}
       bottomOffset={tabBarBottom + sizes.tabBar}
     />
