@@ -39,6 +39,7 @@ test('one question re-ranks close leaders, and the Find gets the score on displa
   await openResults(page);
   const leader = page.getByTestId('candidate').first();
   await pressButton(page, /^Answer one question/);
+  await expect(page.getByTestId('key-answer').first()).toBeVisible();
   const answerCount = await page.getByTestId('key-answer').count();
   for (let index = 0; index < answerCount; index += 1) {
     await page.getByTestId('key-answer').nth(index).click();

@@ -55,6 +55,7 @@ test('a Find unshared on one device stays withdrawn when the other edits it', as
   await openOnBothDevices(page, otherDevice, server);
   await getShareSwitch(page).click();
   await expectShareStatus(page, 'Private');
+  await pollRecords(server, 'id').toEqual([]);
   await saveText(otherDevice, 'Label', 'Gate');
   await expectShareStatus(otherDevice, 'Private');
   await expect(getField(otherDevice, 'Label')).toHaveValue('Gate');
