@@ -1,6 +1,6 @@
 import { UNDO_WINDOW_MS } from '@leafmark/domain/limits';
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { describeError } from '../store/core/errors';
 
 const VISIBILITY_MS = { success: 3000, error: 6000, action: 6000, undo: UNDO_WINDOW_MS };
@@ -23,13 +23,19 @@ export type StackedToast = ToastContent & { key: number };
 let stackedToasts: StackedToast[] = [];
 let nextKey = 0;
 let removeActionToast: (() => void) | undefined;
+let lastToastType: ToastShowParams['type'];
+
+function displayToast(params: ToastShowParams): void {
+  lastToastType = params.type;
+  Toast.show(params);
+}
 
 function setStackedToasts(toasts: StackedToast[]): void {
   if (stackedToasts.length === 0) removeActionToast = undefined;
   stackedToasts = toasts;
   if (toasts.length === 0) Toast.hide();
   else
-    Toast.show({ type: 'stack', position: 'bottom', autoHide: false, swipeable: false, props: { toasts } });
+    displayToast({ type: 'stack', position: 'bottom', autoHide: false, swipeable: false, props: { toasts } });
 }
 
 /** Returns a function that removes the toast early. */
@@ -52,9 +58,13 @@ export function showToast(type: 'success' | 'error', title: string, message?: st
   } else {
     removeActionToast = undefined;
     const position = type === 'success' ? 'bottom' : 'top';
-    Toast.show({ type, position, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
+    displayToast({ type, position, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
   }
   AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`);
+}
+
+export function hideSuccessToast(): void {
+  if (lastToastType === 'success') Toast.hide();
 }
 
 export function hideActionToast(): void {
@@ -74,7 +84,7 @@ export function showActionToast(content: ActionToastContent): void {
   if (stackedToasts.length > 0) {
     removeActionToast = addStackedToast({ type: 'action', ...props });
   } else {
-    Toast.show({ type: 'action', props, visibilityTime: VISIBILITY_MS.action });
+    displayToast({ type: 'action', props, visibilityTime: VISIBILITY_MS.action });
     removeActionToast = () => Toast.hide();
   }
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.message}`);

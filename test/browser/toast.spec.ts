@@ -29,6 +29,22 @@ test('the "Saved" toast never passes over Done, where it would take the press', 
   expect(Math.max(...(await listBottoms()))).toBeLessThanOrEqual(doneBox.y);
 });
 
+test('the "Saved" toast does not stay over the shutter after Done', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await takePhoto(page);
+  await expect(page.getByTestId('candidate').first()).toBeVisible();
+  // The toast cannot expire while the clock is paused.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await confirmFirstCandidate(page);
+  await page.clock.runFor(1000);
+  await expect(page.getByRole('alert')).toContainText('Saved to your collection');
+
+  await pressButton(page, 'Done');
+  await page.getByRole('button', { name: 'Take photo' }).click({ trial: true });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('the undo toast never passes over the tab bar, where a press would restore the Find', async ({
   page,
 }) => {

@@ -3,6 +3,7 @@ import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CaptureControls } from '../../hooks/captureControls';
+import { hideSuccessToast } from '../../hooks/showToast';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { captureCameraImage } from '../../services/photos/captureCameraImage';
 import { colors, radii, spacing } from '../../styles/tokens';
@@ -44,6 +45,9 @@ export function LeafCamera({ controls, frameHint, onMountError }: LeafCameraProp
   const hintHeight = paddingTop - spacing.sm + HINT_HEIGHT;
   const controlsHeight = paddingBottom + SHUTTER_SIZE + spacing.md;
   const frame = getFrameSize(preview, Math.max(hintHeight, controlsHeight));
+
+  // The previous screen's toast would cover the shutter.
+  useEffect(() => hideSuccessToast(), []);
 
   useEffect(() => {
     if (isReady) return undefined;
