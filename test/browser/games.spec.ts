@@ -100,7 +100,8 @@ test('the next round is preloaded, and no label names the answer', async ({ page
   await pressButton(page, 'Next');
   await expect(page.getByText('Round 2 of 10')).toBeVisible();
   expect(await getPicturedSpecies(page.getByTestId('game-picture'))).toBe(preloadedSpecies);
-  await expect(page.getByRole('img', { name: /^Fruit\. / })).toBeVisible();
+  // Retries while the placeholder, which has the same name, is still there.
+  await expect(page.getByRole('img', { name: /^Fruit\. / }).filter({ visible: true })).toHaveCount(1);
   expect(await page.getByRole('main').ariaSnapshot()).not.toContain(preloadedSpecies.commonName);
 });
 

@@ -1,7 +1,12 @@
+import type { Page } from '@playwright/test';
 import { createEolImage, startEolServer } from '../fakes/eolServer.ts';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { dragFingers, openTab, pressButton } from './actions.ts';
 import { expect, test } from './fixtures.ts';
+
+/** Excludes the copy of the first plate that covers the carousel until its slide has loaded. */
+const getSlideImage = (page: Page, platePath: string) =>
+  page.getByTestId('plate-carousel').locator(`img[src*="${platePath}."]`);
 
 test('acceptance 2: the guide lists 156 species, and the needle filter only needle species', async ({
   page,
@@ -38,7 +43,7 @@ test('acceptance 3: a conifer’s carousel has groups for needle, cone and bark'
 
   for (const part of ['needle', 'cone', 'bark']) {
     await page.getByRole('radio', { name: part }).click();
-    const plate = page.locator(`img[src*="pinus-sylvestris/${part}."]`);
+    const plate = getSlideImage(page, `pinus-sylvestris/${part}`);
     await expect(plate).toBeInViewport({ ratio: 0.9 });
     await expect(plate).toHaveJSProperty('naturalWidth', 1200);
   }
@@ -77,7 +82,7 @@ test('a search by what one sees shows that part, and opens the species at its pl
   await firstRow.click();
 
   await expect(page.getByRole('radio', { name: 'Twig' })).toBeChecked();
-  await expect(page.locator('img[src*="fraxinus-excelsior/petiole."]')).toBeInViewport({ ratio: 0.9 });
+  await expect(getSlideImage(page, 'fraxinus-excelsior/petiole')).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByRole('img', { name: /Still on the tree: January/ })).toBeVisible();
   await page.getByRole('button', { name: 'Report to TreeAlert' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('heading', { name: 'Ash dieback' })).toBeVisible();
@@ -139,7 +144,7 @@ test('the species count opens an album of found trees in colour and the rest as 
   await expect(tiles.nth(2)).toHaveAccessibleName('Not found yet: Alder');
   await expect(tiles.nth(2).locator('img')).toHaveCSS('filter', /^url/);
   await tiles.nth(2).click();
-  await expect(page.locator('img[src*="alnus-glutinosa/tree."]')).toBeInViewport({ ratio: 0.9 });
+  await expect(getSlideImage(page, 'alnus-glutinosa/tree')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a search with no match offers the whole guide again', async ({ page }) => {
