@@ -13,6 +13,11 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Stops the page's timers, so that no toast or undo window expires. Needs `page.clock.install()`. */
+export async function pauseClock(page: Page) {
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
+
 export async function openSettingsFromCollection(page: Page) {
   await page.goto('/collection');
   await pressButton(page, 'Settings');

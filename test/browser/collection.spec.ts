@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { dragFingers, openTab, pressButton } from './actions.ts';
+import { dragFingers, openTab, pauseClock, pressButton } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 const FINDS = [
@@ -31,11 +31,6 @@ async function swipeRow(page: Page, label: string, distance = 260) {
   const box = (await getRows(page).filter({ hasText: label }).boundingBox())!;
   const y = box.y + box.height / 2;
   await dragFingers(page, { from: [340, y], to: [340 - distance, y] });
-}
-
-/** Stops the page's timers, so that a slow machine cannot outlast the undo window. */
-async function pauseClock(page: Page) {
-  await page.clock.pauseAt(Date.now() + 60_000);
 }
 
 test('acceptance 1: a fresh install has an empty collection and a map without pins', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
-import { confirmFirstCandidate, pressButton, takePhoto } from './actions.ts';
+import { confirmFirstCandidate, pauseClock, pressButton, takePhoto } from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 /** Returns a function that lists the lower edge of every toast after each DOM change since this call. */
@@ -34,8 +34,7 @@ test('the "Saved" toast does not stay over the shutter after Done', async ({ pag
   await page.goto('/');
   await takePhoto(page);
   await expect(page.getByTestId('candidate').first()).toBeVisible();
-  // The toast cannot expire while the clock is paused.
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await pauseClock(page);
   await confirmFirstCandidate(page);
   await page.clock.runFor(1000);
   await expect(page.getByRole('alert')).toContainText('Saved to your collection');

@@ -6,7 +6,15 @@ import { loadLeafPlate } from '../support/leafPhotos.ts';
 import { readBrowserFinds } from '../support/readBrowserFinds.ts';
 import { seedBrowserFinds } from '../support/seedBrowserFinds.ts';
 import { expectShareStatus, getShareSwitch, signIn } from './accountActions.ts';
-import { confirmFirstCandidate, importPhoto, openTab, pressButton, saveEdits, takePhoto } from './actions.ts';
+import {
+  confirmFirstCandidate,
+  importPhoto,
+  openTab,
+  pauseClock,
+  pressButton,
+  saveEdits,
+  takePhoto,
+} from './actions.ts';
 import { expect, test } from './fixtures.ts';
 
 const NO_POSITION = { lat: undefined, lng: undefined, accuracyM: undefined };
@@ -145,8 +153,7 @@ test('several Finds are moved to a site, filtered, sorted and deleted with one u
 
   await pressButton(page, 'Select');
   await pressButton(page, 'Select all');
-  // A slow machine must not outlast the undo window.
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await pauseClock(page);
   await pressButton(page, 'Delete selected finds');
   await expect(page.getByRole('button', { name: 'Undo: Deleted 2 finds' })).toBeAttached();
   expect(await readBrowserFinds(page)).toMatchObject([{ label: 'Stile' }]);
